@@ -1,0 +1,27 @@
+// These packages ship source that Node cannot run as it is.
+const UNCOMPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "nativewind",
+  "victory",
+  "@shopify/flash-list",
+];
+
+module.exports = {
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/tests/native/**/*.test.ts?(x)"],
+    setupFilesAfterEnv: ["<rootDir>/tests/native/setup.ts"],
+    moduleNameMapper: { "\\.css$": "<rootDir>/tests/native/no-styles.js", "^@/(.*)$": "<rootDir>/$1" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  })),
+};

@@ -1,0 +1,45 @@
+import { countAttempt } from "@/server/core/rate-limit";
+import { type Route, route } from "@/server/core/route";
+import type { Subject } from "@/server/core/subject";
+import { accountEndpoints as endpoints } from "@/shared/accounts";
+import { forgetOldCodes, sendCode } from "./codes";
+import { confirmEmail, correctEmail, requestConfirmation } from "./email-address";
+import { endSession, forgetOldSessions, refreshSession } from "./sessions";
+import { resetPassword, signInByCode, signInByPassword, signUp } from "./sign-in";
+import { loadUser, updateUser } from "./users";
+
+/** Slows down someone who tries many accounts from one place. */
+function limitedByAddress(open: Route): Route {
+  return {
+    ...open,
+    async handle(call) {
+      const attempts = call.services.settings.SIGN_INS_PER_MINUTE;
+      await countAttempt(call.services, { name: "sign-ins", attempts, minutes: 1 }, call.ip);
+      return open.handle(call);
+    },
+  };
+}
+
+const signInRoutes = [
+  route(endpoints.signUp, signUp),
+  route(endpoints.login, signInByPassword),
+  route(endpoints.requestCode, (call) => sendCode(call, call.body.email, call.body.purpose, call.language)),
+  route(endpoints.verifyCode, signInByCode),
+  route(endpoints.resetPassword, resetPassword),
+];
+
+export const accounts: Subject = {
+  routes: [
+    ...signInRoutes.map(limitedByAddress),
+    route(endpoints.refresh, ({ services, body }) => refreshSession(services, body.refreshToken), {
+      transaction: false,
+    }),
+    route(endpoints.logout, (call) => endSession(call, call.user.sessionId)),
+    route(endpoints.me, (call) => loadUser(call, call.user.id)),
+    route(endpoints.updateMe, (call) => updateUser(call, call.user.id, call.body)),
+    route(endpoints.correctEmail, (call) => correctEmail(call, call.user.id, call.body.email)),
+    route(endpoints.requestConfirmation, (call) => requestConfirmation(call, call.user.id, call.language)),
+    route(endpoints.confirmEmail, (call) => confirmEmail(call, call.user.id, call.body.code)),
+  ],
+  dueWork: [forgetOldSessions, forgetOldCodes],
+};

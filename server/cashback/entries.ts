@@ -1,0 +1,40 @@
+import { and, eq } from "drizzle-orm";
+import { cashbackEntries, type CashbackRow } from "@/drizzle/schema/cashback";
+import type { Scope } from "@/server/core/services";
+import { notify } from "@/server/notifications";
+import { isReversedByCancelling } from "@/shared/cashback";
+import { formats } from "@/shared/core/format";
+import { inBoth } from "@/shared/core/language";
+
+export type NewCashback = Pick<CashbackRow, "userId" | "sourceType" | "sourceId" | "title" | "amountCzk">;
+
+export async function addCashback({ db, now, today }: Scope, entry: NewCashback): Promise<void> {
+  await db.insert(cashbackEntries).values({ ...entry, orderedOn: today, createdAt: now });
+}
+
+/** A mortgage's amount is only final at signing. */
+export async function confirmCashback(scope: Scope, sourceId: string, finalCzk?: number): Promise<void> {
+  const [entry] = await scope.db
+    .update(cashbackEntries)
+    .set({ status: "confirmed", amountCzk: finalCzk })
+    .where(and(eq(cashbackEntries.sourceId, sourceId), eq(cashbackEntries.status, "pending")))
+    .returning();
+  if (!entry?.amountCzk) return;
+  await notify(scope, {
+    userId: entry.userId,
+    key: `cashback-confirmed:${entry.id}`,
+    topic: "cashback",
+    title: { cs: "Váš cashback je potvrzený", en: "Your cashback is confirmed" },
+    body: inBoth((language) => `${entry.title[language]}: ${formats[language].money(entry.amountCzk)}`),
+    path: "/cashback",
+  });
+}
+
+/** For a product that is rejected, cancelled or closed today. Cashback that is old enough stays. */
+export async function reverseCashback({ db, today }: Scope, sourceId: string): Promise<void> {
+  const isOfSource = eq(cashbackEntries.sourceId, sourceId);
+  const [entry] = await db.select().from(cashbackEntries).where(isOfSource).for("update");
+  if (entry && isReversedByCancelling(entry, today)) {
+    await db.update(cashbackEntries).set({ status: "reversed" }).where(isOfSource);
+  }
+}

@@ -1,0 +1,2 @@
+export { addCashback, confirmCashback, reverseCashback } from "./entries";
+export { cashback } from "./routes";

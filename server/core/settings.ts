@@ -1,0 +1,39 @@
+import * as z from "zod";
+
+const commaList = z
+  .string()
+  .default("")
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const environment = z.object({
+  DATABASE_URL: z.string(),
+  AUTH_SECRET: z.string().min(32, "needs 32 characters or more"),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  ARCHIVE_EMAIL: z.string().optional(),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default("127.0.0.1"),
+  TRUSTED_PROXIES: commaList,
+  ALLOWED_ORIGINS: commaList,
+  SIGN_INS_PER_MINUTE: z.coerce.number().int().positive().default(30),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  BROKER_NAME: z.string().default("Opora"),
+  BROKER_ADDRESS: z.string().optional(),
+  BROKER_COMPANY_ID: z.string().optional(),
+  BROKER_EMAIL: z.email().optional(),
+  BROKER_PHONE: z.string().optional(),
+});
+
+export type Settings = z.infer<typeof environment> & { ARCHIVE_EMAIL: string };
+
+export class SettingsError extends Error {}
+
+export function readSettings(variables: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const { data, error } = environment.safeParse(given, { reportInput: true });
+  if (data) return { ...data, ARCHIVE_EMAIL: data.ARCHIVE_EMAIL ?? data.MAIL_FROM };
+  const faults = error.issues.map(
+    ({ path, input, message }) => `${path.join()}: ${input ? message : "is not set"}`,
+  );
+  throw new SettingsError(faults.join("\n"));
+}

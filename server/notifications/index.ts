@@ -1,0 +1,2 @@
+export { dropReminders, type Notice, notify, notifyAll } from "./notify";
+export { notifications } from "./routes";

@@ -1,0 +1,81 @@
+import * as z from "zod";
+import { email } from "@/shared/core/contact-fields";
+import { endpoint } from "@/shared/core/endpoint";
+import {
+  code,
+  codeRequestSchema,
+  codeSignInSchema,
+  loginSchema,
+  passwordResetSchema,
+  signedInSchema,
+  signUpSchema,
+} from "./credentials";
+import { userChangesSchema, userSchema } from "./user";
+
+const signsIn = { method: "POST", access: "public", output: signedInSchema } as const;
+const givesUser = { access: "user", output: userSchema } as const;
+
+export const accountEndpoints = {
+  signUp: endpoint({
+    ...signsIn,
+    summary: "Create an account and sign in",
+    path: "/auth/signup",
+    body: signUpSchema,
+    creates: true,
+  }),
+  login: endpoint({ ...signsIn, summary: "Sign in with a password", path: "/auth/login", body: loginSchema }),
+  requestCode: endpoint({
+    summary: "Mail a one-time code",
+    method: "POST",
+    path: "/auth/code/request",
+    access: "public",
+    body: codeRequestSchema,
+  }),
+  verifyCode: endpoint({
+    ...signsIn,
+    summary: "Sign in, or up, with a code",
+    path: "/auth/code/verify",
+    body: codeSignInSchema,
+  }),
+  resetPassword: endpoint({
+    ...signsIn,
+    summary: "Set a new password with a code",
+    path: "/auth/password/reset",
+    body: passwordResetSchema,
+  }),
+  refresh: endpoint({
+    ...signsIn,
+    summary: "Trade a refresh token for new tokens",
+    path: "/auth/refresh",
+    body: z.object({ refreshToken: z.string().max(200) }),
+  }),
+  logout: endpoint({ summary: "End this session", method: "POST", path: "/auth/logout", access: "user" }),
+  me: endpoint({ ...givesUser, summary: "The signed-in user", method: "GET", path: "/me" }),
+  updateMe: endpoint({
+    ...givesUser,
+    summary: "Change personal data",
+    method: "PATCH",
+    path: "/me",
+    body: userChangesSchema,
+  }),
+  correctEmail: endpoint({
+    ...givesUser,
+    summary: "Correct an address that is not confirmed",
+    method: "PUT",
+    path: "/me/email",
+    body: z.object({ email }),
+  }),
+  requestConfirmation: endpoint({
+    summary: "Mail a code that confirms the address",
+    method: "POST",
+    path: "/me/email/code",
+    access: "user",
+  }),
+  confirmEmail: endpoint({
+    ...givesUser,
+    summary: "Confirm the address",
+    method: "POST",
+    path: "/me/email/confirm",
+    body: z.object({ code }),
+  }),
+};

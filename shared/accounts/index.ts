@@ -1,0 +1,3 @@
+export type { CodePurpose, SignedIn } from "./credentials";
+export { accountEndpoints } from "./endpoints";
+export { ADULT_AGE, fullName, OLDEST_AGE, requireAdult, type User, userSchema } from "./user";

@@ -1,0 +1,57 @@
+import dayjs, { type Dayjs } from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+
+dayjs.extend(utc);
+
+/** A calendar day, `YYYY-MM-DD`. It has no time zone, and days compare as strings. */
+export type Day = string;
+
+export const PRAGUE = "Europe/Prague";
+
+const pragueCalendar = new Intl.DateTimeFormat("en-GB", {
+  timeZone: PRAGUE,
+  year: "numeric",
+  month: "2-digit",
+  day: "2-digit",
+});
+
+function toDay(date: Dayjs): Day {
+  return date.toISOString().slice(0, 10);
+}
+
+export function pragueDay(instant: Date): Day {
+  return pragueCalendar.format(instant).split("/").reverse().join("-");
+}
+
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && toDay(dayjs.utc(text)) === text;
+}
+
+export function addDays(day: Day, days: number): Day {
+  return toDay(dayjs.utc(day).add(days, "day"));
+}
+
+/** Keeps the day of the month, or takes the month's last. Count a series from its first day. */
+export function addMonths(day: Day, months: number): Day {
+  return toDay(dayjs.utc(day).add(months, "month"));
+}
+
+export function addYears(day: Day, years: number): Day {
+  return addMonths(day, years * 12);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return dayjs.utc(to).diff(dayjs.utc(from), "day");
+}
+
+/** Whole calendar months: 31 January to 28 February is one. */
+export function monthsBetween(from: Day, to: Day): number {
+  const [start, end] = [dayjs.utc(from), dayjs.utc(to)];
+  const months = (end.year() - start.year()) * 12 + end.month() - start.month();
+  return addMonths(from, months) > to ? months - 1 : months;
+}
+
+/** Whole years, as an age is counted. */
+export function yearsBetween(from: Day, to: Day): number {
+  return Math.floor(monthsBetween(from, to) / 12);
+}

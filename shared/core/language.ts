@@ -1,0 +1,33 @@
+import * as z from "zod";
+
+export const LANGUAGES = ["cs", "en"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** One piece of text in both languages. */
+export type Wording = Record<Language, string>;
+export const wordingSchema = z.object({ cs: z.string().min(1), en: z.string().min(1) });
+
+export const LANGUAGE_NAMES: Wording = { cs: "Čeština", en: "English" };
+
+/** Slovak readers are better served by Czech than by English. */
+export function languageOf(tag: string | null | undefined): Language {
+  return /^\s*(cs|sk)\b/i.test(tag ?? "") ? "cs" : "en";
+}
+
+export function inBoth(word: (language: Language) => string): Wording {
+  return { cs: word("cs"), en: word("en") };
+}
+
+/** The Czech form for a whole count: 1 rok, 2 roky, 5 let. */
+export function czechPlural(count: number, one: string, few: string, many: string): string {
+  if (count === 1) return one;
+  return count >= 2 && count <= 4 ? few : many;
+}
+
+/** Text as searches compare it: without accents or capitals. */
+export function fold(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}

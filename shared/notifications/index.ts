@@ -1,0 +1,1 @@
+export { type Inbox, type Notification, notificationEndpoints, type NotificationTopic } from "./endpoints";

@@ -1,0 +1,2 @@
+export { queueEndpoints } from "./endpoints";
+export { type WorkItem, workItemSchema, type WorkStatus } from "./work-item";
