@@ -1,0 +1,1 @@
+export { AssetForm as default } from "@/features/health/asset-screens";

@@ -1,0 +1,1 @@
+export { StaffItemScreen as default } from "@/features/home/staff-screens";

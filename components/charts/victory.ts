@@ -1,0 +1,1 @@
+export { VictoryArea, VictoryLine, VictoryPie } from "victory-native";

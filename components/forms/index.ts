@@ -1,0 +1,13 @@
+export { CheckField, type Choice, ChoiceField, YesNoField } from "./choice-fields";
+export { DayField } from "./day-field";
+export { FieldError, FieldFrame } from "./field-frame";
+export { type FieldList, Fields, type FieldSpec } from "./fields";
+export { FormScope, FormScreen } from "./form-screen";
+export { CountField, MoneyField, NumberField, PercentField, SliderField } from "./number-fields";
+export { FileField, SelectField } from "./picker-fields";
+export { SubmitButton } from "./submit-button";
+export { PasswordField, TextField } from "./text-field";
+export { useField } from "./use-field";
+export { type Form, useForm } from "./use-form";
+export { useLeaveGuard } from "./use-leave-guard";
+export { Wizard, type WizardStep } from "./wizard";

@@ -1,0 +1,71 @@
+import { randomUUID } from "expo-crypto";
+import { type FormikContextType, type FormikValues, setIn, useFormik } from "formik";
+import { useState } from "react";
+import type * as z from "zod";
+import { useFailureText } from "@/hooks/use-failure-text";
+import { useLanguage } from "@/hooks/use-language";
+import { isRefusal, isUnreachable } from "@/lib/api/failure";
+import { refreshQueries } from "@/lib/cache";
+import { toastFailure } from "@/lib/toast";
+import { check } from "@/shared/core/problems";
+
+export type Form<Values = FormikValues> = FormikContextType<Values>;
+
+/** The form's `status` after a failed submit. */
+export interface SubmitFailure {
+  message: string;
+  canRetry: boolean;
+  fields: Record<string, string>;
+  /** What was sent. The server's word on a field stands only until that field changes. */
+  values: unknown;
+}
+
+export interface FormOptions<Schema extends z.ZodType, Values> {
+  /** The same schema that the server checks. */
+  schema: Schema;
+  /** Fields hold what was typed; the schema turns it into numbers and days. An empty field is "". */
+  initialValues: Values;
+  /** The key stays the same until a submit succeeds, so a retry creates nothing twice. */
+  onSubmit: (clean: z.output<Schema>, idempotencyKey: string) => Promise<unknown>;
+  /** False for a form that saves nothing that other screens show. */
+  changesData?: boolean;
+}
+
+/** A form that stays filled in whatever goes wrong. */
+export function useForm<Schema extends z.ZodType, Values extends FormikValues>({
+  schema,
+  initialValues,
+  onSubmit,
+  changesData = true,
+}: FormOptions<Schema, Values>): Form<Values> {
+  const language = useLanguage();
+  const describe = useFailureText();
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
+
+  return useFormik<Values>({
+    initialValues,
+    validate: (values) =>
+      Object.entries(check(schema, values).problems ?? {}).reduce(
+        (errors, [name, problem]) => setIn(errors, name || "form", problem[language]),
+        {},
+      ),
+    async onSubmit(values, { setStatus, resetForm }) {
+      setStatus(undefined);
+      try {
+        await onSubmit(schema.parse(values), idempotencyKey);
+      } catch (error) {
+        const refused = isRefusal(error);
+        const failure: SubmitFailure = {
+          message: describe(error),
+          canRetry: !refused,
+          fields: refused ? error.fields : {},
+          values,
+        };
+        return isUnreachable(error) ? toastFailure(failure.message) : setStatus(failure);
+      }
+      resetForm({ values });
+      setIdempotencyKey(randomUUID());
+      if (changesData) void refreshQueries();
+    },
+  });
+}

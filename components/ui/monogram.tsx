@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { sum } from "@/shared/core/money";
+import { MONOGRAM_COLORS } from "@/theme.config";
+import { Text } from "./text";
+
+/** A provider's first letters, always on the same colour. */
+export function Monogram({ name }: { name: string }): ReactNode {
+  const letters = [...name];
+  const backgroundColor =
+    MONOGRAM_COLORS[sum(letters.map((letter) => letter.charCodeAt(0))) % MONOGRAM_COLORS.length];
+  return (
+    <View
+      aria-hidden
+      className="h-10 w-10 items-center justify-center rounded-xl"
+      style={{ backgroundColor }}
+    >
+      <Text color="on-hero" strong allowFontScaling={false}>
+        {letters.slice(0, 2).join("")}
+      </Text>
+    </View>
+  );
+}
+
+/** A person's initials. */
+export function Avatar({ name }: { name: string }): ReactNode {
+  const initials = name.split(" ").map((word) => [...word][0]?.toUpperCase());
+  return (
+    <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-primary-soft">
+      <Text color="primary" strong allowFontScaling={false}>
+        {[initials[0], initials.slice(1).at(-1)].join("")}
+      </Text>
+    </View>
+  );
+}

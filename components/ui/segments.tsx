@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { classes } from "@/lib/classes";
+import { Icon, type IconName } from "./icon";
+import { Tappable } from "./tappable";
+import { Text } from "./text";
+
+interface SegmentsProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A few short options side by side. They wrap when there is no room. */
+export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={selected}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            className={classes(
+              "min-h-12 max-w-full grow items-center justify-center gap-1 rounded-control border px-3 py-2.5",
+              options.length === 2 ? "min-w-[45%]" : options.length === 4 ? "min-w-[21%]" : "min-w-[25%]",
+              selected ? "border-primary bg-primary-soft" : "border-border bg-surface",
+            )}
+          >
+            {option.icon && <Icon name={option.icon} color={selected ? "primary" : "muted"} />}
+            <Text variant="detail" strong color={selected ? "primary" : "foreground"} className="text-center">
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { CashbackCard } from "./cashback-card";
+export { cashbackQuery } from "./queries";

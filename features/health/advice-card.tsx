@@ -1,0 +1,47 @@
+import { type Href, router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button, Card, Text } from "@/components/ui";
+import type { Advice } from "@/shared/health/advice";
+import { useText } from "./text";
+
+function targetOf({ targetType, targetRef, assetId }: Advice): string {
+  if (targetType === "lesson") return `/learn/lesson/${targetRef}`;
+  if (targetType === "goal") return `/goals/new?idea=${targetRef}`;
+  if (targetRef === "mortgage") return "/mortgage";
+  return assetId ? `/insurance/${targetRef}/quote?assetId=${assetId}` : `/insurance/${targetRef}`;
+}
+
+export function AdviceCard({ advice, leads }: { advice: Advice; leads: boolean }): ReactNode {
+  const t = useText();
+  const { title, body, targetType, targetRef: category, assetId } = advice;
+  const elsewhere = `/policies/elsewhere?category=${category}${assetId ? `&assetId=${assetId}` : ""}`;
+  return (
+    <Card>
+      <View className="gap-1">
+        <Text strong role="heading">
+          {title}
+        </Text>
+        <Text variant="detail" color="muted">
+          {body}
+        </Text>
+      </View>
+      {targetType && (
+        <Button
+          variant={leads ? "primary" : "soft"}
+          label={t(`advice.${targetType}`)}
+          className="min-h-11"
+          onPress={() => router.push(targetOf(advice) as Href)}
+        />
+      )}
+      {advice.mayHaveElsewhere && (
+        <Button
+          variant="plain"
+          label={t("advice.elsewhere")}
+          className="-my-2"
+          onPress={() => router.push(elsewhere as Href)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { MissingScreen } from "@/components/shell/fallback-screens";
+import { Badge, Figure, Loaded, Notice, ProgressBar, Screen, Section, Text } from "@/components/ui";
+import { type Area, AREAS, type HealthReport } from "@/shared/health";
+import { WEIGHTS } from "@/shared/health/areas";
+import { AdviceCard } from "./advice-card";
+import { AreaSum } from "./area-sum";
+import { AssetList } from "./asset-list";
+import { healthQuery } from "./queries";
+import { useText } from "./text";
+
+const GOOD_FROM = 80;
+
+const VERDICTS = {
+  risk: { tone: "error", icon: "warning-amber", label: "atRisk" },
+  fair: { tone: "warning", icon: "trending-up", label: "verdict.fair" },
+  good: { tone: "success", icon: "check", label: "verdict.good" },
+} as const;
+
+function AreaDetail({ area, report }: { area: Area; report: HealthReport }): ReactNode {
+  const t = useText();
+  const score = report.areas[area];
+  const atRisk = report.risks.includes(area);
+  const verdict = VERDICTS[atRisk ? "risk" : score < GOOD_FROM ? "fair" : "good"];
+  const advice = report.advice.filter((item) => item.area === area);
+  return (
+    <>
+      <View className="gap-2">
+        <Text color="muted">{t(`about.${area}`)}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Figure value={String(score)} unit={t("outOf")} color={atRisk ? "error" : "foreground"} />
+          <Badge {...verdict} label={t(verdict.label)} />
+        </View>
+        <ProgressBar percent={score} tone={atRisk ? "error" : "primary"} label={t(`areas.${area}`)} />
+        <Text variant="caption" color="muted">
+          {t("weight", { weight: WEIGHTS[area] })}
+        </Text>
+      </View>
+      {area === "propertyProtection" && <AssetList assets={report.assets} />}
+      <Section title={t("advice.title")}>
+        {advice.length === 0 && (
+          <Notice
+            tone={atRisk ? "warning" : "success"}
+            text={t(score === 100 ? "advice.none" : "advice.wait")}
+          />
+        )}
+        {advice.map((item, place) => (
+          <AdviceCard key={item.id} advice={item} leads={place === 0} />
+        ))}
+      </Section>
+      <AreaSum area={area} report={report} />
+    </>
+  );
+}
+
+export function AreaScreen(): ReactNode {
+  const t = useText();
+  const params = useLocalSearchParams<{ area: string }>();
+  const area = AREAS.find((known) => known === params.area);
+  const query = useQuery(healthQuery);
+  if (!area) return <MissingScreen />;
+  return (
+    <Screen title={t(`areas.${area}`)}>
+      <Loaded query={query}>{(report) => <AreaDetail area={area} report={report} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export { AreaList } from "./area-list";
+export { ASSET_ICONS } from "./icons";
+export { NextStep } from "./next-step";
+export { Onboarded } from "./onboarding-screen";
+export { healthQuery, profileQuery } from "./queries";
+export { ScoreHero } from "./score-hero";

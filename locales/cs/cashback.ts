@@ -1,0 +1,30 @@
+export const cashback = {
+  title: "Cashback",
+  balance: "Potvrzený cashback",
+  summary: "Cashback {{amount, money}}",
+  morePending: "Ještě {{amount, money}} čeká na potvrzení",
+  promise: "Až {{percent, percent}} zpět z každého pojištění",
+  pending: "Čeká na potvrzení",
+  paidOut: "Dosud vyplaceno",
+  owed: "Za pojištění, které jste později zrušili, jsme vyplatili {{amount, money}}. Tuto částku odečteme z příštího cashbacku.",
+  entries: "Položky",
+  status: { pending: "Čeká", confirmed: "Potvrzeno", paid: "Vyplaceno", reversed: "Zrušeno" },
+  waits: {
+    policy: "Čeká, až pojišťovna smlouvu aktivuje.",
+    mortgage: "Čeká na podpis hypotéky.",
+    confirmed: "Je váš a čeká na výplatu.",
+    paid: "Odesláno na váš účet {{day, day}}.",
+    reversed: "Produkt byl zamítnut nebo zrušen.",
+  },
+  empty: {
+    title: "Zatím žádný cashback",
+    text: "Sjednejte si u nás pojištění a dáme vám část své provize.",
+    action: "Prohlédnout produkty",
+  },
+  how: {
+    title: "Jak to funguje",
+    earn: "Dostanete až {{percent, percent}} z pojistného za první rok. Jde to z naší provize a cenu vám to nezvýší.",
+    confirm: "Potvrdíme ho, jakmile je pojištění aktivní.",
+    reverse: "Zrušíte-li pojištění do {{days}} dnů od objednávky, cashback zaniká.",
+  },
+};

@@ -1,0 +1,30 @@
+export const cashback = {
+  title: "Cashback",
+  balance: "Confirmed cashback",
+  summary: "Cashback {{amount, money}}",
+  morePending: "{{amount, money}} more is pending",
+  promise: "Up to {{percent, percent}} back on every policy",
+  pending: "Pending",
+  paidOut: "Paid out so far",
+  owed: "{{amount, money}} was paid for a policy that you then cancelled. We set it against your next cashback.",
+  entries: "Entries",
+  status: { pending: "Pending", confirmed: "Confirmed", paid: "Paid", reversed: "Reversed" },
+  waits: {
+    policy: "Waits for the insurer to activate the policy.",
+    mortgage: "Waits for you to sign the mortgage.",
+    confirmed: "It is yours, and waits for a payout.",
+    paid: "Sent to your account on {{day, day}}.",
+    reversed: "The product was rejected or cancelled.",
+  },
+  empty: {
+    title: "No cashback yet",
+    text: "Take out a policy here and we give you part of our commission.",
+    action: "Browse products",
+  },
+  how: {
+    title: "How it works",
+    earn: "You get up to {{percent, percent}} of the first year’s premium. It comes from our commission and does not raise your price.",
+    confirm: "It is confirmed once the policy is active.",
+    reverse: "Cancelling within {{days}} days of the order reverses it.",
+  },
+};
