@@ -1,0 +1,50 @@
+import { randomBytes } from "node:crypto";
+import type { Page } from "@playwright/test";
+import type { Actor } from "@/dev/actor";
+
+/** The app in one browser page. Screens under the top one stay in the page, so it looks only at what is visible. */
+export function appOn(page: Page, origin: string) {
+  const errors: string[] = [];
+  page.on("pageerror", (error) => errors.push(error.message));
+  page.on("console", (message) => {
+    // The browser itself reports every refused or offline request.
+    if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
+      errors.push(message.text());
+  });
+
+  const named = (name: string | RegExp) => ({ name, exact: true });
+  const button = (name: string | RegExp) => page.getByRole("button", named(name)).last();
+  const field = (label: string | RegExp) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+  return {
+    page,
+    errors,
+    button,
+    field,
+    text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first(),
+    tap: (name: string | RegExp) => button(name).click(),
+    tab: (name: string) => page.getByRole("tab", { name }).click(),
+    /** Picks a radio button, in the group with this label if there are several alike. */
+    choose: (name: string | RegExp, group?: string) =>
+      (group ? page.getByRole("radiogroup", named(group)) : page).getByRole("radio", named(name)).click(),
+    tick: (name: string | RegExp) => page.getByRole("checkbox", { name }).click(),
+    async fill(values: Record<string, string>) {
+      for (const [label, value] of Object.entries(values)) await field(label).fill(value);
+    },
+    open: (path = "/") => page.goto(origin + path),
+    /** Opens a screen with this person already signed in. */
+    async openAs({ user, accessToken, refreshToken }: Actor, path = "/") {
+      const session = {
+        userId: user.id,
+        role: user.role,
+        accessToken,
+        refreshToken,
+        storageKey: randomBytes(32).toString("base64"),
+      };
+      await page.goto(`${origin}/livez`);
+      await page.evaluate((stored) => sessionStorage.setItem("session", stored), JSON.stringify(session));
+      await page.goto(origin + path);
+    },
+  };
+}
+
+export type App = ReturnType<typeof appOn>;

@@ -1,0 +1,1 @@
+// Only Metro compiles style sheets.

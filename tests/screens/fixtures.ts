@@ -1,0 +1,64 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { loadSamples } from "@/dev/seed";
+import type { Cast } from "@/dev/seed/cast";
+import { languageOf } from "@/shared/core/language";
+import type { App } from "@/tests/e2e/app";
+import { expect, test as browserTest } from "@/tests/e2e/fixtures";
+
+interface Fixtures {
+  /** Picks the project's language from two, such as two locale files. */
+  say: <Text>(both: { cs: Text; en: Text }) => Text;
+  /** Saves the whole screen to screens/, and checks it for overflow and with axe. */
+  picture: (name: string, app?: App) => Promise<void>;
+}
+
+/** Runs in the page. */
+function measure() {
+  const shown = [...document.querySelectorAll("div")].filter(
+    (box) => box.checkVisibility() && !box.closest("[aria-hidden=true]"),
+  );
+  const scrolls = (box, way) => ["auto", "scroll"].includes(getComputedStyle(box)[way]);
+  const inCarousel = (box) => box && (scrolls(box, "overflowX") || inCarousel(box.parentElement));
+  return {
+    hiddenHeight: Math.max(
+      0,
+      ...shown.filter((box) => scrolls(box, "overflowY")).map((box) => box.scrollHeight - box.clientHeight),
+    ),
+    overflowing: shown
+      .filter((box) => box.dir && box.getBoundingClientRect().right > innerWidth + 1 && !inCarousel(box))
+      .map((box) => box.textContent),
+  };
+}
+
+export const test = browserTest.extend<Fixtures, { cast: Cast }>({
+  cast: [
+    async ({ server }, provide) => provide(await loadSamples(server)),
+    { scope: "worker", timeout: 300_000 },
+  ],
+  say: ({ locale }, provide) => provide((both) => both[languageOf(locale)]),
+  picture: ({ app }, provide, { project }) =>
+    provide(async (name, { page } = app) => {
+      await expect(page.getByRole("main", { includeHidden: true })).toBeAttached({ timeout: 90_000 });
+      await expect(page.getByRole("progressbar", { name: /^(Loading|Načítáme)$/ })).toHaveCount(0);
+      // Lets a sheet fade in.
+      await page.waitForTimeout(400);
+      const viewport = page.viewportSize();
+      const { hiddenHeight, overflowing } = await page.evaluate(measure);
+      await page.setViewportSize({ ...viewport, height: Math.min(3000, viewport.height + hiddenHeight) });
+      await page.screenshot({ path: `screens/${project.name}/${name}.png` });
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ["violations"] })
+        .analyze();
+      await page.setViewportSize(viewport);
+
+      const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+          `axe on ${name}`,
+        )
+        .toEqual([]);
+      expect.soft(overflowing, `overflow on ${name}`).toEqual([]);
+    }),
+});

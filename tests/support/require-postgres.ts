@@ -1,0 +1,1 @@
+export { requirePostgres as default } from "@/dev/postgres";
