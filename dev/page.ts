@@ -2,7 +2,7 @@ import escapeHtml from "escape-html";
 import express, { type Express, urlencoded } from "express";
 import { addDays, isDay } from "@/shared/core/days";
 import type { Letter } from "./mailbox";
-import { LOGINS } from "./seed/cast";
+import { LOGINS } from "./seed/context";
 import { PASSWORD } from "./settings";
 import type { Stack } from "./stack";
 

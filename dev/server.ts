@@ -1,10 +1,12 @@
 import { MovableClock } from "./clock";
+import { contractPanels } from "./contracts/panels";
 import { expoProxy } from "./expo-proxy";
+import { investPanels } from "./invest/panels";
 import { clockPanel, devPage, loginsPanel, mailboxPanel } from "./page";
 import { HOST, PORTS } from "./ports";
 import { createDatabase, DATABASE_URL, dropDatabase } from "./postgres";
 import { loadSamples } from "./seed";
-import { LOGINS } from "./seed/cast";
+import { LOGINS } from "./seed/context";
 import { PASSWORD } from "./settings";
 import { startStack } from "./stack";
 import { readState, saveState } from "./state";
@@ -29,10 +31,11 @@ async function main(): Promise<void> {
     await remember();
   }
 
-  devPage(stack, [loginsPanel, clockPanel, mailboxPanel], remember).listen(PORTS.devPage, "127.0.0.1");
+  const panels = [loginsPanel, clockPanel, ...contractPanels, ...investPanels, mailboxPanel];
+  devPage(stack, panels, remember).listen(PORTS.devPage, "127.0.0.1");
   console.log(`
   Opora      http://localhost:${PORTS.api}
-  Dev page   http://localhost:${PORTS.devPage} (mailbox and clock)
+  Dev page   http://localhost:${PORTS.devPage} (mailbox, clock, sample contracts, bank and market)
   Client     ${LOGINS.client}
   Adviser    ${LOGINS.adviser}
   Password   ${PASSWORD}

@@ -6,6 +6,7 @@ import { connectServices } from "@/server/core/connect-services";
 import { runDueWork } from "@/server/core/job-runner";
 import { inTransaction, type Services } from "@/server/core/services";
 import { readSettings } from "@/server/core/settings";
+import { importAllRateCards } from "@/server/rate-cards";
 import { startServer } from "@/server/start";
 import { subjects } from "@/server/subjects";
 import { accountEndpoints, type SignedIn } from "@/shared/accounts";
@@ -29,6 +30,7 @@ export interface Stack {
   signUp: (email: string, fullName: string) => Promise<Actor>;
   confirmEmail: (actor: Actor) => Promise<void>;
   makeAdviser: (actor: Actor) => Promise<Actor>;
+  loadRateCards: (directory?: string) => Promise<number>;
   /** Moves the clock and does what is due by then. */
   moveTo: (day: Day) => Promise<void>;
   stop: () => Promise<void>;
@@ -79,6 +81,8 @@ export async function startStack({
       await inTransaction(services, (scope) => grantAdviser(scope, email));
       return actorOf(await call(accountEndpoints.login, { body: { email, password: PASSWORD } }));
     },
+    loadRateCards: (directory = "dev/rate-cards") =>
+      inTransaction(services, (scope) => importAllRateCards(scope, directory)),
     moveTo(day) {
       clock.moveTo(day);
       return runDueWork(services, subjects);

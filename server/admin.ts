@@ -6,6 +6,7 @@ import { migrateDatabase } from "./core/database";
 import { outlineError } from "./core/log";
 import { inTransaction, type Scope } from "./core/services";
 import { readSettings, SettingsError } from "./core/settings";
+import { importAllRateCards } from "./rate-cards";
 
 interface Command {
   argument: string;
@@ -20,6 +21,10 @@ const COMMANDS: Record<string, Command> = {
       await grantAdviser(scope, parseOrRefuse(email, address));
       return `${address} is an adviser from their next sign-in.`;
     },
+  },
+  "import-rate-cards": {
+    argument: "DIR",
+    run: async (scope, directory) => `Rate cards imported: ${await importAllRateCards(scope, directory)}.`,
   },
 };
 

@@ -1,10 +1,20 @@
 import { accounts } from "./accounts";
 import { cashback } from "./cashback";
+import { consultationActions, consultations } from "./consultations";
+import { contractActions, contracts } from "./contracts";
 import { forgetOldKeys } from "./core/idempotency";
 import { forgetOldAttempts } from "./core/rate-limit";
 import type { Subject } from "./core/subject";
+import { goals } from "./goals";
 import { health } from "./health";
+import { insurance } from "./insurance";
+import { invest } from "./invest";
+import { learn } from "./learn";
+import { mortgage } from "./mortgage";
+import { negotiation } from "./negotiation";
 import { notifications } from "./notifications";
+import { payouts } from "./payouts";
+import { privacy } from "./privacy";
 import { queue } from "./queue";
 
 /** Every subject, in order. Where an earlier one must call a later one, the function is handed in here. */
@@ -12,7 +22,17 @@ export const subjects: Subject[] = [
   { routes: [], dueWork: [forgetOldKeys, forgetOldAttempts] },
   accounts,
   notifications,
-  queue({}),
+  queue({ ...consultationActions, ...contractActions }),
+  payouts,
   cashback,
   health,
+  consultations,
+  learn,
+  insurance,
+  mortgage,
+  negotiation,
+  contracts,
+  invest,
+  goals,
+  privacy,
 ];

@@ -1,9 +1,9 @@
 import type { Actor } from "@/dev/actor";
 import { type AssetInput, healthEndpoints } from "@/shared/health";
 import type { ProfileInput } from "@/shared/health/profile";
-import type { Episode } from "./cast";
+import type { SeedStep } from "./context";
 
-/** Everyone is onboarded on this day, before any other episode. */
+/** Everyone is onboarded on this day, before any other seed step. */
 export const FIRST_DAY_AGO = 760;
 
 async function onboard(
@@ -15,20 +15,20 @@ async function onboard(
   for (const body of assets) await actor.call(healthEndpoints.addAsset, { body });
 }
 
-function terezaUpdates(daysAgo: number, changes: Partial<ProfileInput>): Episode {
+function terezaUpdates(daysAgo: number, changes: Partial<ProfileInput>): SeedStep {
   return {
     daysAgo,
-    async play({ tereza }) {
+    async run({ tereza }) {
       const { profile } = await tereza.call(healthEndpoints.report);
       await tereza.call(healthEndpoints.saveProfile, { body: { ...profile, ...changes } });
     },
   };
 }
 
-export const healthEpisodes: Episode[] = [
+export const healthSeedSteps: SeedStep[] = [
   {
     daysAgo: FIRST_DAY_AGO,
-    play: ({ tereza, martin, lucie }) =>
+    run: ({ tereza, martin, lucie }) =>
       Promise.all([
         onboard(
           tereza,

@@ -1,9 +1,20 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { consultationWork } from "@/features/consultations";
+import { contractWork } from "@/features/contracts";
+import { insuranceWork } from "@/features/insurance";
+import { investWork } from "@/features/invest";
+import { mortgageWork } from "@/features/mortgage";
 import { DeskScreen, ItemScreen, type WorkKinds } from "@/features/queue";
 
 /** Each subject's kind of work, handed to the queue. */
-const KINDS: WorkKinds = {};
+const KINDS: WorkKinds = {
+  ...consultationWork,
+  ...insuranceWork,
+  ...mortgageWork,
+  ...contractWork,
+  ...investWork,
+};
 
 export function StaffScreen(): ReactNode {
   return <DeskScreen kinds={KINDS} />;

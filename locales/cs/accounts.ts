@@ -46,6 +46,11 @@ export const accounts = {
       submit: "Uložit a přihlásit se",
     },
   },
+  reauthentication: {
+    hint: "Ptáme se, abychom věděli, že jste to vy.",
+    sendCode: "Poslat mi kód e-mailem",
+    usePassword: "Použít heslo",
+  },
   confirm: {
     title: "Potvrďte svůj e-mail",
     why: "Do té doby vám neposíláme dokumenty ani zprávy o smlouvách.",

@@ -40,6 +40,11 @@ export const accounts = {
       submit: "Save and sign in",
     },
   },
+  reauthentication: {
+    hint: "We ask so that we know it is you.",
+    sendCode: "Send me a code by e-mail",
+    usePassword: "Use my password",
+  },
   confirm: {
     title: "Confirm your e-mail",
     why: "Until then we send you no documents or news of your contracts.",

@@ -16,6 +16,7 @@ const SUBJECTS: Record<CodePurpose, Wording> = {
   signIn: { cs: "Kód pro přihlášení do Opory", en: "Your Opora sign-in code" },
   newPassword: { cs: "Kód pro nové heslo do Opory", en: "Your code for a new Opora password" },
   confirmEmail: { cs: "Potvrďte svůj e-mail v Opoře", en: "Confirm your e-mail for Opora" },
+  reauthenticate: { cs: "Kód pro ověření, že jste to vy", en: "Your code to confirm that it is you" },
 };
 
 function letterText(code: string): Wording {

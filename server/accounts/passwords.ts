@@ -1,7 +1,10 @@
 import { hash, verify } from "@node-rs/argon2";
 import { dictionary } from "@zxcvbn-ts/language-common";
+import type { Limit } from "@/server/core/rate-limit";
 import { fold } from "@/shared/core/language";
 import { brokenRule } from "@/shared/core/refusal";
+
+export const PASSWORD_FAILURES: Limit = { name: "password-failures", attempts: 10, minutes: 15 };
 
 const COMMON = new Set(dictionary["passwords-common"].filter((password) => password.length >= 10));
 // The list is English and leaves out what is merely repeated or counted.

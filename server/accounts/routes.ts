@@ -4,6 +4,7 @@ import type { Subject } from "@/server/core/subject";
 import { accountEndpoints as endpoints } from "@/shared/accounts";
 import { forgetOldCodes, sendCode } from "./codes";
 import { confirmEmail, correctEmail, requestConfirmation } from "./email-address";
+import { sendReauthenticationCode } from "./reauthenticate";
 import { endSession, forgetOldSessions, refreshSession } from "./sessions";
 import { resetPassword, signInByCode, signInByPassword, signUp } from "./sign-in";
 import { loadUser, updateUser } from "./users";
@@ -40,6 +41,9 @@ export const accounts: Subject = {
     route(endpoints.correctEmail, (call) => correctEmail(call, call.user.id, call.body.email)),
     route(endpoints.requestConfirmation, (call) => requestConfirmation(call, call.user.id, call.language)),
     route(endpoints.confirmEmail, (call) => confirmEmail(call, call.user.id, call.body.code)),
+    route(endpoints.requestReauthenticationCode, (call) =>
+      sendReauthenticationCode(call, call.user.id, call.language),
+    ),
   ],
   dueWork: [forgetOldSessions, forgetOldCodes],
 };

@@ -1,5 +1,5 @@
 import { type UserRow, users } from "@/drizzle/schema/accounts";
-import { countAttempt, type Limit } from "@/server/core/rate-limit";
+import { countAttempt } from "@/server/core/rate-limit";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import type { accountEndpoints, SignedIn } from "@/shared/accounts";
@@ -7,13 +7,11 @@ import { emailTaken, wrongLogin } from "@/shared/accounts/credentials";
 import type { Day } from "@/shared/core/days";
 import { brokenRule } from "@/shared/core/refusal";
 import { withCode } from "./codes";
-import { hashNewPassword, passwordMatches } from "./passwords";
+import { hashNewPassword, PASSWORD_FAILURES, passwordMatches } from "./passwords";
 import { endAllSessions, startSession } from "./sessions";
 import { findByEmail, saveUser } from "./users";
 
 type Endpoints = typeof accountEndpoints;
-
-const PASSWORD_FAILURES: Limit = { name: "password-failures", attempts: 10, minutes: 15 };
 
 async function createUser(
   { db, now }: Scope,

@@ -5,7 +5,7 @@ import { says } from "@/shared/core/problems";
 import { brokenRule, conflict, Refusal } from "@/shared/core/refusal";
 import { fullName, userSchema } from "./user";
 
-export type CodePurpose = "signIn" | "newPassword" | "confirmEmail";
+export type CodePurpose = "signIn" | "newPassword" | "confirmEmail" | "reauthenticate";
 
 export const newPassword = z.string().min(10).max(128);
 

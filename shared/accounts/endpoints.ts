@@ -78,4 +78,10 @@ export const accountEndpoints = {
     path: "/me/email/confirm",
     body: z.object({ code }),
   }),
+  requestReauthenticationCode: endpoint({
+    summary: "Mail a code that replaces the password in a sensitive request",
+    method: "POST",
+    path: "/me/code",
+    access: "user",
+  }),
 };

@@ -1,15 +1,15 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { loadSamples } from "@/dev/seed";
-import type { Cast } from "@/dev/seed/cast";
+import type { SeedContext } from "@/dev/seed/context";
 import { languageOf } from "@/shared/core/language";
 import type { App } from "@/tests/e2e/app";
 import { expect, test as browserTest } from "@/tests/e2e/fixtures";
 
 interface Fixtures {
   /** Picks the project's language from two, such as two locale files. */
-  say: <Text>(both: { cs: Text; en: Text }) => Text;
+  selectLanguage: <Text>(both: { cs: Text; en: Text }) => Text;
   /** Saves the whole screen to screens/, and checks it for overflow and with axe. */
-  picture: (name: string, app?: App) => Promise<void>;
+  captureScreen: (name: string, app?: App) => Promise<void>;
 }
 
 /** Runs in the page. */
@@ -30,13 +30,13 @@ function measure() {
   };
 }
 
-export const test = browserTest.extend<Fixtures, { cast: Cast }>({
-  cast: [
+export const test = browserTest.extend<Fixtures, { seed: SeedContext }>({
+  seed: [
     async ({ server }, provide) => provide(await loadSamples(server)),
     { scope: "worker", timeout: 300_000 },
   ],
-  say: ({ locale }, provide) => provide((both) => both[languageOf(locale)]),
-  picture: ({ app }, provide, { project }) =>
+  selectLanguage: ({ locale }, provide) => provide((both) => both[languageOf(locale)]),
+  captureScreen: ({ app }, provide, { project }) =>
     provide(async (name, { page } = app) => {
       await expect(page.getByRole("main", { includeHidden: true })).toBeAttached({ timeout: 90_000 });
       await expect(page.getByRole("progressbar", { name: /^(Loading|Načítáme)$/ })).toHaveCount(0);

@@ -5,8 +5,8 @@ import { addDays, addYears } from "@/shared/core/days";
 
 export const LOGINS = { client: "tereza@opora.example", adviser: "poradce@opora.example" };
 
-/** The invented people of the sample data. Tereza is the test client; the others give the adviser work. */
-export interface Cast {
+/** The sample users. `tereza` is the test client; `martin` and `lucie` create items in the adviser queue. */
+export interface SeedContext {
   stack: Stack;
   tereza: Actor;
   martin: Actor;
@@ -14,14 +14,14 @@ export interface Cast {
   adviser: Actor;
 }
 
-/** Something that happened in the sample past. It goes through the real API on the moved clock. */
-export interface Episode {
+/** API calls that run with the clock set `daysAgo` days before today. */
+export interface SeedStep {
   daysAgo: number;
-  play: (cast: Cast) => Promise<unknown>;
+  run: (cast: SeedContext) => Promise<unknown>;
 }
 
-export async function gatherCast(stack: Stack): Promise<Cast> {
-  async function person(
+export async function createSeedContext(stack: Stack): Promise<SeedContext> {
+  async function createUser(
     email: string,
     fullName: string,
     age: number,
@@ -36,10 +36,14 @@ export async function gatherCast(stack: Stack): Promise<Cast> {
   }
 
   const [tereza, martin, lucie, adviser] = await Promise.all([
-    person(LOGINS.client, "Tereza Veselá", 34, "601 000 101", ["Lipová 14", "Brno", "602 00"]),
-    person("martin@opora.example", "Martin Dvořák", 46, "601 000 102", ["Na Výsluní 8", "Říčany", "251 01"]),
-    person("lucie@opora.example", "Lucie Černá", 28, "601 000 103", ["Sadová 31", "Olomouc", "779 00"]),
-    person(LOGINS.adviser, "Pavel Horák", 41, "601 000 104", ["Klenbová 12", "Brno", "602 00"]).then(
+    createUser(LOGINS.client, "Tereza Veselá", 34, "601 000 101", ["Lipová 14", "Brno", "602 00"]),
+    createUser("martin@opora.example", "Martin Dvořák", 46, "601 000 102", [
+      "Na Výsluní 8",
+      "Říčany",
+      "251 01",
+    ]),
+    createUser("lucie@opora.example", "Lucie Černá", 28, "601 000 103", ["Sadová 31", "Olomouc", "779 00"]),
+    createUser(LOGINS.adviser, "Pavel Horák", 41, "601 000 104", ["Klenbová 12", "Brno", "602 00"]).then(
       stack.makeAdviser,
     ),
   ]);

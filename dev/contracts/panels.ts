@@ -1,0 +1,3 @@
+import type { Panel } from "@/dev/page";
+
+export const contractPanels: Panel[] = [];

@@ -1,0 +1,3 @@
+import type { SeedStep } from "./context";
+
+export const insuranceSeedSteps: SeedStep[] = [];

@@ -1,0 +1,3 @@
+import type { Subject } from "@/server/core/subject";
+
+export const payouts: Subject = { routes: [] };
