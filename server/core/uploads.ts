@@ -14,12 +14,20 @@ function tooLarge(): Refusal {
   return new Refusal(413, "file_too_large", wording, { file: wording });
 }
 
-/** A file is what its bytes say, whatever its name claims. */
-async function judge({ originalname, buffer }: Express.Multer.File): Promise<FileContent> {
+/** React Native percent-encodes `originalName`. */
+function sanitizeFileName(originalName: string): string {
+  return [...unescape(originalName).replace(/\p{Cc}/gu, "")].slice(-200).join("");
+}
+
+function toRawFile({ originalname, buffer }: Express.Multer.File): FileContent {
+  return { name: sanitizeFileName(originalname), mediaType: "application/octet-stream", bytes: buffer };
+}
+
+/** Detects the media type from the content, since the file name and the declared type are untrusted. */
+async function validateDocument({ originalname, buffer }: Express.Multer.File): Promise<FileContent> {
   const type = await fileTypeFromBuffer(buffer);
   if (type && ACCEPTED.includes(type.mime)) {
-    // A phone percent-encodes the name.
-    const name = [...unescape(originalname).replace(/\p{Cc}/gu, "")].slice(-200).join("");
+    const name = sanitizeFileName(originalname);
     return { name: name || `dokument.${type.ext}`, mediaType: type.mime, bytes: buffer };
   }
   const kind = type?.ext.toUpperCase();
@@ -32,7 +40,7 @@ async function judge({ originalname, buffer }: Express.Multer.File): Promise<Fil
 
 /** Reads a multipart request. Its other fields become the request's body. */
 export async function readUploads(
-  { least, most }: NonNullable<Endpoint["files"]>,
+  { least, most, format }: NonNullable<Endpoint["files"]>,
   request: Request,
   response: Response,
 ): Promise<FileContent[]> {
@@ -54,5 +62,5 @@ export async function readUploads(
   if (parts.length < least)
     throw brokenRule("no_file", { cs: "Vyberte soubor.", en: "Choose a file." }, "file");
   if (parts.reduce((total, part) => total + part.size, 0) > MOST_UPLOAD_BYTES) throw tooLarge();
-  return Promise.all(parts.map(judge));
+  return format === "raw" ? parts.map(toRawFile) : Promise.all(parts.map(validateDocument));
 }

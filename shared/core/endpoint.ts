@@ -19,8 +19,11 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** How many files the multipart field `file` takes. `body` is then the form's other fields. */
-  files?: { least: number; most: number };
+  /**
+   * How many files the multipart field `file` takes. `body` is then the form's other fields.
+   * Files must be PDF, JPEG or PNG unless `format` is "raw", where the handler validates the content.
+   */
+  files?: { least: number; most: number; format?: "raw" };
   /** "file" answers with bytes. With no output the answer is 204. */
   output?: z.ZodType | "file";
   /** It creates something, answers 201 and accepts an `Idempotency-Key`. */
