@@ -13,6 +13,8 @@ export interface Format {
   number: (value: number, decimals?: number) => string;
   /** 2 400 Kč · 2,400 CZK */
   money: (czk: number) => string;
+  /** An amount in haléře. It has two decimals unless it is whole koruna: 96,40 Kč · 96.40 CZK */
+  haler: (amountHaler: number) => string;
   /** Round millions are shortened: 150 mil. Kč · 150M CZK */
   shortMoney: (czk: number) => string;
   /** For a chart's axis: 500 tis. · 1.5M */
@@ -70,8 +72,14 @@ function makeFormat(language: Language): Format {
     return Math.abs(value) >= 1e3 ? number(value / 1e3, 1) + units.thousand : number(value);
   }
 
+  function formatHaler(amountHaler: number): string {
+    const czk = amountHaler / 100;
+    return (Number.isInteger(czk) ? number(czk) : twoPlaces.format(czk).replace("-", "−")) + units.czk;
+  }
+
   return {
     number,
+    haler: formatHaler,
     compact,
     money: (czk) => number(czk) + units.czk,
     shortMoney: (czk) => (czk >= 1e6 && czk % 1e4 === 0 ? compact(czk) : number(czk)) + units.czk,

@@ -31,6 +31,11 @@ export function appOn(page: Page, origin: string) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },
     open: (path = "/") => page.goto(origin + path),
+    /** Disconnects once the requests of the current page load have finished. */
+    async goOffline() {
+      await page.waitForLoadState("networkidle");
+      await page.context().setOffline(true);
+    },
     /** Opens a screen with this person already signed in. */
     async openAs({ user, accessToken, refreshToken }: Actor, path = "/") {
       const session = {
