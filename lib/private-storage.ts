@@ -25,6 +25,15 @@ export const privateStorage = {
     return bytes && new TextDecoder().decode(bytes);
   },
 
+  async entries(): Promise<[name: string, value: string][]> {
+    if (!opened) return [];
+    const { prefix } = opened;
+    const keys = await AsyncStorage.getAllKeys();
+    const names = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    const values = await Promise.all(names.map((name) => privateStorage.getItem(name)));
+    return names.flatMap((name, index) => (values[index] ? [[name, values[index]]] : []));
+  },
+
   setItem(name: string, value: string): Promise<void> {
     const owner = opened;
     return inTurn(async () => {

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import type { SignedIn } from "@/shared/accounts";
 import type { Role } from "@/shared/core/endpoint";
-import { forgetCache, restoreCache } from "./cache";
+import { clearCache, restoreCache } from "./cache";
 import { secrets } from "./device/secrets";
 import { newStorageKey, openPrivateStorage, wipePrivateStorage } from "./private-storage";
 
@@ -76,7 +76,7 @@ export async function sendUnsent(): Promise<boolean> {
 /** Leaves nothing of the user on the device. It needs no network. */
 export async function endSession(): Promise<void> {
   useSession.setState({ session: null });
-  forgetCache();
+  clearCache();
   await Promise.all([
     secrets.erase(SECRET_NAME),
     wipePrivateStorage(),
