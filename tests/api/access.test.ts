@@ -2,17 +2,11 @@ import { randomUUID } from "node:crypto";
 import { beforeAll, describe, expect, test } from "vitest";
 import * as z from "zod";
 import type { Actor } from "@/dev/actor";
-import { subjects } from "@/server/subjects";
 import type { Endpoint } from "@/shared/core/endpoint";
-import type { AccessCase } from "./access-case";
+import { findAccessCases, selectEndpoints } from "./all-endpoints";
 import { serverForFile } from "./server";
 
 const server = serverForFile();
-const endpoints = subjects.flatMap(({ routes }) => routes.map(({ endpoint }) => endpoint));
-const accessCases = Object.values<AccessCase[]>(
-  import.meta.glob("./access/*.ts", { eager: true, import: "accessCases" }),
-).flat();
-
 let otherClient: Actor;
 
 beforeAll(async () => {
@@ -28,12 +22,6 @@ function takesRecordId({ params, query, body }: Endpoint) {
   // A pagination cursor is a position in the caller's own list, so it is ignored.
   const serialized = JSON.stringify(jsonSchemas, (key, value) => (key === "cursor" ? undefined : value));
   return serialized.includes('"format":"uuid"');
-}
-
-function selectEndpoints(predicate: (endpoint: Endpoint) => boolean) {
-  return endpoints
-    .filter(predicate)
-    .map((endpoint) => [`${endpoint.method} ${endpoint.path}`, endpoint] as const);
 }
 
 async function fetchStatus({ method, path }: Endpoint, headers = {}) {
@@ -66,7 +54,7 @@ describe("a request for another user's record gets 404", () => {
   );
 
   test.each(recordEndpoints)("%s", async (name, endpoint) => {
-    const cases = accessCases.filter((accessCase) => accessCase.endpoint === endpoint);
+    const cases = findAccessCases(endpoint);
     expect(cases, `tests/api/access/ has no case for ${name}`).not.toHaveLength(0);
 
     for (const { createRequest } of cases) {
