@@ -1,6 +1,10 @@
 import type { ExpoConfig } from "expo/config";
 
 const APP_ID = "cz.opora.app";
+const CAMERA_USAGE = {
+  cs: "Fotoaparát potřebujeme, abyste mohli vyfotit svou smlouvu.",
+  en: "We need the camera so that you can photograph your contract.",
+};
 
 export default {
   name: "Opora",
@@ -14,6 +18,11 @@ export default {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker requires it for the camera below Android 10.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       backgroundColor: "#0B5F7D",
       foregroundImage: "./assets/adaptive-icon.png",
@@ -21,10 +30,19 @@ export default {
     },
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: "#0B5F7D" },
+  locales: {
+    cs: { ios: { NSCameraUsageDescription: CAMERA_USAGE.cs } },
+    en: { ios: { NSCameraUsageDescription: CAMERA_USAGE.en } },
+  },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-font",
     "expo-mail-composer",
+    [
+      "expo-image-picker",
+      { cameraPermission: CAMERA_USAGE.en, photosPermission: false, microphonePermission: false },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#08708F" }],
     ["expo-localization", { supportedLocales: ["cs", "en"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
