@@ -1,10 +1,11 @@
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
-import { Circle, Line, Svg, Text as SvgText } from "react-native-svg";
+import { Circle, Svg } from "react-native-svg";
 import { usePalette } from "@/hooks/use-palette";
 import { useWidth } from "@/hooks/use-width";
+import { AxisLabel, getAxisWidth, GridLine } from "./axis";
 import { LegendItem } from "./legend";
-import { roundTicks } from "./ticks";
+import { getRoundTicks } from "./ticks";
 import { VictoryArea, VictoryLine } from "./victory";
 
 export interface Series {
@@ -20,19 +21,17 @@ export interface Series {
 
 interface LineChartProps {
   series: Series[];
-  /** What the chart shows, in a sentence, for someone who cannot see it. */
+  /** The accessible description. */
   summary: string;
   xLabels: { x: number; label: string }[];
-  /** Without it the chart has no grid and no scale. */
+  /** Without it the chart has no grid and no y-axis. */
   yLabel?: (value: number) => string;
   /** By default from zero to the highest point. */
-  yRange?: [least: number, most: number];
+  yRange?: [min: number, max: number];
   height?: number;
   legend?: boolean;
   onHero?: boolean;
 }
-
-const LABEL = { fontSize: 11, fontFamily: "Inter_400Regular" };
 
 export function LineChart({
   series,
@@ -46,38 +45,34 @@ export function LineChart({
 }: LineChartProps): ReactNode {
   const palette = usePalette();
   const [width, onLayout] = useWidth();
-  const ink = onHero ? palette["on-hero"] : palette.muted;
+  const labelColor = onHero ? palette["on-hero"] : palette.muted;
   const lines = series.map((line) => ({
     ...line,
-    color: line.color ?? (onHero || line.dashed ? ink : palette.primary),
+    color: line.color ?? (onHero || line.dashed ? labelColor : palette.primary),
   }));
 
   const points = series.flatMap((line) => line.points);
-  const [xs, ys] = [[...points, ...xLabels].map(({ x }) => x), points.map(({ y }) => y)];
-  const ticks = roundTicks(...(yRange ?? [Math.min(0, ...ys), Math.max(0, ...ys)]));
-  const [low, high] = yRange ?? [Math.min(...ticks), Math.max(...ticks)];
-  const last = Math.max(...xs);
-  const first = Math.min(...xs) === last ? last - 1 : Math.min(...xs);
-  const scale = yLabel
-    ? ticks.filter((tick) => tick >= low && tick <= high).map((tick) => ({ tick, label: yLabel(tick) }))
+  const xValues = [...points, ...xLabels].map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const ticks = getRoundTicks(...(yRange ?? [Math.min(0, ...yValues), Math.max(0, ...yValues)]));
+  const [minY, maxY] = yRange ?? [Math.min(...ticks), Math.max(...ticks)];
+  const maxX = Math.max(...xValues);
+  const minX = Math.min(...xValues) === maxX ? maxX - 1 : Math.min(...xValues);
+  const gridLines = yLabel
+    ? ticks.filter((tick) => tick >= minY && tick <= maxY).map((tick) => ({ tick, label: yLabel(tick) }))
     : [];
 
-  const padding = {
-    top: 8,
-    right: 6,
-    bottom: 22,
-    left: Math.max(2, ...scale.map(({ label }) => label.length * 6.2 + 10)),
-  };
-  const across = (x: number): number =>
-    padding.left + ((x - first) / (last - first)) * (width - padding.left - padding.right);
-  const down = (y: number): number =>
-    padding.top + ((high - y) / (high - low)) * (height - padding.top - padding.bottom);
+  const padding = { top: 8, right: 6, bottom: 22, left: getAxisWidth(gridLines.map(({ label }) => label)) };
+  const scaleX = (x: number): number =>
+    padding.left + ((x - minX) / (maxX - minX)) * (width - padding.left - padding.right);
+  const scaleY = (y: number): number =>
+    padding.top + ((maxY - y) / (maxY - minY)) * (height - padding.top - padding.bottom);
   const frame = {
     standalone: false,
     width,
     height,
     padding,
-    domain: { x: [first, last] as [number, number], y: [low, high] as [number, number] },
+    domain: { x: [minX, maxX] as [number, number], y: [minY, maxY] as [number, number] },
   };
 
   return (
@@ -85,34 +80,28 @@ export function LineChart({
       <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
         {width > 0 && points.length > 0 && (
           <Svg width={width} height={height} aria-hidden>
-            {scale.map(({ tick, label }) => (
-              <Fragment key={tick}>
-                <Line
-                  x1={padding.left}
-                  x2={across(last)}
-                  y1={down(tick)}
-                  y2={down(tick)}
-                  stroke={palette.border}
-                />
-                <SvgText x={0} y={down(tick) + 4} fill={ink} {...LABEL}>
-                  {label}
-                </SvgText>
-              </Fragment>
+            {gridLines.map(({ tick, label }) => (
+              <GridLine
+                key={tick}
+                left={padding.left}
+                right={scaleX(maxX)}
+                y={scaleY(tick)}
+                label={label}
+                color={labelColor}
+              />
             ))}
             {xLabels.map(({ x, label }) => (
-              <SvgText
+              <AxisLabel
                 key={x}
-                x={across(x)}
+                x={scaleX(x)}
                 y={height - 4}
-                fill={ink}
-                textAnchor={x === first ? "start" : x === last ? "end" : "middle"}
-                {...LABEL}
-              >
-                {label}
-              </SvgText>
+                anchor={x === minX ? "start" : x === maxX ? "end" : "middle"}
+                label={label}
+                color={labelColor}
+              />
             ))}
             {lines.map(({ label, points: data, color, filled, dashed, dot }) => {
-              const end = data.at(-1);
+              const lastPoint = data.at(-1);
               const stroke = {
                 stroke: color,
                 strokeWidth: dashed ? 2 : 2.5,
@@ -129,8 +118,8 @@ export function LineChart({
                       style={{ data: { ...stroke, fill: filled ? color : "none", fillOpacity: 0.16 } }}
                     />
                   )}
-                  {end && (dot || data.length === 1) && (
-                    <Circle cx={across(end.x)} cy={down(end.y)} r={4.5} fill={color} />
+                  {lastPoint && (dot || data.length === 1) && (
+                    <Circle cx={scaleX(lastPoint.x)} cy={scaleY(lastPoint.y)} r={4.5} fill={color} />
                   )}
                 </Fragment>
               );

@@ -1,0 +1,1 @@
+export { LessonTool } from "./lesson-tool";
