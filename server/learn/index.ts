@@ -1,3 +1,1 @@
-import type { Subject } from "@/server/core/subject";
-
-export const learn: Subject = { routes: [] };
+export { learn } from "./routes";

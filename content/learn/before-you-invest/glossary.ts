@@ -1,0 +1,3 @@
+import type { TermSource } from "@/content/learn/types";
+
+export const glossary: TermSource[] = [];

@@ -1,0 +1,57 @@
+import type { Language } from "@/shared/core/language";
+import type { Course } from "@/shared/learn/endpoints";
+import {
+  ACTIVITY_KINDS,
+  chapterSchema,
+  type Lesson,
+  type LessonContent,
+  lessonContentSchema,
+  termSchema,
+} from "@/shared/learn/lesson";
+import { getLessonBody } from "@/shared/learn/lesson-body";
+import { countWords } from "@/shared/learn/lesson-text";
+import { SOURCES, TOOL_REFERENCE } from "./figures";
+import { listFigureSources, localizeContent } from "./localize";
+import type { ChapterSource, LessonSource } from "./types";
+
+const WORDS_PER_MINUTE: Record<Language, number> = { cs: 180, en: 215 };
+const MINUTES_PER_INTERACTION = 1 / 3;
+
+function estimateMinutes({ cards, quiz }: LessonContent, language: Language): number {
+  const readingMinutes = countWords(getLessonBody(cards)) / WORDS_PER_MINUTE[language];
+  // Every lesson has one activity besides its questions.
+  return Math.round(readingMinutes + (quiz.length + 1) * MINUTES_PER_INTERACTION);
+}
+
+function buildLesson(source: LessonSource, language: Language): Omit<Lesson, "order" | "chapterId"> {
+  const cards = source.cards.map((card) => ({
+    ...card,
+    sourceIds: [...new Set([...(card.sourceIds ?? []), ...listFigureSources(card)])],
+  }));
+  const content = lessonContentSchema.parse(localizeContent({ ...source, cards }, language, source.values));
+  const activity = ACTIVITY_KINDS.find((kind) => cards.some((card) => card.kind === kind));
+  if (!activity) throw new Error(`Lesson "${source.id}" has no card of kind ${ACTIVITY_KINDS.join(", ")}`);
+  return {
+    ...content,
+    activity,
+    minutes: estimateMinutes(content, language),
+    stepCount: content.cards.length + content.quiz.length,
+    sourceIds: [...new Set([...cards.flatMap((card) => card.sourceIds), ...listFigureSources(source)])],
+  };
+}
+
+export function buildCourse(chapters: ChapterSource[], language: Language): Course {
+  return {
+    chapters: chapters.map(({ id, title }) => chapterSchema.parse(localizeContent({ id, title }, language))),
+    lessons: chapters
+      .flatMap(({ id, lessons }) =>
+        lessons.map((source) => ({ ...buildLesson(source, language), chapterId: id })),
+      )
+      .map((lesson, index) => ({ ...lesson, order: index + 1 })),
+    terms: chapters
+      .flatMap(({ glossary }) => glossary.map((term) => termSchema.parse(localizeContent(term, language))))
+      .sort((left, right) => left.name.localeCompare(right.name, language)),
+    sources: Object.entries(SOURCES).map(([id, { name, asOf }]) => ({ id, name: name[language], asOf })),
+    toolReference: TOOL_REFERENCE,
+  };
+}

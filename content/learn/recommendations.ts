@@ -1,0 +1,62 @@
+import { leftEachMonth, otherDebt, reserveTarget, RETIREMENT_AGE } from "@/shared/health";
+import type { RecommendationRule } from "@/shared/learn/recommendation";
+
+const IDLE_SAVINGS_MONTHS = 12;
+const RETIREMENT_PLANNING_AGE = 40;
+
+export const recommendationRules: RecommendationRule[] = [
+  {
+    lessonId: "reserve-first",
+    area: "reserve",
+    isRelevant: (profile) => profile.savings < reserveTarget(profile),
+    getReason: (profile, { money }) => ({
+      cs: `Do tříměsíční rezervy vám chybí ${money(reserveTarget(profile) - profile.savings)}.`,
+      en: `You are ${money(reserveTarget(profile) - profile.savings)} short of a three-month reserve.`,
+    }),
+  },
+  {
+    lessonId: "expensive-debt",
+    area: "debt",
+    isRelevant: (profile) => otherDebt(profile) > 0,
+    getReason: (profile, { money }) => ({
+      cs: `Mimo hypotéku dlužíte ${money(otherDebt(profile))}. Splátka může vynést víc než investice.`,
+      en: `You owe ${money(otherDebt(profile))} outside a mortgage. Repaying it may earn more than investing.`,
+    }),
+  },
+  {
+    lessonId: "risk-capacity",
+    area: "incomeProtection",
+    isRelevant: ({ dependants }, areaScore) => dependants > 0 && areaScore < 100,
+    getReason: () => ({
+      cs: "Na vašem příjmu závisejí další lidé, a to mění, kolik rizika unesete.",
+      en: "Other people depend on your income, which changes how much risk you can bear.",
+    }),
+  },
+  {
+    lessonId: "inflation",
+    area: "reserve",
+    isRelevant: ({ savings, monthlyExpenses }) => savings > IDLE_SAVINGS_MONTHS * monthlyExpenses,
+    getReason: ({ savings }, { money }) => ({
+      cs: `Máte naspořeno ${money(savings)}, víc než na rok života. Podívejte se, co s tím dělá inflace.`,
+      en: `You have saved ${money(savings)}, more than a year’s expenses. See what inflation does to it.`,
+    }),
+  },
+  {
+    lessonId: "compounding",
+    area: "savings",
+    isRelevant: (profile) => leftEachMonth(profile) > 0,
+    getReason: (profile, { money }) => ({
+      cs: `Měsíčně vám zbývá ${money(leftEachMonth(profile))}. Podívejte se, co i z části udělá čas.`,
+      en: `You have ${money(leftEachMonth(profile))} left each month. See what time does with even part of it.`,
+    }),
+  },
+  {
+    lessonId: "pension-savings",
+    area: "savings",
+    isRelevant: ({ age }) => age >= RETIREMENT_PLANNING_AGE && age < RETIREMENT_AGE,
+    getReason: () => ({
+      cs: "Penze se blíží a na spoření na ni vám přispěje stát.",
+      en: "Retirement is getting closer, and the state tops up what you save for it.",
+    }),
+  },
+];

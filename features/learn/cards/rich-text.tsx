@@ -1,0 +1,47 @@
+import { createContext, type ReactNode, use } from "react";
+import { type TextStyle, View } from "react-native";
+import { Text } from "@/components/ui";
+import { parseSpans, type TextSpan } from "@/shared/learn/lesson-text";
+
+/** Receives the id of a tapped glossary term. */
+export const TermPressContext = createContext<((termId: string) => void) | undefined>(undefined);
+
+const TERM_STYLE: TextStyle = { textDecorationLine: "underline", textDecorationStyle: "dotted" };
+
+function Span({ text, isBold, termId }: TextSpan): ReactNode {
+  const onTermPress = use(TermPressContext);
+  if (termId) {
+    return (
+      <Text
+        variant="reading"
+        color="primary"
+        role="link"
+        style={TERM_STYLE}
+        onPress={() => onTermPress?.(termId)}
+      >
+        {text}
+      </Text>
+    );
+  }
+  return isBold ? (
+    <Text variant="reading" strong>
+      {text}
+    </Text>
+  ) : (
+    text
+  );
+}
+
+export function RichText({ text }: { text: string }): ReactNode {
+  return (
+    <View className="shrink gap-3">
+      {text.split("\n\n").map((paragraph) => (
+        <Text key={paragraph} variant="reading">
+          {parseSpans(paragraph).map((span, index) => (
+            <Span key={index} {...span} />
+          ))}
+        </Text>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { Card, Figure, Slider, Stats, Text } from "@/components/ui";
+import { useText } from "@/features/learn/text";
+import { useFormat } from "@/hooks/use-language";
+import type { QuestionOfKind } from "@/shared/learn/questions";
+import { formatQuantity } from "@/shared/learn/visuals";
+import type { QuestionInputProps } from "./input-props";
+
+export function EstimateInput({
+  question,
+  response,
+  onChange,
+  isRevealed,
+}: QuestionInputProps<QuestionOfKind<"estimate">>): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const { min, max, step, answer, tolerance } = question;
+  const [estimate] = response;
+  const formatValue = (value: number): string => formatQuantity(format, value, question.unit);
+
+  if (isRevealed) {
+    return (
+      <Card>
+        <Text variant="detail" color="muted" className="-mb-2">
+          {t("quiz.correctAnswer")}
+        </Text>
+        <Figure value={formatValue(answer)} color="success" />
+        {estimate !== undefined && (
+          <Stats
+            items={[
+              { label: t("quiz.yourEstimate"), value: formatValue(estimate) },
+              { label: t("quiz.tolerance"), value: `± ${formatValue(tolerance)}` },
+            ]}
+          />
+        )}
+        <Text>{question.explanation}</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Figure value={estimate === undefined ? "?" : formatValue(estimate)} color="primary" />
+      <Slider
+        label={t("quiz.yourEstimate")}
+        value={estimate ?? min}
+        shown={formatValue(estimate ?? min)}
+        min={min}
+        max={max}
+        step={step}
+        onChange={(value) => onChange([value])}
+      />
+    </Card>
+  );
+}
