@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { bigint, date, index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { bigint, boolean, date, index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId } from "@/drizzle/columns";
 import type { Wording } from "@/shared/core/language";
 import type { WorkStatus } from "@/shared/queue";
@@ -18,6 +18,11 @@ export const workItems = pgTable(
     dueOn: date().notNull(),
     status: text().$type<WorkStatus>().notNull().default("open"),
     adviserId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** The number to call about this item, in place of the account's. */
+    phone: text(),
+    parkedUntil: date(),
+    hasUpdate: boolean().notNull().default(false),
+    finishedAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [
@@ -26,9 +31,28 @@ export const workItems = pgTable(
     index()
       .on(table.dueOn, table.position)
       .where(sql`status <> 'done'`),
+    index()
+      .on(table.finishedAt, table.position)
+      .where(sql`status = 'done'`),
+    index().on(table.adviserId, table.status),
   ],
 );
 export type WorkRow = typeof workItems.$inferSelect;
+
+/** Visible to advisers only. */
+export const workNotes = pgTable(
+  "work_notes",
+  {
+    id: primaryId(),
+    workItemId: uuid()
+      .notNull()
+      .references(() => workItems.id, { onDelete: "cascade" }),
+    adviserId: uuid().references(() => users.id, { onDelete: "set null" }),
+    text: text().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.workItemId), index().on(table.adviserId)],
+);
 
 /** Each time an adviser reads a client's data. It has no foreign keys, so that it outlives both accounts. */
 export const clientReads = pgTable("client_reads", {

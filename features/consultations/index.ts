@@ -1,1 +1,3 @@
-export const consultationWork = {};
+export { AdviserActions, openConsultationForm } from "./adviser-actions";
+export { ClientFinancesCard } from "./client-finances";
+export { consultationWork } from "./consultation-work";

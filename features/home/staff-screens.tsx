@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { consultationWork } from "@/features/consultations";
+import { ClientFinancesCard, consultationWork } from "@/features/consultations";
 import { contractWork } from "@/features/contracts";
 import { insuranceWork } from "@/features/insurance";
 import { investWork } from "@/features/invest";
@@ -17,10 +17,10 @@ const KINDS: WorkKinds = {
 };
 
 export function StaffScreen(): ReactNode {
-  return <DeskScreen kinds={KINDS} />;
+  return <DeskScreen kinds={KINDS} ClientFinances={ClientFinancesCard} />;
 }
 
 export function StaffItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ItemScreen id={id} kinds={KINDS} />;
+  return <ItemScreen id={id} kinds={KINDS} ClientFinances={ClientFinancesCard} />;
 }

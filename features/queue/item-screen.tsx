@@ -1,106 +1,118 @@
 import { useQuery } from "@tanstack/react-query";
-import { openURL } from "expo-linking";
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import {
-  Avatar,
-  Badge,
-  Button,
-  IconButton,
-  ListCard,
-  Loaded,
-  Row,
-  Screen,
-  type ScreenProps,
-  Text,
-} from "@/components/ui";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { Button, Chips, NotLoaded, Screen, type ScreenProps, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { apiQuery } from "@/lib/api/queries";
 import { request } from "@/lib/api/request";
-import { formatPhone } from "@/shared/core/contact-fields";
 import { type OpenedItem, queueEndpoints } from "@/shared/queue/endpoints";
+import { ItemDetails } from "./item-details";
 import { useText } from "./text";
-import { useHeld, WorkBadges } from "./work-badges";
-import type { WorkKinds } from "./work-kind";
+import { useHeld } from "./work-badges";
+import type { DeskExtensions } from "./work-kind";
 
-function ClientCard({
-  fullName,
-  email,
-  emailConfirmed,
-  phone,
-}: NonNullable<OpenedItem["client"]>): ReactNode {
-  const t = useText();
-  const call = phone && (
-    <IconButton
-      icon="call"
-      color="primary"
-      className="bg-primary-soft"
-      label={t("call", { phone: formatPhone(phone) })}
-      onPress={() => void openURL(`tel:${phone}`)}
-    />
-  );
+const POLL_INTERVAL_MS = 10_000;
+const HIDDEN = { display: "none" } as const;
+
+interface ItemLayoutProps extends DeskExtensions {
+  /** Shows the details beside the panel. Without it, each has a tab. */
+  hasSidebar?: boolean;
+}
+
+function ScrollColumn({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ListCard>
-      <Row
-        leading={<Avatar name={fullName || email} />}
-        title={fullName || email}
-        detail={email}
-        trailing={call}
-      >
-        {phone ? (
-          <Text variant="detail" color="muted">
-            {formatPhone(phone)}
-          </Text>
-        ) : null}
-        {!emailConfirmed && <Badge tone="warning" label={t("unconfirmed")} className="mt-1" />}
-      </Row>
-    </ListCard>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow gap-3.5 px-4 pb-6 pt-3"
+    >
+      {children}
+    </ScrollView>
   );
 }
 
-export function ItemScreen({
-  id,
-  kinds,
-  ...frame
-}: { id: string; kinds: WorkKinds } & Pick<ScreenProps, "kind" | "onBack">): ReactNode {
+/** Both tabs stay mounted, so that switching between them loses no typed text. */
+function ItemContent({ item, hasSidebar, ...extensions }: ItemLayoutProps & { item: OpenedItem }): ReactNode {
+  const t = useText();
+  const held = useHeld(item);
+  const [tab, setTab] = useState("panel");
+  const kind = extensions.kinds[item.kind];
+  const panel = kind && <kind.Panel item={item} held={held} />;
+  const noteCount = item.notes.length;
+  return (
+    <>
+      {!hasSidebar && (
+        <View className="px-4 pb-2.5">
+          <Chips
+            options={[
+              { value: "panel", label: t(kind?.isChat ? "tabs.chat" : "tabs.request") },
+              {
+                value: "details",
+                label: noteCount > 0 ? t("tabs.notes", { count: noteCount }) : t("tabs.details"),
+              },
+            ]}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      )}
+      <View className="flex-1 flex-row border-t border-border">
+        <View className="flex-1" style={!hasSidebar && tab !== "panel" && HIDDEN}>
+          {kind?.isChat ? panel : <ScrollColumn>{panel}</ScrollColumn>}
+        </View>
+        <View
+          className={hasSidebar ? "w-[320px] border-l border-border" : "flex-1"}
+          style={!hasSidebar && tab !== "details" && HIDDEN}
+        >
+          <ScrollColumn>
+            <ItemDetails item={item} held={held} {...extensions} />
+          </ScrollColumn>
+        </View>
+      </View>
+    </>
+  );
+}
+
+function ItemTitle({ item }: { item: OpenedItem }): ReactNode {
+  return (
+    <>
+      <Text role="heading" strong numberOfLines={2}>
+        {item.title}
+      </Text>
+      {item.clientName && (
+        <Text variant="detail" color="muted" numberOfLines={1}>
+          {item.clientName}
+        </Text>
+      )}
+    </>
+  );
+}
+
+type ItemScreenProps = ItemLayoutProps & Pick<ScreenProps, "kind" | "onBack"> & { id: string };
+
+export function ItemScreen({ id, kind, onBack, ...layout }: ItemScreenProps): ReactNode {
   const t = useText();
   const input = { params: { id } };
-  const query = useQuery(apiQuery(queueEndpoints.open, input));
-  const held = useHeld(query.data);
+  const query = useQuery({
+    ...apiQuery(queueEndpoints.open, input),
+    refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
+  });
   const claim = useAction(() => request(queueEndpoints.claim, input));
-  const release = useAction(() => request(queueEndpoints.release, input));
-  const Panel = kinds[query.data?.kind ?? ""]?.Panel;
+  const item = query.data;
   return (
     <Screen
-      {...frame}
-      title={t("item")}
+      kind={kind}
+      onBack={onBack}
+      title={item ? <ItemTitle item={item} /> : t("item")}
+      scrolls={!item}
       footer={
-        query.data?.status === "open" && (
+        item?.status === "open" && (
           <Button needsNetwork label={t("claim")} busy={claim.busy} onPress={claim.run} />
         )
       }
     >
-      <Loaded query={query}>
-        {(item) => (
-          <>
-            <View className="gap-1">
-              <Text variant="title">{item.title}</Text>
-              <WorkBadges item={item} />
-            </View>
-            {item.client && <ClientCard {...item.client} />}
-            {Panel && <Panel item={item} held={held} />}
-            {held && (
-              <Button
-                needsNetwork
-                variant="plain"
-                label={t("release")}
-                busy={release.busy}
-                onPress={release.run}
-              />
-            )}
-          </>
-        )}
-      </Loaded>
+      {item ? <ItemContent item={item} {...layout} /> : <NotLoaded query={query} />}
     </Screen>
   );
 }

@@ -3,26 +3,42 @@ import { View } from "react-native";
 import { Badge } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useSession } from "@/lib/session";
+import { pragueDay } from "@/shared/core/days";
 import { isHeldBy, type WorkItem } from "@/shared/queue/work-item";
 import { useText } from "./text";
-
-const DUE_TONES = { overdue: "error", today: "warning", later: "muted" } as const;
 
 export function useHeld(item: WorkItem | undefined): boolean {
   return useSession(({ session }) => Boolean(item && session && isHeldBy(item, session.userId)));
 }
 
-export function WorkBadges({ item }: { item: WorkItem }): ReactNode {
+function DateBadge({ item: { finishedAt, parkedUntil, dueOn } }: { item: WorkItem }): ReactNode {
   const t = useText();
   const today = useToday();
-  const held = useHeld(item);
-  if (item.status === "done") return <Badge tone="success" icon="check" label={t("status.done")} />;
-  const due = item.dueOn < today ? "overdue" : item.dueOn === today ? "today" : "later";
-  const status = held ? "mine" : item.adviserName ? "taken" : "open";
+  if (finishedAt)
+    return (
+      <Badge tone="success" icon="check" label={t("status.done", { day: pragueDay(new Date(finishedAt)) })} />
+    );
+  if (parkedUntil)
+    return <Badge tone="muted" icon="snooze" label={t("status.parked", { day: parkedUntil })} />;
+  if (dueOn < today) return <Badge tone="error" icon="schedule" label={t("due.overdue", { day: dueOn })} />;
+  if (dueOn === today) return <Badge tone="warning" icon="schedule" label={t("due.today")} />;
+  return <Badge tone="muted" icon="schedule" label={t("due.later", { day: dueOn })} />;
+}
+
+function AssigneeBadge({ item }: { item: WorkItem }): ReactNode {
+  const t = useText();
+  if (useHeld(item)) return <Badge icon="person" label={t("status.mine")} />;
+  if (item.adviserName) return <Badge tone="muted" icon="person" label={item.adviserName} />;
+  return item.status === "open" && <Badge tone="muted" label={t("status.open")} />;
+}
+
+export function WorkBadges({ item }: { item: WorkItem }): ReactNode {
+  const t = useText();
   return (
-    <View className="mt-1 flex-row flex-wrap gap-1.5">
-      <Badge tone={DUE_TONES[due]} icon="schedule" label={t(`due.${due}`, { day: item.dueOn })} />
-      <Badge tone={held ? "primary" : "muted"} label={t(`status.${status}`, { name: item.adviserName })} />
+    <View className="flex-row flex-wrap gap-1.5">
+      <DateBadge item={item} />
+      <AssigneeBadge item={item} />
+      {item.hasUpdate && <Badge tone="success" icon="mark-chat-unread" label={t("status.updated")} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import type { IconName } from "@/components/ui";
+import type { Wording } from "@/shared/core/language";
 import type { OpenedItem } from "@/shared/queue/endpoints";
 
 export interface WorkPanelProps {
@@ -11,8 +12,18 @@ export interface WorkPanelProps {
 /** How a later subject shows its kind of work. The queue knows none of them. */
 export interface WorkKind {
   icon: IconName;
-  /** Stands under the client's details, in the item's scrolling screen. */
+  /** A short plural that names the kind's filter. */
+  label?: Wording;
+  /** The main content of the item's screen. */
   Panel: ComponentType<WorkPanelProps>;
+  /** `Panel` is a chat with the client. It fills the available height and scrolls by itself. */
+  isChat?: boolean;
 }
 
 export type WorkKinds = Record<string, WorkKind>;
+
+/** The components that later subjects hand to the desk. */
+export interface DeskExtensions {
+  kinds: WorkKinds;
+  ClientFinances: ComponentType<{ itemId: string }>;
+}

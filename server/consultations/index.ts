@@ -1,4 +1,2 @@
-import type { Subject } from "@/server/core/subject";
-
-export const consultations: Subject = { routes: [] };
-export const consultationActions = {};
+export { consultationActions } from "./adviser-actions";
+export { consultations } from "./routes";

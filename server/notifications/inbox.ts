@@ -1,15 +1,17 @@
-import { and, desc, eq, gt, isNull, lte, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, lte, type SQL, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 import { notifications } from "@/drizzle/schema/notifications";
 import { prepared } from "@/server/core/database";
 import type { Call } from "@/server/core/route";
+import type { Scope } from "@/server/core/services";
 import { PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
+import { notFound } from "@/shared/core/refusal";
 import type { Inbox, notificationEndpoints } from "@/shared/notifications";
 
 type Endpoints = typeof notificationEndpoints;
 
 /** iOS keeps at most 64 scheduled notifications. */
-const MOST_UPCOMING = 50;
+const MAX_UPCOMING_COUNT = 50;
 
 const inboxQuery = prepared((db) => {
   const { id, topic, path, showOn, position } = notifications;
@@ -41,7 +43,7 @@ const inboxQuery = prepared((db) => {
       .from(notifications)
       .where(and(isOwn, gt(showOn, today)))
       .orderBy(showOn)
-      .limit(MOST_UPCOMING),
+      .limit(MAX_UPCOMING_COUNT),
   ).prepare("inbox");
 });
 
@@ -62,14 +64,26 @@ export async function readInbox({
   return { ...pageOf(due, (last) => last.id), upcoming: rows.filter((row) => row.showOn > today) };
 }
 
-export async function markRead({ db, user, body, now, today }: Call<Endpoints["markRead"]>): Promise<void> {
-  const isUnread = and(
-    eq(notifications.userId, user.id),
-    isNull(notifications.readAt),
-    lte(notifications.showOn, today),
-  );
-  await db
+/** Marks the due notifications of `userId` that match `filter` as read, and returns their ids. */
+function setReadAt({ db, now, today }: Scope, userId: string, filter: SQL): Promise<{ id: string }[]> {
+  return db
     .update(notifications)
-    .set({ readAt: now })
-    .where(and(isUnread, body.id ? eq(notifications.id, body.id) : undefined));
+    .set({ readAt: sql`coalesce(${notifications.readAt}, ${now})` })
+    .where(and(eq(notifications.userId, userId), lte(notifications.showOn, today), filter))
+    .returning({ id: notifications.id });
+}
+
+export async function markNotificationsRead(call: Call<Endpoints["markRead"]>): Promise<void> {
+  const { id } = call.body;
+  const rows = await setReadAt(
+    call,
+    call.user.id,
+    id ? eq(notifications.id, id) : isNull(notifications.readAt),
+  );
+  if (id && rows.length === 0) throw notFound();
+}
+
+/** Marks the notifications that open `path` as read, once the user has seen that screen. */
+export async function markPathRead(scope: Scope, userId: string, path: string): Promise<void> {
+  await setReadAt(scope, userId, eq(notifications.path, path));
 }

@@ -1,2 +1,3 @@
-export { dropReminders, type Notice, notify, notifyAll } from "./notify";
+export { markPathRead } from "./inbox";
+export { dropReminders, mailNotice, type Notice, notify, notifyAll } from "./notify";
 export { notifications } from "./routes";

@@ -1,6 +1,7 @@
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import { notifications } from "@/drizzle/schema/notifications";
 import { mailUser } from "@/server/accounts";
+import { buildInsert } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
 import type { Day } from "@/shared/core/days";
 import type { Wording } from "@/shared/core/language";
@@ -25,26 +26,18 @@ const CLOSING: Wording = {
   en: "The details are in the app.\n\nOpora",
 };
 
-/** Tells many users in few queries. Returns how many of the notices were new. */
+/** Inserts `notices` in one statement. Returns the number that were new. */
 export async function notifyAll({ db, today }: Scope, notices: Notice[]): Promise<number> {
+  if (notices.length === 0) return 0;
   const rows = notices.map(({ showOn = today, ...notice }) => ({
     ...notice,
     showOn: showOn > today ? showOn : today,
   }));
-  let added = 0;
-  for (let from = 0; from < rows.length; from += 1000) {
-    const { rowCount } = await db
-      .insert(notifications)
-      .values(rows.slice(from, from + 1000))
-      .onConflictDoNothing();
-    added += rowCount ?? 0;
-  }
-  return added;
+  const { rowCount } = await db.execute(sql`${buildInsert(notifications, rows)} on conflict do nothing`);
+  return rowCount ?? 0;
 }
 
-/** With `mail`, it is also mailed at once, since no push service reaches a closed app. */
-export async function notify(scope: Scope, notice: Notice, { mail = false } = {}): Promise<void> {
-  if (!(await notifyAll(scope, [notice])) || !mail) return;
+export async function mailNotice(scope: Scope, notice: Notice): Promise<void> {
   await mailUser(
     scope,
     notice.userId,
@@ -54,6 +47,12 @@ export async function notify(scope: Scope, notice: Notice, { mail = false } = {}
     }),
     { thread: notice.path },
   );
+}
+
+/** With `mail`, a new notice is also mailed at once, since no push service reaches a closed app. */
+export async function notify(scope: Scope, notice: Notice, { mail = false } = {}): Promise<void> {
+  const isNew = (await notifyAll(scope, [notice])) > 0;
+  if (isNew && mail) await mailNotice(scope, notice);
 }
 
 /** Drops the reminders for one screen whose day has not come, when their date moves or their record goes. */

@@ -10,23 +10,22 @@ import { requireHeld } from "@/shared/queue/work-item";
 export type WorkCall = Scope & { user: Caller; params: { id: string } };
 
 /** Nobody handles their own item. */
-export function notOwn(adviserId: string): SQL {
+export function excludeOwnItems(adviserId: string): SQL {
   return sql`${workItems.clientId} is distinct from ${adviserId}`;
 }
 
-/** A finished item stays open only to the adviser who handled it. */
-export function isCalledFor({ user, params }: WorkCall, kind?: string): SQL | undefined {
+/** Matches the item `params.id`, unless the caller is its client or it is not of `kind`. */
+export function matchRequestedItem({ user, params }: WorkCall, kind?: string): SQL | undefined {
   return and(
     eq(workItems.id, params.id),
-    notOwn(user.id),
-    sql`(${workItems.status} <> 'done' or ${workItems.adviserId} = ${user.id})`,
+    excludeOwnItems(user.id),
     kind ? eq(workItems.kind, kind) : undefined,
   );
 }
 
 /** The only way for an adviser to read a client's data. Each read is logged. */
 export async function readWork(call: WorkCall, kind?: string): Promise<WorkRow> {
-  const item = found((await call.db.select().from(workItems).where(isCalledFor(call, kind)))[0]);
+  const item = found((await call.db.select().from(workItems).where(matchRequestedItem(call, kind)))[0]);
   if (item.clientId) {
     await call.db
       .insert(clientReads)
@@ -36,7 +35,7 @@ export async function readWork(call: WorkCall, kind?: string): Promise<WorkRow> 
 }
 
 export async function lockWork(call: WorkCall): Promise<WorkRow> {
-  return found((await call.db.select().from(workItems).where(isCalledFor(call)).for("update"))[0]);
+  return found((await call.db.select().from(workItems).where(matchRequestedItem(call)).for("update"))[0]);
 }
 
 /**

@@ -1,83 +1,69 @@
-import { and, eq, type SQL, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
-import { users } from "@/drizzle/schema/accounts";
-import { workItems } from "@/drizzle/schema/queue";
+import { and, eq } from "drizzle-orm";
+import { workItems, type WorkRow } from "@/drizzle/schema/queue";
 import { loadUser } from "@/server/accounts";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
-import { type List, PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
-import type { Language } from "@/shared/core/language";
-import { found } from "@/shared/core/refusal";
 import type { OpenedItem, queueEndpoints } from "@/shared/queue/endpoints";
-import { requireClaimable, requireHeld, type WorkItem } from "@/shared/queue/work-item";
-import { isCalledFor, lockWork, notOwn, readWork, type WorkCall } from "./access";
+import {
+  assertParkDateIsValid,
+  requireClaimable,
+  requireHeld,
+  type WorkItem,
+} from "@/shared/queue/work-item";
+import { lockWork, matchRequestedItem, readWork } from "./access";
+import { getItem, type ItemCall } from "./find-items";
+import { addNote, listNotes } from "./notes";
+import type { WorkActions } from "./work-actions";
 
-export type ItemCall = WorkCall & { language: Language };
+const RELEASED = { status: "open", adviserId: null, parkedUntil: null } as const;
 
-const clients = alias(users, "clients");
-const advisers = alias(users, "advisers");
-
-async function findItems(
-  { db, language }: Scope & { language: Language },
-  where: SQL | undefined,
-): Promise<WorkItem[]> {
-  const { id, kind, recordId, title, dueOn, status, adviserId, createdAt } = workItems;
-  const rows = await db
-    .select({
-      id,
-      kind,
-      recordId,
-      title,
-      dueOn,
-      status,
-      adviserId,
-      createdAt,
-      clientName: clients.fullName,
-      adviserName: advisers.fullName,
-    })
-    .from(workItems)
-    .leftJoin(clients, eq(clients.id, workItems.clientId))
-    .leftJoin(advisers, eq(advisers.id, adviserId))
-    .where(where)
-    .orderBy(dueOn, workItems.position)
-    .limit(PAGE_SIZE + 1);
-  return rows.map((row) => ({ ...row, title: row.title[language], createdAt: row.createdAt.toISOString() }));
+async function loadClient(scope: Scope, item: WorkRow): Promise<OpenedItem["client"]> {
+  if (!item.clientId) return null;
+  const { fullName, email, emailConfirmed, phone } = await loadUser(scope, item.clientId);
+  return { fullName, email, emailConfirmed, phone: item.phone ?? phone };
 }
 
-export async function showItem(call: ItemCall): Promise<WorkItem> {
-  return found((await findItems(call, isCalledFor(call)))[0]);
+export async function openItem(call: ItemCall, actions: WorkActions): Promise<OpenedItem> {
+  const row = await readWork(call);
+  const [item, client, notes] = await Promise.all([getItem(call), loadClient(call, row), listNotes(call)]);
+  return { ...item, client, notes, canFinish: actions[row.kind]?.canFinish ?? false };
 }
 
-export async function listWork(call: Call<typeof queueEndpoints.list>): Promise<List<WorkItem>> {
-  const { cursor } = call.query;
-  const afterCursor = sql`(${workItems.dueOn}, ${workItems.position}) > (select due_on, position from work_items where id = ${cursor})`;
-  const where = and(
-    sql`${workItems.status} <> 'done'`,
-    notOwn(call.user.id),
-    cursor ? afterCursor : undefined,
-  );
-  return pageOf(await findItems(call, where), (last) => last.id);
+async function updateItem(call: ItemCall, changes: Partial<WorkRow>): Promise<WorkItem> {
+  await call.db.update(workItems).set(changes).where(matchRequestedItem(call));
+  return getItem(call);
 }
 
-export async function openItem(call: ItemCall): Promise<OpenedItem> {
-  const { clientId } = await readWork(call);
-  const item = await showItem(call);
-  if (!clientId) return { ...item, client: null };
-  const { fullName, email, emailConfirmed, phone } = await loadUser(call, clientId);
-  return { ...item, client: { fullName, email, emailConfirmed, phone } };
+async function updateClaimedItem(call: ItemCall, changes: Partial<WorkRow>): Promise<WorkItem> {
+  requireHeld(await lockWork(call), call.user.id);
+  return updateItem(call, changes);
 }
 
 export async function claimItem(call: ItemCall): Promise<WorkItem> {
   requireClaimable(await lockWork(call), call.user.id);
-  await call.db
-    .update(workItems)
-    .set({ status: "claimed", adviserId: call.user.id })
-    .where(isCalledFor(call));
-  return showItem(call);
+  return updateItem(call, { status: "claimed", adviserId: call.user.id, hasUpdate: false });
 }
 
-export async function releaseItem(call: ItemCall): Promise<WorkItem> {
-  requireHeld(await lockWork(call), call.user.id);
-  await call.db.update(workItems).set({ status: "open", adviserId: null }).where(isCalledFor(call));
-  return showItem(call);
+export function releaseItem(call: ItemCall): Promise<WorkItem> {
+  return updateClaimedItem(call, RELEASED);
+}
+
+export async function parkItem(call: Call<typeof queueEndpoints.park>): Promise<WorkItem> {
+  const { until, note } = call.body;
+  assertParkDateIsValid(until, call.today);
+  const item = await updateClaimedItem(call, { parkedUntil: until, hasUpdate: false });
+  return note ? addNote(call, note) : item;
+}
+
+export function resumeItem(call: ItemCall): Promise<WorkItem> {
+  return updateClaimedItem(call, { parkedUntil: null });
+}
+
+/** Releases every item that `adviserId` has claimed, parked ones included. Returns the item count. */
+export async function releaseAllWork({ db }: Scope, adviserId: string): Promise<number> {
+  const { rowCount } = await db
+    .update(workItems)
+    .set(RELEASED)
+    .where(and(eq(workItems.adviserId, adviserId), eq(workItems.status, "claimed")));
+  return rowCount ?? 0;
 }

@@ -3,7 +3,17 @@ import { endpoint, listOf } from "@/shared/core/endpoint";
 
 const notificationSchema = z.object({
   id: z.uuid(),
-  topic: z.enum(["policy", "cashback", "adviser", "mortgage", "contract", "invest", "goal", "account"]),
+  topic: z.enum([
+    "policy",
+    "mortgage",
+    "consultation",
+    "cashback",
+    "contract",
+    "invest",
+    "payout",
+    "goal",
+    "account",
+  ]),
   /** Also shown on a locked phone, so it names no amount. */
   title: z.string(),
   body: z.string(),

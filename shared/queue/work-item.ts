@@ -1,6 +1,7 @@
 import * as z from "zod";
+import { addDays, type Day } from "@/shared/core/days";
 import { instant } from "@/shared/core/fields";
-import { conflict } from "@/shared/core/refusal";
+import { brokenRule, conflict } from "@/shared/core/refusal";
 
 export const workItemSchema = z.object({
   id: z.uuid(),
@@ -13,6 +14,11 @@ export const workItemSchema = z.object({
   status: z.enum(["open", "claimed", "done"]),
   adviserId: z.uuid().nullable(),
   adviserName: z.string().nullable(),
+  /** Null from that day on, when the item is active again. */
+  parkedUntil: z.iso.date().nullable(),
+  /** The record changed after the item was added, for example by a client's new message. */
+  hasUpdate: z.boolean(),
+  finishedAt: instant.nullable(),
   createdAt: instant,
 });
 export type WorkItem = z.infer<typeof workItemSchema>;
@@ -39,4 +45,15 @@ export function requireHeld(item: Holding, adviserId: string): void {
   requireClaimable(item, adviserId);
   if (!isHeldBy(item, adviserId))
     throw conflict("work_unclaimed", { cs: "Nejdříve úkol převezměte.", en: "Claim this item first." });
+}
+
+export const MAX_PARK_DAYS = 90;
+
+export function assertParkDateIsValid(until: Day, today: Day): void {
+  if (until > today && until <= addDays(today, MAX_PARK_DAYS)) return;
+  const message = {
+    cs: `Vyberte den od zítřka, nejpozději za ${MAX_PARK_DAYS} dní.`,
+    en: `Choose a day from tomorrow, at most ${MAX_PARK_DAYS} days ahead.`,
+  };
+  throw brokenRule("invalid_park_date", message, "until");
 }

@@ -23,3 +23,5 @@ jest.mock("expo-network", () => ({
     return { remove: () => mockPhone().networkListeners.delete(listener) };
   },
 }));
+
+jest.mock("expo-notifications", () => jest.requireActual("./notifications-mock").expoNotificationsMock);

@@ -1,23 +1,33 @@
 import { randomUUID } from "node:crypto";
 import type { User } from "@/shared/accounts";
 import { wholeList } from "@/shared/core/endpoint";
+import { fold } from "@/shared/core/language";
 import { found } from "@/shared/core/refusal";
 import { queueEndpoints as endpoints, type WorkItem } from "@/shared/queue";
-import { requireClaimable, requireHeld } from "@/shared/queue/work-item";
+import { parseSearchTerms } from "@/shared/queue/search";
+import { assertParkDateIsValid, requireClaimable, requireHeld } from "@/shared/queue/work-item";
 import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
+
+const RELEASED = { status: "open", adviserId: null, adviserName: null, parkedUntil: null };
 
 export function addWork(
   api: FakeApi,
-  work: Pick<WorkItem, "kind" | "recordId" | "title" | "dueOn"> & { clientId: string | null },
+  work: Pick<WorkItem, "kind" | "recordId" | "title" | "dueOn"> & {
+    clientId: string | null;
+    canFinish?: boolean;
+  },
 ) {
   const client = api.table<User>("users").get(work.clientId) ?? null;
-  const unclaimed = { status: "open", adviserId: null, adviserName: null };
   const item = {
     id: randomUUID(),
     client,
     clientName: client?.fullName ?? null,
     createdAt: api.now,
-    ...unclaimed,
+    finishedAt: null,
+    hasUpdate: false,
+    canFinish: false,
+    notes: [],
+    ...RELEASED,
     ...work,
   };
   api.table("work").set(work.kind + work.recordId, item);
@@ -25,27 +35,50 @@ export function addWork(
 }
 
 export function finishWork(api: FakeApi, kind: string, recordId: string) {
-  Object.assign(api.table<WorkItem>("work").get(kind + recordId) ?? {}, { status: "done" });
+  const item = api.table<WorkItem>("work").get(kind + recordId);
+  return Object.assign(item ?? {}, { status: "done", finishedAt: api.now });
 }
 
-const othersWork = ({ api, user }) =>
-  [...api.table("work").values()].filter(({ clientId }) => clientId !== user.id);
+function listOthersItems({ api, user }) {
+  return [...api.table("work").values()].filter(({ clientId }) => clientId !== user.id);
+}
 
-export const readWork = (call) => found(othersWork(call).find(({ id }) => id === call.params.id));
+export const readWork = (call) => found(listOthersItems(call).find(({ id }) => id === call.params.id));
 
 export function holdWork(call) {
   requireHeld(readWork(call), call.user.id);
   return readWork(call);
 }
 
+function searchItems(call) {
+  const terms = parseSearchTerms(call.query.search);
+  return listOthersItems(call).filter(({ client }) =>
+    terms.every((term) => client && fold(`${client.fullName} ${client.phone ?? ""}`).includes(term)),
+  );
+}
+
+function getViews(item: WorkItem, { user, today }) {
+  if (item.status === "done") return ["done"];
+  if (item.parkedUntil && item.parkedUntil > today) return ["parked"];
+  return item.adviserId === user.id ? ["active", "mine"] : ["active"];
+}
+
 export const routes = [
-  fakeRoute(endpoints.list, (call) =>
-    wholeList(
-      othersWork(call)
-        .filter(({ status }) => status !== "done")
-        .sort((one, other) => one.dueOn.localeCompare(other.dueOn)),
-    ),
-  ),
+  fakeRoute(endpoints.list, (call) => {
+    const { view, kind } = call.query;
+    const items = searchItems(call).filter(
+      (item) => getViews(item, call).includes(view) && (!kind || item.kind === kind),
+    );
+    return wholeList(items.sort((left, right) => left.dueOn.localeCompare(right.dueOn)));
+  }),
+  fakeRoute(endpoints.count, (call) => {
+    const countsByKind = {};
+    for (const item of searchItems(call)) {
+      countsByKind[item.kind] ??= { kind: item.kind, active: 0, mine: 0, parked: 0, done: 0 };
+      for (const view of getViews(item, call)) countsByKind[item.kind][view]++;
+    }
+    return wholeList(Object.values(countsByKind));
+  }),
   fakeRoute(endpoints.open, readWork),
   fakeRoute(endpoints.claim, (call) => {
     requireClaimable(readWork(call), call.user.id);
@@ -55,7 +88,24 @@ export const routes = [
       adviserName: call.user.fullName,
     });
   }),
-  fakeRoute(endpoints.release, (call) =>
-    Object.assign(holdWork(call), { status: "open", adviserId: null, adviserName: null }),
-  ),
+  fakeRoute(endpoints.release, (call) => Object.assign(holdWork(call), RELEASED)),
+  fakeRoute(endpoints.finish, (call) => {
+    const { kind, recordId } = holdWork(call);
+    return finishWork(call.api, kind, recordId);
+  }),
+  fakeRoute(endpoints.park, (call) => {
+    assertParkDateIsValid(call.body.until, call.today);
+    return Object.assign(holdWork(call), { parkedUntil: call.body.until });
+  }),
+  fakeRoute(endpoints.resume, (call) => Object.assign(holdWork(call), { parkedUntil: null })),
+  fakeRoute(endpoints.addNote, (call) => {
+    const item = readWork(call);
+    item.notes.unshift({
+      id: randomUUID(),
+      ...call.body,
+      adviserName: call.user.fullName,
+      createdAt: call.api.now,
+    });
+    return item;
+  }),
 ];

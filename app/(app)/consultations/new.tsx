@@ -1,0 +1,1 @@
+export { NewConsultationScreen as default } from "@/features/consultations/new-consultation-screen";

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { IconButton, Input } from "@/components/ui";
+import { MAX_MESSAGE_LENGTH } from "@/shared/consultations/consultation";
+import { FieldError } from "@/components/forms";
+import { sendMessage, useDrafts } from "./outbox";
+import { useText } from "./text";
+import type { Thread } from "./thread";
+
+const MAX_INPUT_HEIGHT = 140;
+
+export function Composer({ thread, label }: { thread: Thread; label: string }): ReactNode {
+  const t = useText();
+  const draft = useDrafts((drafts) => drafts[thread.id] ?? "");
+  const text = draft.trim();
+  const isTooLong = text.length > MAX_MESSAGE_LENGTH;
+
+  function setDraft(value: string): void {
+    useDrafts.setState({ [thread.id]: value });
+  }
+
+  function sendDraft(): void {
+    sendMessage(thread, text);
+    setDraft("");
+  }
+
+  return (
+    <>
+      {isTooLong && <FieldError error={t("chat.tooLong", { max: MAX_MESSAGE_LENGTH })} />}
+      <View className="flex-row items-end gap-2">
+        <Input
+          multiline
+          aria-label={label}
+          placeholder={label}
+          value={draft}
+          onChangeText={setDraft}
+          invalid={isTooLong}
+          style={{ maxHeight: MAX_INPUT_HEIGHT }}
+          className="flex-1"
+        />
+        <IconButton
+          icon="send"
+          color="on-primary"
+          label={t("chat.send")}
+          disabled={!text || isTooLong}
+          onPress={sendDraft}
+          className="h-[52px] w-[52px] bg-primary"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactNode } from "react";
+import { DayField, type Form, FormScope, SubmitButton, TextField, useForm } from "@/components/forms";
+import { Segments, Sheet, Text } from "@/components/ui";
+import { useToday } from "@/hooks/use-connection";
+import { request } from "@/lib/api/request";
+import { toast } from "@/lib/toast";
+import { addDays } from "@/shared/core/days";
+import { queueEndpoints } from "@/shared/queue";
+import { MAX_PARK_DAYS } from "@/shared/queue/work-item";
+import { useText } from "./text";
+
+const PARK_PRESET_DAYS = [1, 3, 7, 14];
+const DEFAULT_PARK_DAYS = 7;
+
+/** A sheet stays mounted while it is closed, so that closing it loses no typed text. */
+export interface ItemSheetProps {
+  itemId: string;
+  isOpen: boolean;
+  onClose: () => void;
+  onSubmitted: () => void;
+}
+
+interface FormSheetProps<Values> extends Pick<ItemSheetProps, "isOpen" | "onClose"> {
+  form: Form<Values>;
+  title: string;
+  submitLabel: string;
+  children: ReactNode;
+}
+
+function FormSheet<Values>({
+  form,
+  isOpen,
+  submitLabel,
+  children,
+  ...sheet
+}: FormSheetProps<Values>): ReactNode {
+  if (!isOpen) return null;
+  return (
+    <FormScope form={form}>
+      <Sheet {...sheet} footer={<SubmitButton label={submitLabel} />}>
+        {children}
+      </Sheet>
+    </FormScope>
+  );
+}
+
+export function ParkSheet({ itemId, onSubmitted, ...sheet }: ItemSheetProps): ReactNode {
+  const t = useText();
+  const today = useToday();
+  const form = useForm({
+    schema: queueEndpoints.park.body,
+    initialValues: { until: addDays(today, DEFAULT_PARK_DAYS), note: "" },
+    async onSubmit(body) {
+      await request(queueEndpoints.park, { params: { id: itemId }, body });
+      onSubmitted();
+    },
+  });
+  return (
+    <FormSheet {...sheet} form={form} title={t("park.title")} submitLabel={t("actions.park")}>
+      <Text color="muted">{t("park.text")}</Text>
+      <Segments
+        label={t("park.presets")}
+        options={PARK_PRESET_DAYS.map((count) => ({
+          value: addDays(today, count),
+          label: t("park.days", { count }),
+        }))}
+        value={form.values.until}
+        onChange={(day) => void form.setFieldValue("until", day)}
+      />
+      <DayField
+        name="until"
+        label={t("park.until")}
+        min={addDays(today, 1)}
+        max={addDays(today, MAX_PARK_DAYS)}
+      />
+      <TextField name="note" label={t("park.note")} optional />
+    </FormSheet>
+  );
+}
+
+/** Submits one text, as a private note or as a message to the client. */
+export function TextSheet({
+  itemId,
+  action,
+  onSubmitted,
+  ...sheet
+}: ItemSheetProps & { action: "addNote" | "answer" }): ReactNode {
+  const t = useText();
+  const endpoint = queueEndpoints[action];
+  const form = useForm({
+    schema: endpoint.body,
+    initialValues: { text: "" },
+    async onSubmit(body, idempotencyKey) {
+      await request(endpoint, { params: { id: itemId }, body, idempotencyKey });
+      toast(t(`${action}.done`));
+      onSubmitted();
+    },
+  });
+  return (
+    <FormSheet {...sheet} form={form} title={t(`${action}.title`)} submitLabel={t(`${action}.submit`)}>
+      <TextField
+        name="text"
+        keyboard="long"
+        autoFocus
+        label={t(`${action}.label`)}
+        hint={t(`${action}.hint`)}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export type { Consultation, ConsultationTopic } from "./consultation";
+export { consultationEndpoints } from "./endpoints";

@@ -1,0 +1,35 @@
+import dayjs from "dayjs";
+import type { Inbox, Notification } from "./endpoints";
+
+/** Reminders fire at this hour of the device's time zone. */
+const REMINDER_HOUR = 9;
+/** More new notifications than this are shown only in the inbox. */
+const MAX_IMMEDIATE_COUNT = 3;
+
+/** When this device showed or will show each notification: epoch milliseconds by notification id. */
+export type DeliveryLog = Record<string, number>;
+
+interface DeliveryPlan {
+  immediate: Notification[];
+  scheduled: (Notification & { deliverAt: number })[];
+  log: DeliveryLog;
+}
+
+/**
+ * Selects what the device shows now and what it schedules, so that each notification is shown once.
+ * `previousLog` is undefined after a sign-in, when the existing entries are not news.
+ */
+export function planDelivery(inbox: Inbox, previousLog: DeliveryLog | undefined, now: number): DeliveryPlan {
+  const immediate = inbox.items
+    .filter(({ id, read }) => !read && previousLog && (previousLog[id] ?? Infinity) > now)
+    .slice(0, MAX_IMMEDIATE_COUNT);
+  const scheduled = inbox.upcoming
+    .map((reminder) => ({ ...reminder, deliverAt: dayjs(reminder.showOn).hour(REMINDER_HOUR).valueOf() }))
+    // A cached inbox can hold a reminder whose time has passed, which iOS rejects.
+    .filter(({ deliverAt }) => deliverAt > now);
+  const log = Object.fromEntries([
+    ...[...inbox.items, ...inbox.upcoming].map(({ id }) => [id, now]),
+    ...scheduled.map(({ id, deliverAt }) => [id, deliverAt]),
+  ]);
+  return { immediate, scheduled, log };
+}

@@ -1,0 +1,25 @@
+import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
+import type { Actor } from "@/dev/actor";
+import { inTransaction } from "@/server/core/services";
+import { type Notice, notify } from "@/server/notifications";
+import type { TestServer } from "./test-server";
+
+export function sendNotice(server: TestServer, client: Actor, overrides: Partial<Notice> = {}, options = {}) {
+  const notice: Notice = {
+    userId: client.user.id,
+    key: randomUUID(),
+    topic: "cashback",
+    title: { cs: "Cashback je potvrzený", en: "Your cashback is confirmed" },
+    body: { cs: "Připsali jsme vám 240 Kč.", en: "We added 240 CZK to your balance." },
+    path: "/cashback",
+    ...overrides,
+  };
+  return inTransaction(server.services, (scope) => notify(scope, notice, options));
+}
+
+/** Waits until the mail outbox is empty, then returns the received mail with `subject`. */
+export async function listDeliveredMail(server: TestServer, subject: string) {
+  while ((await server.sql("select from outbox")).length > 0) await setTimeout(20);
+  return server.mailbox.letters.filter((mail) => mail.subject === subject);
+}
