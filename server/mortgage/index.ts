@@ -1,3 +1,4 @@
-import type { Subject } from "@/server/core/subject";
-
-export const mortgage: Subject = { routes: [] };
+export { listMortgageCases, loadMortgageCase, presentCaseRow } from "./cases";
+export { loadMortgageCards } from "./offers";
+export { mortgage } from "./routes";
+export { deleteContractMortgage, saveContractMortgage } from "./running-loans";

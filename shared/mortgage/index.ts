@@ -1,3 +1,39 @@
-import * as z from "zod";
-
-export const mortgageCardSchema = z.never();
+export { type Affordability, assessAffordability, YOUNG_APPLICANT_AGE } from "./affordability";
+export { getCaseTitle } from "./case-title";
+export { calculateApr, calculateCost, type LoanCosts, roundRate } from "./cost";
+export { mortgageEndpoints } from "./endpoints";
+export {
+  calculateBalance,
+  calculateInstalment,
+  calculateInterest,
+  calculateTermMonths,
+  type Loan,
+} from "./loan";
+export {
+  calculateLtvExcess,
+  calculateLtvPct,
+  getLtvBand,
+  LTV_BANDS,
+  type LtvBand,
+  WARNING_LTV_PCT,
+} from "./loan-to-value";
+export { getLoanRequest, getRunningLoan, type MortgageCase, mortgageCaseSchema } from "./mortgage-case";
+export type { ContractFigures } from "./new-cases";
+export {
+  getFixationMonths,
+  isEnergyEfficient,
+  type LoanRequest,
+  type MortgageOffer,
+  type OfferDiscount,
+  priceCard,
+  priceCards,
+} from "./offers";
+export { FIXATION_YEARS, type FixationYears, type MortgageCard, mortgageCardSchema } from "./rate-card";
+export { assessRefinancing, getRefinancePromptDay } from "./refinancing";
+export {
+  calculateRepaymentFee,
+  calculateYearlyAllowance,
+  getFeeRegime,
+  type RepaymentFee,
+} from "./repayment-fee";
+export { calculateBreakEvenRate, compareSwitch, LAND_REGISTRY_FEES_CZK } from "./switching";
