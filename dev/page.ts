@@ -1,6 +1,7 @@
 import escapeHtml from "escape-html";
 import express, { type Express, urlencoded } from "express";
 import { addDays, isDay } from "@/shared/core/days";
+import type { FileContent } from "@/shared/core/endpoint";
 import type { Letter } from "./mailbox";
 import { LOGINS } from "./seed/context";
 import { PASSWORD } from "./settings";
@@ -11,6 +12,8 @@ export interface Panel {
   title: string;
   html: (stack: Stack) => string | Promise<string>;
   actions?: Record<string, (stack: Stack, form: Record<string, string | undefined>) => Promise<unknown>>;
+  /** Each is served as an attachment at `/downloads/<key>`. */
+  downloads?: Record<string, (stack: Stack) => Promise<FileContent>>;
 }
 
 const STYLE = `body{font:15px/1.5 system-ui;max-width:760px;margin:2em auto;padding:0 1em;color-scheme:light dark}
@@ -67,6 +70,12 @@ export function devPage(stack: Stack, panels: Panel[], afterAction: () => Promis
       await act(stack, request.body ?? {});
       await afterAction();
       response.redirect("/");
+    });
+  }
+  for (const [key, createFile] of panels.flatMap(({ downloads = {} }) => Object.entries(downloads))) {
+    page.get(`/downloads/${key}`, async (_request, response) => {
+      const { name, bytes } = await createFile(stack);
+      response.attachment(name).send(bytes);
     });
   }
   return page;

@@ -3,6 +3,7 @@ import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import { grantAdviser } from "@/server/accounts";
 import { connectServices } from "@/server/core/connect-services";
+import { createDocumentReader } from "@/server/core/documents/document-reader";
 import { runDueWork } from "@/server/core/job-runner";
 import { inTransaction, type Services } from "@/server/core/services";
 import { readSettings } from "@/server/core/settings";
@@ -52,6 +53,7 @@ export async function startStack({
   const services = connectServices(
     readSettings({ ...DEV_SETTINGS, SMTP_URL: mailbox.url, ...settings }),
     clock,
+    createDocumentReader("server/document-worker.ts", ["--import", "tsx"]),
   );
   const { http, stop } = await startServer(services, web);
   const { address, port } = http.address() as AddressInfo;

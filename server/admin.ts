@@ -3,6 +3,7 @@ import { parseOrRefuse, Refusal } from "@/shared/core/refusal";
 import { grantAdviser } from "./accounts";
 import { connectServices, systemClock } from "./core/connect-services";
 import { migrateDatabase } from "./core/database";
+import { createDocumentReader } from "./core/documents/document-reader";
 import { outlineError } from "./core/log";
 import { inTransaction, type Scope } from "./core/services";
 import { readSettings, SettingsError } from "./core/settings";
@@ -36,7 +37,11 @@ async function main([name = "", argument]: string[]): Promise<void> {
     );
     throw new SettingsError(["Usage:", ...usage].join("\n"));
   }
-  const services = connectServices(readSettings(process.env), systemClock);
+  const services = connectServices(
+    readSettings(process.env),
+    systemClock,
+    createDocumentReader("dist/server/document-worker.mjs"),
+  );
   try {
     await migrateDatabase(services.database);
     console.log(await inTransaction(services, (scope) => command.run(scope, argument)));

@@ -20,6 +20,7 @@ export const debtAdvice: AdviceRule[] = [
   },
   {
     id: "debt-dear-first",
+    target: ["lesson", "expensive-debt"],
     advise: ({ profile }) =>
       otherDebt(profile) > 0 && {
         cs: ({ money }) => [
@@ -34,6 +35,7 @@ export const debtAdvice: AdviceRule[] = [
   },
   {
     id: "debt-from-savings",
+    target: ["lesson", "expensive-debt"],
     advise({ profile }) {
       const spare = Math.min(otherDebt(profile), profile.savings - reserveTarget(profile));
       return (
@@ -52,6 +54,7 @@ export const debtAdvice: AdviceRule[] = [
   },
   {
     id: "mortgage-rate",
+    target: ["product", "mortgage"],
     advise({ profile: { mortgageDebt, monthlyIncome } }) {
       const isLarge = mortgageDebt > EASY_MORTGAGE * 12 * monthlyIncome;
       const yearly = percentOf(mortgageDebt, 0.1);

@@ -5,6 +5,7 @@ import { czechPlural } from "@/shared/core/language";
 export const reserveAdvice: AdviceRule[] = [
   {
     id: "reserve-first-month",
+    target: ["lesson", "reserve-first"],
     advise: ({ profile: { savings, monthlyExpenses } }) =>
       savings < monthlyExpenses && {
         cs: ({ money }) => [
@@ -19,6 +20,7 @@ export const reserveAdvice: AdviceRule[] = [
   },
   {
     id: "reserve-build",
+    target: ["goal", "reserve"],
     advise({ profile }) {
       const gap = reserveTarget(profile) - profile.savings;
       const left = leftEachMonth(profile);
@@ -43,6 +45,7 @@ export const reserveAdvice: AdviceRule[] = [
   },
   {
     id: "reserve-family",
+    target: ["lesson", "reserve-first"],
     advise: ({ profile, areas }) =>
       areas.reserve === 100 &&
       profile.savings < 6 * profile.monthlyExpenses &&
@@ -59,6 +62,7 @@ export const reserveAdvice: AdviceRule[] = [
   },
   {
     id: "reserve-idle",
+    target: ["lesson", "inflation"],
     advise: ({ profile: { savings, monthlyExpenses } }) =>
       monthlyExpenses > 0 &&
       savings > 12 * monthlyExpenses && {

@@ -19,6 +19,7 @@ export const savingsAdvice: AdviceRule[] = [
   },
   {
     id: "savings-a-fifth",
+    target: ["lesson", "compounding"],
     advise({ profile }) {
       const left = leftEachMonth(profile);
       const gap = savingTarget(profile) - left;
@@ -39,6 +40,7 @@ export const savingsAdvice: AdviceRule[] = [
   },
   {
     id: "savings-put-to-work",
+    target: ["goal", "retirement"],
     advise: ({ profile, areas }) =>
       areas.reserve === 100 &&
       otherDebt(profile) === 0 &&
@@ -55,6 +57,7 @@ export const savingsAdvice: AdviceRule[] = [
   },
   {
     id: "savings-retirement",
+    target: ["lesson", "pension-savings"],
     advise: ({ profile }) =>
       profile.age < 55 &&
       leftEachMonth(profile) >= 2000 && {

@@ -57,6 +57,18 @@ export function ProfileScreen(): ReactNode {
           detail={t("profile.assetsDetail")}
           onPress={() => router.push("/health/propertyProtection")}
         />
+        <Row
+          icon="account-balance"
+          title={t("profile.payoutAccount")}
+          detail={t("profile.payoutAccountDetail")}
+          onPress={() => router.push("/profile/payout-account")}
+        />
+        <Row
+          icon="forum"
+          title={t("profile.consultations")}
+          detail={t("profile.consultationsDetail")}
+          onPress={() => router.push("/consultations")}
+        />
       </ListCard>
       <PreferenceChoices />
       <SignOutButton />

@@ -1,22 +1,55 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Loaded, type QuickAction, QuickActions, Screen } from "@/components/ui";
+import { View } from "react-native";
+import { Card, Loaded, type QuickAction, QuickActions, Screen, Text } from "@/components/ui";
 import { ConfirmEmailNotice, ProfileButton } from "@/features/accounts";
 import { CashbackCard } from "@/features/cashback";
+import { AdviserActions } from "@/features/consultations";
 import { AreaList, healthQuery, NextStep, ScoreHero } from "@/features/health";
+import { BellButton } from "@/features/notifications";
 import { Greeting } from "./greeting";
 import { useText } from "./text";
+
+function AdviserCard(): ReactNode {
+  const t = useText();
+  return (
+    <Card>
+      <View className="gap-1">
+        <Text strong role="heading">
+          {t("help.title")}
+        </Text>
+        <Text variant="detail" color="muted">
+          {t("help.text")}
+        </Text>
+      </View>
+      <AdviserActions />
+    </Card>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   const t = useText();
   const actions: QuickAction[] = [
     { label: t("actions.insure"), icon: "verified-user", onPress: () => router.navigate("/products") },
-    { label: t("actions.addPolicy"), icon: "note-add", onPress: () => router.push("/policies/elsewhere") },
-    { label: t("actions.update"), icon: "tune", onPress: () => router.push("/profile/finances") },
+    {
+      label: t("actions.checkContract"),
+      icon: "document-scanner",
+      onPress: () => router.push("/contracts/add"),
+    },
+    { label: t("actions.askAdviser"), icon: "support-agent", onPress: () => router.push("/consultations") },
   ];
   return (
-    <Screen kind="tab" title={<Greeting />} actions={<ProfileButton />}>
+    <Screen
+      kind="tab"
+      title={<Greeting />}
+      actions={
+        <>
+          <BellButton />
+          <ProfileButton />
+        </>
+      }
+    >
       <Loaded query={useQuery(healthQuery)}>
         {(report) => (
           <>
@@ -26,6 +59,7 @@ export function HomeScreen(): ReactNode {
             <CashbackCard />
             <AreaList report={report} />
             <ConfirmEmailNotice />
+            <AdviserCard />
           </>
         )}
       </Loaded>

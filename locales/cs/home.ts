@@ -1,4 +1,5 @@
 export const home = {
   greeting: { morning: "Dobré ráno", day: "Dobrý den", evening: "Dobrý večer" },
-  actions: { insure: "Pojistit", addPolicy: "Přidat pojistku", update: "Upravit údaje" },
+  actions: { insure: "Pojistit", checkContract: "Prověřit smlouvu", askAdviser: "Poradit se" },
+  help: { title: "Nevíte si rady?", text: "Poradce vám odpoví v chatu, nebo zavolá, kdy se vám to hodí." },
 };

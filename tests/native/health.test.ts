@@ -1,0 +1,34 @@
+import { expect, test } from "@jest/globals";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { choose, fill, newClient, open, openAs, sees, settle, tap } from "./app";
+
+test("acceptance check 1: sign-up and onboarding lead to a score", async () => {
+  await open();
+  await tap("Create an account");
+  await fill({ "Full name": "Jana Nováková", "E-mail": "jana@opora.example", Password: "zelena stodola" });
+  await tap("Create an account");
+
+  await fill({ "Your age": "34" });
+  await tap("Continue");
+  await fill({ "Net monthly income": "50 000", "Monthly expenses": "30000" });
+  await tap("Continue");
+  await fill({ Savings: "36000", "Debts in total": "0" });
+  await tap("Continue");
+  await choose("No", 0);
+  await choose("No", 1);
+  await tap("Show my score");
+
+  // The reserve scores 40 and weighs 25 %; every other area scores 100.
+  await sees(/^85/);
+});
+
+test("acceptance check 11: a car without a policy is at risk and links to car insurance", async () => {
+  await openAs(newClient({ ownsCar: true }));
+  await sees(/At risk: property protection/i);
+
+  await tap(/Property protection/);
+  fireEvent.press(screen.getAllByRole("button", { name: "Compare offers" })[0]);
+  await settle();
+
+  expect(screen).toHavePathname("/insurance/car/quote");
+});
