@@ -1,3 +1,1 @@
-import type { Subject } from "@/server/core/subject";
-
-export const negotiation: Subject = { routes: [] };
+export { negotiation } from "./routes";

@@ -1,0 +1,1 @@
+export { ExistingLoanPlanScreen as default } from "@/features/negotiation/case-screens";

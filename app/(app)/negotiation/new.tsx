@@ -1,0 +1,1 @@
+export { NewLoanPlanScreen as default } from "@/features/negotiation/case-screens";

@@ -1,0 +1,1 @@
+export { RehearsalScreen as default } from "@/features/negotiation/rehearsal/rehearsal-screen";

@@ -1,0 +1,2 @@
+export { MarkSync } from "./marks";
+export { TopTips } from "./tips/top-tips";

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon, type IconName, ListCard, Row, Text } from "@/components/ui";
+import { useMarks } from "@/features/negotiation/marks";
+import { openTip } from "@/features/negotiation/navigation";
+import { useText } from "@/features/negotiation/text";
+import type { TipGroup, TipSummary } from "@/shared/negotiation/tips";
+
+const GROUP_ICONS: Record<TipGroup, IconName> = {
+  prepare: "checklist",
+  rate: "percent",
+  fees: "receipt-long",
+  tiedProducts: "link",
+  terms: "lock-clock",
+  meeting: "forum",
+  refixing: "swap-horiz",
+  rights: "gavel",
+};
+
+export function TipList({ tips, caseId }: { tips: readonly TipSummary[]; caseId?: string }): ReactNode {
+  const t = useText();
+  const savedIds = useMarks("saved").markedIds;
+  const doneIds = useMarks("done").markedIds;
+  return (
+    <>
+      <ListCard>
+        {tips.map(({ id, group, title, worthCzk, worthKind }) => (
+          <Row
+            key={id}
+            title={title}
+            detail={doneIds.has(id) ? t("tips.tickedOff") : null}
+            icon={doneIds.has(id) ? "check" : GROUP_ICONS[group]}
+            tone={doneIds.has(id) ? "success" : "primary"}
+            trailing={
+              savedIds.has(id) && (
+                <View role="img" aria-label={t("tips.filters.saved")}>
+                  <Icon name="bookmark" size={18} color="primary" />
+                </View>
+              )
+            }
+            onPress={() => openTip(id, caseId)}
+          >
+            {worthCzk !== null && (
+              <Text variant="detail" color="success">
+                {t(`tips.worth.${worthKind}`, { amount: worthCzk })}
+              </Text>
+            )}
+          </Row>
+        ))}
+      </ListCard>
+      {tips.some((tip) => tip.worthCzk !== null) && (
+        <Text variant="caption" color="muted">
+          {t("tips.overlap")}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { negotiationEndpoints } from "./endpoints";
+export type { Mark } from "./marks";
