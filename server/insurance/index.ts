@@ -1,6 +1,6 @@
-import type { Subject } from "@/server/core/subject";
-
-export const insurance: Subject = { routes: [] };
-export async function importRateCards(..._input: unknown[]): Promise<number> {
-  return 0;
-}
+export { createQuote, priceAnswers } from "./create-quote";
+export { importRateCards } from "./import-rate-cards";
+export { loadOffers } from "./offers";
+export { listRateCards } from "./rate-cards";
+export { insurance } from "./routes";
+export { createUploadedPolicy, deleteUploadedPolicy, updateUploadedPolicy } from "./uploaded-policies";

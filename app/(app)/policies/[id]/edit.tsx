@@ -1,0 +1,1 @@
+export { EditPolicyScreen as default } from "@/features/insurance/uploaded-policy-screens";

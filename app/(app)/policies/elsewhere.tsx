@@ -1,0 +1,1 @@
+export { UploadedPolicyScreen as default } from "@/features/insurance/uploaded-policy-screens";

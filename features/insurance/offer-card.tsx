@@ -1,0 +1,83 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Card, Divider, Icon, Stats, Tappable, Text } from "@/components/ui";
+import { useLanguage } from "@/hooks/use-language";
+import { classes } from "@/lib/classes";
+import { formatLimit, LIMIT_KEYS, LIMIT_LABELS, type LimitKey } from "@/shared/insurance";
+import { calculateNetPremium, listUnmetChecks, type Offer } from "@/shared/insurance/offer";
+import { OfferBadges, OfferHeading } from "./offer-parts";
+import { useText } from "./text";
+
+const KEY_LIMIT_COUNT = 3;
+
+/** The main cover if it is included, then the needed covers, then the others. */
+function selectKeyLimits({ category, checks, limits }: Offer): LimitKey[] {
+  const [mainKey, ...otherKeys] = LIMIT_KEYS[category];
+  const keys = [...(limits[mainKey] ? [mainKey] : []), ...checks.map(({ key }) => key), ...otherKeys];
+  return [...new Set(keys)].slice(0, KEY_LIMIT_COUNT);
+}
+
+function Shortfalls({ offer }: { offer: Offer }): ReactNode {
+  const t = useText();
+  const language = useLanguage();
+  return listUnmetChecks(offer).map(({ key, minLimit }) => (
+    <View key={key} className="flex-row items-start gap-1.5">
+      <Icon name="warning-amber" size={19} color="warning" />
+      <Text variant="detail" color="muted" className="flex-1">
+        {t(offer.limits[key] ? "offers.below" : "offers.lacks", {
+          cover: LIMIT_LABELS[key][language],
+          limit: formatLimit(key, minLimit, language),
+        })}
+      </Text>
+    </View>
+  ));
+}
+
+interface OfferCardProps {
+  offer: Offer;
+  isRecommended?: boolean;
+  showsNetPremium?: boolean;
+  /** Turns the card into a checkbox. */
+  selection?: { isSelected: boolean; isDisabled: boolean; onToggle: () => void };
+}
+
+export function OfferCard({ offer, isRecommended, showsNetPremium, selection }: OfferCardProps): ReactNode {
+  const t = useText();
+  const language = useLanguage();
+  const keyLimits = selectKeyLimits(offer).map((key) => ({
+    label: LIMIT_LABELS[key][language],
+    value: formatLimit(key, offer.limits[key], language),
+  }));
+  const checkbox = selection && (
+    <View className="h-10 w-10 items-center justify-center">
+      <Icon name={selection.isSelected ? "check-box" : "check-box-outline-blank"} size={30} color="primary" />
+    </View>
+  );
+  return (
+    <Tappable
+      role={selection ? "checkbox" : "button"}
+      aria-checked={selection?.isSelected}
+      disabled={selection?.isDisabled}
+      onPress={selection?.onToggle ?? (() => router.push(`/offers/${offer.id}`))}
+    >
+      <Card className={classes((selection ? selection.isSelected : isRecommended) && "border-primary")}>
+        <OfferHeading offer={offer} leading={checkbox} />
+        <Divider />
+        <Stats items={keyLimits} />
+        <OfferBadges offer={offer} />
+        {showsNetPremium && (
+          <Text variant="detail" strong>
+            {t("offers.netPremium", { amount: calculateNetPremium(offer) })}
+          </Text>
+        )}
+        {isRecommended && (
+          <Text variant="detail" color="muted">
+            {t("offers.recommended")}
+          </Text>
+        )}
+        <Shortfalls offer={offer} />
+      </Card>
+    </Tappable>
+  );
+}

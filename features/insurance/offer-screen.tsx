@@ -1,0 +1,111 @@
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button, Figure, LoadedScreen, Monogram, Notice, Screen, Section, Text } from "@/components/ui";
+import { AdviserActions } from "@/features/consultations";
+import { useAction } from "@/hooks/use-action";
+import { useToday } from "@/hooks/use-connection";
+import { useFormat, useLanguage } from "@/hooks/use-language";
+import { CATEGORY_NAMES } from "@/shared/insurance";
+import { formatPlanName, getLastValidDay, isOfferExpired, type OfferDetail } from "@/shared/insurance/offer";
+import { CoverList } from "./cover-list";
+import { OfferDocuments } from "./documents";
+import { OfferBadges, usePremiumUnit, useQuoteSummary } from "./offer-parts";
+import { ClaimExamples, Exclusions, NeedChecks, PriceBreakdown } from "./offer-sections";
+import { getOfferQuery } from "./queries";
+import { useText } from "./text";
+import { useRepricing } from "./use-repricing";
+
+function MainAction({ offer }: { offer: OfferDetail }): ReactNode {
+  const t = useText();
+  const today = useToday();
+  const repricing = useAction(useRepricing(offer.id));
+  if (offer.policyId) {
+    return (
+      <Button
+        variant="soft"
+        label={t("offer.openPolicy")}
+        onPress={() => router.dismissTo(`/policies/${offer.policyId}`)}
+      />
+    );
+  }
+  if (isOfferExpired(offer, today)) {
+    return (
+      <Button
+        needsNetwork
+        icon="refresh"
+        label={t("offer.reprice")}
+        busy={repricing.busy}
+        onPress={repricing.run}
+      />
+    );
+  }
+  return (
+    <Button
+      needsNetwork
+      label={t("offer.order")}
+      onPress={() => router.push(`/offers/${offer.id}/confirm`)}
+    />
+  );
+}
+
+function Validity({ offer }: { offer: OfferDetail }): ReactNode {
+  const t = useText();
+  if (isOfferExpired(offer, useToday())) {
+    return <Notice tone="warning" title={t("offer.expiredTitle")} text={t("offer.expiredText")} />;
+  }
+  return (
+    <Text variant="caption" color="muted">
+      {t("offer.validUntil", { day: getLastValidDay(offer) })}
+    </Text>
+  );
+}
+
+function OfferDetails({ offer }: { offer: OfferDetail }): ReactNode {
+  const t = useText();
+  const title = CATEGORY_NAMES[offer.category][useLanguage()];
+  const premium = useFormat().money(offer.yearlyPremium);
+  const unit = usePremiumUnit(offer);
+  const summary = useQuoteSummary(offer);
+  return (
+    <Screen title={title} footer={<MainAction offer={offer} />}>
+      <View className="flex-row items-center gap-3">
+        <Monogram name={offer.provider} />
+        <View className="flex-1">
+          <Text variant="section">{formatPlanName(offer)}</Text>
+          <Text variant="detail" color="muted">
+            {summary}
+          </Text>
+        </View>
+      </View>
+      <View className="gap-2">
+        <Figure value={premium} unit={unit} />
+        <OfferBadges offer={offer} />
+        {!offer.policyId && <Validity offer={offer} />}
+      </View>
+      <NeedChecks offer={offer} />
+      <ClaimExamples offer={offer} />
+      <CoverList terms={offer} />
+      <Exclusions offer={offer} />
+      <PriceBreakdown offer={offer} />
+      <Section title={t("documents.title")}>
+        <OfferDocuments offer={offer} />
+      </Section>
+      <AdviserActions
+        topic="insurance"
+        context={`${title}: ${formatPlanName(offer)}, ${premium} ${unit} · ${summary}`}
+      />
+    </Screen>
+  );
+}
+
+export function OfferScreen(): ReactNode {
+  const t = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <LoadedScreen title={t("offer.title")} query={useQuery(getOfferQuery(id))}>
+      {(offer) => <OfferDetails offer={offer} />}
+    </LoadedScreen>
+  );
+}

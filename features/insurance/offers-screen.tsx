@@ -1,0 +1,182 @@
+import { useQuery } from "@tanstack/react-query";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  LoadedScreen,
+  Screen,
+  Text,
+  TextButton,
+} from "@/components/ui";
+import { AdviserActions } from "@/features/consultations";
+import { useCommonText, useLanguage } from "@/hooks/use-language";
+import { CATEGORY_NAMES } from "@/shared/insurance";
+import { findRecommendedOffer, type Quote } from "@/shared/insurance/offer";
+import {
+  EMPTY_FILTER,
+  filterOffers,
+  MAX_COMPARED_OFFERS,
+  sortByNetPremium,
+} from "@/shared/insurance/offer-filter";
+import { OfferCard } from "./offer-card";
+import { useQuoteSummary } from "./offer-parts";
+import { FilterSheet, RankingSheet } from "./offer-sheets";
+import { PagedItems } from "./paged-items";
+import { getQuoteQuery } from "./queries";
+import { useText } from "./text";
+import { toggleItem } from "./toggle-item";
+
+interface CompareFooterProps {
+  /** Null until the user starts selecting. */
+  selectedIds: string[] | null;
+  onChange: (selectedIds: string[] | null) => void;
+}
+
+function CompareFooter({ selectedIds, onChange }: CompareFooterProps): ReactNode {
+  const t = useText();
+  const common = useCommonText();
+  if (!selectedIds) {
+    return (
+      <Button variant="soft" icon="compare-arrows" label={t("compare.start")} onPress={() => onChange([])} />
+    );
+  }
+  return (
+    <>
+      <Text variant="detail" color="muted" className="text-center">
+        {t("compare.pick")}
+      </Text>
+      <View className="flex-row gap-2">
+        <Button variant="soft" label={common("cancel")} onPress={() => onChange(null)} />
+        <Button
+          className="flex-1"
+          disabled={selectedIds.length < 2}
+          label={t("compare.open", { count: selectedIds.length })}
+          onPress={() => router.push(`/offers/compare?ids=${selectedIds.join()}`)}
+        />
+      </View>
+    </>
+  );
+}
+
+function OfferList({ quote }: { quote: Quote }): ReactNode {
+  const t = useText();
+  const common = useCommonText();
+  const title = CATEGORY_NAMES[quote.category][useLanguage()];
+  const summary = useQuoteSummary(quote);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isSortedByNet, setSortedByNet] = useState(false);
+  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [openSheet, setOpenSheet] = useState<"filter" | "ranking" | null>(null);
+
+  const matchingOffers = filterOffers(quote.offers, filter);
+  const offers = isSortedByNet ? sortByNetPremium(matchingOffers) : matchingOffers;
+  const hiddenCount = quote.offers.length - offers.length;
+  const recommended = findRecommendedOffer(quote.offers);
+  const emptyReason = hiddenCount > 0 ? "noMatch" : "noOffers";
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        quote.offers.length > 1 && (
+          <IconButton icon="tune" label={t("offers.filter")} onPress={() => setOpenSheet("filter")} />
+        )
+      }
+      footer={
+        quote.offers.length > 1 && <CompareFooter selectedIds={selectedIds} onChange={setSelectedIds} />
+      }
+    >
+      <View className="gap-1">
+        <View className="flex-row items-center justify-between gap-3">
+          <Text variant="title" className="shrink">
+            {t("offers.count", { count: offers.length })}
+          </Text>
+          <TextButton label={common("edit")} onPress={() => router.push(`/quotes/${quote.id}/edit`)} />
+        </View>
+        <Text variant="detail" color="muted">
+          {summary}
+        </Text>
+      </View>
+      {quote.offers.length > 1 && (
+        <>
+          <ChipRow>
+            <Chip
+              label={t("offers.byPremium")}
+              selected={!isSortedByNet}
+              onPress={() => setSortedByNet(false)}
+            />
+            <Chip
+              label={t("offers.byNetPremium")}
+              selected={isSortedByNet}
+              onPress={() => setSortedByNet(true)}
+            />
+            <Chip
+              role="checkbox"
+              label={t("offers.fits")}
+              selected={filter.fitsOnly}
+              onPress={() => setFilter({ ...filter, fitsOnly: !filter.fitsOnly })}
+            />
+          </ChipRow>
+          <View className="flex-row justify-between gap-3">
+            <TextButton label={t("ranking.title")} onPress={() => setOpenSheet("ranking")} />
+            {hiddenCount > 0 && (
+              <TextButton
+                label={t("offers.showHidden", { hiddenCount })}
+                onPress={() => setFilter(EMPTY_FILTER)}
+              />
+            )}
+          </View>
+        </>
+      )}
+      {offers.length === 0 && (
+        <EmptyState
+          icon="search-off"
+          title={t(`offers.${emptyReason}Title`)}
+          text={t(`offers.${emptyReason}Text`)}
+        />
+      )}
+      <PagedItems items={offers}>
+        {(visibleOffers) =>
+          visibleOffers.map((offer) => (
+            <OfferCard
+              key={offer.id}
+              offer={offer}
+              isRecommended={offer.fits && offer === recommended}
+              showsNetPremium={isSortedByNet}
+              selection={
+                selectedIds
+                  ? {
+                      isSelected: selectedIds.includes(offer.id),
+                      isDisabled:
+                        selectedIds.length === MAX_COMPARED_OFFERS && !selectedIds.includes(offer.id),
+                      onToggle: () => setSelectedIds(toggleItem(selectedIds, offer.id)),
+                    }
+                  : undefined
+              }
+            />
+          ))
+        }
+      </PagedItems>
+      <AdviserActions topic="insurance" context={`${title}: ${summary}`} />
+      {openSheet === "filter" && (
+        <FilterSheet quote={quote} filter={filter} onChange={setFilter} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === "ranking" && <RankingSheet quote={quote} onClose={() => setOpenSheet(null)} />}
+    </Screen>
+  );
+}
+
+export function OffersScreen(): ReactNode {
+  const t = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <LoadedScreen title={t("products.insurance")} query={useQuery(getQuoteQuery(id))}>
+      {(quote) => <OfferList key={quote.id} quote={quote} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Badge, Row, Text, type Tone } from "@/components/ui";
+import { useFormat, useLanguage } from "@/hooks/use-language";
+import { CATEGORY_NAMES } from "@/shared/insurance";
+import type { Policy, PolicyStatus } from "@/shared/insurance/policy";
+import { CATEGORY_ICONS } from "./icons";
+import { useText } from "./text";
+
+const STATUS_TONES: Record<PolicyStatus, Tone> = {
+  pending: "warning",
+  active: "success",
+  rejected: "error",
+  cancelled: "muted",
+  expired: "muted",
+};
+
+export function StatusAndPremium({ policy: { status, premium, endDate } }: { policy: Policy }): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  return (
+    <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+      {premium !== null && (
+        <Text variant="detail" strong>
+          {`${format.money(premium)} ${t(endDate ? "perTrip" : "perYear")}`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function PolicyRow({ policy }: { policy: Policy }): ReactNode {
+  const language = useLanguage();
+  return (
+    <Row
+      icon={CATEGORY_ICONS[policy.category]}
+      title={CATEGORY_NAMES[policy.category][language]}
+      detail={[policy.provider, policy.summary?.[language]].filter(Boolean).join(" · ")}
+      onPress={() => router.push(`/policies/${policy.id}`)}
+    >
+      <StatusAndPremium policy={policy} />
+    </Row>
+  );
+}

@@ -1,0 +1,105 @@
+import { policyConsents } from "@/drizzle/schema/insurance";
+import { loadUser, lockUser, updateUser } from "@/server/accounts";
+import { addCashback } from "@/server/cashback";
+import { storeFile } from "@/server/core/files";
+import type { Scope } from "@/server/core/services";
+import { addWork } from "@/server/queue";
+import { requireAdult } from "@/shared/accounts";
+import type { Language } from "@/shared/core/language";
+import type { Policy } from "@/shared/insurance";
+import { getAssetChoice, getDefinition, type QuoteRequest } from "@/shared/insurance/answers";
+import { assertOfferIsValid } from "@/shared/insurance/offer";
+import {
+  assertHolderMatchesAnswers,
+  assertOrderIsRepeatable,
+  CONSENT_KINDS,
+  CONSENT_TEXTS,
+  type Holder,
+  type Order,
+} from "@/shared/insurance/order";
+import { buildPendingPolicy } from "@/shared/insurance/present-offer";
+import { renderAdviceRecord } from "./advice-record";
+import { formatPolicyTitle } from "./describe-policy";
+import { saveInsuredAsset } from "./insured-asset";
+import { loadOffer } from "./offers";
+import { insertPolicy, loadPolicy, POLICY_WORK_KIND, presentPolicy } from "./policies";
+import { mailArchive } from "./policy-mail";
+
+/** Copies `holder` into the account's empty fields, so that the next form is prefilled. */
+async function completePersonalData(scope: Scope, userId: string, holder: Holder): Promise<void> {
+  const user = await loadUser(scope, userId);
+  if (user.fullName !== holder.fullName) return;
+  await updateUser(scope, userId, {
+    birthDate: user.birthDate ?? holder.birthDate,
+    phone: user.phone ?? holder.phone,
+    address: user.address ?? holder.address,
+  });
+}
+
+async function resolveAssetId(
+  scope: Scope,
+  userId: string,
+  { category, answers }: QuoteRequest,
+): Promise<string | null> {
+  const details = getDefinition(category).getAsset?.(answers);
+  if (!details) return null;
+  return saveInsuredAsset(scope, userId, { category, assetChoice: getAssetChoice(answers) }, details);
+}
+
+export async function placeOrder(
+  scope: Scope,
+  userId: string,
+  order: Order,
+  language: Language,
+): Promise<Policy> {
+  await lockUser(scope, userId);
+  const offerWithQuote = await loadOffer(scope, userId, order.offerId);
+  const { quote, offer, policyId } = offerWithQuote;
+  if (policyId) {
+    const existingPolicy = await loadPolicy(scope, userId, policyId);
+    assertOrderIsRepeatable(existingPolicy);
+    return presentPolicy(existingPolicy);
+  }
+  assertOfferIsValid(offer, scope.today);
+  requireAdult(order.holder.birthDate, scope.today, "holder.birthDate");
+  assertHolderMatchesAnswers(order.holder, quote.answers);
+
+  const record = await renderAdviceRecord(scope, offerWithQuote, language, order);
+  const policy = await insertPolicy(scope, {
+    ...buildPendingPolicy(quote, offer),
+    userId,
+    application: order,
+    assetId: await resolveAssetId(scope, userId, quote),
+    fileIds: { record: await storeFile(scope, userId, record) },
+  });
+  await scope.db.insert(policyConsents).values(
+    CONSENT_KINDS.map((kind) => ({
+      userId,
+      policyId: policy.id,
+      kind,
+      version: CONSENT_TEXTS[kind].version,
+      isGranted: order.consents[kind],
+      createdAt: scope.now,
+    })),
+  );
+
+  const title = formatPolicyTitle(policy);
+  await addCashback(scope, {
+    userId,
+    sourceType: "policy",
+    sourceId: policy.id,
+    title,
+    amountCzk: policy.cashbackCzk,
+  });
+  await addWork(scope, {
+    kind: POLICY_WORK_KIND,
+    recordId: policy.id,
+    clientId: userId,
+    title,
+    dueOn: quote.answers.startDate,
+  });
+  await completePersonalData(scope, userId, order.holder);
+  // Act 170/2018 § 80 requires the record to be kept even when no contract follows.
+  await mailArchive(scope, policy, "Záznam z jednání k objednávce", [record]);
+  return presentPolicy(policy);
+}
