@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ColumnChart } from "@/components/charts";
 import { usePalette } from "@/hooks/use-palette";
 import {
+  ASSUMED_CZK_PER_EUR,
   calculateCompensation,
   calculateRetirementValue,
   calculateStateSupport,
@@ -19,8 +20,6 @@ import { useUnits } from "./use-units";
 
 const DEPOSIT_RANGE = { unit: "czk", min: 100, max: 7_000, step: 100 } as const;
 const DEPOSIT_LABEL_STEP_CZK = 2_000;
-/** An assumption that the footnote states; the schemes convert at the rate of the day of the failure. */
-const CZK_PER_EUR = 25;
 
 export function PensionTopUpTool({ defaults, limits }: ToolProps): ReactNode {
   const t = useText();
@@ -142,7 +141,7 @@ export function ProtectionTool({ defaults, limits }: ToolProps): ReactNode {
     step: LUMP_SUM_STEP_CZK,
   });
 
-  const coveredCzk = calculateCompensation({ kind, amountCzk, czkPerEur: CZK_PER_EUR }, limits);
+  const coveredCzk = calculateCompensation(kind, amountCzk, limits);
   return (
     <ToolCard
       label={t("protection.label")}
@@ -150,7 +149,7 @@ export function ProtectionTool({ defaults, limits }: ToolProps): ReactNode {
       sentence={t(`protection.${kind}.sentence`, { coveredCzk, amountCzk })}
       tone={coveredCzk === amountCzk ? "success" : "warning"}
       controls={[kindControl, amountControl]}
-      footnote={t("protection.footnote", { czkPerEur: CZK_PER_EUR })}
+      footnote={t("protection.footnote", { czkPerEur: ASSUMED_CZK_PER_EUR })}
     >
       <AmountSplit
         amounts={[

@@ -95,22 +95,21 @@ export function calculateRetirementValue(plan: RetirementPlan, limits: LegalLimi
   return pensionCzk + dipCzk;
 }
 
+/** A round rate for illustrations. The schemes convert their limits at the rate on the day of the failure. */
+export const ASSUMED_CZK_PER_EUR = 25;
+
 export const CUSTODY_KINDS = ["bank", "broker", "companyBond"] as const;
-export type CustodyKind = (typeof CUSTODY_KINDS)[number];
+type CustodyKind = (typeof CUSTODY_KINDS)[number];
 
 /** What a statutory scheme pays when one institution fails and `amountCzk` cannot be returned. */
-export function calculateCompensation(
-  { kind, amountCzk, czkPerEur }: { kind: CustodyKind; amountCzk: number; czkPerEur: number },
-  limits: LegalLimits,
-): number {
-  const convertToCzk = (amountEur: number): number => wholeCzk(Decimal.mul(amountEur, czkPerEur));
+export function calculateCompensation(kind: CustodyKind, amountCzk: number, limits: LegalLimits): number {
   switch (kind) {
     case "bank":
-      return Math.min(amountCzk, convertToCzk(limits.depositInsuranceEur));
+      return Math.min(amountCzk, limits.depositInsuranceEur * ASSUMED_CZK_PER_EUR);
     case "broker":
       return Math.min(
         percentOf(amountCzk, limits.investorGuaranteePercent),
-        convertToCzk(limits.investorGuaranteeEur),
+        limits.investorGuaranteeEur * ASSUMED_CZK_PER_EUR,
       );
     case "companyBond":
       return 0;
