@@ -10,12 +10,24 @@ import {
 } from "@/shared/learn/lesson";
 import { getLessonBody } from "@/shared/learn/lesson-body";
 import { countWords } from "@/shared/learn/lesson-text";
+import type { ToolId } from "@/shared/learn/tools";
 import { SOURCES, TOOL_REFERENCE } from "./figures";
 import { listFigureSources, localizeContent } from "./localize";
 import type { ChapterSource, LessonSource } from "./types";
 
 const WORDS_PER_MINUTE: Record<Language, number> = { cs: 180, en: 215 };
-const MINUTES_PER_INTERACTION = 1 / 3;
+const MINUTES_PER_INTERACTION = 0.4;
+const SIMULATOR_TOOL_IDS: ToolId[] = [
+  "horizon",
+  "bond-price",
+  "risk-return",
+  "diversification",
+  "crash",
+  "time-machine",
+  "lump-sum",
+  "rebalancing",
+  "missed-years",
+];
 
 function estimateMinutes({ cards, quiz }: LessonContent, language: Language): number {
   const readingMinutes = countWords(getLessonBody(cards)) / WORDS_PER_MINUTE[language];
@@ -31,9 +43,10 @@ function buildLesson(source: LessonSource, language: Language): Omit<Lesson, "or
   const content = lessonContentSchema.parse(localizeContent({ ...source, cards }, language, source.values));
   const activity = ACTIVITY_KINDS.find((kind) => cards.some((card) => card.kind === kind));
   if (!activity) throw new Error(`Lesson "${source.id}" has no card of kind ${ACTIVITY_KINDS.join(", ")}`);
+  const hasSimulator = cards.some((card) => card.kind === "tool" && SIMULATOR_TOOL_IDS.includes(card.toolId));
   return {
     ...content,
-    activity,
+    activity: hasSimulator ? "simulator" : activity,
     minutes: estimateMinutes(content, language),
     stepCount: content.cards.length + content.quiz.length,
     sourceIds: [...new Set([...cards.flatMap((card) => card.sourceIds), ...listFigureSources(source)])],

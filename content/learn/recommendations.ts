@@ -51,12 +51,30 @@ export const recommendationRules: RecommendationRule[] = [
     }),
   },
   {
+    lessonId: "saving-investing-gambling",
+    area: "savings",
+    isRelevant: (profile) => leftEachMonth(profile) <= 0,
+    getReason: () => ({
+      cs: "Z příjmu vám teď nic nezbývá. Právě tehdy lákají rychlé zisky nejvíc.",
+      en: "Nothing is left from your income for now, which is when quick gains are most tempting.",
+    }),
+  },
+  {
     lessonId: "pension-savings",
     area: "savings",
     isRelevant: ({ age }) => age >= RETIREMENT_PLANNING_AGE && age < RETIREMENT_AGE,
     getReason: () => ({
       cs: "Penze se blíží a na spoření na ni vám přispěje stát.",
       en: "Retirement is getting closer, and the state tops up what you save for it.",
+    }),
+  },
+  {
+    lessonId: "time-horizon",
+    area: "reserve",
+    isRelevant: (profile) => profile.savings > 0 && profile.savings >= reserveTarget(profile),
+    getReason: () => ({
+      cs: "Tříměsíční rezervu máte. U dalších peněz záleží na tom, kdy je budete potřebovat.",
+      en: "You have your three-month reserve. For any further money, what matters is when you will need it.",
     }),
   },
 ];

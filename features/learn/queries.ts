@@ -15,7 +15,7 @@ const coursePersister = createQueryPersister({
   refetchOnRestore: "always",
 });
 
-/** The course is large, so it has its own storage entry; the shared cache is rewritten on every change. */
+/** The course is large, so its own persister restores it on first use instead of during start-up. */
 export const courseQuery = queryOptions({
   ...apiQuery(learnEndpoints.getCourse),
   persister: coursePersister.persisterFn,

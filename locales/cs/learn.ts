@@ -42,7 +42,13 @@ export const learn = {
       text: "Ke svému plánu se vraťte jednou ročně a pokaždé, když trhy spadnou.",
     },
   },
-  activities: { tool: "kalkulačka", sort: "třídění", scam: "odhalte podvod", plan: "váš plán" },
+  activities: {
+    tool: "kalkulačka",
+    simulator: "simulace",
+    sort: "třídění",
+    scam: "odhalte podvod",
+    plan: "váš plán",
+  },
   cards: {
     situation: "Ze života",
     idea: "Jak to funguje",
@@ -64,7 +70,6 @@ export const learn = {
     source: "Zdroj, stav k {{asOf, shortDay}}: {{name}}",
   },
   visuals: {
-    start: "Začátek",
     highest: "Nejvíc ({{year}})",
     lowest: "Nejméně ({{year}})",
     outOfHundred: "{{value}} ze 100",

@@ -38,7 +38,13 @@ export const learn = {
       text: "Come back to your plan once a year, and whenever the markets fall.",
     },
   },
-  activities: { tool: "calculator", sort: "sorter", scam: "spot the scam", plan: "your plan" },
+  activities: {
+    tool: "calculator",
+    simulator: "simulator",
+    sort: "sorter",
+    scam: "spot the scam",
+    plan: "your plan",
+  },
   cards: {
     situation: "From life",
     idea: "The idea",
@@ -60,7 +66,6 @@ export const learn = {
     source: "Source, as of {{asOf, shortDay}}: {{name}}",
   },
   visuals: {
-    start: "Start",
     highest: "Highest ({{year}})",
     lowest: "Lowest ({{year}})",
     outOfHundred: "{{value}} in 100",

@@ -1,4 +1,5 @@
 import { eq, type SQL, sql } from "drizzle-orm";
+import { getCourse } from "@/content/learn";
 import { users } from "@/drizzle/schema/accounts";
 import { investmentPlans, lessonProgress, questionResults } from "@/drizzle/schema/learn";
 import { prepared } from "@/server/core/database";
@@ -35,9 +36,18 @@ const progressQuery = prepared((db) => {
     .prepare("learn_progress");
 });
 
+/** Whether the course has the lesson and, if `questionId` is given, that question. */
+export function isInCourse({ lessonId, questionId }: { lessonId: string; questionId?: string }): boolean {
+  const lesson = getCourse("cs").lessons.find(({ id }) => id === lessonId);
+  if (!lesson) return false;
+  return questionId === undefined || lesson.quiz.some(({ id }) => id === questionId);
+}
+
 export async function loadProgress({ db }: Scope, userId: string): Promise<Progress> {
-  const [progress] = await progressQuery(db).execute({ userId });
-  return found(progress);
+  const [row] = await progressQuery(db).execute({ userId });
+  const progress = found(row);
+  // A removed question would otherwise stay due forever.
+  return { ...progress, questions: progress.questions.filter(isInCourse) };
 }
 
 const readTimesQuery = prepared((db) =>

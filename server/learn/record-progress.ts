@@ -1,4 +1,3 @@
-import { getCourse } from "@/content/learn";
 import { investmentPlans, lessonProgress, questionResults } from "@/drizzle/schema/learn";
 import { lockUser } from "@/server/accounts";
 import type { Scope } from "@/server/core/services";
@@ -10,14 +9,7 @@ import {
   type QuestionResult,
   type SavedPlan,
 } from "@/shared/learn/progress";
-import { loadProgress } from "./progress";
-
-function isContentKnown(event: ProgressEvent): boolean {
-  if (event.type === "plan") return true;
-  const lesson = getCourse("cs").lessons.find(({ id }) => id === event.lessonId);
-  if (!lesson) return false;
-  return event.type !== "answer" || lesson.quiz.some(({ id }) => id === event.questionId);
-}
+import { isInCourse, loadProgress } from "./progress";
 
 /** A timestamp from a fast device clock would otherwise outrank every later change. */
 function clampEventTime(event: ProgressEvent, now: Date): ProgressEvent {
@@ -62,7 +54,9 @@ export async function recordProgress(
 ): Promise<Progress> {
   await lockUser(scope, userId);
   const previous = await loadProgress(scope, userId);
-  const acceptedEvents = events.filter(isContentKnown).map((event) => clampEventTime(event, scope.now));
+  const acceptedEvents = events
+    .filter((event) => event.type === "plan" || isInCourse(event))
+    .map((event) => clampEventTime(event, scope.now));
   const progress = applyProgressEvents(previous, acceptedEvents);
 
   const changedLessons = progress.lessons.filter((lesson) => !previous.lessons.includes(lesson));

@@ -62,7 +62,7 @@ export const lessonSummarySchema = lessonContentSchema.pick({ id: true, title: t
   order: z.int(),
   chapterId: z.string(),
   minutes: z.int(),
-  activity: z.enum(ACTIVITY_KINDS),
+  activity: z.enum([...ACTIVITY_KINDS, "simulator"]),
   /** The number of cards plus the number of questions. */
   stepCount: z.int(),
 });

@@ -22,10 +22,10 @@ export const visualSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("bars"), unit: unitSchema, items: z.array(dataItem).min(2).max(6) }),
   /** Parts of a whole. */
   z.object({ kind: z.literal("donut"), unit: unitSchema, items: z.array(dataItem).min(2).max(4) }),
-  /** One value a year in each series. `firstYear` is a calendar year, or 0 to count years from today. */
+  /** Year-end amounts. `firstYear` is the calendar year of the first value, or 0 to count from today. */
   z.object({
     kind: z.literal("line"),
-    unit: unitSchema,
+    unit: z.literal("czk"),
     caption: lessonText,
     firstYear: z.int(),
     series: z

@@ -20,6 +20,7 @@ export const inflation: LessonSource = {
     savingsCzk,
     priceRisePercent: Math.round(priceRisePercent),
     cashGapCzk: kitchenPriceCzk - savingsCzk,
+    calmDecadePercent: Math.round(combineReturns(Array(10).fill(2))),
   },
   cards: [
     {
@@ -35,8 +36,8 @@ export const inflation: LessonSource = {
       kind: "idea",
       title: { cs: "Počítejte v nákupech", en: "Count in shopping baskets" },
       text: {
-        cs: "[Inflace](inflation) je průměrné zdražení věcí a služeb za rok. Číslo na výpisu nemění, ale ukrajuje z jeho [kupní síly](purchasing-power).\n\nProto má každý výnos dvě podoby. [Nominální výnos](nominal-return) vidíte v bance. [Reálný výnos](real-return) je to, co z něj zbude po zdražení. Když účet připíše tři procenta a ceny stoupnou o pět, máte víc korun, ale koupíte za ně zhruba o dvě procenta méně.",
-        en: "[Inflation](inflation) is the average rise in the price of goods and services over a year. It leaves the number on your statement alone and eats into its [purchasing power](purchasing-power).\n\nSo every return comes in two versions. The [nominal return](nominal-return) is the one the bank shows you. The [real return](real-return) is what remains once prices have risen. If your account pays three per cent and prices go up by five, you own more koruna and can buy about two per cent less.",
+        cs: "[Inflace](inflation) je průměrné zdražení věcí a služeb za rok. Číslo na výpisu nemění, ale ukrajuje z jeho [kupní síly](purchasing-power).\n\nProto má každý výnos dvě podoby. [Nominální výnos](nominal-return) vidíte v bance. [Reálný výnos](real-return) je to, co z něj zbude po zdražení. Když účet připíše tři procenta a ceny stoupnou o pět, máte víc korun, ale koupíte za ně zhruba o dvě procenta méně.\n\nA protože jde o průměr, vaše osobní inflace může být jiná. Kdo platí nájem a denně dojíždí autem, cítí zdražování jinak než ten, kdo bydlí ve svém a chodí pěšky.",
+        en: "[Inflation](inflation) is the average rise in the price of goods and services over a year. It leaves the number on your statement alone and eats into its [purchasing power](purchasing-power).\n\nSo every return comes in two versions. The [nominal return](nominal-return) is the one the bank shows you. The [real return](real-return) is what remains once prices have risen. If your account pays three per cent and prices go up by five, you own more koruna and can buy about two per cent less.\n\nSince it is an average, your own inflation may differ. A tenant who drives to work feels price rises differently from a homeowner who walks.",
       },
       keyPoint: {
         cs: "Reálný výnos je přibližně úrok minus inflace.",
@@ -71,18 +72,50 @@ export const inflation: LessonSource = {
         { label: { cs: "Chybí", en: "Shortfall" }, value: kitchenPriceCzk - balanceCzk },
       ],
       conclusion: {
-        cs: "Bez úroku by jí chybělo {cashGapCzk}. Spořicí účet tedy ztrátu zmírnil, ale nezastavil.",
-        en: "With no interest she would have been {cashGapCzk} short. The savings account softened the loss without stopping it.",
+        cs: "Bez úroku by jí chybělo {cashGapCzk}. Spořicí účet tedy ztrátu zmírnil, ale nezastavil. I tak má smysl: přesunout peníze z běžného účtu trvá pět minut a nic tím neriskujete.",
+        en: "With no interest she would have been {cashGapCzk} short. The savings account softened the loss without stopping it. It is still worth having: moving money out of a current account takes five minutes and risks nothing.",
       },
       sourceIds: ["marketHistory"],
+    },
+    {
+      kind: "guess",
+      title: { cs: "Co vezme víc?", en: "Which takes more?" },
+      text: {
+        cs: "Dva sourozenci zdědili stejnou částku a oba ji nechali ležet bez úroku. Bratr ji utratil po jediném divokém roce, kdy ceny vyskočily o 15 %. Sestra čekala deset klidných let s inflací 2 %. Kdo přišel o víc?",
+        en: "A brother and sister inherit the same sum, and both leave it earning nothing. He spends his after one wild year in which prices jump by 15%. She waits through ten calm years of 2% inflation. Who loses more?",
+      },
+      options: [
+        {
+          text: { cs: "Sestra", en: "The sister" },
+          isCorrect: true,
+          explanation: {
+            cs: "Deset malých zdražení zvedlo ceny o {calmDecadePercent}, aniž by se o tom psalo v novinách.",
+            en: "Ten small rises lifted prices by {calmDecadePercent} without ever making the news.",
+          },
+        },
+        {
+          text: { cs: "Bratr", en: "The brother" },
+          explanation: {
+            cs: "Jeho ztráta víc bolela, protože přišla naráz. Menší ale byla.",
+            en: "His loss hurt more because it came all at once, but it was the smaller one.",
+          },
+        },
+        {
+          text: { cs: "Oba stejně", en: "Neither" },
+          explanation: {
+            cs: "Už prostý součet dává sestře dvacet procent, a zdražení se navíc vrší na sebe.",
+            en: "Simple addition already gives her twenty per cent, and the rises also pile on top of each other.",
+          },
+        },
+      ],
     },
     {
       kind: "tool",
       toolId: "inflation",
       title: { cs: "Co zbude z vašich úspor", en: "What will be left of your savings" },
       text: {
-        cs: "Nastavte nejdřív mírnou inflaci a přidávejte roky. Uvidíte, že i nenápadné zdražování nadělá za dvacet let větší škodu než jeden divoký rok.",
-        en: "Start with mild inflation and keep adding years. Over two decades, price rises that you barely notice do more damage than a single wild year.",
+        cs: "Nastavte mírnou inflaci a přidávejte roky. Sledujte, jak se částka na výpisu vzdaluje od toho, co si za ni koupíte. Potom zkuste najít úrok, při kterém o nic nepřijdete. Dává vám ho vaše banka?",
+        en: "Start with mild inflation and keep adding years. Watch the sum on your statement drift away from what it buys. Then find the interest rate at which you lose nothing. Does your bank pay it?",
       },
     },
     {
@@ -93,8 +126,8 @@ export const inflation: LessonSource = {
         en: "Money loses value in the bank, so I had better invest all of it now.",
       },
       text: {
-        cs: "Strach z inflace je oblíbený prodejní argument. Jenže investice umí za rok ztratit víc, než inflace vezme za deset let. Peníze, které budete brzy potřebovat, proto na účet patří a malá ztráta je cena za jistotu. Inflaci řešte u těch, které by jinak ležely roky.",
-        en: "Fear of inflation is a favourite sales pitch. But an investment can lose more in one year than inflation takes in ten. Money that you will need soon belongs in the bank, and the small loss is the price of certainty. Worry about inflation for the money that would otherwise sit there for years.",
+        cs: "Strach z inflace je oblíbený prodejní argument. Jenže investice umí za rok ztratit víc, než běžná inflace vezme za deset let. Peníze, které budete brzy potřebovat, proto na účet patří a malá ztráta je cena za jistotu. Inflaci řešte u těch, které by jinak ležely roky.",
+        en: "Fear of inflation is a favourite sales pitch. But an investment can lose more in one year than ordinary inflation takes in ten. Money that you will need soon belongs in the bank, and the small loss is the price of certainty. Worry about inflation for the money that would otherwise sit there for years.",
       },
     },
     {

@@ -4,10 +4,9 @@ import { Card } from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
 import { usePalette } from "@/hooks/use-palette";
 import { formatQuantity, type Visual, type VisualOfKind } from "@/shared/learn/visuals";
-import { ColumnChart } from "./column-chart";
 import { DotGrid, Pyramid, Seesaw } from "./diagrams";
 import { Comparison, Timeline } from "./lists";
-import { YearlyLineChart } from "./yearly-line-chart";
+import { YearlyColumns, YearlyLines } from "./yearly-charts";
 
 function AmountChart({ kind, unit, items }: VisualOfKind<"bars" | "donut">): ReactNode {
   const format = useFormat();
@@ -27,9 +26,9 @@ function VisualContent({ visual }: { visual: Visual }): ReactNode {
     case "donut":
       return <AmountChart {...visual} />;
     case "line":
-      return <YearlyLineChart {...visual} />;
+      return <YearlyLines {...visual} />;
     case "columns":
-      return <ColumnChart {...visual} />;
+      return <YearlyColumns {...visual} />;
     case "dots":
       return <DotGrid {...visual} />;
     case "pyramid":
