@@ -21,6 +21,8 @@ interface OutboxOptions<Item, Data> {
 
 interface Outbox<Item> {
   enqueue: (item: Item) => void;
+  /** Resolves once the server has every item, and rejects if a request fails. */
+  flushQueue: () => Promise<void>;
   /** The items that the server has not confirmed yet, oldest first. */
   usePendingItems: () => Item[];
   /** Sends the items while the device is online. Call it once, in the signed-in layout. */
@@ -71,7 +73,7 @@ export function createOutbox<Item, Data>({
     await sendQueuedItems();
   }
 
-  /** Resolves once the queue is empty. Concurrent callers share one request. */
+  /** Concurrent callers share one request. */
   function flushQueue(): Promise<void> {
     activeFlush ??= sendQueuedItems().finally(() => {
       activeFlush = undefined;
@@ -100,6 +102,7 @@ export function createOutbox<Item, Data>({
 
   return {
     enqueue: (item) => useQueue.setState(({ items }) => ({ items: [...items, item] })),
+    flushQueue,
     usePendingItems,
     useBackgroundFlush,
   };
