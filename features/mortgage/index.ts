@@ -1,1 +1,3 @@
-export const mortgageWork = {};
+export { ExistingMortgageScreen, NewLoanScreen } from "./form-screens";
+export { mortgageCasesQuery } from "./queries";
+export { mortgageWork } from "./work-panel";

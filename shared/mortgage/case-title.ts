@@ -2,8 +2,8 @@ import { inBoth, type Wording } from "@/shared/core/language";
 import type { MortgageCase } from "./mortgage-case";
 
 const TITLES = {
-  buy: { cs: "Hypotéka na koupi", en: "Mortgage to buy" },
-  build: { cs: "Hypotéka na stavbu", en: "Mortgage to build" },
+  buy: { cs: "Hypotéka na koupi", en: "Home purchase mortgage" },
+  build: { cs: "Hypotéka na stavbu", en: "Construction mortgage" },
   refinancing: { cs: "Refinancování hypotéky", en: "Mortgage refinancing" },
   running: { cs: "Vaše hypotéka", en: "Your mortgage" },
 } satisfies Record<string, Wording>;

@@ -1,7 +1,9 @@
 export { type Affordability, assessAffordability, YOUNG_APPLICANT_AGE } from "./affordability";
+export { findThreshold } from "./bisection";
 export { getCaseTitle } from "./case-title";
 export { calculateApr, calculateCost, type LoanCosts, roundRate } from "./cost";
 export { mortgageEndpoints } from "./endpoints";
+export { MAX_RATE_PCT } from "./inputs";
 export {
   calculateBalance,
   calculateInstalment,

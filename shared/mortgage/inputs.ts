@@ -47,13 +47,15 @@ export const applicationInputSchema = loanInputSchema.safeExtend({
 });
 export type ApplicationInput = z.infer<typeof applicationInputSchema>;
 
-export const existingInputSchema = z
-  .object({
-    /** The balance today. */
-    amount: czk({ min: 1000, max: MAX_LOAN_CZK }),
-    ratePct,
-    /** The remaining term. */
-    termYears,
+/** `amount` is today's balance and `termYears` the remaining term. */
+export const runningLoanSchema = z.object({
+  amount: czk({ min: 1000, max: MAX_LOAN_CZK }),
+  ratePct,
+  termYears,
+});
+
+export const existingInputSchema = runningLoanSchema
+  .extend({
     fixationStart: day,
     fixationEnd: day,
     provider: optional(text()),

@@ -1,4 +1,5 @@
 import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
+import { fold } from "@/shared/core/language";
 import { getLoanRequest, getRunningLoan, type MortgageCase } from "./mortgage-case";
 import { getFixationMonths, type MortgageOffer, priceCards } from "./offers";
 import type { MortgageCard } from "./rate-card";
@@ -8,7 +9,7 @@ import { compareSwitch, type SwitchComparison } from "./switching";
 const PROMPT_LEAD_MONTHS = 6;
 
 export interface RefinancingScenario extends SwitchComparison {
-  /** The cheapest offer for the balance on the day of the move. */
+  /** Another bank's cheapest offer for the balance on the day of the move. */
   offer: MortgageOffer;
   fee: RepaymentFee;
   /** The period over which the offer is compared with the current rate. */
@@ -39,7 +40,8 @@ function evaluateMove(
   const { fixationStart, fixationEnd, signedOn, loanAmount: originalAmount } = mortgageCase;
   const loan = getRunningLoan(mortgageCase, repaidOn);
   const request = getLoanRequest(mortgageCase, repaidOn);
-  const [offer] = request ? priceCards(cards, request) : [];
+  const rivalCards = cards.filter(({ provider }) => fold(provider) !== fold(mortgageCase.provider ?? ""));
+  const [offer] = request ? priceCards(rivalCards, request) : [];
   if (!loan || !request || !offer || !fixationEnd) return null;
 
   const fee = calculateRepaymentFee({ loan, repaidOn, fixationStart, fixationEnd, signedOn, originalAmount });

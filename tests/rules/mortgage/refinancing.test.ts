@@ -56,6 +56,10 @@ describe("assessing an existing mortgage against a 5 percent card", () => {
     expect(assessLoan({ ratePct: 2 }).verdict).toBe("stay");
   });
 
+  test("the current bank's own card is not a refinancing offer", () => {
+    expect(assessLoan({ provider: "test banka" })).toBeNull();
+  });
+
   test("there is no assessment without cards", () => {
     expect(assessRefinancing(createExistingCase(), [], TODAY)).toBeNull();
   });
