@@ -31,7 +31,7 @@ export function Input({ invalid, before, after, className, onBlur, ...props }: I
         selectionColor={palette.primary}
         maxFontSizeMultiplier={2}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className="min-h-[50px] min-w-0 flex-1 py-3.5 font-inter text-[16px] text-foreground placeholder:text-muted web:outline-none"
+        className="min-h-[50px] min-w-0 flex-1 py-3.5 font-inter text-[16px] text-foreground placeholder:text-muted web:outline-none web:placeholder-shown:text-foreground"
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

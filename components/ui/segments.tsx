@@ -27,7 +27,7 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             onPress={() => onChange(option.value)}
             className={classes(
               "min-h-12 max-w-full grow items-center justify-center gap-1 rounded-control border px-3 py-2.5",
-              options.length === 2 ? "min-w-[45%]" : options.length === 4 ? "min-w-[21%]" : "min-w-[25%]",
+              options.length === 2 ? "min-w-[45%]" : options.length === 4 ? "min-w-[21%]" : "min-w-[30%]",
               selected ? "border-primary bg-primary-soft" : "border-border bg-surface",
             )}
           >

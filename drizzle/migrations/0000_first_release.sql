@@ -460,6 +460,29 @@ CREATE TABLE "mortgage_cases" (
 	CONSTRAINT "application_has_loan" CHECK (kind = 'existing' or num_nulls(amount, property_value, term_years) = 0)
 );
 --> statement-breakpoint
+CREATE TABLE "negotiation_marks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"marks" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "negotiation_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"case_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "negotiation_offers_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"bank" text NOT NULL,
+	"is_own_bank" boolean NOT NULL,
+	"rate_pct" numeric(4, 2) NOT NULL,
+	"fixation_years" integer NOT NULL,
+	"upfront_fees_czk" integer NOT NULL,
+	"monthly_fees_czk" integer NOT NULL,
+	"requires_account" boolean NOT NULL,
+	"insurance_monthly_czk" integer NOT NULL,
+	"uninsured_rate_pct" numeric(4, 2),
+	"valid_until" date,
+	"entered_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -583,6 +606,9 @@ ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_user_id_users_id_f
 ALTER TABLE "question_results" ADD CONSTRAINT "question_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mortgage_cases" ADD CONSTRAINT "mortgage_cases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mortgage_cases" ADD CONSTRAINT "mortgage_cases_refinances_id_mortgage_cases_id_fk" FOREIGN KEY ("refinances_id") REFERENCES "public"."mortgage_cases"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "negotiation_marks" ADD CONSTRAINT "negotiation_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "negotiation_offers" ADD CONSTRAINT "negotiation_offers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "negotiation_offers" ADD CONSTRAINT "negotiation_offers_case_id_mortgage_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."mortgage_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_runs" ADD CONSTRAINT "payout_runs_adviser_id_users_id_fk" FOREIGN KEY ("adviser_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -625,6 +651,8 @@ CREATE INDEX "investment_accounts_user_id_index" ON "investment_accounts" USING 
 CREATE UNIQUE INDEX "investment_accounts_one_open_per_user" ON "investment_accounts" USING btree ("user_id") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "mortgage_cases_user_id_index" ON "mortgage_cases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mortgage_cases_refinances_id_index" ON "mortgage_cases" USING btree ("refinances_id");--> statement-breakpoint
+CREATE INDEX "negotiation_offers_user_id_index" ON "negotiation_offers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "negotiation_offers_case_id_index" ON "negotiation_offers" USING btree ("case_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_show_on_position_index" ON "notifications" USING btree ("user_id","show_on","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "payout_runs_status_index" ON "payout_runs" USING btree ("status") WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "payouts_source_id_index" ON "payouts" USING btree ("source_id") WHERE status in ('waiting', 'ordered', 'paid');--> statement-breakpoint

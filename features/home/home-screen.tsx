@@ -10,6 +10,7 @@ import { AreaList, healthQuery, NextStep, ScoreHero } from "@/features/health";
 import { BellButton } from "@/features/notifications";
 import { Greeting } from "./greeting";
 import { useText } from "./text";
+import { useTabPrefetch } from "./use-tab-prefetch";
 
 function AdviserCard(): ReactNode {
   const t = useText();
@@ -30,6 +31,7 @@ function AdviserCard(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const t = useText();
+  useTabPrefetch();
   const actions: QuickAction[] = [
     { label: t("actions.insure"), icon: "verified-user", onPress: () => router.navigate("/products") },
     {

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, configure, fireEvent, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, configure, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { http } from "@/lib/api/transport";
 import { usePreferences } from "@/lib/preferences";
@@ -11,6 +11,7 @@ import { newFakeApi } from "@/tests/fake-api";
 import type { FakeApi } from "@/tests/fake-api/fake-api";
 import { addUser, signIn } from "@/tests/fake-api/subjects/accounts";
 import { PROFILE } from "@/tests/support/profile";
+import { notificationCenter } from "./notifications-mock";
 import { phone } from "./phone";
 
 // Importing this file gives each test a new phone and a new fake API. A console error fails the test.
@@ -24,12 +25,13 @@ beforeEach(() => {
   api = newFakeApi();
   http.defaults.adapter = api.adapter;
   phone.isConnected = true;
+  notificationCenter.reset();
   jest.spyOn(console, "error").mockClear();
 });
 
 afterEach(async () => {
   await settle();
-  cleanup();
+  await cleanupAsync();
   await endSession();
   usePreferences.setState({ language: "device", theme: "device" });
   expect(jest.mocked(console.error).mock.calls).toEqual([]);
@@ -50,7 +52,7 @@ async function quit() {
     [...phone.keychain],
     await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
   ];
-  cleanup();
+  await cleanupAsync();
   await endSession();
   phone.keychain = new Map(keychain);
   await AsyncStorage.multiSet(stored);
