@@ -1,1 +1,1 @@
-export const contractWork = {};
+export { contractWork } from "./contract-work";

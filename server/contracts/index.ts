@@ -1,4 +1,6 @@
-import type { Subject } from "@/server/core/subject";
+import type { WorkActions } from "@/server/queue";
+import { REPORT_WORK_KIND } from "./records";
+import { publishReport } from "./reports";
 
-export const contracts: Subject = { routes: [] };
-export const contractActions = {};
+export { contracts } from "./routes";
+export const contractActions: WorkActions = { [REPORT_WORK_KIND]: { publish: publishReport } };

@@ -4,6 +4,8 @@ import type { Scope, Services } from "./services";
 /** A side effect. It is retried until it succeeds, so it must be safe to run twice. */
 export interface Job<Payload> {
   name: string;
+  /** Runs one at a time per instance and apart from other jobs, so that a backlog never delays mail. */
+  isCpuBound?: true;
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 

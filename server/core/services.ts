@@ -2,6 +2,7 @@ import type { Transporter } from "nodemailer";
 import type { Logger } from "pino";
 import { type Day, pragueDay } from "@/shared/core/days";
 import type { Database, Db } from "./database";
+import type { DocumentReader } from "./documents/types";
 import type { Settings } from "./settings";
 
 /** Rules business dates. Sessions, codes and retries use real time. */
@@ -15,6 +16,7 @@ export interface Services {
   database: Database;
   mailer: Transporter;
   clock: Clock;
+  documentReader: DocumentReader;
   log: Logger;
 }
 

@@ -1,0 +1,1 @@
+export { CompareContractScreen as default } from "@/features/contracts/compare-screen";

@@ -1,0 +1,1 @@
+export { AddContractScreen as default } from "@/features/contracts/add-screen";

@@ -1,0 +1,129 @@
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { Button, Chips, EmptyState, ListCard, NotLoaded, Screen, SearchBox, Text } from "@/components/ui";
+import { PagedItems, policiesQuery, PolicyRow } from "@/features/insurance";
+import { useToday } from "@/hooks/use-connection";
+import { useCommonText, useLanguage } from "@/hooks/use-language";
+import { CONTRACT_TYPES, getContractTitle, TYPE_NAMES } from "@/shared/contracts/details";
+import { buildOverview, type OverviewEntry } from "@/shared/contracts/overview";
+import { fold, type Language } from "@/shared/core/language";
+import { CATEGORIES } from "@/shared/insurance";
+import { ContractRow } from "./contract-row";
+import { NextDeadline, TotalHero } from "./overview-summary";
+import { useContracts } from "./queries";
+import { PendingRequests } from "./request-parts";
+import { useText } from "./text";
+
+const ALL_KINDS = "all";
+
+function getKind({ category, type }: OverviewEntry): string {
+  return category ?? type;
+}
+
+function matchesSearch(entry: OverviewEntry, search: string, language: Language): boolean {
+  const { provider, contractNumber, policy, contract } = entry;
+  const text = fold(
+    [
+      getContractTitle(entry)[language],
+      provider,
+      contractNumber,
+      policy?.summary?.[language],
+      contract?.fileNames,
+    ].join(" "),
+  );
+  return fold(search)
+    .split(/\s+/)
+    .every((term) => text.includes(term));
+}
+
+function EntryList({ entries }: { entries: OverviewEntry[] }): ReactNode {
+  const t = useText();
+  const common = useCommonText();
+  const language = useLanguage();
+  const [search, setSearch] = useState("");
+  const [selectedKind, setSelectedKind] = useState(ALL_KINDS);
+
+  const kindOptions = [
+    ...CATEGORIES.map((value) => ({ value, label: t(`list.categories.${value}`) })),
+    ...CONTRACT_TYPES.map((value) => ({ value, label: TYPE_NAMES[value][language] })),
+  ].filter(({ value }) => entries.some((entry) => getKind(entry) === value));
+  // The selected kind disappears when its last contract is deleted.
+  const kind = kindOptions.some(({ value }) => value === selectedKind) ? selectedKind : ALL_KINDS;
+  const matches = entries.filter(
+    (entry) => (kind === ALL_KINDS || getKind(entry) === kind) && matchesSearch(entry, search, language),
+  );
+
+  return (
+    <>
+      <SearchBox label={t("list.search")} value={search} onChange={setSearch} />
+      {kindOptions.length > 1 && (
+        <Chips
+          options={[{ value: ALL_KINDS, label: t("list.all") }, ...kindOptions]}
+          value={kind}
+          onChange={setSelectedKind}
+        />
+      )}
+      {matches.length === 0 ? (
+        <Text color="muted" className="py-6 text-center">
+          {common("nothingFound")}
+        </Text>
+      ) : (
+        <PagedItems items={matches}>
+          {(visibleEntries) => (
+            <ListCard>
+              {visibleEntries.map(({ id, contract, policy }) =>
+                contract ? (
+                  <ContractRow key={id} contract={contract} />
+                ) : (
+                  policy && <PolicyRow key={id} policy={policy} />
+                ),
+              )}
+            </ListCard>
+          )}
+        </PagedItems>
+      )}
+    </>
+  );
+}
+
+function Overview({ entries }: { entries: OverviewEntry[] }): ReactNode {
+  const t = useText();
+  if (entries.length === 0)
+    return <EmptyState icon="description" title={t("list.emptyTitle")} text={t("list.emptyText")} />;
+  return (
+    <>
+      <TotalHero entries={entries} />
+      <NextDeadline entries={entries} />
+      <EntryList entries={entries} />
+    </>
+  );
+}
+
+export function ContractsScreen(): ReactNode {
+  const t = useText();
+  const today = useToday();
+  const contracts = useContracts();
+  const policies = useQuery(policiesQuery);
+  return (
+    <Screen
+      kind="tab"
+      title={t("title")}
+      footer={
+        <Button
+          needsNetwork
+          icon="add"
+          label={t("add.title")}
+          onPress={() => router.push("/contracts/add")}
+        />
+      }
+    >
+      {contracts.data && policies.data ? (
+        <Overview entries={buildOverview(contracts.data.items, policies.data.items, today)} />
+      ) : (
+        <NotLoaded query={contracts.data ? policies : contracts} />
+      )}
+      <PendingRequests />
+    </Screen>
+  );
+}

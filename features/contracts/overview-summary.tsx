@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Badge, Divider, Figure, Hero, Notice, Stats, Text } from "@/components/ui";
+import { useToday } from "@/hooks/use-connection";
+import { useFormat, useLanguage } from "@/hooks/use-language";
+import { type ContractType, getContractTitle } from "@/shared/contracts/details";
+import { findNextDeadline, type OverviewEntry } from "@/shared/contracts/overview";
+import { daysBetween } from "@/shared/core/days";
+import { sum, wholeCzk } from "@/shared/core/money";
+import { useText } from "./text";
+
+const URGENT_DEADLINE_DAYS = 45;
+
+const COST_GROUPS: { name: "insurance" | "loans" | "savings"; types: ContractType[] }[] = [
+  { name: "insurance", types: ["insurance"] },
+  { name: "loans", types: ["mortgage", "loan"] },
+  { name: "savings", types: ["pension", "investment", "other"] },
+];
+
+function sumYearlyCosts(entries: OverviewEntry[]): number {
+  return sum(entries.map(({ yearlyCostCzk }) => yearlyCostCzk));
+}
+
+export function TotalHero({ entries }: { entries: OverviewEntry[] }): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const totalCzk = sumYearlyCosts(entries);
+  const subtotals = COST_GROUPS.flatMap(({ name, types }) => {
+    const subtotalCzk = sumYearlyCosts(entries.filter(({ type }) => types.includes(type)));
+    return subtotalCzk ? { label: t(`list.totals.${name}`), value: format.money(subtotalCzk) } : [];
+  });
+  return (
+    <Hero>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text color="on-hero">{t("list.total")}</Text>
+        <Badge tone="on-hero" label={t("list.count", { count: entries.length })} />
+      </View>
+      <Figure color="on-hero" value={format.money(totalCzk)} />
+      {totalCzk > 0 && (
+        <Text variant="detail" color="on-hero">
+          {t("list.monthly", { amount: wholeCzk(totalCzk / 12) })}
+        </Text>
+      )}
+      {subtotals.length > 1 && (
+        <>
+          <Divider className="my-1 bg-white/25" />
+          <Stats onHero items={subtotals} />
+        </>
+      )}
+    </Hero>
+  );
+}
+
+export function NextDeadline({ entries }: { entries: OverviewEntry[] }): ReactNode {
+  const t = useText();
+  const language = useLanguage();
+  const today = useToday();
+  const deadline = findNextDeadline(entries);
+  if (!deadline) return null;
+  const { kind, day, entry } = deadline;
+  return (
+    <Notice
+      icon="event"
+      tone={daysBetween(today, day) <= URGENT_DEADLINE_DAYS ? "warning" : "primary"}
+      title={t(`list.deadline.${kind}`, { day })}
+      text={`${getContractTitle(entry)[language]} · ${entry.provider}`}
+      onPress={() => router.push(entry.contract ? `/contracts/${entry.id}` : `/policies/${entry.id}`)}
+    />
+  );
+}

@@ -1,0 +1,142 @@
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+import { Button, Figure, Icon, LoadedScreen, Screen, Section, Text } from "@/components/ui";
+import { AdviserActions } from "@/features/consultations";
+import { OfferCard } from "@/features/insurance";
+import { useFormat } from "@/hooks/use-language";
+import { apiQuery } from "@/lib/api/queries";
+import { type Contract, contractEndpoints } from "@/shared/contracts";
+import { GOOD_CONTRACT_RULE, type InspectionReport } from "@/shared/contracts/report";
+import { addDays, pragueDay } from "@/shared/core/days";
+import { ContractLoader } from "./contract-loader";
+import { useContractTitle } from "./contract-row";
+import { FindingCard } from "./finding-card";
+import { ComparisonPrompt, InspectorStatusCard } from "./inspector-status";
+import { NoticeDeadlineCard } from "./notice-card";
+import { usePageSheet } from "./page-viewer";
+import { useText } from "./text";
+
+function Verdict({
+  name,
+  report: { findings, savingsPerYear, publishedAt },
+}: {
+  name: string;
+  report: InspectionReport;
+}): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const issueCount = findings.filter(({ severity }) => severity !== "info").length;
+  const isGood = findings.some(({ rule }) => rule === GOOD_CONTRACT_RULE);
+  const headline =
+    issueCount > 0
+      ? t("report.issues", { count: issueCount })
+      : t(isGood ? "report.good" : "report.notAssessed");
+  return (
+    <View className="gap-0.5">
+      <Text variant="detail" color="muted">
+        {savingsPerYear > 0 ? t("report.saving", { name }) : name}
+      </Text>
+      {savingsPerYear > 0 ? (
+        <Figure value={format.money(savingsPerYear)} unit={t("perYear")} />
+      ) : (
+        <Text variant="title">{headline}</Text>
+      )}
+      {publishedAt && (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="verified" size={18} color="success" />
+          <Text variant="detail" color="muted" className="flex-1">
+            {t("report.checked", { day: pragueDay(new Date(publishedAt)) })}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function BetterOffers({ report: { offers, notice } }: { report: InspectionReport }): ReactNode {
+  const t = useText();
+  if (offers.length === 0 || !notice) return null;
+  return (
+    <Section title={t("report.offers")}>
+      {offers.map((offer, index) => (
+        <Fragment key={offer.id}>
+          {offer.role !== offers[index - 1]?.role && (
+            <Text variant="eyebrow" color="primary">
+              {t(`report.roles.${offer.role}`)}
+            </Text>
+          )}
+          <OfferCard offer={offer} />
+        </Fragment>
+      ))}
+      <Text variant="caption" color="muted">
+        {t("report.offersNote", { day: addDays(notice.coverEndsOn, 1) })}
+      </Text>
+    </Section>
+  );
+}
+
+function Report({ contract, report }: { contract: Contract; report: InspectionReport }): ReactNode {
+  const t = useText();
+  const name = useContractTitle(contract);
+  const [openPage, pageSheet] = usePageSheet(contract);
+  const [bestOffer] = report.offers;
+  const footer = bestOffer ? (
+    <Button label={t("report.seeOffer")} onPress={() => router.push(`/offers/${bestOffer.id}`)} />
+  ) : (
+    contract.mortgageCaseId && (
+      <Button
+        label={t("detail.mortgage")}
+        onPress={() => router.push(`/mortgage/${contract.mortgageCaseId}`)}
+      />
+    )
+  );
+  return (
+    <Screen title={t("report.title")} footer={footer}>
+      <Verdict name={name} report={report} />
+      {report.findings.map((finding, index) => (
+        <FindingCard key={index} finding={finding} onOpenPage={openPage} />
+      ))}
+      <BetterOffers report={report} />
+      <ComparisonPrompt contract={contract} />
+      <NoticeDeadlineCard contract={contract} />
+      <AdviserActions
+        topic="contract"
+        context={t("report.context", { name: [name, contract.provider].filter(Boolean).join(", ") })}
+      />
+      {pageSheet}
+    </Screen>
+  );
+}
+
+function PublishedReport({ contract }: { contract: Contract }): ReactNode {
+  const t = useText();
+  const query = useQuery({
+    ...apiQuery(contractEndpoints.getReport, { params: { id: contract.id } }),
+    staleTime: 0,
+  });
+  return (
+    <LoadedScreen title={t("report.title")} query={query}>
+      {(report) => <Report contract={contract} report={report} />}
+    </LoadedScreen>
+  );
+}
+
+export function ReportScreen(): ReactNode {
+  const t = useText();
+  return (
+    <ContractLoader>
+      {(contract) =>
+        contract.inspectorStatus === "ready" ? (
+          <PublishedReport contract={contract} />
+        ) : (
+          <Screen title={t("report.title")}>
+            <InspectorStatusCard contract={contract} />
+            <NoticeDeadlineCard contract={contract} />
+          </Screen>
+        )
+      }
+    </ContractLoader>
+  );
+}

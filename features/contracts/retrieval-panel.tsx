@@ -1,0 +1,130 @@
+import { useQuery } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+import * as z from "zod";
+import { FileField, TextField, useForm } from "@/components/forms";
+import { Button, Fact, ListCard, Loaded, Notice } from "@/components/ui";
+import { FormSheet } from "@/features/insurance";
+import type { WorkPanelProps } from "@/features/queue";
+import { useFormat } from "@/hooks/use-language";
+import { apiQuery } from "@/lib/api/queries";
+import { request } from "@/lib/api/request";
+import type { PickedFile } from "@/lib/device/pick-file";
+import { retrievalEndpoints } from "@/shared/contracts";
+import type { RetrievalRequest } from "@/shared/contracts/retrieval";
+import { REQUIRED, says } from "@/shared/core/problems";
+import { insurersQuery } from "./queries";
+import { RequestRow } from "./request-parts";
+import { useText } from "./text";
+import { useDownload } from "./use-download";
+
+const replySchema = z.object({ file: z.custom<PickedFile>(Boolean, says(REQUIRED)) });
+
+interface ActionSheetProps {
+  params: { id: string };
+  onClose: () => void;
+}
+
+function SendSheet({ params, onClose, knownEmail }: ActionSheetProps & { knownEmail: string }): ReactNode {
+  const t = useText();
+  const form = useForm({
+    schema: retrievalEndpoints.send.body,
+    initialValues: { email: knownEmail },
+    onSubmit: (body, idempotencyKey) =>
+      request(retrievalEndpoints.send, { params, body, idempotencyKey }).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={t("staff.send")} submitLabel={t("staff.send")} onClose={onClose}>
+      <TextField name="email" keyboard="email" label={t("staff.insurerEmail")} />
+    </FormSheet>
+  );
+}
+
+function ReceiveSheet({ params, onClose }: ActionSheetProps): ReactNode {
+  const t = useText();
+  const form = useForm({
+    schema: replySchema,
+    initialValues: { file: null },
+    onSubmit: ({ file }) => request(retrievalEndpoints.receive, { params, files: [file] }).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={t("staff.receive")} submitLabel={t("staff.receive")} onClose={onClose}>
+      <FileField name="file" label={t("staff.reply")} />
+    </FormSheet>
+  );
+}
+
+function FailSheet({ params, onClose }: ActionSheetProps): ReactNode {
+  const t = useText();
+  const form = useForm({
+    schema: retrievalEndpoints.fail.body,
+    initialValues: { reason: "" },
+    onSubmit: (body) => request(retrievalEndpoints.fail, { params, body }).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={t("staff.fail")} submitLabel={t("staff.fail")} onClose={onClose}>
+      <TextField name="reason" keyboard="long" label={t("staff.failureReason")} />
+    </FormSheet>
+  );
+}
+
+function RetrievalActions({
+  params,
+  retrieval,
+}: {
+  params: { id: string };
+  retrieval: RetrievalRequest;
+}): ReactNode {
+  const t = useText();
+  const [openSheet, setOpenSheet] = useState<"send" | "receive" | "fail">();
+  const insurer = useQuery(insurersQuery).data?.items.find(({ name }) => name === retrieval.provider);
+  const sheetProps = { params, onClose: () => setOpenSheet(undefined) };
+  const isSent = retrieval.status === "sent";
+  return (
+    <>
+      {isSent && (
+        <Button icon="upload-file" label={t("staff.receive")} onPress={() => setOpenSheet("receive")} />
+      )}
+      <Button
+        variant={isSent ? "soft" : "primary"}
+        icon="send"
+        label={t(isSent ? "staff.sendAgain" : "staff.send")}
+        onPress={() => setOpenSheet("send")}
+      />
+      <Button variant="danger" label={t("staff.fail")} onPress={() => setOpenSheet("fail")} />
+      {openSheet === "send" && <SendSheet {...sheetProps} knownEmail={insurer?.email ?? ""} />}
+      {openSheet === "receive" && <ReceiveSheet {...sheetProps} />}
+      {openSheet === "fail" && <FailSheet {...sheetProps} />}
+    </>
+  );
+}
+
+export function RetrievalPanel({ item, held }: WorkPanelProps): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const params = { id: item.id };
+  const query = useQuery(apiQuery(retrievalEndpoints.getForAdviser, { params }));
+  const download = useDownload(() => request(retrievalEndpoints.getConsentForAdviser, { params }));
+  return (
+    <Loaded query={query}>
+      {(retrieval) => (
+        <>
+          <ListCard>
+            <RequestRow retrieval={retrieval} />
+            <Fact label={t("staff.signedAt")} value={format.instant(retrieval.consentSignedAt)} />
+            {retrieval.sentOn && <Fact label={t("staff.sentOn")} value={format.day(retrieval.sentOn)} />}
+          </ListCard>
+          {retrieval.failureReason && <Notice tone="error" text={retrieval.failureReason} />}
+          <Button
+            needsNetwork
+            variant="soft"
+            icon="picture-as-pdf"
+            label={t("retrieval.consent")}
+            busy={download.busy}
+            onPress={download.run}
+          />
+          {held && <RetrievalActions params={params} retrieval={retrieval} />}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  AMOUNT_TERMS,
+  type AmountRole,
+  COVER_TERMS,
+  type CoverRole,
+  NORMAL,
+} from "@/content/contracts/labels";
+import type { DocumentLayout } from "./blocks";
+import type { Candidate } from "./candidates";
+import { getCellsAbove, getCellsToLeft } from "./layout";
+import { findLabel, matchTerms, type Token } from "./tokens";
+import { findAmounts, parseFrequency } from "./values";
+
+/** An amount with what its label says about it. */
+export interface Amount extends Token<number> {
+  role?: AmountRole;
+  label: string;
+  /** The cover that its own label or table row names. */
+  cover?: CoverRole;
+  /** The months that it pays for, where its label or unit says so. */
+  periodMonths?: number;
+}
+
+/** The cover that the label, table row or column of `token` names. */
+export function findOwnCover({
+  prefix,
+  suffix,
+  rowLabels,
+  columnLabel,
+  sentence,
+}: Token<unknown>): CoverRole | undefined {
+  const purpose = /^(pro|na|za|u|pri|v pripade) [^,]*?(?= a |,|$)/.exec(suffix)?.[0] ?? "";
+  const header = rowLabels.length === 0 || matchTerms([columnLabel], AMOUNT_TERMS) ? columnLabel : "";
+  return matchTerms(
+    [purpose, prefix, ...rowLabels, sentence, /[a-z]:/.test(prefix) ? "" : header],
+    COVER_TERMS,
+  )?.role;
+}
+
+/** The cover that the nearest heading above the label of `token` names. */
+export function findSectionCover({ cell, prefix }: Token<unknown>): CoverRole | undefined {
+  const labelCell = /[a-z]{4}.*:/.test(prefix) ? cell : (getCellsToLeft(cell)[0] ?? cell);
+  const headings = getCellsAbove(labelCell).slice(0, 8);
+  return matchTerms(
+    headings.map(({ key }) => key),
+    COVER_TERMS,
+  )?.role;
+}
+
+function describeAmount(token: Token<number>): Amount {
+  const { prefix, suffix, sentence, leftLabel, columnLabel, rowLabels } = token;
+  const columnTerm = matchTerms([columnLabel], AMOUNT_TERMS);
+  const nearestTerm =
+    findLabel(token, AMOUNT_TERMS) ??
+    (prefix.includes(":") ? undefined : matchTerms([sentence, leftLabel], AMOUNT_TERMS));
+  // A row that only says "total" takes its meaning from the column.
+  const term = nearestTerm?.role === "total" && columnTerm?.role === "premium" ? columnTerm : nearestTerm;
+  const label = term?.text === columnLabel ? `${rowLabels[0] ?? ""} ${columnLabel}` : (term?.text ?? "");
+  const unit = /^\(?(\/ ?\w+\.?|za \w+|\w+e\b)/.exec(suffix)?.[0] ?? "";
+  const periodMonths =
+    parseFrequency(unit) ?? parseFrequency((term?.text ?? "").replace(/pri \w+ (platbe|placeni)/, ""));
+  return { ...token, role: term?.role, label, cover: findOwnCover(token), periodMonths };
+}
+
+export function findLabelledAmounts(layout: DocumentLayout): Amount[] {
+  return findAmounts(layout).map(describeAmount);
+}
+
+/** Amounts of one `role`, without those outside the plausible range from `min` to `max`. */
+export function getAmountCandidates(
+  amounts: Amount[],
+  role: AmountRole,
+  min: number,
+  max: number,
+): Candidate<number>[] {
+  return amounts
+    .filter((amount) => amount.role === role && amount.value >= min && amount.value <= max)
+    .map((token) => ({ value: token.value, score: NORMAL, token }));
+}

@@ -1,0 +1,92 @@
+import { COVER_TERMS, NOT_COVERED, PERCENT_TERMS } from "@/content/contracts/labels";
+import { CONTRACT_LIMITS, DEDUCTIBLE_COVERS, type LimitField } from "@/shared/contracts/details";
+import type { Category } from "@/shared/insurance";
+import { type Amount, findOwnCover, findSectionCover, getAmountCandidates } from "./amounts";
+import type { DocumentLayout } from "./blocks";
+import { type Candidate, findCandidates, type Selection, selectValue } from "./candidates";
+import { findTokens, matchTerms } from "./tokens";
+import { findPercentages } from "./values";
+
+type CoverFields = Partial<Record<LimitField | "deductible" | "deductiblePercent", Selection<number>>>;
+
+/** A smaller amount beside the name of a cover is its premium or a sub-limit. */
+const MIN_LIMITS_CZK: Record<LimitField, number> = {
+  liability: 100_000,
+  collision: 40_000,
+  building: 200_000,
+  contents: 40_000,
+  medical: 200_000,
+  luggage: 3000,
+  death: 10_000,
+  disability: 50_000,
+  illness: 50_000,
+  injury: 50_000,
+  glass: 4000,
+};
+const MAX_DEDUCTIBLE_CZK = 200_000;
+
+/** The cover that a sum belongs to when the contract names none. */
+const DEFAULT_COVERS: Partial<Record<Category, LimitField>> = { liability: "liability", life: "death" };
+
+function scoreLimit(amount: Amount, field: LimitField, category: Category): number {
+  if (amount.value < MIN_LIMITS_CZK[field]) return 0;
+  if (amount.role !== "sum") return !amount.role && amount.cover === field ? 2.5 : 0;
+  if (amount.cover) return amount.cover === field ? 5 : 0;
+  // No car is worth as much as a motor liability limit, so the size tells the two apart.
+  if (category === "car" && amount.value >= 30_000_000) return field === "liability" ? 3 : 0;
+  const sectionCover = findSectionCover(amount);
+  if (sectionCover) return sectionCover === field ? 3 : 0;
+  return DEFAULT_COVERS[category] === field ? 1.9 : 0;
+}
+
+function selectDeductible(
+  candidates: Candidate<number>[],
+  category: Category,
+): Selection<number> | undefined {
+  return selectValue(
+    candidates.map((candidate) => {
+      const ownCover = findOwnCover(candidate.token);
+      const cover = ownCover ?? findSectionCover(candidate.token);
+      const rank = DEDUCTIBLE_COVERS[category].findIndex((name) => name === cover);
+      return { ...candidate, score: rank >= 0 ? 6 - 2 * rank : ownCover ? 0 : 2 };
+    }),
+  );
+}
+
+/** The limits, sums insured and deductible. A cover that is listed as not taken out has a limit of 0. */
+export function findCovers(layout: DocumentLayout, amounts: Amount[], category: Category): CoverFields {
+  const exclusions = findTokens(layout, NOT_COVERED, () => 0).map((token) => ({
+    token,
+    cover: matchTerms([token.prefix, ...token.rowLabels.slice(0, 2)], COVER_TERMS)?.role,
+  }));
+  const isExcluded = ({ cell, ...token }: Candidate<number>["token"]): boolean =>
+    exclusions.some(
+      (exclusion) =>
+        exclusion.token.cell.pageLines[exclusion.token.cell.lineIndex]?.includes(cell) &&
+        exclusion.cover === findOwnCover({ cell, ...token }),
+    );
+  const coveredAmounts = amounts.filter((amount) => !isExcluded(amount));
+  const percentages = findPercentages(layout).filter((token) => !isExcluded(token));
+
+  const fields: CoverFields = {
+    deductible: selectDeductible(
+      getAmountCandidates(coveredAmounts, "deductible", 0, MAX_DEDUCTIBLE_CZK),
+      category,
+    ),
+    deductiblePercent: selectDeductible(findCandidates(percentages, PERCENT_TERMS, "deductible"), category),
+  };
+  for (const field of CONTRACT_LIMITS[category]) {
+    fields[field] = selectValue([
+      ...coveredAmounts.map((token) => ({
+        value: token.value,
+        score: scoreLimit(token, field, category),
+        token,
+      })),
+      ...exclusions
+        .filter(({ cover }) => cover === field)
+        .slice(0, 1)
+        .map(({ token }) => ({ value: 0, score: 2, token })),
+    ]);
+  }
+  return fields;
+}

@@ -1,0 +1,165 @@
+import type { Word } from "@/shared/core/word";
+import { fold } from "@/shared/core/language";
+
+// Distances are multiples of the font size.
+const SAME_LINE_TOLERANCE = 0.45;
+const MAX_GAP_INSIDE_WORD = 0.12;
+/** OCR boxes are tight around the ink, so the same space measures wider in them. */
+const MIN_CELL_GAP = { textLayer: 1, ocr: 1.3 };
+
+/** Words on one line with only ordinary spaces between them. */
+export interface Cell {
+  words: Word[];
+  text: string;
+  /** `text` as `normalizeText` returns it. */
+  key: string;
+  left: number;
+  right: number;
+  baseline: number;
+  fontSize: number;
+  pageNumber: number;
+  lineIndex: number;
+  /** The cells of every line on the page. */
+  pageLines: Cell[][];
+}
+
+const LOOK_ALIKES: Record<string, string> = {
+  "–": "-",
+  "—": "-",
+  "−": "-",
+  "×": "x",
+  α: "a",
+  ε: "e",
+  ι: "i",
+  κ: "k",
+  ο: "o",
+  ρ: "p",
+  τ: "t",
+  χ: "x",
+};
+
+/** Lower case without accents. Each character maps to one character, so offsets apply to both forms. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/[^ -~]/g, (character) => LOOK_ALIKES[fold(character)] ?? fold(character)[0] ?? " ")
+    .toLowerCase();
+}
+
+export function isRecognized(word: Word): boolean {
+  return word.confidence < 100;
+}
+
+/** Removes leader dots and table borders, and restores zeros that OCR read as the letter O. */
+function cleanWord(word: Word): Word {
+  const text = word.text.normalize("NFC").replace(/[._…·]{3,}|…|^[|_]+|[|_]+$/g, "");
+  const isNumeric = /^[\dOoΟο.,/-]+$/.test(text) && /\d|^[OoΟο]{3}\b/.test(text);
+  return { ...word, text: isNumeric ? text.replace(/[OoΟο]/g, "0") : text };
+}
+
+function groupIntoLines(words: Word[]): Word[][] {
+  const lines: Word[][] = [];
+  for (const word of words.toSorted((left, right) => left.baseline - right.baseline)) {
+    const line = lines.at(-1);
+    const firstWord = line?.[0];
+    const tolerance = SAME_LINE_TOLERANCE * Math.min(word.fontSize, firstWord?.fontSize ?? 0);
+    if (firstWord && word.baseline - firstWord.baseline <= tolerance) line.push(word);
+    else lines.push([word]);
+  }
+  return lines.map((line) => line.sort((left, right) => left.left - right.left));
+}
+
+/** Some PDFs store each accented letter as a separate text item, or print a word twice to make it bold. */
+function joinFragments(line: Word[]): Word[] {
+  const words: Word[] = [];
+  for (const word of line) {
+    const previous = words.at(-1);
+    const maxGap = MAX_GAP_INSIDE_WORD * word.fontSize;
+    if (previous?.text === word.text && word.left - previous.left < maxGap) continue;
+    if (previous && !isRecognized(word) && word.left - previous.right < maxGap)
+      words[words.length - 1] = { ...previous, text: previous.text + word.text, right: word.right };
+    else words.push(word);
+  }
+  return words;
+}
+
+function splitAtGaps(line: Word[]): [Word, ...Word[]][] {
+  const groups: [Word, ...Word[]][] = [];
+  for (const word of line) {
+    const group = groups.at(-1);
+    const minGap = word.fontSize * (isRecognized(word) ? MIN_CELL_GAP.ocr : MIN_CELL_GAP.textLayer);
+    if (group && word.left - (group.at(-1)?.right ?? 0) < minGap) group.push(word);
+    else groups.push([word]);
+  }
+  return groups;
+}
+
+/** Returns the cells of one page in reading order. */
+export function findCells(pageWords: Word[], pageNumber: number): Cell[] {
+  const pageLines: Cell[][] = [];
+  for (const line of groupIntoLines(pageWords)) {
+    const cleanWords = joinFragments(line)
+      .map(cleanWord)
+      .filter(({ text }) => text);
+    const cells = splitAtGaps(cleanWords).map((words): Cell => {
+      const text = words.map((word) => word.text).join(" ");
+      const { left, baseline, fontSize } = words[0];
+      const position = { left, right: Math.max(...words.map((word) => word.right)), baseline, fontSize };
+      return {
+        ...position,
+        words,
+        text,
+        key: normalizeText(text),
+        pageNumber,
+        lineIndex: pageLines.length,
+        pageLines,
+      };
+    });
+    // Specks and the remains of borders are recognised as short cells of low confidence.
+    const textCells = cells.filter(
+      ({ text, words }) => text.length > 3 || words.every(({ confidence }) => confidence > 75),
+    );
+    if (textCells.length > 0) pageLines.push(textCells);
+  }
+  return pageLines.flat();
+}
+
+/** The other cells of the same table row, from left to right. A vertically centred cell is up to half a line off. */
+function getRowCells(cell: Cell): Cell[] {
+  return cell.pageLines
+    .slice(Math.max(0, cell.lineIndex - 1), cell.lineIndex + 2)
+    .flat()
+    .filter(
+      (other) =>
+        other.lineIndex === cell.lineIndex || Math.abs(other.baseline - cell.baseline) < 0.75 * cell.fontSize,
+    )
+    .sort((left, right) => left.left - right.left);
+}
+
+/** Nearest first. */
+export function getCellsToLeft(cell: Cell): Cell[] {
+  return getRowCells(cell)
+    .filter((other) => other.right <= cell.left)
+    .reverse();
+}
+
+/** Nearest first. */
+export function getCellsToRight(cell: Cell): Cell[] {
+  return getRowCells(cell).filter((other) => other.left >= cell.right);
+}
+
+const MAX_LINES_ABOVE = 25;
+
+/** The cell of each line above that overlaps `span` most, nearest first. */
+export function getCellsAbove(cell: Cell, span: Pick<Cell, "left" | "right"> = cell): Cell[] {
+  const getOverlap = (other: Cell): number =>
+    Math.min(other.right, span.right) - Math.max(other.left, span.left);
+  return cell.pageLines
+    .slice(Math.max(0, cell.lineIndex - MAX_LINES_ABOVE), cell.lineIndex)
+    .flatMap((line) =>
+      line
+        .filter((other) => getOverlap(other) > 0)
+        .sort((left, right) => getOverlap(right) - getOverlap(left))
+        .slice(0, 1),
+    )
+    .reverse();
+}

@@ -1,0 +1,81 @@
+import { and, desc, eq } from "drizzle-orm";
+import { retrievalRequests, type RetrievalRow } from "@/drizzle/schema/contracts";
+import { files } from "@/drizzle/schema/core";
+import { lockUser } from "@/server/accounts";
+import { storeFile } from "@/server/core/files";
+import type { Scope } from "@/server/core/services";
+import { addWork, finishWork } from "@/server/queue";
+import { requireAdult } from "@/shared/accounts";
+import { assertCanRequest, type RetrievalInput, type RetrievalRequest } from "@/shared/contracts/retrieval";
+import { found } from "@/shared/core/refusal";
+import { nextWorkingDay } from "@/shared/core/working-days";
+import { renderConsent } from "./letters";
+import type { RecordCall } from "./records";
+
+export const RETRIEVAL_WORK_KIND = "retrieval";
+
+export function presentRequest(row: RetrievalRow): RetrievalRequest {
+  const { id, provider, contractNumber, status, sentOn, failureReason, contractId } = row;
+  return {
+    id,
+    provider,
+    contractNumber,
+    status,
+    sentOn,
+    failureReason,
+    contractId,
+    consentSignedAt: row.consentSignedAt.toISOString(),
+  };
+}
+
+export async function listRequests({ db }: Scope, userId: string): Promise<RetrievalRequest[]> {
+  const rows = await db
+    .select()
+    .from(retrievalRequests)
+    .where(eq(retrievalRequests.userId, userId))
+    .orderBy(desc(retrievalRequests.consentSignedAt));
+  return rows.map(presentRequest);
+}
+
+export async function loadOwnRequest({ db, user, params }: RecordCall): Promise<RetrievalRow> {
+  const [row] = await db
+    .select()
+    .from(retrievalRequests)
+    .where(and(eq(retrievalRequests.id, params.id), eq(retrievalRequests.userId, user.id)));
+  return found(row);
+}
+
+export async function createRequest(
+  scope: Scope,
+  userId: string,
+  input: RetrievalInput,
+): Promise<RetrievalRequest> {
+  const { provider, contractNumber } = input;
+  requireAdult(input.birthDate, scope.today);
+  await lockUser(scope, userId);
+  assertCanRequest(await listRequests(scope, userId));
+
+  const consentFileId = await storeFile(scope, userId, await renderConsent(scope, input));
+  const [row] = await scope.db
+    .insert(retrievalRequests)
+    .values({ userId, provider, contractNumber, consentFileId, consentSignedAt: scope.now })
+    .returning();
+  const request = presentRequest(found(row));
+  const title = { cs: "Vyžádání smlouvy", en: "Contract request" };
+  await addWork(scope, {
+    kind: RETRIEVAL_WORK_KIND,
+    recordId: request.id,
+    clientId: userId,
+    title,
+    dueOn: nextWorkingDay(scope.today),
+  });
+  return request;
+}
+
+export async function deleteRequest(call: RecordCall): Promise<void> {
+  await lockUser(call, call.user.id);
+  const { id, consentFileId } = await loadOwnRequest(call);
+  // The request is deleted by the cascade from its consent.
+  await call.db.delete(files).where(eq(files.id, consentFileId));
+  await finishWork(call, RETRIEVAL_WORK_KIND, id);
+}

@@ -1,0 +1,40 @@
+import type { FileContent } from "@/shared/core/endpoint";
+import type { Word } from "@/shared/core/word";
+
+export interface DocumentPage {
+  words: Word[];
+  /** JPEG images in the coordinate system of `words`. */
+  preview: Buffer;
+  thumbnail: Buffer;
+  /** Width divided by height. */
+  aspectRatio: number;
+}
+
+export interface DocumentSize {
+  pageCount: number;
+  /** 0 for a PDF. */
+  pixelCount: number;
+}
+
+/** The cause when the file itself cannot be opened, so a retry would fail again. */
+export type OpenFailure = "locked" | "broken";
+export type ReadResult<Value> = { value: Value; failure?: undefined } | { failure: OpenFailure };
+
+/** A task rejects only on a crash or a timeout of its process, which a retry may resolve. */
+export interface DocumentTasks {
+  measureDocument: (file: FileContent) => Promise<ReadResult<DocumentSize>>;
+  /** Renders every page and reads its text layer. An image is one page without words. */
+  splitDocument: (file: FileContent) => Promise<ReadResult<DocumentPage[]>>;
+  /** Runs OCR on one page. */
+  recognizePage: (file: FileContent, pageIndex: number) => Promise<ReadResult<DocumentPage>>;
+}
+
+export interface TaskMessage {
+  task: keyof DocumentTasks;
+  file: FileContent;
+  pageIndex?: number;
+}
+
+export interface DocumentReader extends DocumentTasks {
+  close: () => void;
+}

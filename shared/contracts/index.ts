@@ -1,0 +1,2 @@
+export type { Contract } from "./contract";
+export { contractEndpoints, retrievalEndpoints, reviewEndpoints } from "./endpoints";

@@ -1,0 +1,94 @@
+import type { Day } from "@/shared/core/days";
+import { calculateYearlyTotal, type Category, getNoticeDeadline, type Policy } from "@/shared/insurance";
+import type { Contract } from "./contract";
+import type { ContractType } from "./details";
+import { isSameContract } from "./matching";
+
+export interface Deadline {
+  kind: "notice" | "fixation";
+  day: Day;
+}
+
+/** One agreement of the client: a policy, a stored contract, or both. */
+export interface OverviewEntry {
+  id: string;
+  type: ContractType;
+  category: Category | null;
+  provider: string | null;
+  contractNumber: string | null;
+  yearlyCostCzk: number;
+  deadline: Deadline | null;
+  contract?: Contract;
+  policy?: Policy;
+}
+
+/** True for two documents of one agreement, such as a contract and its amendment. */
+export function isSameAgreement(left: Contract, right: Contract): boolean {
+  if (left.policyId) return left.policyId === right.policyId;
+  if (left.mortgageCaseId && left.mortgageCaseId === right.mortgageCaseId) return true;
+  return left.id === right.id || (left.isConfirmed && right.isConfirmed && isSameContract(left, right));
+}
+
+function getContractDeadline({ notice, fields: { fixationEnd } }: Contract, today: Day): Deadline | null {
+  if (notice) return { kind: "notice", day: notice.deadline };
+  return fixationEnd && fixationEnd >= today ? { kind: "fixation", day: fixationEnd } : null;
+}
+
+function toPolicyEntry(policy: Policy, today: Day): OverviewEntry {
+  const { id, category, provider, contractNumber, status, startDate, endDate } = policy;
+  const isRenewing = status === "active" && !endDate;
+  const deadline: Deadline | null =
+    isRenewing && startDate ? { kind: "notice", day: getNoticeDeadline(startDate, today).deadline } : null;
+  return {
+    id,
+    type: "insurance",
+    category,
+    provider,
+    contractNumber,
+    yearlyCostCzk: calculateYearlyTotal([policy]),
+    deadline,
+    policy,
+  };
+}
+
+/** Unconfirmed figures may be misread or repeat a policy, so they count towards neither the total nor the deadline. */
+function toContractEntry(contract: Contract, policy: Policy | undefined, today: Day): OverviewEntry {
+  const { id, type, category, provider, contractNumber } = contract;
+  const isCounted = policy ? policy.status === "active" : contract.isConfirmed;
+  const yearlyCostCzk = policy ? calculateYearlyTotal([policy]) : contract.yearlyCostCzk;
+  return {
+    id,
+    type,
+    category,
+    provider,
+    contractNumber,
+    contract,
+    policy,
+    yearlyCostCzk: isCounted ? yearlyCostCzk : 0,
+    deadline: isCounted ? getContractDeadline(contract, today) : null,
+  };
+}
+
+/** Lists each agreement once. `contracts` are newest first, and the newest document represents its agreement. */
+export function buildOverview(contracts: Contract[], policies: Policy[], today: Day): OverviewEntry[] {
+  const contractEntries = contracts
+    .filter((contract) => contracts.find((other) => isSameAgreement(contract, other)) === contract)
+    .map((contract) =>
+      toContractEntry(
+        contract,
+        policies.find(({ id }) => id === contract.policyId),
+        today,
+      ),
+    );
+  const policiesWithoutContract = policies.filter(({ id }) =>
+    contracts.every(({ policyId }) => policyId !== id),
+  );
+  return [...contractEntries, ...policiesWithoutContract.map((policy) => toPolicyEntry(policy, today))];
+}
+
+export function findNextDeadline(
+  entries: OverviewEntry[],
+): (Deadline & { entry: OverviewEntry }) | undefined {
+  const deadlines = entries.flatMap((entry) => (entry.deadline ? { ...entry.deadline, entry } : []));
+  return deadlines.sort((left, right) => left.day.localeCompare(right.day))[0];
+}
