@@ -3,6 +3,8 @@ import "@/features/consultations/outbox";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useLanguageSync } from "@/features/accounts/use-language-sync";
+import { ProgressSync } from "@/features/learn/progress-sync";
+import { MarkSync } from "@/features/negotiation";
 import { NotificationSync } from "@/features/notifications/notification-sync";
 
 export const unstable_settings = { anchor: "(tabs)" };
@@ -13,6 +15,8 @@ export default function SignedInLayout(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <NotificationSync />
+      <ProgressSync />
+      <MarkSync />
     </>
   );
 }

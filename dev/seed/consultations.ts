@@ -3,6 +3,7 @@ import { consultationEndpoints } from "@/shared/consultations";
 import { addDays } from "@/shared/core/days";
 import type { Sent } from "@/shared/core/endpoint";
 import { found } from "@/shared/core/refusal";
+import { notificationEndpoints } from "@/shared/notifications";
 import { queueEndpoints } from "@/shared/queue";
 import type { SeedStep } from "./context";
 
@@ -24,6 +25,7 @@ async function createAnsweredConsultation(
 }
 
 export const consultationSeedSteps: SeedStep[] = [
+  { daysAgo: 45, run: ({ tereza }) => tereza.call(notificationEndpoints.markRead, { body: {} }) },
   {
     daysAgo: 30,
     async run({ tereza, adviser }) {

@@ -19,7 +19,7 @@ export function CallNotice({ consultation, role }: { consultation: Consultation;
       title={t(`call.${status === "done" ? "done" : role}`, {
         phone: formatPhone(phone).replaceAll(" ", "\u00a0"),
       })}
-      text={`${t(`callTime.${callTime}`)} · ${t(`callHours.${callTime}`)}`}
+      text={t(`callWindow.${callTime}`)}
       onPress={role === "adviser" ? () => void openURL(`tel:${phone}`) : undefined}
     />
   );

@@ -1,7 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge, Divider, Fact, Figure, Hero, ListCard, Loaded, Notice, Stats, Text } from "@/components/ui";
+import {
+  Badge,
+  Card,
+  Divider,
+  Fact,
+  Figure,
+  ListCard,
+  Loaded,
+  Notice,
+  ProgressBar,
+  Stats,
+  Text,
+} from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
 import { apiQuery } from "@/lib/api/queries";
 import { type ClientFinances, consultationEndpoints } from "@/shared/consultations/endpoints";
@@ -14,27 +26,27 @@ function FinancesSummary({ profile, score, risks }: ClientFinances): ReactNode {
   const { money, shortDay } = useFormat();
   return (
     <>
-      <Hero className="p-4">
-        <Text variant="detail" color="on-hero">
+      <Card className="gap-2">
+        <Text variant="detail" color="muted">
           {t("finances.score")}
         </Text>
-        <Figure color="on-hero" value={String(score)} unit="/ 100" />
+        <Figure value={String(score)} unit="/ 100" />
+        <ProgressBar percent={score} label={t("finances.score")} />
         {risks.length > 0 && (
-          <View className="flex-row flex-wrap gap-1.5">
+          <View className="mt-1 flex-row flex-wrap gap-1.5">
             {risks.map((area) => (
-              <Badge key={area} tone="on-hero" icon="warning-amber" label={t(`finances.areas.${area}`)} />
+              <Badge key={area} tone="error" icon="warning-amber" label={t(`finances.areas.${area}`)} />
             ))}
           </View>
         )}
-        <Divider className="my-1 bg-white/25" />
+        <Divider className="my-1" />
         <Stats
-          onHero
           items={(["age", "householdSize", "dependants"] as const).map((field) => ({
             label: t(`finances.${field}`),
             value: String(profile[field]),
           }))}
         />
-      </Hero>
+      </Card>
       <ListCard>
         {(["monthlyIncome", "monthlyExpenses", "savings", "mortgageDebt"] as const).map((field) => (
           <Fact key={field} label={t(`finances.${field}`)} value={money(profile[field])} />

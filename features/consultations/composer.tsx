@@ -1,13 +1,19 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
+import { FieldError } from "@/components/forms";
 import { IconButton, Input } from "@/components/ui";
 import { MAX_MESSAGE_LENGTH } from "@/shared/consultations/consultation";
-import { FieldError } from "@/components/forms";
+import { sum } from "@/shared/core/money";
 import { sendMessage, useDrafts } from "./outbox";
 import { useText } from "./text";
 import type { Thread } from "./thread";
 
 const MAX_INPUT_HEIGHT = 140;
+const CHARACTERS_PER_ROW = 32;
+
+function estimateRowCount(text: string): number {
+  return sum(text.split("\n").map((line) => Math.floor(line.length / CHARACTERS_PER_ROW) + 1));
+}
 
 export function Composer({ thread, label }: { thread: Thread; label: string }): ReactNode {
   const t = useText();
@@ -30,6 +36,8 @@ export function Composer({ thread, label }: { thread: Thread; label: string }): 
       <View className="flex-row items-end gap-2">
         <Input
           multiline
+          // A phone's input grows with its text. A browser's has a fixed number of rows.
+          numberOfLines={Platform.OS === "web" ? estimateRowCount(draft) : undefined}
           aria-label={label}
           placeholder={label}
           value={draft}

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { FlatList, View } from "react-native";
-import { Button, Notice, Text } from "@/components/ui";
+import { Button, Illustration, Notice, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import type { Consultation, Message } from "@/shared/consultations/consultation";
 import { MessageBubble, UnsentBubble } from "./bubbles";
@@ -49,11 +49,16 @@ export function MessageList({ thread, consultation, header, statusText }: Messag
       )}
       ListHeaderComponent={
         <View className="pb-2">
+          {messages.length === 0 && !lastUnsentId && (
+            <View className="pt-10">
+              <Illustration icon="phone-in-talk" />
+            </View>
+          )}
           {unsentMessages.map((message) => (
             <UnsentBubble key={message.id} message={message} />
           ))}
           {statusText && !lastUnsentId ? (
-            <Text variant="detail" color="muted" className="px-4 pt-4 text-center">
+            <Text variant="detail" color="muted" className="px-8 pt-4 text-center">
               {statusText}
             </Text>
           ) : null}

@@ -81,7 +81,7 @@ function ConsultationForm({ accountPhone }: { accountPhone: string | null }): Re
           <ChoiceField
             name="callTime"
             label={t("form.callTime")}
-            hint={t("form.callTimeHint", { hours: t(`callHours.${callTime}`) })}
+            hint={t(`callWindow.${callTime}`)}
             options={CALL_TIMES.map((value) => ({ value, label: t(`callTime.${value}`) }))}
           />
         </>

@@ -59,14 +59,16 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
         <Text strong className="text-[15px] leading-[21px]">
           {title}
         </Text>
-        <Text variant="detail" color="muted">
+        <Text variant="detail" color="muted" numberOfLines={4}>
           {body}
         </Text>
-        <Text variant="caption" color="muted" className="mt-1">
-          {[t("today"), t("yesterday")][ageInDays] ?? format.day(showOn)}
-        </Text>
+        <View className="mt-1 flex-row items-center gap-1.5">
+          {!read && <View className="h-2 w-2 rounded-full bg-primary" />}
+          <Text variant="caption" color={read ? "muted" : "primary"} strong={!read}>
+            {[t("today"), t("yesterday")][ageInDays] ?? format.day(showOn)}
+          </Text>
+        </View>
       </View>
-      {!read && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-primary" />}
     </Tappable>
   );
 }

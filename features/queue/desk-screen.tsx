@@ -1,21 +1,19 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { EmptyState } from "@/components/ui";
 import { ItemScreen } from "./item-screen";
 import { QueueList } from "./queue-list";
 import { useText } from "./text";
+import { useColumnCount } from "./use-column-count";
 import type { DeskExtensions } from "./work-kind";
-
-const TWO_COLUMN_MIN_WIDTH = 900;
-const THREE_COLUMN_MIN_WIDTH = 1120;
 
 export function DeskScreen(extensions: DeskExtensions): ReactNode {
   const t = useText();
   const { item: itemId } = useLocalSearchParams<{ item?: string }>();
-  const { width } = useWindowDimensions();
+  const columnCount = useColumnCount();
   const { kinds } = extensions;
-  if (width < TWO_COLUMN_MIN_WIDTH)
+  if (columnCount === 1)
     return <QueueList kinds={kinds} onSelect={(id) => router.push(`/staff/item/${id}`)} />;
   return (
     <View className="flex-1 flex-row">
@@ -28,7 +26,7 @@ export function DeskScreen(extensions: DeskExtensions): ReactNode {
             key={itemId}
             id={itemId}
             kind="close"
-            hasSidebar={width >= THREE_COLUMN_MIN_WIDTH}
+            canShowSidebar={columnCount === 3}
             onBack={() => router.setParams({ item: undefined })}
             {...extensions}
           />

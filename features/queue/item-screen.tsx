@@ -16,8 +16,8 @@ const POLL_INTERVAL_MS = 10_000;
 const HIDDEN = { display: "none" } as const;
 
 interface ItemLayoutProps extends DeskExtensions {
-  /** Shows the details beside the panel. Without it, each has a tab. */
-  hasSidebar?: boolean;
+  /** There is room for the details beside the panel. Without it, each has a tab. */
+  canShowSidebar?: boolean;
 }
 
 function ScrollColumn({ children }: { children: ReactNode }): ReactNode {
@@ -33,11 +33,16 @@ function ScrollColumn({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Both tabs stay mounted, so that switching between them loses no typed text. */
-function ItemContent({ item, hasSidebar, ...extensions }: ItemLayoutProps & { item: OpenedItem }): ReactNode {
+function ItemContent({
+  item,
+  canShowSidebar,
+  ...extensions
+}: ItemLayoutProps & { item: OpenedItem }): ReactNode {
   const t = useText();
   const held = useHeld(item);
   const [tab, setTab] = useState("panel");
   const kind = extensions.kinds[item.kind];
+  const hasSidebar = canShowSidebar && !kind?.isWide;
   const panel = kind && <kind.Panel item={item} held={held} />;
   const noteCount = item.notes.length;
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { DayField, type Form, FormScope, SubmitButton, TextField, useForm } from "@/components/forms";
-import { Segments, Sheet, Text } from "@/components/ui";
+import { DayField, TextField, useForm } from "@/components/forms";
+import { FormSheet } from "@/components/forms/form-sheet";
+import { Segments, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { request } from "@/lib/api/request";
 import { toast } from "@/lib/toast";
@@ -20,31 +21,7 @@ export interface ItemSheetProps {
   onSubmitted: () => void;
 }
 
-interface FormSheetProps<Values> extends Pick<ItemSheetProps, "isOpen" | "onClose"> {
-  form: Form<Values>;
-  title: string;
-  submitLabel: string;
-  children: ReactNode;
-}
-
-function FormSheet<Values>({
-  form,
-  isOpen,
-  submitLabel,
-  children,
-  ...sheet
-}: FormSheetProps<Values>): ReactNode {
-  if (!isOpen) return null;
-  return (
-    <FormScope form={form}>
-      <Sheet {...sheet} footer={<SubmitButton label={submitLabel} />}>
-        {children}
-      </Sheet>
-    </FormScope>
-  );
-}
-
-export function ParkSheet({ itemId, onSubmitted, ...sheet }: ItemSheetProps): ReactNode {
+export function ParkSheet({ itemId, onSubmitted, isOpen, onClose }: ItemSheetProps): ReactNode {
   const t = useText();
   const today = useToday();
   const form = useForm({
@@ -55,8 +32,9 @@ export function ParkSheet({ itemId, onSubmitted, ...sheet }: ItemSheetProps): Re
       onSubmitted();
     },
   });
+  if (!isOpen) return null;
   return (
-    <FormSheet {...sheet} form={form} title={t("park.title")} submitLabel={t("actions.park")}>
+    <FormSheet onClose={onClose} form={form} title={t("park.title")} submitLabel={t("actions.park")}>
       <Text color="muted">{t("park.text")}</Text>
       <Segments
         label={t("park.presets")}
@@ -83,7 +61,8 @@ export function TextSheet({
   itemId,
   action,
   onSubmitted,
-  ...sheet
+  isOpen,
+  onClose,
 }: ItemSheetProps & { action: "addNote" | "answer" }): ReactNode {
   const t = useText();
   const endpoint = queueEndpoints[action];
@@ -96,8 +75,9 @@ export function TextSheet({
       onSubmitted();
     },
   });
+  if (!isOpen) return null;
   return (
-    <FormSheet {...sheet} form={form} title={t(`${action}.title`)} submitLabel={t(`${action}.submit`)}>
+    <FormSheet onClose={onClose} form={form} title={t(`${action}.title`)} submitLabel={t(`${action}.submit`)}>
       <TextField
         name="text"
         keyboard="long"

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Chips, Icon, Tappable, Text } from "@/components/ui";
+import { Chip, ChipRow, Icon, Tappable, Text } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { classes } from "@/lib/classes";
 import { sum } from "@/shared/core/money";
 import { type KindCounts, QUEUE_VIEWS, type QueueFilter, type QueueView } from "@/shared/queue/endpoints";
 import { useText } from "./text";
+import { useColumnCount } from "./use-column-count";
 import type { WorkKinds } from "./work-kind";
 
 interface ViewTabProps {
@@ -46,6 +47,12 @@ function ViewTab({ view, count, isSelected, onPress }: ViewTabProps): ReactNode 
   );
 }
 
+/** The chips wrap in a wide window, where a mouse cannot scroll them horizontally. */
+function KindChips({ children }: { children: ReactNode }): ReactNode {
+  if (useColumnCount() === 1) return <ChipRow>{children}</ChipRow>;
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}
+
 interface QueueFiltersProps {
   kinds: WorkKinds;
   counts: KindCounts[] | undefined;
@@ -84,11 +91,16 @@ export function QueueFilters({ kinds, counts, filter, onChange }: QueueFiltersPr
         ))}
       </View>
       {kindOptions.length > 0 && (
-        <Chips<string | undefined>
-          options={[{ value: undefined, label: t("allKinds") }, ...kindOptions]}
-          value={filter.kind}
-          onChange={(kind) => onChange({ kind })}
-        />
+        <KindChips>
+          {[{ value: undefined, label: t("allKinds") }, ...kindOptions].map(({ value, label }) => (
+            <Chip
+              key={value ?? ""}
+              label={label}
+              selected={value === filter.kind}
+              onPress={() => onChange({ kind: value })}
+            />
+          ))}
+        </KindChips>
       )}
     </>
   );

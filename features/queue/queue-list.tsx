@@ -3,6 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import {
+  Button,
   Card,
   EmptyState,
   IconButton,
@@ -31,12 +32,6 @@ function HeaderActions(): ReactNode {
   const t = useText();
   return (
     <>
-      <IconButton
-        icon="account-balance"
-        label={t("operations")}
-        className="border border-border"
-        onPress={() => router.push("/staff/operations")}
-      />
       <IconButton
         icon="home"
         label={t("leave")}
@@ -87,7 +82,19 @@ export function QueueList({ kinds, selectedId, onSelect }: QueueListProps): Reac
   }
 
   return (
-    <Screen kind="root" title={t("title")} actions={<HeaderActions />}>
+    <Screen
+      kind="root"
+      title={t("title")}
+      actions={<HeaderActions />}
+      footer={
+        <Button
+          variant="soft"
+          icon="account-balance"
+          label={t("operations")}
+          onPress={() => router.push("/staff/operations")}
+        />
+      }
+    >
       <SearchBox
         label={t("search")}
         value={input.search}

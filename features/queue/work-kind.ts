@@ -18,6 +18,8 @@ export interface WorkKind {
   Panel: ComponentType<WorkPanelProps>;
   /** `Panel` is a chat with the client. It fills the available height and scrolls by itself. */
   isChat?: boolean;
+  /** `Panel` needs the whole width, so the details are in a tab in a wide window too. */
+  isWide?: boolean;
 }
 
 export type WorkKinds = Record<string, WorkKind>;

@@ -15,8 +15,13 @@ export const consultations = {
   unread_other: "{{count}} nových zpráv",
   callRequest: "Žádost o zavolání",
   context: "Týká se",
-  callTime: { any: "Kdykoli", morning: "Dopoledne", afternoon: "Odpoledne", evening: "Podvečer" },
-  callHours: { any: "9:00–19:00", morning: "9:00–12:00", afternoon: "12:00–16:00", evening: "16:00–19:00" },
+  callTime: { any: "Kdykoli", morning: "9–12", afternoon: "12–16", evening: "16–19" },
+  callWindow: {
+    any: "V pracovní den 9–19 h",
+    morning: "V pracovní den 9–12 h",
+    afternoon: "V pracovní den 12–16 h",
+    evening: "V pracovní den 16–19 h",
+  },
   call: {
     client: "Zavoláme na {{phone}}",
     adviser: "Zavolat na {{phone}}",
@@ -37,7 +42,6 @@ export const consultations = {
     note: "Co si má poradce připravit?",
     phone: "Telefon",
     callTime: "Kdy se vám to hodí?",
-    callTimeHint: "V pracovní den, {{hours}}.",
     sharing: "Poradce uvidí vaše kontakty, finanční profil a skóre, takže je nemusíte opakovat.",
     send: "Odeslat dotaz",
     requestCall: "Požádat o zavolání",

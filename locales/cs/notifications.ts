@@ -16,6 +16,6 @@ export const notifications = {
   openHint: "Podrobnosti najdete v aplikaci Opora.",
   permission: {
     title: "Připomínky vidíte jen tady",
-    text: "Zapněte si oznámení a dostanete je, i když je aplikace zavřená. Částky v nich nikdy neuvádíme.",
+    text: "Zapněte si oznámení. Částky v nich neuvádíme.",
   },
 };

@@ -14,8 +14,13 @@ export const consultations = {
   unread_other: "{{count}} new messages",
   callRequest: "Call request",
   context: "About",
-  callTime: { any: "Any time", morning: "Morning", afternoon: "Afternoon", evening: "Evening" },
-  callHours: { any: "9:00–19:00", morning: "9:00–12:00", afternoon: "12:00–16:00", evening: "16:00–19:00" },
+  callTime: { any: "Any time", morning: "9–12", afternoon: "12–16", evening: "16–19" },
+  callWindow: {
+    any: "Working days, 9:00–19:00",
+    morning: "Working days, 9:00–12:00",
+    afternoon: "Working days, 12:00–16:00",
+    evening: "Working days, 16:00–19:00",
+  },
   call: { client: "We will call {{phone}}", adviser: "Call {{phone}}", done: "Call requested on {{phone}}" },
   noPhone: {
     client: "We have no number to call. Please send it in a message.",
@@ -32,7 +37,6 @@ export const consultations = {
     note: "What should the adviser prepare?",
     phone: "Phone",
     callTime: "When can you talk?",
-    callTimeHint: "On a working day, {{hours}}.",
     sharing:
       "The adviser will see your contact details, financial profile and score, so you need not repeat them.",
     send: "Send question",

@@ -15,6 +15,6 @@ export const notifications = {
   openHint: "Open Opora for the details.",
   permission: {
     title: "Reminders appear only here",
-    text: "Turn notifications on to get them while the app is closed. They never show amounts.",
+    text: "Turn on notifications. They never show amounts.",
   },
 };

@@ -20,8 +20,8 @@ function buildReplyNotice({ id, userId, topic, readSequence }: ConsultationRow):
     topic: "consultation",
     title: { cs: "Nová zpráva od poradce", en: "New message from your adviser" },
     body: {
-      cs: `Čeká na vás v konzultaci „${TOPIC_NAMES[topic].cs}“.`,
-      en: `It is waiting in your consultation “${TOPIC_NAMES[topic].en}”.`,
+      cs: `V konzultaci „${TOPIC_NAMES[topic].cs}“ na vás čeká zpráva.`,
+      en: `There is a message for you in the consultation “${TOPIC_NAMES[topic].en}”.`,
     },
     path: getConsultationPath(id),
   };

@@ -14,6 +14,7 @@ export interface Notice {
   topic: NotificationTopic;
   /** Shown on a locked phone, so it names no amount. */
   title: Wording;
+  /** Shown only in the inbox and in mail. */
   body: Wording;
   /** The screen that it opens. */
   path: string;

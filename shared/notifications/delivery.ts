@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { PAGE_SIZE } from "@/shared/core/endpoint";
 import type { Inbox, Notification } from "./endpoints";
 
 /** Reminders fire at this hour of the device's time zone. */
@@ -20,7 +21,9 @@ interface DeliveryPlan {
  * `previousLog` is undefined after a sign-in, when the existing entries are not news.
  */
 export function planDelivery(inbox: Inbox, previousLog: DeliveryLog | undefined, now: number): DeliveryPlan {
-  const immediate = inbox.items
+  // Later pages hold old entries that the user has scrolled to.
+  const firstPage = inbox.items.slice(0, PAGE_SIZE);
+  const immediate = firstPage
     .filter(({ id, read }) => !read && previousLog && (previousLog[id] ?? Infinity) > now)
     .slice(0, MAX_IMMEDIATE_COUNT);
   const scheduled = inbox.upcoming
@@ -28,7 +31,7 @@ export function planDelivery(inbox: Inbox, previousLog: DeliveryLog | undefined,
     // A cached inbox can hold a reminder whose time has passed, which iOS rejects.
     .filter(({ deliverAt }) => deliverAt > now);
   const log = Object.fromEntries([
-    ...[...inbox.items, ...inbox.upcoming].map(({ id }) => [id, now]),
+    ...[...firstPage, ...inbox.upcoming].map(({ id }) => [id, now]),
     ...scheduled.map(({ id, deliverAt }) => [id, deliverAt]),
   ]);
   return { immediate, scheduled, log };

@@ -18,7 +18,6 @@ function createInitialState() {
 export const notificationCenter = {
   ...createInitialState(),
   reset: () => void Object.assign(notificationCenter, createInitialState()),
-  /** Taps the notification of `request`. While the app is closed, this is the tap that launches it. */
   async tapNotification(request) {
     const response = { notification: { request } };
     notificationCenter.lastResponse = response;
@@ -32,6 +31,7 @@ async function getPermissionsAsync() {
 }
 
 export const expoNotificationsMock = {
+  __esModule: true,
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler: () => undefined,

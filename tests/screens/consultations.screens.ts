@@ -2,6 +2,7 @@ import { consultations as cs } from "@/locales/cs/consultations";
 import { queue as queueCs } from "@/locales/cs/queue";
 import { consultations as en } from "@/locales/en/consultations";
 import { queue as queueEn } from "@/locales/en/queue";
+import { sendNotice } from "@/tests/support/notifications";
 import { test } from "./fixtures";
 
 test("a client without consultations", async ({ app, server, selectLanguage, captureScreen }) => {
@@ -26,8 +27,10 @@ test("a client without consultations", async ({ app, server, selectLanguage, cap
   await captureScreen("consultations-call");
 });
 
-test("a client with replies", async ({ app, seed, selectLanguage, captureScreen }) => {
+test("a client with replies", async ({ app, server, seed, selectLanguage, captureScreen }) => {
   const t = selectLanguage({ cs, en });
+  const title = { cs: "Blíží se výročí vaší smlouvy", en: "Your contract's anniversary is near" };
+  await sendNotice(server, seed.tereza, { topic: "contract", title, showOn: "2027-02-01" });
   await app.openAs(seed.tereza, "/notifications");
   await captureScreen("notifications");
   await app.open("/consultations");
@@ -63,6 +66,8 @@ test("the desk in a wide window", async ({ anotherApp, seed, selectLanguage, cap
   const desk = await anotherApp({ viewport: { width: 1280, height: 800 } });
   await desk.openAs(seed.adviser, "/staff");
   await captureScreen("queue-wide", desk);
+  await desk.tap(/Martin Dvořák (Pojištění auta|Car insurance)/);
+  await captureScreen("queue-wide-policy", desk);
   await desk.choose(new RegExp(t.views.parked));
   await desk.tap(/Tereza Veselá (Dotaz|Question)/);
   await captureScreen("queue-wide-item", desk);

@@ -37,6 +37,11 @@ test("at most three entries are shown at once", () => {
   expect(planDelivery(createInbox({ items }), {}, NOW).immediate).toEqual(items.slice(0, 3));
 });
 
+test("an unread entry on a later page is not shown", () => {
+  const items = [...Array(30).fill({ ...ENTRY, read: true }), { ...ENTRY, id: "old" }];
+  expect(planDelivery(createInbox({ items }), {}, NOW).immediate).toEqual([]);
+});
+
 test("a reminder is scheduled for 9:00 local time on its day", () => {
   expect(planDelivery(createInbox({ upcoming: [ENTRY] }), {}, NOW).scheduled).toMatchObject([
     { deliverAt: REMINDER_TIME },
