@@ -1,5 +1,5 @@
 import { accounts } from "./accounts";
-import { cashback } from "./cashback";
+import { cashback, cashbackSource } from "./cashback";
 import { consultationActions, consultations } from "./consultations";
 import { contractActions, contracts } from "./contracts";
 import { forgetOldKeys } from "./core/idempotency";
@@ -13,7 +13,7 @@ import { learn } from "./learn";
 import { mortgage } from "./mortgage";
 import { negotiation } from "./negotiation";
 import { notifications } from "./notifications";
-import { payouts } from "./payouts";
+import { createPayoutsSubject } from "./payouts";
 import { privacy } from "./privacy";
 import { queue } from "./queue";
 
@@ -23,7 +23,7 @@ export const subjects: Subject[] = [
   accounts,
   notifications,
   queue({ ...consultationActions, ...contractActions }),
-  payouts,
+  createPayoutsSubject(cashbackSource),
   cashback,
   health,
   consultations,

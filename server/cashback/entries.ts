@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { cashbackEntries, type CashbackRow } from "@/drizzle/schema/cashback";
 import type { Scope } from "@/server/core/services";
 import { notify } from "@/server/notifications";
@@ -6,7 +6,9 @@ import { isReversedByCancelling } from "@/shared/cashback";
 import { formats } from "@/shared/core/format";
 import { inBoth } from "@/shared/core/language";
 
-export type NewCashback = Pick<CashbackRow, "userId" | "sourceType" | "sourceId" | "title" | "amountCzk">;
+export type NewCashback = Pick<CashbackRow, "sourceType" | "sourceId" | "title" | "amountCzk"> & {
+  userId: string;
+};
 
 export async function addCashback({ db, now, today }: Scope, entry: NewCashback): Promise<void> {
   await db.insert(cashbackEntries).values({ ...entry, orderedOn: today, createdAt: now });
@@ -19,7 +21,7 @@ export async function confirmCashback(scope: Scope, sourceId: string, finalCzk?:
     .set({ status: "confirmed", amountCzk: finalCzk })
     .where(and(eq(cashbackEntries.sourceId, sourceId), eq(cashbackEntries.status, "pending")))
     .returning();
-  if (!entry?.amountCzk) return;
+  if (!entry?.userId || entry.amountCzk === 0) return;
   await notify(scope, {
     userId: entry.userId,
     key: `cashback-confirmed:${entry.id}`,
@@ -37,4 +39,14 @@ export async function reverseCashback({ db, today }: Scope, sourceId: string): P
   if (entry && isReversedByCancelling(entry, today)) {
     await db.update(cashbackEntries).set({ status: "reversed" }).where(isOfSource);
   }
+}
+
+/** For account deletion: unpaid cashback is given up, and paid entries lose their descriptions. */
+export async function anonymiseCashback({ db }: Scope, userId: string): Promise<void> {
+  const isOwned = eq(cashbackEntries.userId, userId);
+  await db.delete(cashbackEntries).where(and(isOwned, isNull(cashbackEntries.paidOn)));
+  await db
+    .update(cashbackEntries)
+    .set({ title: inBoth(() => "Cashback") })
+    .where(isOwned);
 }

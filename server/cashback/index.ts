@@ -1,2 +1,3 @@
-export { addCashback, confirmCashback, reverseCashback } from "./entries";
+export { addCashback, anonymiseCashback, confirmCashback, reverseCashback } from "./entries";
+export { cashbackSource } from "./payout-source";
 export { cashback } from "./routes";

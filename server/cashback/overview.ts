@@ -1,27 +1,30 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, gt, sql } from "drizzle-orm";
 import { cashbackEntries } from "@/drizzle/schema/cashback";
 import { prepared } from "@/server/core/database";
 import type { Call } from "@/server/core/route";
 import type { cashbackEndpoints, CashbackOverview } from "@/shared/cashback";
-import { cashbackTotals } from "@/shared/cashback/entries";
+import { calculateCashbackTotals } from "@/shared/cashback/entries";
 import { wholeList } from "@/shared/core/endpoint";
+import { ENTRY_COLUMNS } from "./entry-columns";
 
-const entriesQuery = prepared((db) => {
-  const { id, sourceType, sourceId, amountCzk, status, orderedOn, paidOn } = cashbackEntries;
-  const title = sql<string>`${cashbackEntries.title} ->> ${sql.placeholder("language")}`;
-  return db
-    .select({ id, sourceType, sourceId, title, amountCzk, status, orderedOn, paidOn })
+const getEntriesQuery = prepared((db) =>
+  db
+    .select({
+      ...ENTRY_COLUMNS,
+      sourceId: cashbackEntries.sourceId,
+      title: sql<string>`${cashbackEntries.title} ->> ${sql.placeholder("language")}`,
+    })
     .from(cashbackEntries)
-    .where(and(eq(cashbackEntries.userId, sql.placeholder("userId")), sql`${amountCzk} > 0`))
+    .where(and(eq(cashbackEntries.userId, sql.placeholder("userId")), gt(cashbackEntries.amountCzk, 0)))
     .orderBy(desc(cashbackEntries.createdAt))
-    .prepare("cashback_entries");
-});
+    .prepare("cashback_entries"),
+);
 
 export async function readCashback({
   db,
   user,
   language,
 }: Call<typeof cashbackEndpoints.overview>): Promise<CashbackOverview> {
-  const entries = await entriesQuery(db).execute({ userId: user.id, language });
-  return { ...cashbackTotals(entries), ...wholeList(entries) };
+  const entries = await getEntriesQuery(db).execute({ userId: user.id, language });
+  return { ...calculateCashbackTotals(entries), ...wholeList(entries) };
 }

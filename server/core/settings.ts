@@ -1,9 +1,15 @@
 import * as z from "zod";
+import { bankAccountSchema } from "@/shared/core/bank-account";
 
 const commaList = z
   .string()
   .default("")
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const czechIban = z
+  .string()
+  .refine((value) => bankAccountSchema.safeParse(value).success, "is not a valid Czech IBAN")
+  .pipe(bankAccountSchema);
 
 const environment = z.object({
   DATABASE_URL: z.string(),
@@ -22,6 +28,10 @@ const environment = z.object({
   BROKER_COMPANY_ID: z.string().optional(),
   BROKER_EMAIL: z.email().optional(),
   BROKER_PHONE: z.string().optional(),
+  /** Receives deposits and pays payouts. Without it no investment account is opened and nothing is paid. */
+  BANK_ACCOUNT_IBAN: czechIban.optional(),
+  /** Identifies the custodian's transfers in bank statements. */
+  CUSTODIAN_IBAN: czechIban.optional(),
 });
 
 export type Settings = z.infer<typeof environment> & { ARCHIVE_EMAIL: string };

@@ -1,3 +1,3 @@
-import type { Subject } from "@/server/core/subject";
-
-export const invest: Subject = { routes: [] };
+export { anonymiseMoneyRecords, hasMoneyWithOperator } from "./account-deletion";
+export { invest } from "./routes";
+export { accountValueCzk } from "./valuation";

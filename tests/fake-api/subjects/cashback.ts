@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { cashbackEndpoints, type CashbackEntry, isReversedByCancelling } from "@/shared/cashback";
-import { cashbackTotals } from "@/shared/cashback/entries";
+import { calculateCashbackTotals } from "@/shared/cashback/entries";
 import { wholeList } from "@/shared/core/endpoint";
 import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
 
@@ -8,15 +8,15 @@ export function addCashback(
   api: FakeApi,
   entry: { userId: string } & Pick<CashbackEntry, "sourceType" | "sourceId" | "title" | "amountCzk">,
 ) {
-  api
-    .table("cashback")
-    .set(entry.sourceId, {
-      id: randomUUID(),
-      status: "pending",
-      orderedOn: api.today,
-      paidOn: null,
-      ...entry,
-    });
+  api.table("cashback").set(entry.sourceId, {
+    id: randomUUID(),
+    status: "pending",
+    orderedOn: api.today,
+    paidOn: null,
+    isSending: false,
+    isDeducted: false,
+    ...entry,
+  });
 }
 
 export function confirmCashback(api: FakeApi, sourceId: string, finalCzk?: number) {
@@ -32,6 +32,6 @@ export function reverseCashback(api: FakeApi, sourceId: string) {
 export const routes = [
   fakeRoute(cashbackEndpoints.overview, ({ api, user }) => {
     const entries = api.rowsOf<CashbackEntry>("cashback", user.id).reverse();
-    return { ...cashbackTotals(entries), ...wholeList(entries) };
+    return { ...calculateCashbackTotals(entries), ...wholeList(entries) };
   }),
 ];

@@ -1,0 +1,172 @@
+import { Decimal } from "decimal.js";
+import * as z from "zod";
+import type { Day } from "@/shared/core/days";
+import { day, percent, text } from "@/shared/core/fields";
+import { formats } from "@/shared/core/format";
+import type { Language } from "@/shared/core/language";
+import { across, reject, says } from "@/shared/core/problems";
+import { readAmount, readDecimal } from "@/shared/core/typed-text";
+import type { Fund } from "@/shared/invest/endpoints";
+import { ASSET_CLASS_NAMES, ASSET_CLASSES } from "@/shared/invest/models";
+import { MAX_PRICE_CZK } from "@/shared/invest/trading";
+import { createFileError } from "./file-error";
+import { type CsvRow, decodeLines, normalizeLabel, readTable, validateRows } from "./read-csv";
+
+const MIN_PRICE_CZK = 0.0001;
+const MAX_YEARLY_COST_PERCENT = 5;
+
+const SYMBOL_HEADERS = ["symbol", "ticker"];
+const FUND_HEADERS = {
+  symbol: SYMBOL_HEADERS,
+  isin: ["isin"],
+  name: ["nazev", "name"],
+  assetClass: ["tridaaktiv", "assetclass"],
+  yearlyCostPercent: ["rocninaklady", "yearlycost", "ter"],
+};
+const PRICE_HEADERS = {
+  symbol: SYMBOL_HEADERS,
+  date: ["datum", "date"],
+  price: ["cena", "price", "kurz", "nav"],
+};
+const DIVIDEND_HEADERS = {
+  symbol: SYMBOL_HEADERS,
+  recordOn: ["rozhodnyden", "recorddate"],
+  payOn: ["denvyplaty", "paydate"],
+  amountPerUnit: ["dividenda", "dividend"],
+};
+
+const symbolCell = text(20)
+  .transform((value) => value.toUpperCase())
+  .refine(
+    (value) => /^[A-Z\d][A-Z\d.-]*$/.test(value),
+    says({
+      cs: "Symbol smí mít jen písmena, číslice, tečku a pomlčku.",
+      en: "A symbol has only letters, digits, dots and hyphens.",
+    }),
+  );
+
+const isinCell = text(20)
+  .transform((value) => value.toUpperCase())
+  .refine(
+    (value) => /^[A-Z]{2}[A-Z\d]{9}\d$/.test(value),
+    says({
+      cs: "ISIN má 12 znaků a začíná kódem země.",
+      en: "An ISIN has 12 characters and starts with a country code.",
+    }),
+  );
+
+function listAssetClassNames(language: Language): string {
+  return formats[language].list(ASSET_CLASSES.map((assetClass) => ASSET_CLASS_NAMES[assetClass][language]));
+}
+
+const assetClassCell = text().transform((value, context) => {
+  const assetClass = ASSET_CLASSES.find((candidate) =>
+    Object.values(ASSET_CLASS_NAMES[candidate]).map(normalizeLabel).includes(normalizeLabel(value)),
+  );
+  return (
+    assetClass ??
+    reject(context, {
+      cs: `Třídy aktiv jsou ${listAssetClassNames("cs")}.`,
+      en: `The asset classes are ${listAssetClassNames("en")}.`,
+    })
+  );
+});
+
+/** A spreadsheet appends midnight to a cell that is formatted as date and time. */
+const dateCell = z
+  .string()
+  .transform((value) => value.replace(/[ T]0?0:00(:00)?$/, ""))
+  .pipe(day);
+
+/**
+ * Unit prices can have three decimals, so "1,234" is read as a decimal. It is refused if other cells of
+ * `column` use the other decimal mark, because its mark may then group thousands.
+ */
+function createAmountCell(rows: CsvRow[], column: string): z.ZodType<string, string> {
+  const marks = new Set(rows.flatMap(({ cells }) => /([.,])[^.,]*$/.exec(cells[column] ?? "")?.[1] ?? []));
+  return text(40).transform((value, context) => {
+    if (marks.size > 1 && /^[1-9]\d{0,2}[.,]\d{3}(?![\d.,])/.test(value)) {
+      return reject(context, {
+        cs: "Není jasné, zda jde o tisíce, nebo o desetinná místa. Pište v celém sloupci stejný desetinný oddělovač.",
+        en: "This could be thousands or decimals. Use one decimal mark in the whole column.",
+      });
+    }
+    const amount = readDecimal(value) ?? readAmount(value);
+    if (amount && amount >= MIN_PRICE_CZK && amount <= MAX_PRICE_CZK)
+      return new Decimal(amount).toDecimalPlaces(8).toFixed();
+    return reject(context, {
+      cs: `Zadejte kladné číslo do ${formats.cs.money(MAX_PRICE_CZK)}.`,
+      en: `Enter a positive number up to ${formats.en.money(MAX_PRICE_CZK)}.`,
+    });
+  });
+}
+
+interface Row {
+  lineNumber: number;
+  symbol: string;
+}
+export type FundRow = Row & Fund;
+export type PriceRow = Row & { date: Day; price: string };
+export type DividendRow = Row & { recordOn: Day; payOn: Day; amountPerUnit: string };
+
+export type MarketData =
+  | { kind: "funds"; rows: FundRow[] }
+  | { kind: "prices"; rows: PriceRow[] }
+  | { kind: "dividends"; rows: DividendRow[] };
+
+function validateFunds(rows: CsvRow[]): FundRow[] {
+  const yearlyCostPercent = percent({ max: MAX_YEARLY_COST_PERCENT });
+  return validateRows(
+    rows,
+    z.object({
+      symbol: symbolCell,
+      isin: isinCell,
+      name: text(),
+      assetClass: assetClassCell,
+      yearlyCostPercent,
+    }),
+  );
+}
+
+function validatePrices(rows: CsvRow[]): PriceRow[] {
+  return validateRows(
+    rows,
+    z.object({ symbol: symbolCell, date: dateCell, price: createAmountCell(rows, "price") }),
+  );
+}
+
+function validateDividends(rows: CsvRow[]): DividendRow[] {
+  const schema = z
+    .object({
+      symbol: symbolCell,
+      recordOn: dateCell,
+      payOn: dateCell,
+      amountPerUnit: createAmountCell(rows, "amountPerUnit"),
+    })
+    .check(
+      across(
+        ["payOn", "recordOn"],
+        ({ payOn, recordOn }) =>
+          payOn < recordOn && {
+            cs: "Den výplaty nemůže předcházet rozhodnému dni.",
+            en: "The pay date cannot precede the record date.",
+          },
+      ),
+    );
+  return validateRows(rows, schema);
+}
+
+/** The header decides which kind of data the file holds. */
+export function parseMarketData(bytes: Uint8Array): MarketData {
+  const lines = decodeLines(bytes);
+  const fundRows = readTable(lines, FUND_HEADERS);
+  if (fundRows) return { kind: "funds", rows: validateFunds(fundRows) };
+  const dividendRows = readTable(lines, DIVIDEND_HEADERS);
+  if (dividendRows) return { kind: "dividends", rows: validateDividends(dividendRows) };
+  const priceRows = readTable(lines, PRICE_HEADERS);
+  if (priceRows) return { kind: "prices", rows: validatePrices(priceRows) };
+  throw createFileError({
+    cs: "Nenašli jsme záhlaví. Ceny mají sloupce Symbol, Datum a Cena; dividendy Symbol, Rozhodný den, Den výplaty a Dividenda; fondy Symbol, ISIN, Název, Třída aktiv a Roční náklady. Soubor uložte jako CSV ve Windows-1250 nebo v UTF-8 s BOM, jak to dělá Excel.",
+    en: "We found no header. Prices have the columns Symbol, Date and Price; dividends Symbol, Record date, Pay date and Dividend; funds Symbol, ISIN, Name, Asset class and Yearly cost. Save the file as CSV in Windows-1250 or UTF-8 with a BOM, as Excel does.",
+  });
+}
