@@ -76,7 +76,7 @@ export const learnTools = {
     loss: "Vložíte {{paidInCzk, money}} a o {{differenceCzk, money}} přijdete. I ztráty se skládají.",
   },
   bond: {
-    label: "Cena dluhopisu s kupónem {{couponPercent, percent}}",
+    label: "Cena dluhopisu s kuponem {{couponPercent, percent}}",
     marketRate: "Nové dluhopisy nesou",
     maturity: "Do splatnosti",
     faceValue: "Koupeno za",
@@ -125,6 +125,7 @@ export const learnTools = {
     marketMove: "Trh {{change}}",
     sell: { action: "Prodat", strategy: "Hned prodat" },
     hold: { action: "Držet", strategy: "Jen držet" },
+    wait: { action: "Čekat" },
     buy: { action: "Koupit", strategy: "Hned přikoupit" },
     ahead:
       "Máte o {{differenceCzk, money}} víc, než kdybyste jen drželi. Vyjde stejný postup i v jiném propadu?",
@@ -161,7 +162,7 @@ export const learnTools = {
     gain: "Z {{initialCzk, money}} máte {{valueCzk, money}}. Kurz vám přidal {{effectCzk, money}}.",
   },
   tolerance: {
-    label: "Nejhorší propad tohoto mixu",
+    label: "Nejhorší propad této směsi",
     limit: "Unesu pokles o",
     marker: "Vaše hranice",
     savingTime: "Tolik odložíte za",
@@ -177,10 +178,10 @@ export const learnTools = {
     regular: "Pravidelně",
     startYear: "Začínám v roce",
     real: "Po inflaci",
-    annualReturn: "Roční výnos mixu",
+    annualReturn: "Roční výnos směsi",
     sentence:
       "Z vložených {{paidInCzk, money}} by bylo {{valueCzk, money}}, v cenách ze začátku roku {{startYear}} tedy {{realValueCzk, money}}.",
-    drawdown: "Cestou tento mix klesl až o {{maxDrawdownPercent, percent}}.",
+    drawdown: "Cestou tato směs klesla až o {{maxDrawdownPercent, percent}}.",
     noDrawdown: "Žádný rok neskončil ztrátou, což je štěstí, ne pravidlo.",
     footnote:
       "Zbytek tvoří dluhopisy a poměr se každý rok obnovuje. Pravidelné vklady počítáme vždy v lednu za celý rok a propady ke konci roku. Minulé výnosy nezaručují budoucí. {{historyCredit}}",
@@ -206,7 +207,7 @@ export const learnTools = {
     equityChange: "Akcie se pohnuly o",
     trade: "Prodat / koupit akcie",
     target: "Cíl {{targetPercent, percent}}",
-    sell: "Akcií máte víc, než jste chtěli. Prodejte je ještě za {{transferCzk, money}} a kupte dluhopisy.",
+    sell: "Akcií máte víc, než jste chtěli. Přesuňte z nich do dluhopisů ještě {{transferCzk, money}}.",
     buy: "Akcií máte méně, než jste chtěli. Přesuňte do nich z dluhopisů ještě {{transferCzk, money}}.",
     balanced: "Vyváženo. Nesete právě takové riziko, jaké jste si vybrali.",
     footnote:
@@ -242,9 +243,9 @@ export const learnTools = {
     cost: "Koupeno za",
     otherProceeds: "Další letošní prodeje",
     timeTest: "Časový test",
-    timeRule: "Držíte déle než {{duration}}",
+    timeRule: "Podmínka: držet déle než {{duration}}",
     valueTest: "Hodnotový test",
-    valueRule: "Prodeje za rok nejvýše {{valueTestCzk, money}}",
+    valueRule: "Podmínka: roční prodeje do {{valueTestCzk, money}}",
     met: "Splněn",
     notMet: "Nesplněn",
     outcomes: {
@@ -257,7 +258,7 @@ export const learnTools = {
       "Pro cenné papíry mimo podnikání, se základní sazbou daně a bez ztrát z jiných prodejů. Nejde o daňové poradenství.",
   },
   dip: {
-    label: "Nejlepší varianta v {{age}} letech",
+    label: "Nejvyšší hodnota v {{age}} letech",
     age: "Váš věk",
     fee: "Roční náklady DIP",
     pension: {
@@ -299,7 +300,7 @@ export const learnTools = {
     uncovered: "Nekryto",
     bank: {
       label: "Banka",
-      sentence: "Když banka padne, pojištění vkladů vám z {{amountCzk, money}} vrátí {{coveredCzk, money}}.",
+      sentence: "Když banka padne, pojištění vkladů vám vrátí {{coveredCzk, money}}.",
     },
     broker: {
       label: "Obchodník",

@@ -26,7 +26,7 @@ export const learnTools = {
     label: "Buying power after {{duration}}",
     interest: "Interest after tax",
     nominal: "On your statement",
-    real: "In today's prices",
+    real: "In today’s prices",
     loss: "Your savings will buy what {{realCzk, money}} buys today. You lose {{lossPercent, percent}} of their buying power.",
     kept: "The interest keeps up with prices: your savings will buy what {{realCzk, money}} buys today.",
     footnote: "An illustration. Real inflation and interest rates change from year to year.",
@@ -106,11 +106,11 @@ export const learnTools = {
     count: "Companies you own",
     marketFall: "The others fall by",
     companyLoss: "The bankruptcy",
-    marketLoss: "The market's fall",
+    marketLoss: "The market’s fall",
     companyOnly:
       "One bankruptcy costs you {{companyPercent, percent}} of your money, or {{companyLossCzk, money}}.",
     withMarket:
-      "The bankruptcy costs {{companyLossCzk, money}} and the market's fall {{marketLossCzk, money}}. More companies cannot fix the second.",
+      "The bankruptcy costs {{companyLossCzk, money}} and the market’s fall {{marketLossCzk, money}}. More companies cannot fix the second.",
     footnote: "Each tile is a company, and you hold the same amount in each. Red is what you lose.",
   },
   crash: {
@@ -122,6 +122,7 @@ export const learnTools = {
     marketMove: "Market {{change}}",
     sell: { action: "Sell", strategy: "Sell at once" },
     hold: { action: "Hold", strategy: "Just hold" },
+    wait: { action: "Wait" },
     buy: { action: "Buy", strategy: "Buy at once" },
     ahead:
       "You have {{differenceCzk, money}} more than if you had just held. Would the same moves work in another crash?",
@@ -175,7 +176,7 @@ export const learnTools = {
     regular: "Regularly",
     startYear: "I start in",
     real: "After inflation",
-    annualReturn: "The mix's yearly return",
+    annualReturn: "The mix’s yearly return",
     sentence:
       "The {{paidInCzk, money}} you paid in became {{valueCzk, money}}, or {{realValueCzk, money}} in the prices of early {{startYear}}.",
     drawdown: "On the way, this mix fell by as much as {{maxDrawdownPercent, percent}}.",
@@ -240,14 +241,14 @@ export const learnTools = {
     cost: "Bought for",
     otherProceeds: "Other sales this year",
     timeTest: "Time test",
-    timeRule: "Held for more than {{duration}}",
+    timeRule: "To pass: hold for more than {{duration}}",
     valueTest: "Value test",
-    valueRule: "Year's sales of {{valueTestCzk, money}} at most",
+    valueRule: "To pass: sell {{valueTestCzk, money}} a year at most",
     met: "Met",
     notMet: "Not met",
     outcomes: {
       timeTest: "You have held long enough. The sale is exempt, whatever its size.",
-      valueTest: "This year's sales stay within {{valueTestCzk, money}}, so they are exempt.",
+      valueTest: "This year’s sales stay within {{valueTestCzk, money}}, so they are exempt.",
       noGain:
         "With no gain there is nothing to tax. The sale is not exempt, though, so it belongs in your tax return.",
       taxed:
@@ -257,7 +258,7 @@ export const learnTools = {
       "For securities held outside a business, at the basic rate, with no losses from other sales. This is not tax advice.",
   },
   dip: {
-    label: "The best option at age {{age}}",
+    label: "The highest value at age {{age}}",
     age: "Your age",
     fee: "Yearly cost of the DIP",
     pension: {
@@ -299,8 +300,7 @@ export const learnTools = {
     uncovered: "Not covered",
     bank: {
       label: "Bank",
-      sentence:
-        "If the bank fails, deposit insurance returns {{coveredCzk, money}} of your {{amountCzk, money}}.",
+      sentence: "If the bank fails, deposit insurance returns {{coveredCzk, money}}.",
     },
     broker: {
       label: "Broker",
@@ -320,11 +320,11 @@ export const learnTools = {
     rent: "Rent without utilities",
     costs: "Monthly costs",
     vacancy: "Empty each year",
-    grossIncome: "A full year's rent",
+    grossIncome: "A full year’s rent",
     deductions: "Costs and empty months",
     sentence:
       "An advert would promise {{grossYieldPercent, percent}}; you get {{netYieldPercent, percent}}. Your savings would cover {{savingsPercent, percent}} of the price.",
-    footnote: "Before income tax and mortgage interest. The flat's price can rise or fall.",
+    footnote: "Before income tax and mortgage interest. The flat’s price can rise or fall.",
   },
   missedYears: {
     label: "Compared with just holding",

@@ -15,6 +15,6 @@ for (const { toolId, path } of toolRoutes) {
 test("the result of a crash", async ({ app, server, selectLanguage, captureScreen }) => {
   const { crash } = selectLanguage({ cs, en });
   await app.openAs(await server.client(), toolRoutes.find(({ toolId }) => toolId === "crash").path);
-  for (const choice of ["hold", "sell", "hold", "hold", "buy", "hold"]) await app.tap(crash[choice].action);
+  for (const choice of ["hold", "sell", "wait", "wait", "buy", "hold"]) await app.tap(crash[choice].action);
   await captureScreen("learn-tool-crash-result");
 });

@@ -24,7 +24,7 @@ export const flatAsInvestment: LessonSource = {
       icon: "apartment",
       title: { cs: "Cihla je cihla", en: "Safe as houses" },
       text: {
-        cs: "Novotní z Plzně dopláceli vlastní byt dvacet let a jeho cena se mezitím několikrát znásobila. Není divu, že chtějí koupit další. Vyhlédli si dvoupokojový za 5 000 000 Kč, který se dá pronajmout za 18 000 Kč měsíčně bez služeb.\n\nMakléř mluví o výnosu {grossYieldPercent} a o tom, že hypotéku zaplatí nájemník. Akciím Novotní nevěří, na byt si mohou sáhnout. Zkusme ho ale spočítat stejně přísně jako kterýkoli fond.",
+        cs: "Novotní z Plzně spláceli vlastní byt dvacet let a jeho cena se mezitím několikrát znásobila. Není divu, že chtějí koupit další. Vyhlédli si dvoupokojový za 5 000 000 Kč, který se dá pronajmout za 18 000 Kč měsíčně bez služeb.\n\nMakléř mluví o výnosu {grossYieldPercent} a o tom, že hypotéku zaplatí nájemník. Akciím Novotní nevěří, na byt si mohou sáhnout. Zkusme ho ale spočítat stejně přísně jako kterýkoli fond.",
         en: "The Novotnýs from Plzeň spent twenty years paying off their flat, and its price multiplied along the way. No wonder they want another. They have found a two-room flat for 5,000,000 CZK that would let for 18,000 CZK a month, without utilities.\n\nThe agent talks of a {grossYieldPercent} yield and says that the tenant will pay the mortgage. The Novotnýs distrust shares; a flat is something they can touch. But let us check its figures as strictly as any fund’s.",
       },
     },
@@ -214,33 +214,33 @@ export const flatAsInvestment: LessonSource = {
       ],
     },
     {
-      id: "same-town",
+      id: "emergency-cash",
       kind: "choice",
       prompt: {
-        cs: "Karel bydlí ve svém a pracuje v jediné velké továrně ve městě. Chce tam koupit byt k pronájmu. Co přehlíží?",
-        en: "Karel owns his home and works at the town’s only big factory. He wants to buy a flat to let there. What is he overlooking?",
+        cs: "Aleš chce dát do bytu k pronájmu všechny úspory včetně rezervy. V nouzi ho prý prodá. Co přehlíží?",
+        en: "Aleš wants to put all his savings, reserve included, into a flat to let. In an emergency he will sell it, he says. What is he overlooking?",
       },
       options: [
         {
-          text: { cs: "Dva byty se nedají pojistit", en: "Two flats cannot both be insured" },
+          text: { cs: "Pronajatý byt se prodat nesmí", en: "A flat with a tenant cannot be sold" },
           explanation: {
-            cs: "Pojistit jdou oba. Pojistka ale nekryje pokles cen.",
-            en: "Both can be insured. But no policy covers falling prices.",
+            cs: "Prodat ho lze i s nájemníkem, jen to může zúžit okruh kupců.",
+            en: "It can be sold with the tenant in it, though that may put off some buyers.",
           },
         },
         {
-          text: { cs: "Všechno mu stojí na jedné firmě", en: "Everything rests on one employer" },
+          text: { cs: "Na peníze bude čekat měsíce", en: "The money would take months" },
           isCorrect: true,
           explanation: {
-            cs: "Když továrna zavře, ohrozí to naráz jeho plat, nájem i cenu obou bytů.",
-            en: "If the factory closes, his pay, the rent and the price of both flats are at risk together.",
+            cs: "Rozbitý kotel ani splátka nepočkají a kdo spěchá, prodává se slevou.",
+            en: "A broken boiler or an instalment will not wait, and a hurried seller has to cut the price.",
           },
         },
         {
-          text: { cs: "Nic, své město přece dobře zná", en: "Nothing, as he knows his own town" },
+          text: { cs: "Nic, o byty je vždycky zájem", en: "Nothing, as flats always sell" },
           explanation: {
-            cs: "Znalost místa pomůže s výběrem, riziko ale nerozloží.",
-            en: "Local knowledge helps him choose, but spreads no risk.",
+            cs: "V krizi kupců ubývá, a právě tehdy může peníze potřebovat.",
+            en: "Buyers grow scarce in a crisis, which is just when he may need the money.",
           },
         },
       ],

@@ -21,8 +21,8 @@ export const pensionSavings: LessonSource = {
       icon: "folder-open",
       title: { cs: "Tři stovky od první výplaty", en: "Three hundred since her first payslip" },
       text: {
-        cs: "Petře z Kolína je čtyřicet a na otázku, jestli si spoří na důchod, odpovídá s čistým svědomím, že ano. Penzijko si založila v první práci, nastavila trvalý příkaz na 300 Kč a od té doby na něj nemyslela.\n\nLetos poprvé otevřela roční výpis. V řádku se státním příspěvkem našla nulu. Pravidla se mezitím změnila, její příkaz ne. A od kolegyně se navíc dozvěděla, že firma na penzijko přispívá každému, kdo si řekne.",
-        en: "Petra from Kolín is forty, and when asked whether she saves for retirement she says yes with a clear conscience. She opened a pension account in her first job, set up a standing order for 300 CZK and has not thought about it since.\n\nThis year she read the annual statement for the first time. The line for the state’s top-up showed zero. The rules had changed and her standing order had not. Then a colleague mentioned that their firm contributes for anyone who asks.",
+        cs: "Šárce z Písku je čtyřicet a na otázku, jestli si spoří na důchod, odpovídá s čistým svědomím, že ano. Penzijko si založila v první práci, nastavila trvalý příkaz na 300 Kč a od té doby na něj nemyslela.\n\nLetos poprvé otevřela roční výpis. V řádku se státním příspěvkem našla nulu. Pravidla se mezitím změnila, její příkaz ne. A od kolegyně se navíc dozvěděla, že firma na penzijko přispívá každému, kdo si řekne.",
+        en: "Šárka from Písek is forty, and when asked whether she saves for retirement she says yes with a clear conscience. She opened a pension account in her first job, set up a standing order for 300 CZK and has not thought about it since.\n\nThis year she read the annual statement for the first time. The line for the state’s top-up showed zero. The rules had changed and her standing order had not. Then a colleague mentioned that their firm contributes for anyone who asks.",
       },
     },
     {
@@ -65,14 +65,14 @@ export const pensionSavings: LessonSource = {
       toolId: "pension-top-up",
       title: { cs: "Kolik přidá stát vám", en: "What the state adds for you" },
       text: {
-        cs: "Začněte na Petřiných třech stovkách a pomalu přidávejte. Najdete schod, kde podpora začíná, i místo, odkud už neroste? Potom vypněte placení daně. Příspěvek zůstane, takže z penzijka má užitek i student nebo rodič na rodičovské.",
-        en: "Start at Petra’s three hundred and move up slowly. Can you find the step where support begins, and the point where it stops growing? Then switch off paying tax. The top-up stays, so a student or a parent on leave benefits too.",
+        cs: "Začněte na Šárčiných třech stovkách a pomalu přidávejte. Najdete schod, kde podpora začíná, i místo, odkud už neroste? Potom vypněte placení daně. Příspěvek zůstane, takže z penzijka má užitek i student nebo rodič na rodičovské.",
+        en: "Start at Šárka’s three hundred and move up slowly. Can you find the step where support begins, and the point where it stops growing? Then switch off paying tax. The top-up stays, so a student or a parent on leave benefits too.",
       },
       sourceIds: ["pensionAct", "retirementDeduction"],
     },
     {
       kind: "example",
-      title: { cs: "Petra zvedá vklad", en: "Petra raises her deposit" },
+      title: { cs: "Šárka zvedá vklad", en: "Šárka raises her deposit" },
       text: {
         cs: "Rozhodne se pro 2 500 Kč měsíčně. Získá tak plný příspěvek a zbytek vkladu si odečte od základu daně.",
         en: "She settles on 2,500 CZK a month. That earns the full top-up, and she deducts the rest from her taxable income.",
@@ -96,8 +96,8 @@ export const pensionSavings: LessonSource = {
         en: "The state gives me twenty per cent, so it hardly matters which fund I am in.",
       },
       text: {
-        cs: "Příspěvek dostanete ke každému vkladu jen jednou. Potom ta koruna leží ve fondu desítky let a inflace z ní ukrajuje každý rok. Petřina stará smlouva je v [transformovaném fondu](transformed-fund), který nesmí připsat ztrátu, a proto investuje velmi opatrně. Novější fondy nabízejí i akcie, ale bez záruky. Přestup je nevratný a končí jím i výhody staré smlouvy, takže těsně před výběrem se vyplatit nemusí.",
-        en: "Each deposit is topped up only once. After that the koruna sits in the fund for decades, and inflation nibbles at it every year. Petra’s old contract is in a [transformed fund](transformed-fund), which may not credit a loss and so invests very cautiously. The newer funds offer shares too, but no guarantee. Switching cannot be undone and ends the old contract’s benefits, so it may not pay shortly before you withdraw.",
+        cs: "Příspěvek dostanete ke každému vkladu jen jednou. Potom ta koruna leží ve fondu desítky let a inflace z ní ukrajuje každý rok. Šárčina stará smlouva je v [transformovaném fondu](transformed-fund), který nesmí připsat ztrátu, a proto investuje velmi opatrně. Novější fondy nabízejí i akcie, ale bez záruky. Přestup je nevratný a končí jím i výhody staré smlouvy, takže těsně před výběrem se vyplatit nemusí.",
+        en: "Each deposit is topped up only once. After that the koruna sits in the fund for decades, and inflation nibbles at it every year. Šárka’s old contract is in a [transformed fund](transformed-fund), which may not credit a loss and so invests very cautiously. The newer funds offer shares too, but no guarantee. Switching cannot be undone and ends the old contract’s benefits, so it may not pay shortly before you withdraw.",
       },
     },
     {

@@ -20,8 +20,8 @@ export const tax: LessonSource = {
       icon: "bathtub",
       title: { cs: "Koupelna o čtyři měsíce dřív", en: "A bathroom, four months early" },
       text: {
-        cs: "Martina ze Zlína koupila za 120 000 Kč podíly ve fondu. Po dvou letech a osmi měsících mají hodnotu 180 000 Kč a ona za ně chce novou koupelnu. Je listopad, řemeslník může přijít až v dubnu, ale Martina má ráda věci vyřízené. Už má prst nad tlačítkem Prodat vše.\n\nAplikace ji nijak nevaruje a pošle jí celou částku. Daň z prodeje totiž nikdo nestrhává. Spočítat, přiznat a zaplatit ji musí každý sám.",
-        en: "Martina from Zlín bought fund units for 120,000 CZK. Two years and eight months later they are worth 180,000 CZK, and she wants a new bathroom. It is November and the fitter cannot come until April, but Martina likes to get things done. Her finger is already over Sell all.\n\nThe app will give no warning and will send her the full amount. Nobody deducts tax from a sale. You have to work it out, declare it and pay it yourself.",
+        cs: "Martina z Třebíče koupila za 120 000 Kč podíly ve fondu. Po dvou letech a osmi měsících mají hodnotu 180 000 Kč a ona za ně chce novou koupelnu. Je listopad, řemeslník může přijít až v dubnu, ale Martina má ráda věci vyřízené. Už má prst nad tlačítkem Prodat vše.\n\nAplikace ji nijak nevaruje a pošle jí celou částku. Daň z prodeje totiž nikdo nestrhává. Spočítat, přiznat a zaplatit ji musí každý sám.",
+        en: "Martina from Třebíč bought fund units for 120,000 CZK. Two years and eight months later they are worth 180,000 CZK, and she wants a new bathroom. It is November and the fitter cannot come until April, but Martina likes to get things done. Her finger is already over Sell all.\n\nThe app will give no warning and will send her the full amount. Nobody deducts tax from a sale. You have to work it out, declare it and pay it yourself.",
       },
     },
     {
@@ -89,6 +89,7 @@ export const tax: LessonSource = {
     {
       kind: "tool",
       toolId: "sale-tax",
+      sourceIds: ["taxExemptions", "taxRates"],
       title: { cs: "Daní se tento prodej?", en: "Is this sale taxed?" },
       text: {
         cs: "Najděte měsíc, ve kterém daň zmizí. Potom zkuste malý prodej a přidejte k němu další prodeje z téhož roku. Limit není sleva: jakmile ho překročíte, hodnotový test padá celý.",

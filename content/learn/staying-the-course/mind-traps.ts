@@ -23,10 +23,10 @@ export const mindTraps: LessonSource = {
     {
       kind: "situation",
       icon: "forum",
-      title: { cs: "Tip z florbalové šatny", en: "A tip from the changing room" },
+      title: { cs: "Tip od spolužáků", en: "A tip from old classmates" },
       text: {
-        cs: "Honza je statik a v práci všechno počítá dvakrát. Tři roky klidně posílal peníze do širokého fondu. Pak začali kluci z florbalu sdílet snímky akcie, která za půl roku vyrostla na dvojnásobek. Odolával do jara, potom fond prodal a koupil ji také.\n\nDnes je o čtyřicet procent níž a ve skupině se o ní už nemluví. Honza kontroluje cenu několikrát denně, čte jen články slibující obrat a říká si, že prodá, jakmile bude na svém. Znalosti mu nechybějí. Jen má stejný mozek jako my všichni.",
-        en: "Honza is a structural engineer who checks every calculation twice. For three years he calmly paid into a broad fund. Then his floorball team began sharing screenshots of a share that had doubled in six months. He held out until spring, then sold his fund and bought it too.\n\nIt is now down forty per cent, and the group no longer mentions it. Honza checks the price several times a day, reads only articles that promise a turnaround, and tells himself that he will sell once he is back to even. He does not lack knowledge. He just has the same brain as the rest of us.",
+        cs: "Honza je statik a v práci všechno počítá dvakrát. Tři roky klidně posílal peníze do širokého fondu. Pak začali spolužáci z průmyslovky sdílet snímky akcie, která za půl roku vyrostla na dvojnásobek. Odolával do jara, potom fond prodal a koupil ji také.\n\nDnes je o čtyřicet procent níž a ve skupině se o ní už nemluví. Honza kontroluje cenu několikrát denně, čte jen články slibující obrat a říká si, že prodá, jakmile bude na svém. Znalosti mu nechybějí. Jen má stejný mozek jako my všichni.",
+        en: "Honza is a structural engineer who checks every calculation twice. For three years he calmly paid into a broad fund. Then his old classmates began sharing screenshots of a share that had doubled in six months. He held out until spring, then sold his fund and bought it too.\n\nIt is now down forty per cent, and the group no longer mentions it. Honza checks the price several times a day, reads only articles that promise a turnaround, and tells himself that he will sell once he is back to even. He does not lack knowledge. He just has the same brain as the rest of us.",
       },
     },
     {

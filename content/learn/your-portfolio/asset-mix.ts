@@ -30,8 +30,8 @@ export const assetMix: LessonSource = {
       icon: "table-chart",
       title: { cs: "Tři večery nad tabulkou", en: "Three evenings with a spreadsheet" },
       text: {
-        cs: "Radek z Pardubic chce investovat 400 000 Kč. Už třetí večer porovnává čtrnáct akciových fondů a nemůže se rozhodnout mezi dvěma, které se loni lišily o půl procenta.\n\nJeho žena Iva se mu podívá přes rameno a zeptá se: „A o kolik z toho můžeme přijít?“ Takový sloupec v tabulce není. Radek totiž vybírá značku dřív, než se rozhodl, co vlastně kupuje.",
-        en: "Radek from Pardubice has 400,000 CZK to invest. For the third evening running he is comparing fourteen share funds, torn between two whose results last year differed by half a per cent.\n\nHis wife Iva looks over his shoulder and asks, “How much of it could we lose?” The spreadsheet has no such column. Radek is choosing a brand before he has decided what he is buying.",
+        cs: "Libor z Tábora chce investovat 400 000 Kč. Už třetí večer porovnává čtrnáct akciových fondů a nemůže se rozhodnout mezi dvěma, které se loni lišily o půl procenta.\n\nJeho žena Iva se mu podívá přes rameno a zeptá se: „A o kolik z toho můžeme přijít?“ Takový sloupec v tabulce není. Libor totiž vybírá značku dřív, než se rozhodl, co vlastně kupuje.",
+        en: "Libor from Tábor has 400,000 CZK to invest. For the third evening running he is comparing fourteen share funds, torn between two whose results last year differed by half a per cent.\n\nHis wife Iva looks over his shoulder and asks, “How much of it could we lose?” The spreadsheet has no such column. Libor is choosing a brand before he has decided what he is buying.",
       },
     },
     {
@@ -73,8 +73,8 @@ export const assetMix: LessonSource = {
       kind: "example",
       title: { cs: "Odpověď pro Ivu", en: "An answer for Iva" },
       text: {
-        cs: "Stačí zkouška na ubrousku: představte si, že akcie spadnou na polovinu a dluhopisy zůstanou stát. Takto by dopadlo Radkových 400 000 Kč v poměru 60/40.",
-        en: "The back of an envelope will do: imagine that shares halve while bonds stand still. Here is Radek’s 400,000 CZK in a 60/40 mix.",
+        cs: "Stačí zkouška na ubrousku: představte si, že akcie spadnou na polovinu a dluhopisy zůstanou stát. Takto by dopadlo Liborových 400 000 Kč v poměru 60/40.",
+        en: "The back of an envelope will do: imagine that shares halve while bonds stand still. Here is Libor’s 400,000 CZK in a 60/40 mix.",
       },
       rows: [
         {
@@ -85,16 +85,16 @@ export const assetMix: LessonSource = {
         { label: { cs: "Zůstane na účtu", en: "Left in the account" }, value: equityAfterCrashCzk + 160_000 },
       ],
       conclusion: {
-        cs: "Celek klesl o 30 %. Funguje to i obráceně: **ztrátu, kterou snesete, vynásobte dvěma** a máte hrubý strop pro podíl akcií. Je to pomůcka, ne záruka.",
-        en: "The whole has fallen by 30%. It works backwards too: **double the loss that you can take**, and you have a rough ceiling for shares. That is a rule of thumb, not a guarantee.",
+        cs: "Celek klesl o 30 %. Je to pravidlo z lekce o únosném riziku, jen v procentech: **snesitelná ztráta krát dvě** dává hrubý strop pro podíl akcií. Záruka to ovšem není.",
+        en: "The whole has fallen by 30%. This is the rule from the lesson on bearable risk, now in percentages: **twice the loss that you can take** is a rough ceiling for shares. It is no guarantee.",
       },
     },
     {
       kind: "guess",
       title: { cs: "Druhý strop určuje kalendář", en: "The calendar sets a second ceiling" },
       text: {
-        cs: "Radek s Ivou se shodnou, že pokles o 30 % by vydrželi. Pak ale vyjde najevo, že za ty peníze chtějí za pět let přistavět patro.\n\nV kurzu používáme jednoduchou pomůcku: do tří let žádné akcie a za každý další rok nejvýše desetina peněz navíc. Kolik akcií si tedy mohou dovolit?",
-        en: "Radek and Iva agree that they could sit through a fall of 30%. Then it emerges that they want the money for a loft conversion in five years.\n\nThis course uses a simple rule of thumb: no shares up to three years, then at most another tenth of the money for each further year. So how much can they hold in shares?",
+        cs: "Libor s Ivou se shodnou, že pokles o 30 % by vydrželi. Pak ale vyjde najevo, že za ty peníze chtějí za pět let přistavět patro.\n\nV kurzu používáme jednoduchou pomůcku: do tří let žádné akcie a za každý další rok nejvýše desetina peněz navíc. Kolik akcií si tedy mohou dovolit?",
+        en: "Libor and Iva agree that they could sit through a fall of 30%. Then it emerges that they want the money for a loft conversion in five years.\n\nThis course uses a simple rule of thumb: no shares up to three years, then at most another tenth of the money for each further year. So how much can they hold in shares?",
       },
       options: [
         {

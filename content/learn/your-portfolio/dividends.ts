@@ -124,6 +124,7 @@ export const dividends: LessonSource = {
     {
       kind: "tool",
       toolId: "dividends",
+      sourceIds: ["withholdingTax"],
       title: { cs: "Utratit, nebo vrátit do hry?", en: "Spend it or put it back?" },
       text: {
         cs: "Zkuste nejdřív pět let a potom třicet. Rozdíl je dlouho nenápadný a většina ho vznikne až ke konci.",

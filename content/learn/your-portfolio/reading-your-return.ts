@@ -26,8 +26,8 @@ export const readingYourReturn: LessonSource = {
       icon: "receipt-long",
       title: { cs: "Dvě čísla, která nejdou dohromady", en: "Two numbers that do not agree" },
       text: {
-        cs: "Zdeňkovi z Liberce přišel výroční dopis. Fond se v něm chlubí, že za dva roky vydělal {fundPercent}. Zdeněk v něm má peníze přesně ty dva roky, a tak spokojeně otevře aplikaci. Svítí tam ztráta {lossCzk}.\n\nPrvní, co ho napadne, jsou skryté poplatky. Už má rozepsanou stížnost, když si vzpomene, jak to vlastně bylo: začal opatrně a většinu peněz poslal až po prvním, skvělém roce.",
-        en: "Zdeněk from Liberec gets the annual letter from his fund, which boasts of making {fundPercent} in two years. He has been invested for exactly those two years, so he opens the app with a smile. It shows a loss of {lossCzk}.\n\nHis first thought is hidden fees. He is halfway through a complaint when he remembers how it went: he started cautiously, and sent most of the money only after the splendid first year.",
+        cs: "Romanovi z Chebu přišel výroční dopis. Fond se v něm chlubí, že za dva roky vydělal {fundPercent}. Roman v něm má peníze přesně ty dva roky, a tak spokojeně otevře aplikaci. Svítí tam ztráta {lossCzk}.\n\nPrvní, co ho napadne, jsou skryté poplatky. Už má rozepsanou stížnost, když si vzpomene, jak to vlastně bylo: začal opatrně a většinu peněz poslal až po prvním, skvělém roce.",
+        en: "Roman from Cheb gets the annual letter from his fund, which boasts of making {fundPercent} in two years. He has been invested for exactly those two years, so he opens the app with a smile. It shows a loss of {lossCzk}.\n\nHis first thought is hidden fees. He is halfway through a complaint when he remembers how it went: he started cautiously, and sent most of the money only after the splendid first year.",
       },
     },
     {
@@ -47,8 +47,8 @@ export const readingYourReturn: LessonSource = {
         },
       ],
       conclusion: {
-        cs: "Dobrý rok zažila malá částka, špatný rok velká. Obě čísla jsou tedy správně. Kdyby roky přišly v opačném pořadí, fond by hlásil přesně totéž a Zdeněk by byl ve velkém zisku.",
-        en: "A small sum enjoyed the good year and a large one suffered the bad year. Both numbers are correct. Had the years come in the opposite order, the fund would report exactly the same and Zdeněk would be well ahead.",
+        cs: "Dobrý rok zažila malá částka, špatný rok velká. Obě čísla jsou tedy správně. Kdyby roky přišly v opačném pořadí, fond by hlásil přesně totéž a Roman by byl ve velkém zisku.",
+        en: "A small sum enjoyed the good year and a large one suffered the bad year. Both numbers are correct. Had the years come in the opposite order, the fund would report exactly the same and Roman would be well ahead.",
       },
     },
     {
@@ -124,8 +124,8 @@ export const readingYourReturn: LessonSource = {
       kind: "guess",
       title: { cs: "Chyták pro pravidelné střadatele", en: "A catch for regular savers" },
       text: {
-        cs: "Zdeňkova sestra posílá deset let každý měsíc stejnou částku. Aplikace jí ukazuje, že má o 30 % víc, než celkem vložila. Vydělí to deseti a je zklamaná: tři procenta ročně by prý skoro dostala i v bance. Kolik její peníze vydělávaly doopravdy?",
-        en: "Zdeněk’s sister has sent the same amount every month for ten years. Her app shows that she has 30% more than she paid in. She divides by ten and is disappointed: a bank might almost have paid three per cent a year. What was her money really earning?",
+        cs: "Romanova sestra posílá deset let každý měsíc stejnou částku. Aplikace jí ukazuje, že má o 30 % víc, než celkem vložila. Vydělí to deseti a je zklamaná: tři procenta ročně by prý skoro dostala i v bance. Kolik její peníze vydělávaly doopravdy?",
+        en: "Roman’s sister has sent the same amount every month for ten years. Her app shows that she has 30% more than she paid in. She divides by ten and is disappointed: a bank might almost have paid three per cent a year. What was her money really earning?",
       },
       options: [
         {
@@ -232,21 +232,21 @@ export const readingYourReturn: LessonSource = {
       ],
     },
     {
-      id: "down-and-up",
+      id: "advertised-average",
       kind: "estimate",
       prompt: {
-        cs: "Investice 100 000 Kč klesne o 40 % a další rok o 40 % vzroste. Kolik máte?",
-        en: "An investment of 100,000 CZK falls by 40%, then rises by 40% the next year. What do you have?",
+        cs: "Fond se chlubí „průměrem 15 % ročně“: první rok +80 %, druhý −50 %. Co zbylo ze 100 000 Kč?",
+        en: "A fund boasts of “15% a year on average”: +80% in the first year and −50% in the second. What became of 100,000 CZK?",
       },
       unit: "czk",
       min: 60_000,
       max: 140_000,
       step: 2_000,
-      answer: applyReturns(100_000, [-40, 40]),
+      answer: applyReturns(100_000, [80, -50]),
       tolerance: 4_000,
       explanation: {
-        cs: "Růst se počítá jen ze zbylých 60 000 Kč, takže ztrátu nesmaže.",
-        en: "The rise applies only to the remaining 60,000 CZK, so it does not undo the loss.",
+        cs: "Polovina se odečítá ze 180 000 Kč. Kladný průměr tak zakrývá ztrátu.",
+        en: "The half comes off 180,000 CZK, so the positive average hides a loss.",
       },
     },
     {

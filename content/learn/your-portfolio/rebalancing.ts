@@ -25,16 +25,16 @@ export const rebalancing: LessonSource = {
       icon: "inventory-2",
       title: { cs: "Vyvážené portfolio, které vyvážené není", en: "The balanced portfolio that is not" },
       text: {
-        cs: "Učitelka Věra z Olomouce si na začátku roku 2009 rozdělila 100 000 Kč: šedesát tisíc do akcií a čtyřicet do dluhopisů. Víc rizika nechtěla. Pak udělala to, co se všude radí, a třináct let na investici nesáhla.\n\nNa konci roku 2021 otevřela výpis a měla radost. Do důchodu jí zbývaly tři roky. Jedné věci si ale nevšimla: tohle už dávno nebylo portfolio, které si vybrala.",
-        en: "At the start of 2009 Věra, a teacher in Olomouc, split 100,000 CZK: sixty thousand into shares and forty into bonds. She wanted no more risk than that. Then she did what everyone advises and left it alone for thirteen years.\n\nAt the end of 2021 she opened her statement and was delighted. Retirement was three years away. But she missed one thing: this had long ceased to be the portfolio that she had chosen.",
+        cs: "Knihovnice Blanka z Opavy si na začátku roku 2009 rozdělila 100 000 Kč: šedesát tisíc do akcií a čtyřicet do dluhopisů. Víc rizika nechtěla. Pak udělala to, co se všude radí, a třináct let na investici nesáhla.\n\nNa konci roku 2021 otevřela výpis a měla radost. Do důchodu jí zbývaly tři roky. Jedné věci si ale nevšimla: tohle už dávno nebylo portfolio, které si vybrala.",
+        en: "At the start of 2009 Blanka, a librarian in Opava, split 100,000 CZK: sixty thousand into shares and forty into bonds. She wanted no more risk than that. Then she did what everyone advises and left it alone for thirteen years.\n\nAt the end of 2021 she opened her statement and was delighted. Retirement was three years away. But she missed one thing: this had long ceased to be the portfolio that she had chosen.",
       },
     },
     {
       kind: "picture",
       title: { cs: "Co roste rychleji, zabere víc místa", en: "What grows faster takes up more room" },
       text: {
-        cs: "Akcie rostly mnohem rychleji než dluhopisy, až tvořily **{driftedEquityPercent}** celku. Tomu se říká [odchylka od cílového poměru](portfolio-drift).\n\nVěra tak nesla největší riziko svého života právě ve chvíli, kdy měla nejvíc peněz a nejméně času na zotavení. Nikdy se pro to nerozhodla. Rozhodl za ni trh.",
-        en: "Shares grew far faster than bonds, until they made up **{driftedEquityPercent}** of the whole. This is called [drift](portfolio-drift).\n\nSo Věra was carrying the greatest risk of her life just when she had the most money and the least time to recover. She had never decided to. The market had decided for her.",
+        cs: "Akcie rostly mnohem rychleji než dluhopisy, až tvořily **{driftedEquityPercent}** celku. Tomu se říká [odchylka od cílového poměru](portfolio-drift).\n\nBlanka tak nesla největší riziko svého života právě ve chvíli, kdy měla nejvíc peněz a nejméně času na zotavení. Nikdy se pro to nerozhodla. Rozhodl za ni trh.",
+        en: "Shares grew far faster than bonds, until they made up **{driftedEquityPercent}** of the whole. This is called [drift](portfolio-drift).\n\nSo Blanka was carrying the greatest risk of her life just when she had the most money and the least time to recover. She had never decided to. The market had decided for her.",
       },
       visual: {
         kind: "donut",
@@ -50,8 +50,8 @@ export const rebalancing: LessonSource = {
       kind: "guess",
       title: { cs: "Co by s ní udělal krach?", en: "What would a crash do to her?" },
       text: {
-        cs: "Když Věra začínala, spočítala si, že pád akcií na polovinu by jí vzal 30 % úspor. S tím se dokázala smířit. Od té doby nic nekoupila ani neprodala a pořád se považuje za opatrnou. O jakou část by ji stejný pád připravil teď?",
-        en: "When Věra started, she worked out that a halving of shares would take 30% of her savings, and she could live with that. She has bought and sold nothing since, and still thinks of herself as cautious. How much would the same fall take now?",
+        cs: "Když Blanka začínala, spočítala si, že pád akcií na polovinu by jí vzal 30 % úspor. S tím se dokázala smířit. Od té doby nic nekoupila ani neprodala a pořád se považuje za opatrnou. O jakou část by ji stejný pád připravil teď?",
+        en: "When Blanka started, she worked out that a halving of shares would take 30% of her savings, and she could live with that. She has bought and sold nothing since, and still thinks of herself as cautious. How much would the same fall take now?",
       },
       options: [
         {
@@ -153,8 +153,8 @@ export const rebalancing: LessonSource = {
         en: "Shares are doing well. I would be mad to trim them now.",
       },
       text: {
-        cs: "Možná porostou dál a rebalancování vás o kus zisku připraví. Věra by s ním v roce 2021 měla méně. Jeho účelem ale není vydělat víc, nýbrž udržet riziko, které unesete. Chcete-li opravdu víc akcií, změňte cíl vědomě a kvůli své situaci, ne kvůli třem dobrým rokům.",
-        en: "They may keep rising, and rebalancing may cost you some of the gain. Věra would have had less in 2021 if she had done it. Its purpose is to hold your risk where you can bear it, not to earn more. If you really want more shares, change the target on purpose and because your life has changed, not because of three good years.",
+        cs: "Možná porostou dál a rebalancování vás o kus zisku připraví. Blanka by s ním v roce 2021 měla méně. Jeho účelem ale není vydělat víc, nýbrž udržet riziko, které unesete. Chcete-li opravdu víc akcií, změňte cíl vědomě a kvůli své situaci, ne kvůli třem dobrým rokům.",
+        en: "They may keep rising, and rebalancing may cost you some of the gain. Blanka would have had less in 2021 if she had done it. Its purpose is to hold your risk where you can bear it, not to earn more. If you really want more shares, change the target on purpose and because your life has changed, not because of three good years.",
       },
     },
     {

@@ -28,11 +28,11 @@ export const regularOrLumpSum: LessonSource = {
   cards: [
     {
       kind: "situation",
-      icon: "cottage",
-      title: { cs: "Peníze za babiččinu chalupu", en: "The money from Grandma’s cottage" },
+      icon: "wine-bar",
+      title: { cs: "Peníze za dědův vinohrad", en: "The money from Grandpa’s vineyard" },
       text: {
-        cs: "Lucie s bratrem prodali chalupu po babičce a na ni připadlo 600 000 Kč. Rezervu má, dluhy ne a peníze nebude potřebovat dvacet let. Dokonce už ví, do čeho je chce dát.\n\nPřesto leží osmý měsíc na běžném účtu. Pokaždé, když má odeslat příkaz, napadne ji totéž: co když to zítra spadne? Nejsou to ledajaké peníze a nechce být ta, která je promarnila.",
-        en: "Lucie and her brother sold their grandmother’s cottage, and her part came to 600,000 CZK. She has a reserve and no debts, and will not need the money for twenty years. She even knows what she wants to buy.\n\nYet it has sat in her current account for eight months. Each time she is about to send it, the same thought stops her: what if the market falls tomorrow? This is not just any money, and she does not want to be the one who wasted it.",
+        cs: "Lucie s bratrem prodali vinohrad po dědovi a na ni připadlo 600 000 Kč. Rezervu má, dluhy ne a peníze nebude potřebovat dvacet let. Dokonce už ví, do čeho je chce dát.\n\nPřesto leží osmý měsíc na běžném účtu. Pokaždé, když má odeslat příkaz, napadne ji totéž: co když to zítra spadne? Nejsou to ledajaké peníze a nechce být ta, která je promarnila.",
+        en: "Lucie and her brother sold their grandfather’s vineyard, and her part came to 600,000 CZK. She has a reserve and no debts, and will not need the money for twenty years. She even knows what she wants to buy.\n\nYet it has sat in her current account for eight months. Each time she is about to send it, the same thought stops her: what if the market falls tomorrow? This is not just any money, and she does not want to be the one who wasted it.",
       },
     },
     {
@@ -88,8 +88,8 @@ export const regularOrLumpSum: LessonSource = {
       kind: "idea",
       title: { cs: "U výplaty není co řešit", en: "With a salary there is no dilemma" },
       text: {
-        cs: "Většina z nás chalupu neprodává. Odkládáme z výplaty, takže [pravidelné investování](regular-investing) je zároveň nejrychlejší možné: každá koruna začne pracovat, jakmile ji máme.\n\nJeho hlavní síla není v matematice, ale ve zvyku. [Trvalý příkaz](standing-order) na den po výplatě nečte titulky, nemá špatnou náladu a nečeká, co zbude na konci měsíce.",
-        en: "Most of us have no cottage to sell. We save from our pay, so [regular investing](regular-investing) is also the fastest possible kind: each koruna starts work as soon as we have it.\n\nIts real strength is habit rather than arithmetic. A [standing order](standing-order) for the day after payday reads no headlines, has no bad moods and does not wait to see what is left at the end of the month.",
+        cs: "Většina z nás vinohrad neprodává. Odkládáme z výplaty, takže [pravidelné investování](regular-investing) je zároveň nejrychlejší možné: každá koruna začne pracovat, jakmile ji máme.\n\nJeho hlavní síla není v matematice, ale ve zvyku. [Trvalý příkaz](standing-order) na den po výplatě nečte titulky, nemá špatnou náladu a nečeká, co zbude na konci měsíce.",
+        en: "Most of us have no vineyard to sell. We save from our pay, so [regular investing](regular-investing) is also the fastest possible kind: each koruna starts work as soon as we have it.\n\nIts real strength is habit rather than arithmetic. A [standing order](standing-order) for the day after payday reads no headlines, has no bad moods and does not wait to see what is left at the end of the month.",
       },
       keyPoint: {
         cs: "Rozhodněte se jednou, ne dvanáctkrát do roka.",

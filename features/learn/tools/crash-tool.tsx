@@ -32,6 +32,11 @@ const CHOICE_STYLES: Record<CrashChoice, { icon: IconName; color: string }> = {
   buy: { icon: "add-shopping-cart", color: CHART_COLORS[1] },
 };
 
+/** Holding without any shares is labelled as waiting. */
+function getChoiceLabelKey(choice: CrashChoice, hasEquity: boolean): `crash.${CrashChoice | "wait"}.action` {
+  return choice === "hold" && !hasEquity ? "crash.wait.action" : `crash.${choice}.action`;
+}
+
 function ChoiceButtons({
   position,
   onChoose,
@@ -40,20 +45,21 @@ function ChoiceButtons({
   onChoose: (choice: CrashChoice) => void;
 }): ReactNode {
   const t = useText();
-  const isAvailable = { sell: position.equityCzk > 0, hold: true, buy: position.cashCzk > 0 };
+  const hasEquity = position.equityCzk > 0;
+  const isAvailable = { sell: hasEquity, hold: true, buy: position.cashCzk > 0 };
   return (
     <View className="flex-row gap-2">
       {CRASH_CHOICES.map((choice) => (
         <Tappable
           key={choice}
-          aria-label={t(`crash.${choice}.action`)}
+          aria-label={t(getChoiceLabelKey(choice, hasEquity))}
           disabled={!isAvailable[choice]}
           onPress={() => onChoose(choice)}
           className="flex-1 items-center gap-1 rounded-control bg-primary-soft py-3"
         >
           <Icon name={CHOICE_STYLES[choice].icon} color="primary" />
           <Text variant="detail" color="primary" strong>
-            {t(`crash.${choice}.action`)}
+            {t(getChoiceLabelKey(choice, hasEquity))}
           </Text>
         </Tappable>
       ))}
@@ -96,7 +102,7 @@ function CrashResult({
       value={units.czk(getPositionValue(final))}
       sentence={sentence}
       footnote={t("historyFootnote", { historyCredit })}
-      controls={<Button variant="soft" icon="replay" label={t("crash.next")} onPress={onNext} />}
+      actions={<Button variant="soft" icon="replay" label={t("crash.next")} onPress={onNext} />}
     >
       <YearChart
         summary={sentence}
@@ -112,10 +118,10 @@ function CrashResult({
         ]}
       />
       <View className="rounded-control bg-background px-3">
-        {outcomes.slice(1).map(({ year, choice, returnPercent, changeCzk }) => (
+        {outcomes.slice(1).map(({ year, choice, hasEquity, returnPercent, changeCzk }) => (
           <Row
             key={year}
-            title={`${year} · ${t(`crash.${choice}.action`)}`}
+            title={`${year} · ${t(getChoiceLabelKey(choice, hasEquity))}`}
             detail={t("crash.marketMove", { change: units.percentChange(returnPercent) })}
             value={units.czkChange(changeCzk)}
           />
@@ -162,7 +168,7 @@ export function CrashTool({ defaults, history, historyCredit }: ToolProps): Reac
       ]}
       sentence={t("crash.prompt", { news: t(`crash.news.y${currentYear}`) })}
       tone={returnPercent < 0 ? "warning" : "primary"}
-      controls={<ChoiceButtons position={final} onChoose={(choice) => setChoices([...choices, choice])} />}
+      actions={<ChoiceButtons position={final} onChoose={(choice) => setChoices([...choices, choice])} />}
       footnote={t("crash.footnote", { initialCzk: defaults.lumpSumCzk })}
     >
       <YearChart

@@ -88,8 +88,8 @@ export function FeesTool({ defaults }: ToolProps): ReactNode {
       <YearChart
         summary={sentence}
         series={[
-          { label: t("fees.gross"), values: grossValues, color: CHART_COLORS[2] },
-          { label: t("fees.net"), values: netValues, filled: true },
+          { label: t("fees.gross"), values: grossValues, color: CHART_COLORS[2], dot: true },
+          { label: t("fees.net"), values: netValues, filled: true, dot: true },
         ]}
       />
     </ToolCard>

@@ -1,50 +1,16 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { ColumnChart } from "@/components/charts";
 import { usePalette } from "@/hooks/use-palette";
 import { percentOf } from "@/shared/core/money";
 import { applyReturns, calculateConcentrationLoss, combineReturns, summarizeMix } from "@/shared/learn/tools";
 import { CHART_COLORS } from "@/theme.config";
 import { AmountSplit } from "./amount-charts";
+import { CompanyGrid } from "./company-grid";
 import { useAmountSlider, useChangeSlider, useEquitySlider, useRateSlider, useSlider } from "./controls";
 import { useText } from "./text";
 import { ToolCard } from "./tool-card";
 import type { ToolProps } from "./tool-props";
 import { useUnits } from "./use-units";
-
-/** One tile per company. The first has failed; the others are filled to the value that they keep. */
-function CompanyGrid({
-  companyCount,
-  remainingPercent,
-}: {
-  companyCount: number;
-  remainingPercent: number;
-}): ReactNode {
-  const palette = usePalette();
-  const rowCount = Math.max(1, Math.round(Math.sqrt(companyCount / 2)));
-  const columnCount = Math.ceil(companyCount / rowCount);
-  return (
-    <View aria-hidden className="h-36 gap-1">
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
-        <View key={rowIndex} className="flex-1 flex-row gap-1">
-          {Array.from({ length: columnCount }, (_, columnIndex) => rowIndex * columnCount + columnIndex).map(
-            (index) => (
-              <View
-                key={index}
-                className="flex-1 justify-end overflow-hidden rounded-md bg-error"
-                style={{ opacity: index < companyCount ? 1 : 0 }}
-              >
-                {index > 0 && (
-                  <View style={{ height: `${remainingPercent}%`, backgroundColor: palette.primary }} />
-                )}
-              </View>
-            ),
-          )}
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function DiversificationTool({ defaults }: ToolProps): ReactNode {
   const t = useText();

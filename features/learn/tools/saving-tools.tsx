@@ -4,14 +4,8 @@ import { Text } from "@/components/ui";
 import { classes } from "@/lib/classes";
 import { clamp } from "@/shared/core/money";
 import { RESERVE_MONTHS } from "@/shared/health";
-import {
-  calculateFutureValue,
-  calculateRealValue,
-  calculateReserveStatus,
-  projectGrowth,
-} from "@/shared/learn/tools";
+import { calculateRealValue, calculateReserveStatus, projectGrowth } from "@/shared/learn/tools";
 import { CHART_COLORS } from "@/theme.config";
-import { AmountBars } from "./amount-charts";
 import {
   useAmountSlider,
   useMonthlySlider,
@@ -48,7 +42,6 @@ export function InflationTool({ defaults }: ToolProps): ReactNode {
   const realCzk = realValues.at(-1) ?? initialCzk;
   const isLoss = realCzk < initialCzk;
   const sentence = t(isLoss ? "inflation.loss" : "inflation.kept", {
-    initialCzk,
     realCzk,
     lossPercent: 100 - (100 * realCzk) / initialCzk,
   });
@@ -156,25 +149,34 @@ export function RepayOrInvestTool({ defaults }: ToolProps): ReactNode {
   const [initialCzk, amountControl] = useAmountSlider(t("amount"), defaults.repaymentCzk);
   const [years, yearsControl] = useYearsSlider(3, 10);
 
-  const calculateGain = (annualReturnPercent: number): number =>
-    calculateFutureValue({ initialCzk, annualReturnPercent, months: 12 * years }) - initialCzk;
-  const savedInterestCzk = calculateGain(debtPercent);
-  const investmentGainCzk = calculateGain(returnPercent);
-  const differenceCzk = Math.abs(savedInterestCzk - investmentGainCzk);
-  const winner = savedInterestCzk >= investmentGainCzk ? "repaying" : "investing";
+  const projectGains = (annualReturnPercent: number): number[] =>
+    projectGrowth({ initialCzk, annualReturnPercent, years }).map(({ valueCzk }) => valueCzk - initialCzk);
+  const savedInterest = projectGains(debtPercent);
+  const investmentGains = projectGains(returnPercent);
+  const leadCzk = (savedInterest.at(-1) ?? 0) - (investmentGains.at(-1) ?? 0);
+  const differenceCzk = Math.abs(leadCzk);
+  const winner = leadCzk >= 0 ? "repaying" : "investing";
+  const sentence = leadCzk === 0 ? t("repay.tie") : t(`repay.${winner}.sentence`, { differenceCzk });
   return (
     <ToolCard
       label={t(`repay.${winner}.label`)}
       value={units.czk(differenceCzk)}
-      sentence={differenceCzk === 0 ? t("repay.tie") : t(`repay.${winner}.sentence`, { differenceCzk })}
+      sentence={sentence}
       tone={winner === "repaying" ? "success" : "primary"}
       controls={[debtControl, returnControl, amountControl, yearsControl]}
       footnote={t("repay.footnote")}
     >
-      <AmountBars
-        amounts={[
-          { label: t("repay.savedInterest"), amountCzk: savedInterestCzk, color: CHART_COLORS[1] },
-          { label: t("repay.investmentGain"), amountCzk: investmentGainCzk },
+      <YearChart
+        summary={sentence}
+        series={[
+          {
+            label: t("repay.savedInterest"),
+            values: savedInterest,
+            color: CHART_COLORS[1],
+            filled: true,
+            dot: true,
+          },
+          { label: t("repay.investmentGain"), values: investmentGains, dashed: true, dot: true },
         ]}
       />
     </ToolCard>

@@ -146,7 +146,7 @@ export function ProtectionTool({ defaults, limits }: ToolProps): ReactNode {
     <ToolCard
       label={t("protection.label")}
       value={units.czk(coveredCzk)}
-      sentence={t(`protection.${kind}.sentence`, { coveredCzk, amountCzk })}
+      sentence={t(`protection.${kind}.sentence`, { coveredCzk })}
       tone={coveredCzk === amountCzk ? "success" : "warning"}
       controls={[kindControl, amountControl]}
       footnote={t("protection.footnote", { czkPerEur: ASSUMED_CZK_PER_EUR })}

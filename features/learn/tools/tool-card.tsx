@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Notice, Stats, Text, type Tone } from "@/components/ui";
+import { Card, Divider, Notice, Stats, Text, type Tone } from "@/components/ui";
 import { useText } from "./text";
 
 interface ToolCardProps {
@@ -10,9 +10,11 @@ interface ToolCardProps {
   /** The chart. */
   children: ReactNode;
   stats?: { label: string; value: string }[];
-  controls: ReactNode;
+  controls?: ReactNode;
   /** The result in a sentence. */
   sentence: string;
+  /** Buttons that respond to `sentence`. */
+  actions?: ReactNode;
   tone?: Tone;
   footnote?: string;
 }
@@ -24,6 +26,7 @@ export function ToolCard({
   stats,
   controls,
   sentence,
+  actions,
   tone = "primary",
   footnote,
 }: ToolCardProps): ReactNode {
@@ -41,11 +44,13 @@ export function ToolCard({
         </View>
         {children}
         {stats && <Stats items={stats} />}
+        {controls && <Divider className="-mx-4 my-1" />}
         {controls}
         {/* Below the controls, so that a change in its height never moves a slider during a drag. */}
         <View aria-live="polite">
           <Notice tone={tone} icon={tone === "primary" ? "insights" : undefined} text={sentence} />
         </View>
+        {actions}
       </Card>
       <Text variant="caption" color="muted">
         {footnote ?? t("illustration")}

@@ -24,6 +24,7 @@ interface YearOutcome {
   year: number;
   /** The choice made at the start of `year`. */
   choice: CrashChoice;
+  hasEquity: boolean;
   returnPercent: number;
   changeCzk: number;
 }
@@ -48,6 +49,7 @@ export function simulateCrash(
     outcomes.push({
       year,
       choice,
+      hasEquity: equityCzk > 0,
       returnPercent: equityReturnPercent,
       changeCzk: position.equityCzk - equityCzk,
     });
