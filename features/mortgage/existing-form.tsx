@@ -5,7 +5,7 @@ import { useToday } from "@/hooks/use-connection";
 import { useCommonText } from "@/hooks/use-language";
 import { type ExistingInput, existingInputSchema, runningLoanSchema } from "@/shared/mortgage/inputs";
 import { calculateInstalment } from "@/shared/mortgage/loan";
-import { MAX_TERM_YEARS } from "@/shared/mortgage/rate-card";
+import { FIXATION_YEARS, MAX_TERM_YEARS } from "@/shared/mortgage/rate-card";
 import { EnergyClassField } from "./loan-parts";
 import { useText } from "./text";
 
@@ -37,6 +37,7 @@ export function ExistingForm({
       provider: initialLoan.provider ?? "",
       fixationStart: initialLoan.fixationStart ?? "",
       fixationEnd: initialLoan.fixationEnd ?? "",
+      fixationYears: initialLoan.fixationYears ?? "",
       propertyValue: initialLoan.propertyValue ?? "",
       energyClass: initialLoan.energyClass ?? "",
       loanAmount: initialLoan.loanAmount ?? "",
@@ -74,6 +75,16 @@ export function ExistingForm({
       fields: [
         { type: "day", name: "fixationStart", label: t("existing.fixationStart"), max: today },
         { type: "day", name: "fixationEnd", label: t("fields.fixationEnd"), min: today },
+        {
+          type: "choice",
+          name: "fixationYears",
+          label: t("existing.nextFixation"),
+          hint: t("existing.nextFixationHint"),
+          options: [
+            { value: "", label: t("existing.sameFixation") },
+            ...FIXATION_YEARS.map((count) => ({ value: count, label: t("years", { count }) })),
+          ],
+        },
       ],
       after: <Notice icon="alarm" text={t("existing.reminder")} />,
     },

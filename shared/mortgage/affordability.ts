@@ -3,9 +3,9 @@ import { calculateInstalment, calculatePrincipal, type Loan } from "./loan";
 
 /** The Czech National Bank allows higher limits for applicants below this age. */
 export const YOUNG_APPLICANT_AGE = 36;
-export const STRESS_POINTS = 2;
+const STRESS_POINTS = 2;
 /** The Czech National Bank's advisory debt-to-income level, in yearly net incomes. */
-export const MAX_DEBT_TO_INCOME = 8;
+const MAX_DEBT_TO_INCOME = 8;
 const MAX_LOAN_ROUNDING_CZK = 10_000;
 
 /** Monthly amounts under Act 110/2006. Children's ages are unknown, so the 6-15 band is used. */
@@ -13,7 +13,7 @@ const SUBSISTENCE_CZK = { single: 5500, firstAdult: 5000, furtherAdult: 3750, ch
 
 type Household = Pick<FinancialProfile, "age" | "householdSize" | "dependants" | "debts" | "mortgageDebt">;
 
-export interface MonthlyBudget {
+interface MonthlyBudget {
   monthlyIncome: number;
   coApplicantIncome: number;
   otherInstalments: number;

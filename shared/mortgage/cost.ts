@@ -10,7 +10,7 @@ export interface LoanCosts {
   monthlyCzk: number;
 }
 
-export interface PaymentPlan {
+interface PaymentPlan {
   /** The drawdown less the costs paid at the start. */
   netAmount: number;
   payment: number;

@@ -11,16 +11,8 @@ export {
   calculateTermMonths,
   type Loan,
 } from "./loan";
-export {
-  calculateLtvExcess,
-  calculateLtvPct,
-  getLtvBand,
-  LTV_BANDS,
-  type LtvBand,
-  WARNING_LTV_PCT,
-} from "./loan-to-value";
-export { getLoanRequest, getRunningLoan, type MortgageCase, mortgageCaseSchema } from "./mortgage-case";
-export type { ContractFigures } from "./new-cases";
+export { calculateLtvExcess, calculateLtvPct, getLtvBand, LTV_BANDS, WARNING_LTV_PCT } from "./loan-to-value";
+export { getLoanRequest, getRunningLoan, type MortgageCase } from "./mortgage-case";
 export {
   getFixationMonths,
   isEnergyEfficient,
@@ -30,12 +22,7 @@ export {
   priceCard,
   priceCards,
 } from "./offers";
-export { FIXATION_YEARS, type FixationYears, type MortgageCard, mortgageCardSchema } from "./rate-card";
+export { type MortgageCard, mortgageCardSchema } from "./rate-card";
 export { assessRefinancing, getRefinancePromptDay } from "./refinancing";
-export {
-  calculateRepaymentFee,
-  calculateYearlyAllowance,
-  getFeeRegime,
-  type RepaymentFee,
-} from "./repayment-fee";
+export { calculateRepaymentFee, getFeeRegime } from "./repayment-fee";
 export { calculateBreakEvenRate, compareSwitch, LAND_REGISTRY_FEES_CZK } from "./switching";

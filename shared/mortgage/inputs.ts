@@ -58,6 +58,8 @@ export const existingInputSchema = runningLoanSchema
   .extend({
     fixationStart: day,
     fixationEnd: day,
+    /** The next fixation, for which offers are priced. If null, it is as long as the running one. */
+    fixationYears: optional(z.literal(FIXATION_YEARS)),
     provider: optional(text()),
     propertyValue: optional(propertyValue),
     energyClass,

@@ -2,11 +2,11 @@ import { formats } from "@/shared/core/format";
 import type { Wording } from "@/shared/core/language";
 
 export const WARNING_LTV_PCT = 80;
-export const MAX_LTV_PCT = 90;
+const MAX_LTV_PCT = 90;
 
 /** The inclusive upper limits of the bands by which rate cards price a loan. */
 export const LTV_BANDS = [60, 70, WARNING_LTV_PCT, MAX_LTV_PCT] as const;
-export type LtvBand = (typeof LTV_BANDS)[number];
+type LtvBand = (typeof LTV_BANDS)[number];
 
 export type LtvStatus = "ok" | "warning" | "blocked";
 

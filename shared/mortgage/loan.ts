@@ -9,7 +9,7 @@ export interface Loan {
   months: number;
 }
 
-export interface ScheduleRow {
+interface ScheduleRow {
   /** The last month of the period, counted from 1. */
   month: number;
   interestCzk: number;

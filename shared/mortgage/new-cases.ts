@@ -78,7 +78,7 @@ export function buildExistingMortgage(figures: CaseChange): NewCase {
 }
 
 /** The rate-card fixation closest in length to the running one. */
-export function findNearestFixation(fixationStart: Day, fixationEnd: Day): FixationYears {
+function findNearestFixation(fixationStart: Day, fixationEnd: Day): FixationYears {
   const years = daysBetween(fixationStart, fixationEnd) / 365.25;
   return FIXATION_YEARS.reduce((nearest, candidate) =>
     Math.abs(candidate - years) < Math.abs(nearest - years) ? candidate : nearest,
@@ -88,7 +88,8 @@ export function findNearestFixation(fixationStart: Day, fixationEnd: Day): Fixat
 export function mapExistingInput(input: ExistingInput, today: Day): CaseChange {
   const { fixationStart, fixationEnd } = input;
   assertFixationIsRunning(fixationStart, fixationEnd, today);
-  return { ...input, fixationYears: findNearestFixation(fixationStart, fixationEnd), balanceOn: today };
+  const fixationYears = input.fixationYears ?? findNearestFixation(fixationStart, fixationEnd);
+  return { ...input, fixationYears, balanceOn: today };
 }
 
 /** Updates any signed case. One arranged through the app keeps the amount and date recorded at signing. */

@@ -7,7 +7,7 @@ import { calculateLtvExcess, WARNING_LTV_PCT } from "./loan-to-value";
 import { type CardDiscount, DISCOUNT_CONDITIONS, type FixationYears, type MortgageCard } from "./rate-card";
 
 export const ENERGY_CLASSES = ["A", "B", "C", "D", "E", "F", "G"] as const;
-export type EnergyClass = (typeof ENERGY_CLASSES)[number];
+type EnergyClass = (typeof ENERGY_CLASSES)[number];
 
 /** The figures by which a rate card prices a loan. */
 export interface LoanRequest {

@@ -8,7 +8,7 @@ import { compareSwitch, type SwitchComparison } from "./switching";
 
 const PROMPT_LEAD_MONTHS = 6;
 
-export interface RefinancingScenario extends SwitchComparison {
+interface RefinancingScenario extends SwitchComparison {
   /** Another bank's cheapest offer for the balance on the day of the move. */
   offer: MortgageOffer;
   fee: RepaymentFee;

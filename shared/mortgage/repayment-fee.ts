@@ -11,7 +11,7 @@ const OLD_REGIME_SALE_CAP_CZK = 50_000;
 const SALE_WAITING_MONTHS = 24;
 const REFIXING_WINDOW_MONTHS = 3;
 
-export interface Repayment {
+interface Repayment {
   /** The balance and remaining term on `repaidOn`. */
   loan: Loan;
   repaidOn: Day;
@@ -33,8 +33,7 @@ export interface Repayment {
   adminCostCzk?: number;
 }
 
-export type FeeExemption =
-  "fixationEnd" | "refixingWindow" | "anniversary" | NonNullable<Repayment["reason"]>;
+type FeeExemption = "fixationEnd" | "refixingWindow" | "anniversary" | NonNullable<Repayment["reason"]>;
 
 export interface RepaymentFee {
   regime: "old" | "new";
@@ -49,7 +48,7 @@ export function getFeeRegime(fixationStart: Day | null): RepaymentFee["regime"] 
 }
 
 /** The amount that is free to repay in the month before each contract anniversary: 25 % of the original loan. */
-export function calculateYearlyAllowance(originalAmount: number): number {
+function calculateYearlyAllowance(originalAmount: number): number {
   return Math.floor(originalAmount / 4);
 }
 

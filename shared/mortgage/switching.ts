@@ -5,7 +5,7 @@ import { calculateInterest, type Loan } from "./loan";
 /** Two filings at 2,000 CZK: the new lien and the deletion of the old one. */
 export const LAND_REGISTRY_FEES_CZK = 4000;
 
-export interface SwitchInput {
+interface SwitchInput {
   /** The loan as it would continue at the current bank. */
   loan: Loan;
   offer: LoanCosts & { ratePct: number };

@@ -73,6 +73,13 @@ test("a stored balance is amortised to the requested day", () => {
   });
 });
 
+test.each([
+  [null, 3],
+  [5, 5],
+])("after a three-year fixation, a next fixation of %s is priced as %i years", (fixationYears, expected) => {
+  expect(createExistingCase({ fixationYears }).fixationYears).toBe(expected);
+});
+
 describe("figures from a contract", () => {
   test("the term is derived from the amount, rate and instalment", () => {
     const figures = { amount: 2_500_000, ratePct: 4.99, instalmentCzk: 13_405, startDate: "2025-03-01" };

@@ -1,0 +1,1 @@
+export { RefinanceScreen as default } from "@/features/mortgage/form-screens";

@@ -1,0 +1,1 @@
+export { ExistingMortgageScreen as default } from "@/features/mortgage/form-screens";

@@ -1,0 +1,1 @@
+export { MortgageScreen as default } from "@/features/mortgage/mortgage-screen";

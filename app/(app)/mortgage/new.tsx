@@ -1,0 +1,1 @@
+export { NewLoanScreen as default } from "@/features/mortgage/form-screens";
