@@ -9,7 +9,6 @@ import {
   termSchema,
 } from "@/shared/learn/lesson";
 import { getLessonBody } from "@/shared/learn/lesson-body";
-import { countWords } from "@/shared/learn/lesson-text";
 import type { ToolId } from "@/shared/learn/tools";
 import { SOURCES, TOOL_REFERENCE } from "./figures";
 import { listFigureSources, localizeContent } from "./localize";
@@ -28,6 +27,10 @@ const SIMULATOR_TOOL_IDS: ToolId[] = [
   "rebalancing",
   "missed-years",
 ];
+
+export function countWords(text: string): number {
+  return text.split(/\s+/).filter((token) => /\p{L}/u.test(token)).length;
+}
 
 function estimateMinutes({ cards, quiz }: LessonContent, language: Language): number {
   const readingMinutes = countWords(getLessonBody(cards)) / WORDS_PER_MINUTE[language];

@@ -59,7 +59,7 @@ export const learn = {
     sort: "Roztřiďte",
     scam: "Odhalte podvod",
     mistake: "Častá chyba",
-    plan: "Teď vy",
+    plan: "Váš plán",
     takeaways: "Ve zkratce",
   },
   reader: {

@@ -55,7 +55,7 @@ export const learn = {
     sort: "Sort it",
     scam: "Spot the scam",
     mistake: "A common mistake",
-    plan: "Your turn",
+    plan: "Your plan",
     takeaways: "In short",
   },
   reader: {

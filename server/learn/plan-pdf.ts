@@ -25,6 +25,8 @@ export async function renderPlanPdf(scope: Scope, userId: string, language: Lang
     title: document.title,
     subtitle: [fullName, document.subtitle].filter(Boolean).join(" · "),
     blocks: [
+      { heading: document.allocation.heading },
+      { rows: document.allocation.parts.map(({ label, value }) => [label, value]) },
       ...document.tables.flatMap(({ heading, rows }) => [{ heading }, { rows }]),
       ...createListBlocks(document.rules),
       ...createListBlocks(document.warnings),

@@ -31,7 +31,3 @@ export function stripMarkup(text: string): string {
     .map((span) => span.text)
     .join("");
 }
-
-export function countWords(text: string): number {
-  return text.split(/\s+/).filter((token) => /\p{L}/u.test(token)).length;
-}

@@ -4,7 +4,7 @@ import type { Wording } from "@/shared/core/language";
 import { clamp } from "@/shared/core/money";
 import { type FinancialProfile, leftEachMonth, RESERVE_MONTHS, RETIREMENT_AGE } from "@/shared/health";
 
-export const PLAN_GOALS = ["retirement", "home", "children", "freedom"] as const;
+export const PLAN_GOALS = ["retirement", "home", "children", "other"] as const;
 export const CRASH_RULES = ["keepBuying", "wait", "askFirst"] as const;
 export const MAX_HORIZON_YEARS = 40;
 export const MAX_RESERVE_MONTHS = 12;
@@ -12,10 +12,10 @@ const MAX_MONTHLY_CZK = 1_000_000;
 const SUGGESTION_STEP_CZK = 500;
 
 export const PLAN_GOAL_LABELS: Record<(typeof PLAN_GOALS)[number], Wording> = {
-  retirement: { cs: "Na penzi", en: "Retirement" },
-  home: { cs: "Na bydlení", en: "A home" },
-  children: { cs: "Pro děti", en: "My children" },
-  freedom: { cs: "Na volnější život", en: "More freedom" },
+  retirement: { cs: "Penze", en: "Retirement" },
+  home: { cs: "Bydlení", en: "Home" },
+  children: { cs: "Děti", en: "Children" },
+  other: { cs: "Jiné", en: "Other" },
 };
 
 export const CRASH_RULE_LABELS: Record<(typeof CRASH_RULES)[number], Wording> = {

@@ -77,6 +77,7 @@ export interface PlanDocument {
   title: string;
   subtitle: string;
   warnings: { heading: string; items: string[] };
+  allocation: { heading: string; parts: { label: string; size: number; value: string }[] };
   tables: { heading: string; rows: [label: string, value: string][] }[];
   rules: { heading: string; items: string[] };
   disclaimer: string;
@@ -128,6 +129,13 @@ export function buildPlanDocument(
       heading: selectText("Než začnete", "Before you start"),
       items: listPlanWarnings(answers, profile, format).map((warning) => warning[language]),
     },
+    allocation: {
+      heading: selectText("Moje směs", "My mix"),
+      parts: [
+        { label: selectText("Akcie", "Shares"), size: equityPercent },
+        { label: selectText("Dluhopisy", "Bonds"), size: 100 - equityPercent },
+      ].map((part) => ({ ...part, value: percent(part.size) })),
+    },
     tables: [
       {
         heading: selectText("Co a proč", "What and why"),
@@ -135,8 +143,7 @@ export function buildPlanDocument(
           [selectText("Účel", "Purpose"), PLAN_GOAL_LABELS[answers.goal][language]],
           [selectText("Horizont", "Horizon"), `${horizonYears} ${yearUnit}`],
           [selectText("Každý měsíc", "Each month"), money(answers.monthlyCzk)],
-          [selectText("Akcie", "Shares"), percent(equityPercent)],
-          [selectText("Dluhopisy", "Bonds"), percent(100 - equityPercent)],
+
           [
             selectText("Rezerva stranou", "Reserve kept aside"),
             selectText(`${reserveMonths}× měsíční výdaje`, `${reserveMonths} × monthly expenses`),

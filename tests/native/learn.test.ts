@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { learnEndpoints } from "@/shared/learn";
 import { getLesson } from "@/tests/support/learn";
-import { fireEvent, screen } from "@testing-library/react-native";
 import { api, fill, newClient, openAs, restart, sees, settle, tap, tick } from "./app";
 import { phone } from "./phone";
 
@@ -89,4 +89,13 @@ test("a plan can be saved offline", async () => {
   await tap("Save my plan");
   await sees("Each month I invest");
   await sees(/^2,500\sCZK$/);
+});
+
+test.each(["inflation", "shares"])("the next step of the lesson %s opens its route", async (lessonId) => {
+  const { stepCount, nextStep } = getLesson(lessonId);
+  await openAs(newClient(), `/learn/lesson/${lessonId}?step=${stepCount - 1}`);
+  await tap("I don’t know");
+  await tap("Continue");
+  await tap(new RegExp(nextStep.label));
+  expect(screen).toHavePathname(nextStep.href);
 });

@@ -141,8 +141,8 @@ export const expensiveDebt: LessonSource = {
         en: "I have three loans, so I will send an extra five hundred to each.",
       },
       text: {
-        cs: "Zní to spravedlivě, ale stojí to víc. Plaťte všude povinné splátky a všechno navíc posílejte na dluh s nejvyšším úrokem. Až zmizí, přesuňte celou jeho splátku na další v pořadí.\n\nNechte si přitom aspoň měsíční rezervu, jinak vás první porucha vrátí ke kreditce. A pokud nezvládáte ani povinné splátky, neberte si další půjčku. Ozvěte se věřiteli a bezplatné dluhové poradně co nejdřív.",
-        en: "It sounds fair, but it costs more. Make the required payment on every loan and send everything extra to the one with the highest rate. When that is gone, move its whole payment to the next in line.\n\nKeep at least one month’s reserve meanwhile, or the first breakdown will send you back to the card. And if you cannot manage even the required payments, do not borrow again. Talk to the lender and a free debt advice centre as early as you can.",
+        cs: "Zní to spravedlivě, ale stojí to víc. Plaťte všude povinné splátky a všechno navíc posílejte na dluh s nejvyšším úrokem. Až zmizí, přesuňte celou jeho splátku na další v pořadí. Na předčasné splacení máte právo, jen se předem zeptejte na případný poplatek.\n\nNechte si přitom aspoň měsíční rezervu, jinak vás první porucha vrátí ke kreditce. A pokud nezvládáte ani povinné splátky, neberte si další půjčku. Ozvěte se věřiteli a bezplatné dluhové poradně co nejdřív.",
+        en: "It sounds fair, but it costs more. Make the required payment on every loan and send everything extra to the one with the highest rate. When that is gone, move its whole payment to the next in line. You have the right to repay early; just ask first whether there is a fee.\n\nKeep at least one month’s reserve meanwhile, or the first breakdown will send you back to the card. And if you cannot manage even the required payments, do not borrow again. Talk to the lender and a free debt advice centre as early as you can.",
       },
     },
     {

@@ -72,8 +72,8 @@ export const inflation: LessonSource = {
         { label: { cs: "Chybí", en: "Shortfall" }, value: kitchenPriceCzk - balanceCzk },
       ],
       conclusion: {
-        cs: "Bez úroku by jí chybělo {cashGapCzk}. Spořicí účet tedy ztrátu zmírnil, ale nezastavil. I tak má smysl: přesunout peníze z běžného účtu trvá pět minut a nic tím neriskujete.",
-        en: "With no interest she would have been {cashGapCzk} short. The savings account softened the loss without stopping it. It is still worth having: moving money out of a current account takes five minutes and risks nothing.",
+        cs: "Bez úroku by jí chybělo {cashGapCzk}. Spořicí účet tedy ztrátu zmírnil, ale nezastavil. I tak má smysl: přesunout peníze z běžného účtu trvá pět minut a pojištěné zůstanou stejně.",
+        en: "With no interest she would have been {cashGapCzk} short. The savings account softened the loss without stopping it. It is still worth having: moving money out of a current account takes five minutes, and it stays insured just the same.",
       },
       sourceIds: ["marketHistory"],
     },

@@ -146,8 +146,8 @@ export const reserveFirst: LessonSource = {
       kind: "picture",
       title: { cs: "Kam s ní", en: "Where to keep it" },
       text: {
-        cs: "Nejlépe na [spořicí účet](savings-account), ke kterému nemáte kartu. Peníze jsou po ruce, ale nepletou se s těmi na běžnou útratu. Vklady v bance jsou ze zákona pojištěné do {@depositInsuranceEur} eur na osobu a banku.\n\n[Termínovaný vklad](term-deposit) se hodí nanejvýš pro část větší rezervy, protože za předčasný výběr se obvykle platí. A když do rezervy sáhnete, není to selhání. Přesně k tomu je. Jen ji potom doplňte dřív než cokoli jiného.",
-        en: "The best home is a [savings account](savings-account) with no card attached. The money is close at hand but never mixes with everyday spending. By law, bank deposits are insured up to {@depositInsuranceEur} euros per person and bank.\n\nA [term deposit](term-deposit) suits only a part of a larger reserve, since leaving early usually costs a fee. And dipping into the reserve is no failure. That is what it is for. Just refill it before you do anything else.",
+        cs: "Nejlépe na [spořicí účet](savings-account), ke kterému nemáte kartu. Peníze jsou po ruce, ale nepletou se s těmi na běžnou útratu. Vklady v bance jsou ze zákona [pojištěné](deposit-insurance) do {@depositInsuranceEur} eur na osobu a banku.\n\n[Termínovaný vklad](term-deposit) se hodí nanejvýš pro část větší rezervy, protože za předčasný výběr se obvykle platí. A když do rezervy sáhnete, není to selhání. Přesně k tomu je. Jen ji potom doplňte dřív než cokoli jiného.",
+        en: "The best home is a [savings account](savings-account) with no card attached. The money is close at hand but never mixes with everyday spending. By law, bank deposits are [insured](deposit-insurance) up to {@depositInsuranceEur} euros per person and bank.\n\nA [term deposit](term-deposit) suits only a part of a larger reserve, since leaving early usually costs a fee. And dipping into the reserve is no failure. That is what it is for. Just refill it before you do anything else.",
       },
       visual: {
         kind: "timeline",
@@ -184,7 +184,7 @@ export const reserveFirst: LessonSource = {
         },
         {
           cs: "Jejím výnosem je půjčka, kterou si nevezmete, a ztráta, se kterou neprodáte.",
-          en: "Its real return is the loan you never take and the loss you never have to sell at.",
+          en: "It pays you back in the loan you never take and the sale you are never forced into.",
         },
       ],
     },

@@ -19,8 +19,8 @@ export const savingInvestingGambling: LessonSource = {
       icon: "sports-bar",
       title: { cs: "Tři investoři u jednoho stolu", en: "Three investors at one table" },
       text: {
-        cs: "Po čtvrtečním florbalu přijde řeč na peníze. Ondra říká, že investuje: má termínovaný vklad. Katka taky: každý měsíc posílá dva tisíce do fondu světových akcií. A Filip samozřejmě také: včera koupil minci, o které psali na internetu, a do pondělí ji chce prodat za dvojnásobek.\n\nVšichni používají stejné slovo, ale každý dělá něco úplně jiného. Nic z toho není zakázané. Problém nastane, teprve když si myslíte, že děláte jedno, a ve skutečnosti děláte druhé.",
-        en: "After Thursday’s floorball the talk turns to money. Ondra says that he invests: he has a term deposit. So does Katka: she sends two thousand a month to a global share fund. And so, of course, does Filip: yesterday he bought a coin that he read about online, and he plans to sell it for double by Monday.\n\nAll three use the same word for quite different things. None of them is forbidden. Trouble starts only when you believe you are doing one and are really doing another.",
+        cs: "Po čtvrtečním florbalu přijde řeč na peníze. Ondra říká, že investuje: má termínovaný vklad. Katka taky: každý měsíc posílá dva tisíce do fondu světových akcií. A Filip samozřejmě také: včera koupil kryptoměnu, o které psali na internetu, a do pondělí ji chce prodat za dvojnásobek.\n\nVšichni používají stejné slovo, ale každý dělá něco úplně jiného. Nic z toho není zakázané. Problém nastane, teprve když si myslíte, že děláte jedno, a ve skutečnosti děláte druhé.",
+        en: "After Thursday’s floorball the talk turns to money. Ondra says that he invests: he has a term deposit. So does Katka: she sends two thousand a month to a global share fund. And so, of course, does Filip: yesterday he bought a crypto coin that he read about online, and he plans to sell it for double by Monday.\n\nAll three use the same word for quite different things. None of them is forbidden. Trouble starts only when you believe you are doing one and are really doing another.",
       },
     },
     {

@@ -142,8 +142,8 @@ export const timeHorizon: LessonSource = {
       kind: "picture",
       title: { cs: "Čas pomáhá, ale neručí", en: "Time helps, but gives no guarantee" },
       text: {
-        cs: "Často uslyšíte, že za deset let se na akciích prodělat nedá. Dá. Z {decadeCount} desetiletých období v našich datech skončila {losingDecadeCount} ve ztrátě. To nejhorší zasáhly dva krachy a k tomu prudce posílila koruna.\n\nVšechna patnáctiletá období už skončila v plusu, to nejslabší ovšem jen zhruba dorovnalo inflaci. A budoucnost může být horší než čtvrtstoletí, které máme změřené.",
-        en: "You will often hear that shares cannot lose over ten years. They can. Of the {decadeCount} ten-year periods in our data, {losingDecadeCount} ended in a loss. The worst was hit by two crashes and a sharply stronger koruna.\n\nEvery fifteen-year period did end ahead, though the weakest only roughly kept up with inflation. And the future could be worse than the quarter of a century that we have measured.",
+        cs: "Často uslyšíte, že za deset let se na akciích prodělat nedá. Dá. Z {decadeCount} desetiletých období v našich datech skončila {losingDecadeCount} ve ztrátě. To nejhorší zasáhly dva krachy a k tomu prudce posílila koruna.\n\nVšechna patnáctiletá období už skončila v plusu, to nejslabší ovšem těsně nestačilo na inflaci. A budoucnost může být horší než čtvrtstoletí, které máme změřené.",
+        en: "You will often hear that shares cannot lose over ten years. They can. Of the {decadeCount} ten-year periods in our data, {losingDecadeCount} ended in a loss. The worst was hit by two crashes and a sharply stronger koruna.\n\nEvery fifteen-year period did end ahead, though the weakest fell just short of inflation. And the future could be worse than the quarter of a century that we have measured.",
       },
       visual: {
         kind: "bars",

@@ -69,8 +69,8 @@ export const bonds: LessonSource = {
         { label: { cs: "Rozdíl", en: "Difference" }, value: priceCzk - bond.faceValueCzk },
       ],
       conclusion: {
-        cs: "Kdyby do splatnosti zbýval jediný rok, dostali byste {shortBondPriceCzk}. Čím delší dluhopis, tím dál od středu houpačky sedíte. U fondů tuto citlivost prozradí číslo zvané durace. Je-li pět, pak růst sazeb o jeden procentní bod srazí cenu zhruba o pět procent. Na blízké cíle se proto hodí jen krátké dluhopisy.",
-        en: "With only one year to go, you would get {shortBondPriceCzk}. The longer the bond, the further from the middle of the seesaw you sit. A fund states this sensitivity as its duration. If that is five, a rise in rates of one percentage point cuts the price by about five per cent. That is why only short bonds suit near goals.",
+        cs: "Kdyby do splatnosti zbýval jediný rok, dostali byste {shortBondPriceCzk}. Čím delší dluhopis, tím dál od středu houpačky sedíte. U fondů tuto citlivost prozradí číslo zvané [durace](duration). Je-li pět, pak růst sazeb o jeden [procentní bod](percentage-point) srazí cenu zhruba o pět procent. Na blízké cíle se proto hodí jen krátké dluhopisy.",
+        en: "With only one year to go, you would get {shortBondPriceCzk}. The longer the bond, the further from the middle of the seesaw you sit. A fund states this sensitivity as its [duration](duration). If that is five, a rise in rates of one [percentage point](percentage-point) cuts the price by about five per cent. That is why only short bonds suit near goals.",
       },
     },
     {

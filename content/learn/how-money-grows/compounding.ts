@@ -38,8 +38,8 @@ export const compounding: LessonSource = {
       kind: "guess",
       title: { cs: "Třicet let bez dotyku", en: "Thirty years untouched" },
       text: {
-        cs: "Vložíte 100 000 Kč a každý rok přibude 6 %. První rok je to tedy šest tisíc. Nic nevybíráte ani nepřidáváte. Kolik tam bude za třicet let?",
-        en: "You put in 100,000 CZK and it grows by 6% a year, so the first year brings six thousand. You add nothing and take nothing out. How much is there after thirty years?",
+        cs: "Vložíte 100 000 Kč a pro ukázku počítejme, že každý rok přibude 6 %. První rok je to tedy šest tisíc. Nic nevybíráte ani nepřidáváte. Kolik tam bude za třicet let?",
+        en: "You put in 100,000 CZK and, for the sake of the example, it grows by 6% a year, so the first year brings six thousand. You add nothing and take nothing out. How much is there after thirty years?",
       },
       options: [
         {
@@ -149,8 +149,8 @@ export const compounding: LessonSource = {
       kind: "idea",
       title: { cs: "Na začátku táhnete vy", en: "At first, you do the pulling" },
       text: {
-        cs: "Dokud máte naspořeno dvacet tisíc, přinese procento výnosu navíc dvě stovky ročně. Pětistovka přidaná k měsíčnímu vkladu přinese šest tisíc. V prvních letech proto neztrácejte večery hledáním dokonalého fondu. Nastavte trvalý příkaz na den po výplatě a zvedněte ho pokaždé, když dostanete přidáno.",
-        en: "While you have twenty thousand saved, one extra per cent of return brings two hundred koruna a year. Five hundred added to your monthly deposit brings six thousand. So do not spend the early years hunting for the perfect fund. Set up a standing order for the day after payday, and raise it whenever you get a rise.",
+        cs: "Dokud máte naspořeno dvacet tisíc, přinese procento výnosu navíc dvě stovky ročně. Pětistovka přidaná k měsíčnímu vkladu přinese šest tisíc. V prvních letech proto neztrácejte večery hledáním dokonalého fondu. Nastavte [trvalý příkaz](standing-order) na den po výplatě a zvedněte ho pokaždé, když dostanete přidáno.",
+        en: "While you have twenty thousand saved, one extra per cent of return brings two hundred koruna a year. Five hundred added to your monthly deposit brings six thousand. So do not spend the early years hunting for the perfect fund. Set up a [standing order](standing-order) for the day after payday, and raise it whenever you get a rise.",
       },
       keyPoint: {
         cs: "Nejdřív rozhoduje, kolik vkládáte. Později, jak dlouho vydržíte.",

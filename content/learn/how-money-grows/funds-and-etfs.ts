@@ -70,8 +70,8 @@ export const fundsAndEtfs: LessonSource = {
       kind: "example",
       title: { cs: "Sama, nebo přes fond", en: "Alone or through a fund" },
       text: {
-        cs: "Petra chce rozložit {investedCzk} mezi {companyCount} firem. Dejme tomu, že za každý nákup zaplatí obchodníkovi {orderFeeCzk} a že ETF stojí {@etfFeeMaxPercent} ročně.",
-        en: "Petra wants to spread {investedCzk} over {companyCount} companies. Say that her broker charges {orderFeeCzk} for each purchase and the ETF costs {@etfFeeMaxPercent} a year.",
+        cs: "Petra chce rozložit {investedCzk} mezi {companyCount} firem. Dejme tomu, že za každý nákup zaplatí [obchodníkovi](broker) {orderFeeCzk} a že ETF stojí {@etfFeeMaxPercent} ročně.",
+        en: "Petra wants to spread {investedCzk} over {companyCount} companies. Say that her [broker](broker) charges {orderFeeCzk} for each purchase and the ETF costs {@etfFeeMaxPercent} a year.",
       },
       rows: [
         {
@@ -160,7 +160,7 @@ export const fundsAndEtfs: LessonSource = {
           },
         },
         {
-          text: { cs: "Technologické ETF s trojnásobnou pákou", en: "A triple-leveraged technology ETF" },
+          text: { cs: "ETF, které denní pohyby ztrojnásobí", en: "An ETF that triples each day’s move" },
           groupIndex: 1,
           explanation: {
             cs: "Nástroj pro denní spekulace, který umí ztratit skoro všechno.",

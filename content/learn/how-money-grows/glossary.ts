@@ -90,6 +90,14 @@ export const glossary: TermSource[] = [
     },
   },
   {
+    id: "duration",
+    name: { cs: "Durace", en: "Duration" },
+    definition: {
+      cs: "Citlivost dluhopisu nebo fondu na úrokové sazby. Přibližně říká, o kolik procent cena klesne, když sazby stoupnou o jeden procentní bod.",
+      en: "How sensitive a bond or fund is to interest rates: roughly the percentage by which its price falls when rates rise by one point.",
+    },
+  },
+  {
     id: "fund",
     name: { cs: "Fond", en: "Fund" },
     definition: {

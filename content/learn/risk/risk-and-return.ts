@@ -28,7 +28,7 @@ export const riskAndReturn: LessonSource = {
       icon: "balance",
       title: { cs: "Tři skromná přání", en: "Three modest wishes" },
       text: {
-        cs: "Paní Dana ze Zlína prodala zahradu a přesně ví, co chce. Aby peníze pořádně vydělávaly. Aby o ně nemohla přijít. A aby si je mohla kdykoli vybrat.\n\nV první bance jí řekli, že všechno najednou nejde. Ve druhé také. Až třetí pán, který za ní ochotně přijel domů, přikývl na všechna tři přání. Měl nejhezčí prospekt a byl z nich zdaleka nejpříjemnější. A jako jediný jí neřekl pravdu.",
+        cs: "Paní Dana ze Zlína prodala zahradu a přesně ví, co chce. Aby peníze pořádně vydělávaly. Aby o ně nemohla přijít. A aby si je mohla kdykoli vybrat.\n\nV první bance jí řekli, že všechno najednou nejde. Ve druhé také. Až třetí pán, který za ní ochotně přijel domů, přikývl na všechna tři přání. Měl nejhezčí brožuru a byl z nich zdaleka nejpříjemnější. A jako jediný jí neřekl pravdu.",
         en: "Dana from Zlín has sold her allotment and knows just what she wants. The money should earn well. She should not be able to lose it. And she should be free to take it out at any time.\n\nThe first bank told her that she could not have all three. So did the second. Only a third gentleman, who kindly came to her home, nodded at every wish. He had the nicest brochure and was by far the most pleasant. He was also the only one who did not tell her the truth.",
       },
     },
@@ -80,7 +80,7 @@ export const riskAndReturn: LessonSource = {
       kind: "picture",
       title: { cs: "Odměna si dala načas", en: "The reward took its time" },
       text: {
-        cs: "Od roku 2001 vynesly americké akcie v korunách {equityReturnPercent} ročně a české státní dluhopisy {bondReturnPercent}. Podívejte se ale na cestu. Akcie se nejdřív propadly o {equityDrawdownPercent} a dluhopisy předstihly až po {overtakingYears} letech.\n\nByl to mimořádně smolný začátek, kdo přišel o osm let později, zažil pravý opak. Rok svého startu si ale nevybíráte. Právě za tuhle nejistotu se prémie platí.",
+        cs: "Od roku 2001 vynesly americké akcie v korunách {equityReturnPercent} ročně a české státní dluhopisy {bondReturnPercent}. Podívejte se ale na cestu. Akcie se nejdřív propadly o {equityDrawdownPercent} a dluhopisy předstihly až po {overtakingYears} letech.\n\nByl to mimořádně smolný začátek. Kdo přišel o osm let později, zažil pravý opak. Rok svého startu si ale nevybíráte. Právě za tuhle nejistotu se prémie platí.",
         en: "From 2001, American shares returned {equityReturnPercent} a year in koruna and Czech government bonds {bondReturnPercent}. But look at the route. Shares first fell by {equityDrawdownPercent}, and overtook bonds only after {overtakingYears} years.\n\nIt was an unusually unlucky start; someone who came eight years later had the very opposite. But you do not get to pick your starting year. That uncertainty is exactly what the premium pays for.",
       },
       visual: {

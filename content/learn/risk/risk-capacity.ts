@@ -8,7 +8,7 @@ const bearableLossCzk = 100_000;
 const maxEquityCzk = 2 * bearableLossCzk;
 
 function calculateWorstLoss(equityPercent: number): number {
-  return -percentOf(savingsCzk, Math.round(summarizeMix(MARKET_HISTORY, equityPercent).maxDrawdownPercent));
+  return -percentOf(savingsCzk, summarizeMix(MARKET_HISTORY, equityPercent).maxDrawdownPercent);
 }
 
 export const riskCapacity: LessonSource = {

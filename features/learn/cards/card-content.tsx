@@ -18,7 +18,7 @@ interface CardContentProps {
   course: Course;
 }
 
-/** The part of a card that follows its text. */
+/** The part of a card that is specific to its kind. */
 function CardDetail({ card, course }: CardContentProps): ReactNode {
   const profile = useQuery(profileQuery).data;
   switch (card.kind) {
@@ -30,7 +30,7 @@ function CardDetail({ card, course }: CardContentProps): ReactNode {
         </>
       );
     case "picture":
-      return <LessonVisual visual={card.visual} />;
+      return <RichText text={card.text} inset={<LessonVisual visual={card.visual} />} />;
     case "example":
       return <WorkedExample card={card} />;
     case "tool":
@@ -63,7 +63,7 @@ export function CardContent({ card, course }: CardContentProps): ReactNode {
         <Text variant="title">{card.kind === "takeaways" ? t("reader.takeaways") : card.title}</Text>
       </View>
       {card.kind === "mistake" && <MistakeQuote quote={card.quote} />}
-      {card.kind !== "takeaways" && <RichText text={card.text} />}
+      {card.kind !== "takeaways" && card.kind !== "picture" && <RichText text={card.text} />}
       <CardDetail card={card} course={course} />
       <SourceList course={course} sourceIds={card.sourceIds} />
       {openTerm && (

@@ -32,16 +32,25 @@ function Span({ text, isBold, termId }: TextSpan): ReactNode {
   );
 }
 
-export function RichText({ text }: { text: string }): ReactNode {
-  return (
-    <View className="shrink gap-3">
-      {text.split("\n\n").map((paragraph) => (
-        <Text key={paragraph} variant="reading">
-          {parseSpans(paragraph).map((span, index) => (
-            <Span key={index} {...span} />
-          ))}
-        </Text>
+interface RichTextProps {
+  text: string;
+  /** Rendered after the first paragraph. */
+  inset?: ReactNode;
+}
+
+export function RichText({ text, inset }: RichTextProps): ReactNode {
+  const [firstParagraph, ...otherParagraphs] = text.split("\n\n").map((paragraph) => (
+    <Text key={paragraph} variant="reading">
+      {parseSpans(paragraph).map((span, index) => (
+        <Span key={index} {...span} />
       ))}
+    </Text>
+  ));
+  return (
+    <View className="shrink gap-3.5">
+      {firstParagraph}
+      {inset}
+      {otherParagraphs}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Donut } from "@/components/charts";
 import {
   Bullet,
   Button,
@@ -46,7 +47,7 @@ function PlanDetail({ plan, reference }: { plan: SavedPlan; reference: ToolRefer
   const language = useLanguage();
   const profile = useQuery(profileQuery).data ?? null;
   const shareAction = useAction(sharePlan, { changesData: false });
-  const { subtitle, warnings, tables, rules, disclaimer } = buildPlanDocument(plan, {
+  const { subtitle, warnings, allocation, tables, rules, disclaimer } = buildPlanDocument(plan, {
     profile,
     reference,
     language,
@@ -77,6 +78,11 @@ function PlanDetail({ plan, reference }: { plan: SavedPlan; reference: ToolRefer
       {warnings.items.map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />
       ))}
+      <Section title={allocation.heading}>
+        <Card>
+          <Donut slices={allocation.parts} />
+        </Card>
+      </Section>
       {tables.map(({ heading, rows }) => (
         <Section key={heading} title={heading}>
           <ListCard>

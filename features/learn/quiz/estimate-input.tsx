@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { Card, Figure, Slider, Stats, Text } from "@/components/ui";
+import { View } from "react-native";
+import { Card, Figure, Stats, Text } from "@/components/ui";
+import { SliderTrack } from "@/components/ui/slider-track";
 import { useText } from "@/features/learn/text";
 import { useFormat } from "@/hooks/use-language";
 import type { QuestionOfKind } from "@/shared/learn/questions";
@@ -37,18 +39,29 @@ export function EstimateInput({
       </Card>
     );
   }
+  const sliderValue = estimate ?? min;
   return (
-    <Card>
-      <Figure value={estimate === undefined ? "?" : formatValue(estimate)} color="primary" />
-      <Slider
+    <Card className="gap-0">
+      <Text variant="detail" color="muted">
+        {t("quiz.yourEstimate")}
+      </Text>
+      <Figure value={formatValue(sliderValue)} color={estimate === undefined ? "muted" : "primary"} />
+      <SliderTrack
         label={t("quiz.yourEstimate")}
-        value={estimate ?? min}
-        shown={formatValue(estimate ?? min)}
+        value={sliderValue}
+        shown={formatValue(sliderValue)}
         min={min}
         max={max}
         step={step}
         onChange={(value) => onChange([value])}
       />
+      <View className="flex-row justify-between">
+        {[min, max].map((bound) => (
+          <Text key={bound} variant="caption" color="muted">
+            {formatValue(bound)}
+          </Text>
+        ))}
+      </View>
     </Card>
   );
 }

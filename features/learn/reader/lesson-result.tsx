@@ -73,7 +73,7 @@ export function LessonResult({ lesson, course }: { lesson: Lesson; course: Cours
           icon="flag"
           title={lesson.nextStep.label}
           text={lesson.nextStep.text}
-          onPress={() => router.navigate(lesson.nextStep.href as Href)}
+          onPress={() => router.dismissTo(lesson.nextStep.href as Href)}
         />
       </Section>
       <SourceList course={course} sourceIds={lesson.sourceIds} />

@@ -3,9 +3,10 @@ import glyphMap from "@expo/vector-icons/build/vendor/react-native-vector-icons/
 import { describe, expect, test } from "vitest";
 import { adviceRules } from "@/content/health";
 import { CHAPTERS, getCourse, recommendationRules } from "@/content/learn";
+import { countWords } from "@/content/learn/build-course";
 import { LANGUAGES } from "@/shared/core/language";
 import { getLessonBody } from "@/shared/learn/lesson-body";
-import { countWords, parseSpans } from "@/shared/learn/lesson-text";
+import { parseSpans } from "@/shared/learn/lesson-text";
 
 const MARKUP_FIELD_PATTERN = /^cards\.\d+\.(text|keyPoint|conclusion|points\.\d)$/;
 const course = getCourse("cs");
