@@ -7,8 +7,8 @@ export const summaries: PlanContent["summaries"] = {
     en: "New mortgage · {amountCzk} · fixed for {fixation}",
   },
   refix: {
-    cs: "Konec fixace · {amountCzk} · další na {fixation}",
-    en: "End of fixation · {amountCzk} · next for {fixation}",
+    cs: "Zůstatek na konci fixace {amountCzk} · nová fixace na {fixation}",
+    en: "{amountCzk} owed when the fixation ends · refixing for {fixation}",
   },
   move: {
     cs: "Během fixace · {amountCzk} · nyní {currentRate}",
@@ -44,7 +44,7 @@ export const headlines: HeadlineEntry[] = [
     id: "from-start",
     amount: "rateGapCzk",
     cs: {
-      title: "Posun z {startRate} na {targetRate} ušetří",
+      title: "Sazba {targetRate} místo {startRate} ušetří",
       text: "na úrocích za {period}, pokud banka kývne",
     },
     en: {
@@ -177,7 +177,7 @@ export const rates: RateEntry[] = [
     rate: "switchRate",
     cs: {
       title: "Odejděte nad",
-      text: "Nad touto sazbou vyjde za {period} levněji {alternativeBank} s {alternativeRate}, i když vás přechod bude stát až {switchCostCzk}.",
+      text: "Nad touto sazbou vyjde za {period} levněji {alternativeBank} se sazbou {alternativeRate}, i když vás přechod bude stát až {switchCostCzk}.",
     },
     en: {
       title: "Switch above",

@@ -7,6 +7,7 @@ import { mortgageCasesQuery } from "@/features/mortgage";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { getCaseTitle, type MortgageCase } from "@/shared/mortgage";
 import { AuthorshipNote } from "./authorship-note";
+import { HiddenWhileTyping } from "./hidden-while-typing";
 import { useOfflineContent } from "./queries";
 import { RehearsalsTab } from "./rehearsal/rehearsals-tab";
 import { useText } from "./text";
@@ -112,7 +113,9 @@ export function StartScreen(): ReactNode {
   );
   return (
     <Screen title={t("title")} footer={tab === "plan" && footer}>
-      <StartHero />
+      <HiddenWhileTyping>
+        <StartHero />
+      </HiddenWhileTyping>
       <Chips
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={tab}

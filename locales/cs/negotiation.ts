@@ -8,7 +8,7 @@ export const negotiation = {
     heroTitle: "První sazba nebývá poslední",
     heroText: "Než vejdete do banky, budete vědět:",
     benefits: { ask: "O co si říct", worth: "Kolik to dělá v korunách", say: "Jak to říct a kdy odejít" },
-    fixationEnd: "Fixace končí {{day, day}}",
+    fixationEnd: "Fixace končí {{day, shortDay}}",
     question: "Co právě řešíte?",
     another: "Začít další plán",
     openPlan: "Otevřít můj plán",
@@ -25,6 +25,7 @@ export const negotiation = {
     callMe: "Zavolejte mi",
     rehearse: "Nacvičit",
     sayFirst: "Začněte takto",
+    factors: "Vaše silné a slabé karty",
     effects: { strong: "Silná karta", weak: "Slabá karta", opportunity: "Chybí málo" },
     rates: "Proč právě tyto sazby",
     topTips: "Čím začít",
@@ -37,7 +38,7 @@ export const negotiation = {
   },
   slider: {
     title: "Kolik vynese sleva",
-    label: "Sleva z {{rate, rate}}",
+    label: "Sleva ze sazby {{rate, rate}}",
     points: "{{points}} p. b.",
     outcome: "Se sazbou {{rate, rate}} ušetříte",
     period: "na úrocích za {{period}}",
@@ -69,7 +70,7 @@ export const negotiation = {
     },
     mostValuable: "Pro vás nejcennější",
     otherSituations: "Pro jiné situace",
-    progress: "{{done}} z {{total}}",
+    progress: "{{done}}/{{total}}",
     overlap: "Částky nejsou slib. Často popisují tutéž úsporu, proto je nesčítejte.",
     worth: { ifAgreed: "{{amount, money}}, když banka kývne", avoidedCost: "Nepřijdete o {{amount, money}}" },
     empty: {
@@ -118,7 +119,7 @@ export const negotiation = {
     requiresAccount: "S aktivním účtem",
     validUntil: "Platí do {{day, shortDay}}",
     expired: "Vypršela {{day, shortDay}}",
-    exitCost: "Zahrnuje až {{amount, money}} za odchod z vaší banky.",
+    exitCost: "Včetně až {{amount, money}} za přechod.",
     insurance: {
       loss: "Pojištění stojí o {{amount, money}} víc, než ušetří",
       gain: "Sleva pojistné pokryje",

@@ -5,7 +5,7 @@ export const negotiation = {
   tabs: { plan: "Your plan", tips: "Tips", offers: "Offers", rehearse: "Rehearse" },
   phrase: { quoted: "“{{text}}”", inCzech: "In Czech" },
   start: {
-    heroTitle: "The first rate is rarely the last",
+    heroTitle: "The first rate is rarely the last word",
     heroText: "Walk into the bank knowing:",
     benefits: {
       ask: "What to ask for",
@@ -29,6 +29,7 @@ export const negotiation = {
     callMe: "Call me",
     rehearse: "Rehearse",
     sayFirst: "Say this first",
+    factors: "Your strong and weak cards",
     effects: { strong: "Strong card", weak: "Weak card", opportunity: "Near miss" },
     rates: "Why these rates",
     topTips: "Start with these",

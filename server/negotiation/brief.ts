@@ -9,7 +9,8 @@ import type { Plan } from "@/shared/negotiation/plan";
 import type { Phrase } from "@/shared/negotiation/tips";
 
 // These limits keep the longest plan on one page.
-const MAX_FACTOR_COUNT = 4;
+const MAX_STRENGTH_COUNT = 3;
+const MAX_WEAKNESS_COUNT = 2;
 const MAX_OFFER_COUNT = 3;
 
 const TILE_GAP = 8;
@@ -19,10 +20,19 @@ function buildPhraseBlocks(heading: string, { text, czech }: Phrase): PdfBlock[]
   return [{ heading }, { paragraph: text }, ...(czech ? [{ note: czech }] : [])];
 }
 
-function describeOffer({ ratePct, aprPct, costCzk, isLikeForLike }: RankedOffer, language: Language): string {
-  const [texts, format] = [briefTexts[language], formats[language]];
-  const figures = `${format.rate(ratePct)} · ${texts.apr} ${format.rate(aprPct)} · ${format.money(costCzk)}`;
-  return isLikeForLike ? figures : `${figures} · ${texts.otherFixation}`;
+function describeFactors({ factors }: Plan): string[] {
+  const strengths = factors.filter(({ effect }) => effect !== "weak").slice(0, MAX_STRENGTH_COUNT);
+  const weaknesses = factors.filter(({ effect }) => effect === "weak").slice(0, MAX_WEAKNESS_COUNT);
+  return [...strengths, ...weaknesses].map(({ title, text }) => `${title}. ${text}`);
+}
+
+function describeOffer(offer: RankedOffer, language: Language): string {
+  const texts = briefTexts[language];
+  const format = formats[language];
+  const figures = `${format.rate(offer.ratePct)} · ${texts.apr} ${format.rate(offer.aprPct)} · ${format.money(offer.costCzk)}`;
+  if (!offer.isLikeForLike) return `${figures} · ${texts.otherFixation}`;
+  const targetRatePct = offer.counteroffer?.ratePct;
+  return targetRatePct ? `${figures} · ${texts.askFor} ${format.rate(targetRatePct)}` : figures;
 }
 
 function buildOfferBlocks({ offers }: Plan, language: Language): PdfBlock[] {
@@ -77,10 +87,10 @@ export function renderBrief(plan: Plan, language: Language, today: Day): Promise
       ...buildRateBlocks(plan, language),
       ...buildPhraseBlocks(texts.opening, plan.opening),
       { heading: texts.factors },
-      { bullets: plan.factors.slice(0, MAX_FACTOR_COUNT).map(({ title, text }) => `${title}. ${text}`) },
+      { bullets: describeFactors(plan) },
       ...buildOfferBlocks(plan, language),
       { heading: texts.questions },
-      { bullets: plan.questions.map((question) => question.text) },
+      { bullets: plan.questions.map(({ text, czech }) => (czech ? `${text} (${czech})` : text)) },
       ...buildPhraseBlocks(texts.closing, plan.closing),
       { note: texts.note },
     ],

@@ -43,7 +43,7 @@ const RATE_NOTICE_MONTHS = 3;
 /** Roughly the time that another bank needs to value the property and approve the loan. */
 const MIN_LEAD_DAYS = 60;
 
-export type Borrower = Pick<
+type Borrower = Pick<
   FinancialProfile,
   "age" | "monthlyIncome" | "householdSize" | "dependants" | "debts" | "mortgageDebt"
 >;

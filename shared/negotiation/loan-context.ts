@@ -6,13 +6,13 @@ import {
   calculateInstalment,
   calculateInterest,
   calculateRepaymentFee,
+  findThreshold,
   getFixationMonths,
   getLoanRequest,
   type Loan,
   type LoanRequest,
   type MortgageCase,
 } from "@/shared/mortgage";
-import { findThreshold } from "@/shared/mortgage/bisection";
 
 /** A new mortgage, the end of a fixation, or moving to another bank during a fixation. */
 export const SITUATIONS = ["new", "refix", "move"] as const;
@@ -94,7 +94,7 @@ export function createLoan({ amount, months }: ComparisonBasis, ratePct: number)
   return { amount, months, ratePct };
 }
 
-export interface RateSaving {
+interface RateSaving {
   monthlyCzk: number;
   /** Interest saved over `periodMonths`. */
   periodCzk: number;

@@ -2,8 +2,7 @@ import * as z from "zod";
 import { czk, day, optional, percent, text, wholeNumber } from "@/shared/core/fields";
 import { across } from "@/shared/core/problems";
 import { conflict } from "@/shared/core/refusal";
-import { roundRate } from "@/shared/mortgage";
-import { MAX_RATE_PCT } from "@/shared/mortgage/inputs";
+import { MAX_RATE_PCT, roundRate } from "@/shared/mortgage";
 
 export const MAX_OFFER_COUNT = 30;
 export const MAX_FIXATION_YEARS = 30;

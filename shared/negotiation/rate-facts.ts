@@ -51,6 +51,14 @@ function getSwitchFigures({ context, currentRate }: RateInput, alternative: Quot
   return { ...figures, ...outcome, switchRate };
 }
 
+/** Only the current bank has quoted. During a fixation, accepting its quote may still be a loss. */
+function getRepricingFigures({ context, currentRate }: RateInput, ownQuote: Quote): Figures {
+  if (context.situation !== "move" || currentRate === undefined || ownQuote.ratePct < currentRate) return {};
+  return {
+    moveLossCzk: calculateRateSaving(context, ownQuote.ratePct, currentRate).periodCzk + ownQuote.upfrontCzk,
+  };
+}
+
 /** The rate that the user would pay without negotiating. */
 function findStartRate(input: RateInput): Pick<RateFacts, "startRate" | "startSource"> {
   const { context, currentRate, offerQuotes, cardQuotes } = input;
@@ -79,7 +87,9 @@ export function getRateFacts(input: RateInput): RateFacts {
   if (!market) return { shouldStay: false };
 
   const alternative = findCheapestAlternative(quotes, input.context);
-  const switchFigures = alternative ? getSwitchFigures(input, alternative) : {};
+  const switchFigures = alternative
+    ? getSwitchFigures(input, alternative)
+    : getRepricingFigures(input, market);
   const shouldStay = switchFigures.moveLossCzk !== undefined;
   return {
     shouldStay,

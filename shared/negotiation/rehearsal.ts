@@ -49,7 +49,7 @@ export interface Turn {
   reply: Reply;
 }
 
-export interface PracticeOffer {
+interface PracticeOffer {
   ratePct: number;
   feeCzk: number;
   insuranceMonthlyCzk: number;
@@ -57,7 +57,7 @@ export interface PracticeOffer {
   costCzk: number;
 }
 
-export interface RehearsalResult {
+interface RehearsalResult {
   savingCzk: number;
   maxSavingCzk: number;
   bestReplyCount: number;

@@ -29,7 +29,7 @@ export const insurancePush: RehearsalScript = {
         {
           quality: "poor",
           tipId: "price-the-insurance",
-          nextStepId: "cancel-later",
+          nextStepId: "fear",
           cs: {
             text: "Nižší sazba je nižší sazba. To zní dobře.",
             reaction: "Přesně tak. Pojistné je jen pár korun denně.",

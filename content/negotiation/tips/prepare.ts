@@ -125,7 +125,7 @@ export const prepareTips: TipDefinition[] = [
     isApplicable: isNegotiating,
     worth: "tenthCzk",
     cs: {
-      title: "Vězte, kolik stojí desetina",
+      title: "Spočítejte si cenu desetiny",
       action:
         "Před schůzkou si převeďte desetinu procentního bodu na koruny za celou fixaci a číslo si zapište. Každý ústupek i dárek banky pak poměřujte právě jím.",
       why: "Desetina zní jako drobnost a v měsíční splátce tak i vypadá. Kdo zná její cenu za několik let, nevymění ji za poukázku ani za účet na rok zdarma.",

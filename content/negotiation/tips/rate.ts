@@ -19,9 +19,9 @@ export const rateTips: TipDefinition[] = [
       objection: "V té sazbě určitě bude nějaký háček.",
       reply: "Projděme ji spolu řádek po řádku. Když žádný nenajdeme, pošlete ji dnes ke schválení?",
       basis:
-        "České blogy o hypotékách uvádějí obvyklý zisk 0,1 až 0,3 procentního bodu. Jde o slabý doklad, nikdo to nezávisle neměřil.",
+        "České blogy o hypotékách uvádějí obvyklý zisk 0,1 až 0,3 procentního bodu. Nezávisle to nikdo neměřil.",
       when: "Jakmile máte platnou nabídku jiné banky se stejnou fixací.",
-      inYourCase: "Posun z {startRate} na {targetRate} vám ušetří {rateGapCzk} za {period}.",
+      inYourCase: "Sazba {targetRate} místo {startRate} vám ušetří {rateGapCzk} za {period}.",
     },
     en: {
       title: "Put a rival offer on the table",
@@ -35,7 +35,7 @@ export const rateTips: TipDefinition[] = [
       objection: "There is bound to be a catch in that rate.",
       reply: "Let us go through it line by line. If we find none, will you send it for approval today?",
       basis:
-        "Czech mortgage blogs report a usual gain of 0.1 to 0.3 points. That is weak evidence; nobody has measured it independently.",
+        "Czech mortgage blogs report a usual gain of 0.1 to 0.3 points. Nobody has measured it independently.",
       when: "As soon as you hold another bank's valid offer for the same fixation.",
       inYourCase: "Going from {startRate} to {targetRate} saves you {rateGapCzk} over {period}.",
     },

@@ -179,7 +179,7 @@ export const refixingTips: TipDefinition[] = [
         "Podle tisku banky někdy vyhoví, nárok na to ale není. Právo splatit úvěr kdykoli dává § 117 zákona č. 257/2016 Sb.",
       when: "Když do konce fixace zbývá víc než rok a platíte znatelně víc, než je dnes běžné.",
       inYourCase:
-        "Snížení z {currentRate} na {targetRate} ušetří {rateGapCzk} za {period}. Přechod jinam po nákladech {moveSavingCzk}.",
+        "Sazba {targetRate} místo {currentRate} ušetří {rateGapCzk} za {period}. Přechod jinam po nákladech {moveSavingCzk}.",
     },
     en: {
       title: "Ask for a cut during the fixation",

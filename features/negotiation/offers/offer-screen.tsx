@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import {
   CheckField,
   CountField,
@@ -127,24 +127,27 @@ function OfferForm({ plan, editedOffer, previousRound }: OfferFormProps): ReactN
   );
 }
 
+function OfferEditor({ plan, offerId, previousId }: OfferFormParams & { plan: Plan }): ReactNode {
+  // Read once, so that the form stays on screen while it closes after its offer is deleted.
+  const [rounds] = useState(() => plan.offers.flatMap((offer) => offer.rounds));
+  const editedOffer = rounds.find(({ id }) => id === offerId);
+  if (offerId && !editedOffer) return <MissingScreen />;
+  return (
+    <OfferForm
+      plan={plan}
+      editedOffer={editedOffer}
+      previousRound={rounds.find(({ id }) => id === previousId)}
+    />
+  );
+}
+
 export function OfferScreen(): ReactNode {
   const t = useText();
-  const { caseId, offerId, previousId } = useLocalSearchParams<OfferFormParams>();
-  const query = useQuery(getPlanQuery(caseId));
+  const params = useLocalSearchParams<OfferFormParams>();
+  const query = useQuery(getPlanQuery(params.caseId));
   return (
     <LoadedScreen title={t("offerForm.title")} query={query}>
-      {(plan) => {
-        const rounds = plan.offers.flatMap((offer) => offer.rounds);
-        const editedOffer = rounds.find(({ id }) => id === offerId);
-        if (offerId && !editedOffer) return <MissingScreen />;
-        return (
-          <OfferForm
-            plan={plan}
-            editedOffer={editedOffer}
-            previousRound={rounds.find(({ id }) => id === previousId)}
-          />
-        );
-      }}
+      {(plan) => <OfferEditor {...params} plan={plan} />}
     </LoadedScreen>
   );
 }

@@ -8,7 +8,9 @@ export function OffersTab({ plan }: { plan: Plan }): ReactNode {
   const t = useText();
   const formatDuration = useDurationFormat();
   if (plan.offers.length === 0) {
-    return <EmptyState icon="request-quote" title={t("offers.empty.title")} text={t("offers.empty.text")} />;
+    return (
+      <EmptyState icon="account-balance" title={t("offers.empty.title")} text={t("offers.empty.text")} />
+    );
   }
   return (
     <>

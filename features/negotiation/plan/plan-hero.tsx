@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Divider, Figure, Hero, Stats, Text } from "@/components/ui";
+import { Hero, Text } from "@/components/ui";
+import { AmountHero } from "@/features/negotiation/amount-hero";
 import { useFormat } from "@/hooks/use-language";
 import type { Plan } from "@/shared/negotiation/plan";
 
@@ -18,19 +19,11 @@ export function PlanHero({ plan: { headline, rates } }: { plan: Plan }): ReactNo
     );
   }
   return (
-    <Hero className="gap-1">
-      <Text variant="detail" color="on-hero">
-        {headline.title}
-      </Text>
-      <Figure value={format.money(headline.amountCzk)} color="on-hero" />
-      <Text variant="detail" color="on-hero">
-        {headline.text}
-      </Text>
-      <Divider className="my-2.5 bg-white/25" />
-      <Stats
-        onHero
-        items={rates.map(({ title, ratePct }) => ({ label: title, value: format.rate(ratePct) }))}
-      />
-    </Hero>
+    <AmountHero
+      textBefore={headline.title}
+      amountCzk={headline.amountCzk}
+      textAfter={headline.text}
+      stats={rates.map(({ title, ratePct }) => ({ label: title, value: format.rate(ratePct) }))}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { type ScrollView, View } from "react-native";
 import { Button, Chips, EmptyState, IconButton, LoadedScreen, Screen } from "@/components/ui";
 import { openConsultationForm } from "@/features/consultations";
 import { AuthorshipNote } from "@/features/negotiation/authorship-note";
+import { HiddenWhileTyping } from "@/features/negotiation/hidden-while-typing";
 import { openLoanForm, openOfferForm } from "@/features/negotiation/navigation";
 import { OffersTab } from "@/features/negotiation/offers/offers-tab";
 import { getPlanQuery, useOfflineContent } from "@/features/negotiation/queries";
@@ -69,7 +70,9 @@ function PlanTabs({ plan }: { plan: Plan }): ReactNode {
       actions={<IconButton icon="ios-share" label={t("plan.sharePdf")} {...briefButton} />}
       footer={footers[tab]}
     >
-      <PlanHero plan={plan} />
+      <HiddenWhileTyping>
+        <PlanHero plan={plan} />
+      </HiddenWhileTyping>
       <Chips
         options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
         value={tab}

@@ -42,9 +42,11 @@ export function PlanTab({ plan, onShowTips }: { plan: Plan; onShowTips: () => vo
   const { caseId, rates, baseRatePct, timeline } = plan;
   return (
     <>
-      <FactorList factors={plan.factors} />
       <PhraseCard label={t("plan.sayFirst")} phrase={plan.opening} />
       <TakeAlongActions plan={plan} />
+      <Section title={t("plan.factors")}>
+        <FactorList factors={plan.factors} />
+      </Section>
       <Section
         title={t("plan.topTips")}
         aside={<TextButton label={t("plan.allTips")} onPress={onShowTips} />}

@@ -2,7 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Bars } from "@/components/charts/bars";
-import { Button, Card, Divider, Figure, Hero, Loaded, Screen, Section, Stats, Text } from "@/components/ui";
+import { Button, Card, Loaded, Screen, Section, Text } from "@/components/ui";
+import { AmountHero } from "@/features/negotiation/amount-hero";
 import { getTipsQuery } from "@/features/negotiation/queries";
 import { useDurationFormat, useText } from "@/features/negotiation/text";
 import { TipList } from "@/features/negotiation/tips/tip-list";
@@ -49,33 +50,25 @@ export function ResultScreen({ rehearsal, turns, caseId, onRestart }: ResultScre
         </View>
       }
     >
-      <Hero className="gap-1">
-        <Text variant="detail" color="on-hero">
-          {t(savingCzk < 0 ? "rehearsal.result.lost" : "rehearsal.result.won")}
-        </Text>
-        <Figure value={format.money(Math.abs(savingCzk))} color="on-hero" />
-        <Text variant="detail" color="on-hero">
-          {t("rehearsal.result.period", { period: formatDuration(rehearsal.basis.periodMonths) })}
-        </Text>
-        <Divider className="my-2.5 bg-white/25" />
-        <Stats
-          onHero
-          items={[
-            {
-              label: t("rehearsal.result.opening"),
-              value: format.rate(getCurrentOffer(rehearsal, []).ratePct),
-            },
-            {
-              label: t("rehearsal.result.final"),
-              value: format.rate(getCurrentOffer(rehearsal, turns).ratePct),
-            },
-            {
-              label: t("rehearsal.result.bestReplies"),
-              value: t("tips.progress", { done: bestReplyCount, total: turns.length }),
-            },
-          ]}
-        />
-      </Hero>
+      <AmountHero
+        textBefore={t(savingCzk < 0 ? "rehearsal.result.lost" : "rehearsal.result.won")}
+        amountCzk={Math.abs(savingCzk)}
+        textAfter={t("rehearsal.result.period", { period: formatDuration(rehearsal.basis.periodMonths) })}
+        stats={[
+          {
+            label: t("rehearsal.result.opening"),
+            value: format.rate(getCurrentOffer(rehearsal, []).ratePct),
+          },
+          {
+            label: t("rehearsal.result.final"),
+            value: format.rate(getCurrentOffer(rehearsal, turns).ratePct),
+          },
+          {
+            label: t("rehearsal.result.bestReplies"),
+            value: t("tips.progress", { done: bestReplyCount, total: turns.length }),
+          },
+        ]}
+      />
       <Card>
         <Bars
           bars={[

@@ -1,21 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, type IconName, ListCard, Row, Text } from "@/components/ui";
+import { Icon, ListCard, Row, Text } from "@/components/ui";
 import { useMarks } from "@/features/negotiation/marks";
 import { openTip } from "@/features/negotiation/navigation";
 import { useText } from "@/features/negotiation/text";
-import type { TipGroup, TipSummary } from "@/shared/negotiation/tips";
-
-const GROUP_ICONS: Record<TipGroup, IconName> = {
-  prepare: "checklist",
-  rate: "percent",
-  fees: "receipt-long",
-  tiedProducts: "link",
-  terms: "lock-clock",
-  meeting: "forum",
-  refixing: "swap-horiz",
-  rights: "gavel",
-};
+import type { TipSummary } from "@/shared/negotiation/tips";
+import { getTipIcon } from "./tip-icons";
 
 export function TipList({ tips, caseId }: { tips: readonly TipSummary[]; caseId?: string }): ReactNode {
   const t = useText();
@@ -24,12 +14,12 @@ export function TipList({ tips, caseId }: { tips: readonly TipSummary[]; caseId?
   return (
     <>
       <ListCard>
-        {tips.map(({ id, group, title, worthCzk, worthKind }) => (
+        {tips.map(({ id, title, worthCzk, worthKind }) => (
           <Row
             key={id}
             title={title}
             detail={doneIds.has(id) ? t("tips.tickedOff") : null}
-            icon={doneIds.has(id) ? "check" : GROUP_ICONS[group]}
+            icon={doneIds.has(id) ? "check" : getTipIcon(id)}
             tone={doneIds.has(id) ? "success" : "primary"}
             trailing={
               savedIds.has(id) && (
