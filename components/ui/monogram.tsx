@@ -7,8 +7,8 @@ import { Text } from "./text";
 /** A provider's first letters, always on the same colour. */
 export function Monogram({ name }: { name: string }): ReactNode {
   const letters = [...name];
-  const backgroundColor =
-    MONOGRAM_COLORS[sum(letters.map((letter) => letter.charCodeAt(0))) % MONOGRAM_COLORS.length];
+  const hash = sum(letters.map((letter, index) => (index + 1) * letter.charCodeAt(0)));
+  const backgroundColor = MONOGRAM_COLORS[hash % MONOGRAM_COLORS.length];
   return (
     <View
       aria-hidden
