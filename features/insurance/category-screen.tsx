@@ -14,6 +14,7 @@ import {
   Screen,
   Section,
 } from "@/components/ui";
+import { PagedItems } from "@/components/ui/paged-items";
 import { useLanguage } from "@/hooks/use-language";
 import { apiQuery } from "@/lib/api/queries";
 import {
@@ -26,7 +27,6 @@ import {
 } from "@/shared/insurance";
 import { formatPlanName, type Plan } from "@/shared/insurance/offer";
 import { CATEGORY_ICONS, LIMIT_ICONS } from "./icons";
-import { PagedItems } from "./paged-items";
 import { PlansHero } from "./plans-hero";
 import { plansQuery } from "./queries";
 import { useText } from "./text";

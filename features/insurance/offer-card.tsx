@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Divider, Icon, Stats, Tappable, Text } from "@/components/ui";
+import { Card, Divider, Icon, Tappable, Text } from "@/components/ui";
 import { useLanguage } from "@/hooks/use-language";
 import { classes } from "@/lib/classes";
 import { formatLimit, LIMIT_KEYS, LIMIT_LABELS, type LimitKey } from "@/shared/insurance";
@@ -16,6 +16,25 @@ function selectKeyLimits({ category, checks, limits }: Offer): LimitKey[] {
   const [mainKey, ...otherKeys] = LIMIT_KEYS[category];
   const keys = [...(limits[mainKey] ? [mainKey] : []), ...checks.map(({ key }) => key), ...otherKeys];
   return [...new Set(keys)].slice(0, KEY_LIMIT_COUNT);
+}
+
+/** Equal column widths keep the limits aligned from one card to the next. */
+function KeyLimits({ offer }: { offer: Offer }): ReactNode {
+  const language = useLanguage();
+  return (
+    <View className="flex-row gap-1">
+      {selectKeyLimits(offer).map((key) => (
+        <View key={key} className="flex-1 justify-between gap-0.5">
+          <Text variant="caption" color="muted">
+            {LIMIT_LABELS[key][language]}
+          </Text>
+          <Text variant="detail" strong color={offer.limits[key] ? "foreground" : "muted"}>
+            {formatLimit(key, offer.limits[key], language)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 function Shortfalls({ offer }: { offer: Offer }): ReactNode {
@@ -34,21 +53,22 @@ function Shortfalls({ offer }: { offer: Offer }): ReactNode {
   ));
 }
 
+export interface OfferSelection {
+  isSelected: boolean;
+  isDisabled: boolean;
+  onToggle: () => void;
+}
+
 interface OfferCardProps {
   offer: Offer;
   isRecommended?: boolean;
   showsNetPremium?: boolean;
   /** Turns the card into a checkbox. */
-  selection?: { isSelected: boolean; isDisabled: boolean; onToggle: () => void };
+  selection?: OfferSelection;
 }
 
 export function OfferCard({ offer, isRecommended, showsNetPremium, selection }: OfferCardProps): ReactNode {
   const t = useText();
-  const language = useLanguage();
-  const keyLimits = selectKeyLimits(offer).map((key) => ({
-    label: LIMIT_LABELS[key][language],
-    value: formatLimit(key, offer.limits[key], language),
-  }));
   const checkbox = selection && (
     <View className="h-10 w-10 items-center justify-center">
       <Icon name={selection.isSelected ? "check-box" : "check-box-outline-blank"} size={30} color="primary" />
@@ -64,7 +84,7 @@ export function OfferCard({ offer, isRecommended, showsNetPremium, selection }: 
       <Card className={classes((selection ? selection.isSelected : isRecommended) && "border-primary")}>
         <OfferHeading offer={offer} leading={checkbox} />
         <Divider />
-        <Stats items={keyLimits} />
+        <KeyLimits offer={offer} />
         <OfferBadges offer={offer} />
         {showsNetPremium && (
           <Text variant="detail" strong>

@@ -9,27 +9,44 @@ import {
   EmptyState,
   IconButton,
   LoadedScreen,
+  Notice,
   Screen,
   Text,
   TextButton,
 } from "@/components/ui";
+import { PagedItems } from "@/components/ui/paged-items";
 import { AdviserActions } from "@/features/consultations";
-import { useCommonText, useLanguage } from "@/hooks/use-language";
+import { useCommonText, useFormat, useLanguage } from "@/hooks/use-language";
 import { CATEGORY_NAMES } from "@/shared/insurance";
-import { findRecommendedOffer, type Quote } from "@/shared/insurance/offer";
+import { formatPlanName, type Offer, type Quote } from "@/shared/insurance/offer";
 import {
   EMPTY_FILTER,
   filterOffers,
   MAX_COMPARED_OFFERS,
   sortByNetPremium,
 } from "@/shared/insurance/offer-filter";
-import { OfferCard } from "./offer-card";
+import { OfferCard, type OfferSelection } from "./offer-card";
 import { useQuoteSummary } from "./offer-parts";
 import { FilterSheet, RankingSheet } from "./offer-sheets";
-import { PagedItems } from "./paged-items";
 import { getQuoteQuery } from "./queries";
 import { useText } from "./text";
 import { toggleItem } from "./toggle-item";
+
+/** The number of cards that fit on a phone's screen without scrolling. */
+const INITIALLY_VISIBLE_COUNT = 2;
+
+function RecommendationShortcut({ offer }: { offer: Offer }): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  return (
+    <Notice
+      icon="check-circle"
+      title={t("offers.shortcut")}
+      text={`${formatPlanName(offer)} · ${format.money(offer.yearlyPremium)}`}
+      onPress={() => router.push(`/offers/${offer.id}`)}
+    />
+  );
+}
 
 interface CompareFooterProps {
   /** Null until the user starts selecting. */
@@ -76,8 +93,18 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
   const matchingOffers = filterOffers(quote.offers, filter);
   const offers = isSortedByNet ? sortByNetPremium(matchingOffers) : matchingOffers;
   const hiddenCount = quote.offers.length - offers.length;
-  const recommended = findRecommendedOffer(quote.offers);
+  const recommended = quote.offers.find(({ fits }) => fits);
   const emptyReason = hiddenCount > 0 ? "noMatch" : "noOffers";
+
+  function buildSelection({ id }: Offer): OfferSelection | undefined {
+    if (!selectedIds) return undefined;
+    const isSelected = selectedIds.includes(id);
+    return {
+      isSelected,
+      isDisabled: !isSelected && selectedIds.length === MAX_COMPARED_OFFERS,
+      onToggle: () => setSelectedIds(toggleItem(selectedIds, id)),
+    };
+  }
 
   return (
     <Screen
@@ -140,24 +167,18 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
           text={t(`offers.${emptyReason}Text`)}
         />
       )}
+      {recommended && !selectedIds && offers.indexOf(recommended) >= INITIALLY_VISIBLE_COUNT && (
+        <RecommendationShortcut offer={recommended} />
+      )}
       <PagedItems items={offers}>
         {(visibleOffers) =>
           visibleOffers.map((offer) => (
             <OfferCard
               key={offer.id}
               offer={offer}
-              isRecommended={offer.fits && offer === recommended}
+              isRecommended={offer === recommended}
               showsNetPremium={isSortedByNet}
-              selection={
-                selectedIds
-                  ? {
-                      isSelected: selectedIds.includes(offer.id),
-                      isDisabled:
-                        selectedIds.length === MAX_COMPARED_OFFERS && !selectedIds.includes(offer.id),
-                      onToggle: () => setSelectedIds(toggleItem(selectedIds, offer.id)),
-                    }
-                  : undefined
-              }
+              selection={buildSelection(offer)}
             />
           ))
         }

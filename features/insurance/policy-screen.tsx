@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button, IconButton, ListCard, Row, Screen, Section } from "@/components/ui";
+import { ConfirmEmailNotice } from "@/features/accounts";
 import { AdviserActions } from "@/features/consultations";
 import { useToday } from "@/hooks/use-connection";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
@@ -88,6 +89,7 @@ function PolicyDetails({ policy }: { policy: Policy }): ReactNode {
       <PolicyStatusNotice policy={policy} />
       <AssistanceNotice policy={policy} />
       <CashbackNotice policy={policy} />
+      {isPending && <ConfirmEmailNotice />}
       <PaymentDetails policy={policy} />
       {canWithdraw(policy, today) && <WithdrawalCard policy={policy} />}
       <CoverList terms={policy} />

@@ -65,15 +65,17 @@ function PrefilledWizard({ category, title, report, user, savedAnswers }: Prefil
     return getDefinition(category).prefillAnswers(getPrefillSource(asset));
   }
 
-  const initialAnswers = savedAnswers ?? {
+  const answers: DraftAnswers = savedAnswers ?? {
     startDate: category === "travel" ? "" : addDays(today, DEFAULT_START_OFFSET_DAYS),
     ...prefillAnswers(category, getPrefillSource(findDefaultAsset(report.assets, category, assetId))),
   };
+  // The asset of `savedAnswers` may have been removed.
+  const initialAssetId = options.find(({ value }) => value === answers.assetId)?.value;
   return (
     <QuoteWizard
       category={category}
       title={title}
-      initialAnswers={initialAnswers}
+      initialAnswers={{ ...answers, assetId: initialAssetId }}
       assetPicker={options.length > 0 ? { options, getAnswers } : undefined}
       submitLabel={t("wizard.submit")}
       onSubmit={submitQuote}

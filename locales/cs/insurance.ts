@@ -88,8 +88,8 @@ export const insurance = {
     injury: "Odškodnění trvalých následků úrazu.",
   },
   wizard: {
-    asset: "Čeho se pojištění týká?",
-    anotherAsset: "Něčeho jiného",
+    asset: "Z vašeho majetku",
+    anotherAsset: "Něco jiného",
     travellerAge: "Věk {{number}}. cestujícího",
     addTraveller: "Přidat cestujícího",
     removeTraveller: "Odebrat {{number}}. cestujícího",
@@ -108,6 +108,7 @@ export const insurance = {
     fits: "Sedí vám",
     cashback: "{{amount, money}} zpět · {{percent, percent}}",
     netPremium: "{{amount, money}} po cashbacku",
+    shortcut: "Nejlevnější, která vám sedí",
     recommended: "Nejlevnější nabídka, která splňuje všechny vaše potřeby.",
     lacks: "{{cover}}: toto krytí potřebujete, ale chybí.",
     below: "{{cover}}: doporučujeme alespoň {{limit}}.",
@@ -151,7 +152,7 @@ export const insurance = {
   offer: {
     title: "Nabídka",
     whyFits: "Proč vám sedí",
-    whatLacks: "V čem nestačí",
+    whatLacks: "Nesplňuje vše, co potřebujete",
     check: "{{cover}}: {{limit}}",
     need: "Potřebujete {{limit}}. {{reason}}",
     claims: "Kolik by zaplatila",

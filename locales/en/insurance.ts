@@ -53,7 +53,7 @@ export const insurance = {
       caveat: "It is often part of home insurance, so check that you do not have it already.",
     },
     travel: {
-      tagline: "Treatment, luggage and cancellation",
+      tagline: "Treatment, luggage and more",
       headline: "A doctor and a way home, wherever you are",
       audience:
         "Anyone going abroad. Even in the EU, public health insurance pays for neither private care nor transport home.",
@@ -89,7 +89,7 @@ export const insurance = {
     injury: "A payment for the lasting effects of an accident.",
   },
   wizard: {
-    asset: "What is it for?",
+    asset: "From what you own",
     anotherAsset: "Something else",
     travellerAge: "Age of traveller {{number}}",
     addTraveller: "Add a traveller",
@@ -108,6 +108,7 @@ export const insurance = {
     fits: "Fits you",
     cashback: "{{amount, money}} back · {{percent, percent}}",
     netPremium: "{{amount, money}} after cashback",
+    shortcut: "The cheapest that fits you",
     recommended: "The cheapest offer that meets all your needs.",
     lacks: "{{cover}}: not covered, and you need it.",
     below: "{{cover}}: below the {{limit}} we recommend.",
@@ -150,7 +151,7 @@ export const insurance = {
   offer: {
     title: "Offer",
     whyFits: "Why it fits you",
-    whatLacks: "Where it falls short",
+    whatLacks: "It does not meet all your needs",
     check: "{{cover}}: {{limit}}",
     need: "You need {{limit}}. {{reason}}",
     claims: "What it would pay",

@@ -16,10 +16,9 @@ import {
   type Quote,
 } from "@/shared/insurance/offer";
 import { CONSENT_KINDS, CONSENT_TEXTS, type Order } from "@/shared/insurance/order";
-import { presentOfferDetail } from "@/shared/insurance/present-offer";
 import { getWithdrawalDays } from "@/shared/insurance/termination";
 import { describeHolder, describeOffer, omitEmptyValues } from "./describe-policy";
-import { getQuote, type OfferWithQuote } from "./offers";
+import { getOfferDetail, getQuote, type OfferWithQuote } from "./offers";
 
 function describeBroker({ services: { settings } }: Scope, language: Language): LabelledValue[] {
   const { fields } = DOCUMENT_TEXTS[language];
@@ -94,12 +93,12 @@ function buildConsentBlocks({ consents }: Order, language: Language): PdfBlock[]
 /** Renders the record that Act 170/2018 § 79 requires. Without `order`, it is the copy shown before ordering. */
 export async function renderAdviceRecord(
   scope: Scope,
-  { quote, offer }: OfferWithQuote,
+  offerWithQuote: OfferWithQuote,
   language: Language,
   order?: Order,
 ): Promise<FileContent> {
   const { record: texts, fields } = DOCUMENT_TEXTS[language];
-  const detail = presentOfferDetail(quote, offer, { language, today: scope.today, policyId: null });
+  const { quote } = offerWithQuote;
   const holderRows = order
     ? describeHolder(order, language)
     : omitEmptyValues([[fields.fullName, (await loadUser(scope, quote.userId)).fullName]]);
@@ -116,7 +115,7 @@ export async function renderAdviceRecord(
       { heading: texts.answers },
       { rows: describeAnswers(quote, language) },
       ...buildAdviceBlocks(await getQuote(scope, quote.userId, quote.id, language), language),
-      ...buildOfferBlocks(detail, language),
+      ...buildOfferBlocks(getOfferDetail(scope, offerWithQuote, language), language),
       ...(order ? buildConsentBlocks(order, language) : []),
     ],
   });

@@ -2,7 +2,6 @@ import type { PolicyRow } from "@/drizzle/schema/insurance";
 import { confirmCashback } from "@/server/cashback";
 import { storeFile } from "@/server/core/files";
 import { finishWork, holdWork, readWork, type WorkCall } from "@/server/queue";
-import { addDays } from "@/shared/core/days";
 import type { FileContent } from "@/shared/core/endpoint";
 import { formats } from "@/shared/core/format";
 import type { Language } from "@/shared/core/language";
@@ -11,8 +10,8 @@ import { workingDayFrom } from "@/shared/core/working-days";
 import { describeAnswers } from "@/shared/insurance/describe-answers";
 import type { Activation, Application } from "@/shared/insurance/endpoints";
 import { assertCanActivate, assertCanLapse, type Policy } from "@/shared/insurance/policy";
+import { buildActivation } from "@/shared/insurance/policy-changes";
 import { presentOffer } from "@/shared/insurance/present-offer";
-import { getWithdrawalDays } from "@/shared/insurance/termination";
 import { describeHolder, describeOffer, formatRowsAsText } from "./describe-policy";
 import { terminatePolicy } from "./end-policy";
 import { loadOffer } from "./offers";
@@ -67,31 +66,27 @@ export async function sendApplication(call: WorkCall): Promise<Policy> {
 
 export async function activatePolicy(
   call: WorkCall,
-  { contractNumber, ...payment }: Activation,
+  activation: Activation,
   contract: FileContent,
 ): Promise<Policy> {
   const pending = await holdItemPolicy(call);
   assertCanActivate(pending);
-  const withdrawalDays = getWithdrawalDays(pending);
   const policy = await updatePolicy(call, pending, {
-    status: "active",
-    contractNumber,
-    payment,
-    concludedOn: call.today,
-    withdrawalDeadline: withdrawalDays > 0 ? workingDayFrom(addDays(call.today, withdrawalDays)) : null,
+    ...buildActivation(pending, activation, call.today, workingDayFrom),
     fileIds: { ...pending.fileIds, contract: await storeFile(call, pending.userId, contract) },
   });
   await finishWork(call, POLICY_WORK_KIND, policy.id);
   await confirmCashback(call, policy.id);
 
+  const { contractNumber, account, variableSymbol, dueOn } = activation;
   const premium = found(policy.premium);
   await notifyStatusChange(
     call,
     policy,
     { cs: "Vaše pojištění je sjednané", en: "Your policy is active" },
     {
-      cs: `Zaplaťte prosím ${formats.cs.money(premium)} do ${formats.cs.day(payment.dueOn)} na účet ${payment.account}, variabilní symbol ${payment.variableSymbol}.`,
-      en: `Please pay ${formats.en.money(premium)} by ${formats.en.day(payment.dueOn)} to account ${payment.account}, variable symbol ${payment.variableSymbol}.`,
+      cs: `Zaplaťte prosím ${formats.cs.money(premium)} do ${formats.cs.day(dueOn)} na účet ${account}, variabilní symbol ${variableSymbol}.`,
+      en: `Please pay ${formats.en.money(premium)} by ${formats.en.day(dueOn)} to account ${account}, variable symbol ${variableSymbol}.`,
     },
   );
   const record = await loadDocument(call, policy, "record");

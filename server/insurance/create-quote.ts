@@ -64,7 +64,6 @@ export async function createQuote(
 ): Promise<Quote> {
   const { category, answers } = request;
   assertStartDateIsValid(answers, scope.today);
-  await assertAssetExists(scope, userId, { category, assetChoice: getAssetChoice(answers) });
 
   const { calculateNeeds, buildRisk } = getDefinition(category);
   const quote = {
@@ -90,6 +89,20 @@ export async function createQuote(
     offers: JSON.stringify(storedOffers.map(({ card, ...offer }) => ({ ...offer, cardId: card.id }))),
   });
   return presentQuote(quote, storedOffers, language);
+}
+
+/** Also validates `answers.assetId`. Repricing skips that, because the asset may have been removed. */
+export async function requestQuote(
+  scope: Scope,
+  userId: string,
+  request: QuoteRequest,
+  language: Language,
+): Promise<Quote> {
+  await assertAssetExists(scope, userId, {
+    category: request.category,
+    assetChoice: getAssetChoice(request.answers),
+  });
+  return createQuote(scope, userId, request, language);
 }
 
 export async function repriceOffer(

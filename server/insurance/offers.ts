@@ -3,6 +3,7 @@ import { offers, policies, quotes } from "@/drizzle/schema/insurance";
 import type { Scope } from "@/server/core/services";
 import type { Language } from "@/shared/core/language";
 import { found } from "@/shared/core/refusal";
+import { nextWorkingDay } from "@/shared/core/working-days";
 import type { Category } from "@/shared/insurance";
 import type { Offer, OfferDetail, Quote } from "@/shared/insurance/offer";
 import {
@@ -75,12 +76,10 @@ export async function getQuote(
   );
 }
 
-export async function getOfferDetail(
-  scope: Scope,
-  userId: string,
-  offerId: string,
+export function getOfferDetail(
+  { today }: Scope,
+  { quote, offer, policyId }: OfferWithQuote,
   language: Language,
-): Promise<OfferDetail> {
-  const { quote, offer, policyId } = await loadOffer(scope, userId, offerId);
-  return presentOfferDetail(quote, offer, { language, today: scope.today, policyId });
+): OfferDetail {
+  return presentOfferDetail(quote, offer, { language, policyId, nextWorkingDay: nextWorkingDay(today) });
 }

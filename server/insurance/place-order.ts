@@ -7,7 +7,7 @@ import { addWork } from "@/server/queue";
 import { requireAdult } from "@/shared/accounts";
 import type { Language } from "@/shared/core/language";
 import type { Policy } from "@/shared/insurance";
-import { getAssetChoice, getDefinition, type QuoteRequest } from "@/shared/insurance/answers";
+import { getAssetChoice, getDefinition } from "@/shared/insurance/answers";
 import { assertOfferIsValid } from "@/shared/insurance/offer";
 import {
   assertHolderMatchesAnswers,
@@ -17,11 +17,11 @@ import {
   type Holder,
   type Order,
 } from "@/shared/insurance/order";
-import { buildPendingPolicy } from "@/shared/insurance/present-offer";
+import { buildPendingPolicy } from "@/shared/insurance/policy-changes";
 import { renderAdviceRecord } from "./advice-record";
 import { formatPolicyTitle } from "./describe-policy";
 import { saveInsuredAsset } from "./insured-asset";
-import { loadOffer } from "./offers";
+import { loadOffer, type OfferWithQuote } from "./offers";
 import { insertPolicy, loadPolicy, POLICY_WORK_KIND, presentPolicy } from "./policies";
 import { mailArchive } from "./policy-mail";
 
@@ -39,11 +39,14 @@ async function completePersonalData(scope: Scope, userId: string, holder: Holder
 async function resolveAssetId(
   scope: Scope,
   userId: string,
-  { category, answers }: QuoteRequest,
+  { category, answers, isListed }: OfferWithQuote["quote"],
 ): Promise<string | null> {
   const details = getDefinition(category).getAsset?.(answers);
   if (!details) return null;
-  return saveInsuredAsset(scope, userId, { category, assetChoice: getAssetChoice(answers) }, details);
+  // An unlisted quote may repeat an old contract's sum insured, which is not the asset's value.
+  const valueCzk = isListed ? details.valueCzk : null;
+  const reference = { category, assetChoice: getAssetChoice(answers) };
+  return saveInsuredAsset(scope, userId, reference, { ...details, valueCzk });
 }
 
 export async function placeOrder(

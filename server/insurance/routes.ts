@@ -13,7 +13,7 @@ import {
   rejectPolicy,
   sendApplication,
 } from "./applications";
-import { createQuote, repriceOffer } from "./create-quote";
+import { repriceOffer, requestQuote } from "./create-quote";
 import { cancelPolicy, expireEndedTrips, withdrawFromPolicy } from "./end-policy";
 import { getOfferDetail, getQuote, listLatestOffers, loadOffer } from "./offers";
 import { placeOrder } from "./place-order";
@@ -27,14 +27,16 @@ export const insurance: Subject = {
     route(endpoints.listPlans, async (call) =>
       wholeList((await listRateCards(call, ...CATEGORIES)).map((card) => presentPlan(card))),
     ),
-    route(endpoints.createQuote, (call) => createQuote(call, call.user.id, call.body, call.language), {
+    route(endpoints.createQuote, (call) => requestQuote(call, call.user.id, call.body, call.language), {
       transaction: false,
     }),
     route(endpoints.getQuote, (call) => getQuote(call, call.user.id, call.params.id, call.language)),
     route(endpoints.listOffers, async (call) =>
       wholeList(await listLatestOffers(call, call.user.id, call.query.category)),
     ),
-    route(endpoints.getOffer, (call) => getOfferDetail(call, call.user.id, call.params.id, call.language)),
+    route(endpoints.getOffer, async (call) =>
+      getOfferDetail(call, await loadOffer(call, call.user.id, call.params.id), call.language),
+    ),
     route(endpoints.getOfferRecord, async (call) =>
       renderAdviceRecord(call, await loadOffer(call, call.user.id, call.params.id), call.language),
     ),

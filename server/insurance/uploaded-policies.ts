@@ -44,8 +44,7 @@ export async function updateUploadedPolicy(
 ): Promise<Policy> {
   const policy = await lockPolicy(scope, userId, id);
   assertPolicyIsUploaded(policy);
-  const keepsAsset =
-    policy.assetId && policy.category === input.category && [null, policy.assetId].includes(input.assetId);
+  const keepsAsset = policy.category === input.category && [null, policy.assetId].includes(input.assetId);
   const assetId = keepsAsset ? policy.assetId : await resolveAssetId(scope, userId, input);
   const status = policy.status === "cancelled" ? policy.status : getUploadedStatus(input, scope.today);
   return presentPolicy(await updatePolicy(scope, policy, { ...input, assetId, status }));

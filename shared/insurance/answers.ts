@@ -1,6 +1,5 @@
 import * as z from "zod";
 import { addDays, addYears, type Day } from "@/shared/core/days";
-import { check } from "@/shared/core/problems";
 import { brokenRule } from "@/shared/core/refusal";
 import { car, type CarAnswers } from "./categories/car";
 import { liability, type LiabilityAnswers } from "./categories/liability";
@@ -44,12 +43,6 @@ export function getQuestions(category: Category): Questions {
 export function prefillAnswers(category: Category, source: PrefillSource): DraftAnswers {
   const entries = Object.entries(getDefinition(category).prefillAnswers(source));
   return Object.fromEntries(entries.filter(([, value]) => value != null));
-}
-
-/** Returns the names of the answers that are absent or invalid. */
-export function listMissingAnswers(category: Category, answers: DraftAnswers): string[] {
-  const paths = Object.keys(check(getDefinition(category).schema, answers).problems ?? {});
-  return [...new Set(paths.map((path) => path.replace(/\..*/, "")))];
 }
 
 export function getEndDate(answers: Answers): Day | null {

@@ -25,7 +25,7 @@ export const LIMIT_LABELS = {
   rented: { cs: "Pronajatý byt", en: "Rented home" },
   pets: { cs: "Zvířata", en: "Pets" },
   electronics: { cs: "Elektronika", en: "Electronics" },
-  medical: { cs: "Léčebné výlohy", en: "Medical costs" },
+  medical: { cs: "Léčba", en: "Medical" },
   luggage: { cs: "Zavazadla", en: "Luggage" },
   sports: { cs: "Sporty", en: "Sports" },
   cancellation: { cs: "Storno", en: "Cancellation" },

@@ -1,12 +1,5 @@
-export {
-  getDefinition,
-  getQuestions,
-  listMissingAnswers,
-  prefillAnswers,
-  type QuoteRequest,
-  quoteRequestSchema,
-} from "./answers";
-export { assetChoiceSchema, NEW_ASSET } from "./categories/common";
+export { getDefinition, prefillAnswers, type QuoteRequest, quoteRequestSchema } from "./answers";
+export { assetChoiceSchema } from "./categories/common";
 export { MIN_PERSONAL_LIABILITY_CZK } from "./categories/liability";
 export { MEDICAL_NEEDS } from "./categories/travel";
 export {

@@ -1,18 +1,16 @@
 import { policyCashback } from "@/shared/cashback";
 import type { Day } from "@/shared/core/days";
-import { inBoth, type Language, type Wording } from "@/shared/core/language";
-import { nextWorkingDay } from "@/shared/core/working-days";
+import type { Language, Wording } from "@/shared/core/language";
 import { getAssetChoice, getDefinition, getEndDate, type QuoteRequest } from "./answers";
 import { calculatePayout } from "./claims";
 import { LIMIT_LABELS } from "./cover";
 import type { Need, Risk } from "./definition";
 import { formatAnswer } from "./describe-answers";
 import type { Offer, OfferDetail, Plan, Quote, QuoteContext } from "./offer";
-import type { Policy } from "./policy";
 import { getRatingInputs, type RateCard } from "./rate-card";
 import { calculateLimits, getDeductibles, type PriceStep, rateRisk } from "./rating";
 
-// Builds API responses from stored records. It imports the holiday calendar, so the app must not import it.
+// Builds API responses from stored records.
 
 export interface StoredQuote extends QuoteRequest {
   id: string;
@@ -86,7 +84,11 @@ function formatStepLabel(step: PriceStep, { category, risk }: StoredQuote, langu
 export function presentOfferDetail(
   quote: StoredQuote,
   storedOffer: StoredOffer,
-  { language, today, policyId }: { language: Language; today: Day; policyId: string | null },
+  {
+    language,
+    nextWorkingDay,
+    policyId,
+  }: { language: Language; nextWorkingDay: Day; policyId: string | null },
 ): OfferDetail {
   const { card } = storedOffer;
   const { answers } = quote;
@@ -108,31 +110,7 @@ export function presentOfferDetail(
       .map((scenario) => ({ title: scenario.title[language], ...calculatePayout(scenario, offer) })),
     termsUrl: card.termsUrl,
     productSheetUrl: card.productSheetUrl,
-    startsSoon: answers.startDate <= nextWorkingDay(today),
+    startsSoon: answers.startDate <= nextWorkingDay,
     policyId,
-  };
-}
-
-type OrderedTerms = Pick<Policy, "category" | "provider" | "limits" | "source" | "status"> & Partial<Policy>;
-
-/** Copies the terms of an offer to a new policy. */
-export function buildPendingPolicy(quote: StoredQuote, storedOffer: StoredOffer): OrderedTerms {
-  const { category, provider, plan, limits, deductibles, cashbackCzk } = presentOffer(quote, storedOffer);
-  return {
-    source: "app",
-    status: "pending",
-    category,
-    provider,
-    plan,
-    limits,
-    deductibles,
-    cashbackCzk,
-    offerId: storedOffer.id,
-    premium: storedOffer.premium,
-    providerEmail: storedOffer.card.providerEmail,
-    assistancePhone: storedOffer.card.assistancePhone,
-    summary: inBoth((language) => getDefinition(category).formatSummary(quote.answers, language)),
-    startDate: quote.answers.startDate,
-    endDate: getEndDate(quote.answers),
   };
 }

@@ -37,7 +37,7 @@ const USAGES = {
 const MILEAGES = {
   low: { cs: "Do 10 tis.", en: "Up to 10k" },
   medium: { cs: "10–20 tis.", en: "10–20k" },
-  high: { cs: "Více", en: "Over 20k" },
+  high: { cs: "20+ tis.", en: "Over 20k" },
 };
 const COLLISION_OPTIONS = {
   recommended: { cs: "Podle doporučení", en: "As we recommend" },
@@ -153,7 +153,7 @@ const steps: QuestionStep[] = [
       en: "Years without a claim cut the price a lot. The insurer will verify them.",
     },
     questions: {
-      driverAge: { type: "number", label: { cs: "Věk provozovatele", en: "Driver's age" } },
+      driverAge: { type: "number", label: { cs: "Věk provozovatele", en: "Driver’s age" } },
       postcode: POSTCODE_QUESTION,
       insuredYears: { type: "number", label: { cs: "Roky s povinným ručením", en: "Years insured" } },
       claimCount: CLAIM_COUNT_QUESTION,

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { Button } from "@/components/ui";
 import { useCommonText } from "@/hooks/use-language";
+import { Button } from "./button";
 
 const PAGE_SIZE = 15;
 

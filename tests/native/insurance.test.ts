@@ -1,0 +1,138 @@
+import { expect, jest, test } from "@jest/globals";
+import { screen } from "@testing-library/react-native";
+import { composeAsync, isAvailableAsync } from "expo-mail-composer";
+import { createSampleRequest } from "@/dev/insurance/samples";
+import { insuranceEndpoints } from "@/shared/insurance";
+import { addPolicy } from "@/tests/fake-api/subjects/insurance";
+import { START_DATE } from "@/tests/support/insurance";
+import { api, choose, doesNotSee, fill, newClient, openAs, sees, tap, tick } from "./app";
+import { phone } from "./phone";
+
+jest.mock("expo-mail-composer", () => ({
+  isAvailableAsync: jest.fn(),
+  composeAsync: jest.fn(async () => ({})),
+}));
+
+const PERSONAL_DATA = {
+  birthDate: "1992-03-14",
+  phone: "+420601123456",
+  address: { street: "Lipová 14", city: "Brno", postcode: "60200" },
+};
+
+function createLiabilityQuote() {
+  const user = newClient({}, PERSONAL_DATA);
+  const quote = api.call(user, insuranceEndpoints.createQuote, {
+    body: createSampleRequest("liability", START_DATE),
+  });
+  return { user, quote };
+}
+
+/** Opens the sample offer of 2,400 CZK with 10 % cashback. */
+async function openReferenceOffer() {
+  const { user, quote } = createLiabilityQuote();
+  const offer = quote.offers.find(
+    ({ yearlyPremium, cashbackPct }) => yearlyPremium === 2400 && cashbackPct === 10,
+  );
+  await openAs(user, `/offers/${offer.id}`);
+}
+
+async function reportClaim(hasMailApp: boolean) {
+  jest.mocked(isAvailableAsync).mockResolvedValue(hasMailApp);
+  const user = newClient();
+  const policy = addPolicy(api, user.id, {
+    contractNumber: "7700123456",
+    providerEmail: "smlouvy@tisovka.example",
+  });
+  await openAs(user, `/policies/${policy.id}`);
+  await tap("Contact insurer");
+  await tap(/Report a claim/);
+}
+
+/** Returns the first capture group of `pattern` as a number, for each matching text on the screen. */
+function readNumbers(pattern: RegExp) {
+  return screen
+    .getAllByText(pattern)
+    .map(({ props }) => Number(pattern.exec(props.children)[1].replace(",", "")));
+}
+
+test("acceptance 2: the travel wizard lists offers in ascending premium with at most 10 % cashback", async () => {
+  await openAs(newClient(), "/products");
+  await tap(/Travel insurance/);
+  await tap("Get offers");
+  await tap(/^Country/);
+  await choose(/Croatia/);
+  await fill({ Leaving: "1. 7. 2027", Returning: "8. 7. 2027" });
+  for (const label of ["Continue", "Continue", "Continue", "Show offers"]) await tap(label);
+
+  await sees("9 offers");
+  // Each is 8 days × the plan's daily price.
+  expect(readNumbers(/^(\d{3})\sCZK$/)).toEqual(
+    [19, 27, 29, 38, 39, 43, 45, 47, 70].map((price) => 8 * price),
+  );
+  expect(readNumbers(/back · ([\d.]+)%$/).filter((percent) => percent <= 10)).toHaveLength(9);
+});
+
+test("acceptance 3: ordering 2,400 CZK at 10 % gives a pending policy and 240 CZK pending cashback", async () => {
+  await openReferenceOffer();
+  await tap("Take it out");
+  await tick(/I accept the terms/);
+  await tick(/I agree to share my data/);
+  await tap("Order with obligation to pay");
+  await sees("You are not covered yet");
+
+  await tap(/Cashback of 240\sCZK is pending/);
+  await sees("Waits for the insurer to activate the policy.");
+  await sees(/^240\sCZK$/);
+});
+
+test("an order without consents is not sent", async () => {
+  await openReferenceOffer();
+  await tap("Take it out");
+  await tap("Order with obligation to pay");
+
+  await sees("We cannot go on without this.");
+  expect(api.calls).not.toContain("POST /policies");
+});
+
+test("buying is disabled offline", async () => {
+  await openReferenceOffer();
+  await phone.setConnected(false);
+
+  expect(screen.getByRole("button", { name: "Take it out" })).toBeDisabled();
+});
+
+test("offers that fit can be sorted by price after cashback", async () => {
+  const { user, quote } = createLiabilityQuote();
+  await openAs(user, `/quotes/${quote.id}`);
+  await tick("Fits you");
+  await choose("After cashback");
+
+  // 1,450 less 10 % overtakes 1,412 less 7.5 %.
+  expect(readNumbers(/^([\d,]+)\sCZK after cashback$/)).toEqual([1305, 1306, 1593, 2160]);
+});
+
+test("a policy recorded as held elsewhere removes the warning from Home", async () => {
+  await openAs(newClient({ ownsCar: true }), "/policies/elsewhere?category=car");
+  await fill({ Insurer: "Tisovka" });
+  await tap("Save");
+
+  await sees("Financial health");
+  doesNotSee("We know of no policy for your car");
+});
+
+test("Contact insurer opens a Czech draft with the contract number", async () => {
+  await reportClaim(true);
+
+  expect(composeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      recipients: ["smlouvy@tisovka.example"],
+      subject: "Oznámení škodné události ke smlouvě č. 7700123456",
+    }),
+  );
+});
+
+test("Contact insurer shows the draft to copy when the phone has no mail app", async () => {
+  await reportClaim(false);
+
+  await sees(/oznamuji škodnou událost ke smlouvě č\. 7700123456/);
+});
