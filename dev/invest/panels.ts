@@ -5,7 +5,6 @@ import { LOGINS } from "@/dev/seed/context";
 import { PASSWORD } from "@/dev/settings";
 import type { Stack } from "@/dev/stack";
 import { accountEndpoints } from "@/shared/accounts";
-import type { FileContent } from "@/shared/core/endpoint";
 import { nextWorkingDay } from "@/shared/core/working-days";
 import { convertToHaler } from "@/shared/payouts";
 import {
@@ -34,10 +33,6 @@ async function listPayers({ services }: Stack): Promise<Pick<BankRow, "variableS
   return [...rows, { variableSymbol: "12345", name: "Unknown payer" }];
 }
 
-function renderDownloadLink(label: string, { name, mediaType, bytes }: FileContent): string {
-  return `<a download="${name}" href="data:${mediaType};base64,${Buffer.from(bytes).toString("base64")}">${label}</a>`;
-}
-
 const bankPanel: Panel = {
   title: "Bank",
   async html(stack) {
@@ -46,18 +41,23 @@ const bankPanel: Panel = {
       ({ variableSymbol, name }) =>
         `<option value="${variableSymbol}">${escapeHtml(name)} (${variableSymbol})</option>`,
     );
-    const sampleRows = [
-      ...payers.map((payer) => ({ ...payer, amountHaler: convertToHaler(1500) })),
-      ...(await listOutstandingTransfers(stack)),
-    ];
-    const sample = await createNextStatement(await signInAdviser(stack), stack.clock.today(), sampleRows);
     return `Each button imports the next statement, which also debits confirmed payouts and settles with the custodian.
       <form method="post" action="/book-payment">
         <select name="variableSymbol">${options.join("")}</select>
         <input type="number" name="amountCzk" value="2000" min="1" max="9999999" required> CZK
         <button>Pay in</button> <button name="isReversal" value="true">Reverse</button>
       </form>
-      ${renderDownloadLink("A statement to import in staff mode", sample)}`;
+      <a href="/downloads/statement">A statement to import in staff mode</a>`;
+  },
+  downloads: {
+    async statement(stack) {
+      const payments = (await listPayers(stack)).map((payer) => ({
+        ...payer,
+        amountHaler: convertToHaler(1500),
+      }));
+      const rows = [...payments, ...(await listOutstandingTransfers(stack))];
+      return createNextStatement(await signInAdviser(stack), stack.clock.today(), rows);
+    },
   },
   actions: {
     async "book-payment"(stack, { variableSymbol, amountCzk, isReversal }) {
@@ -74,13 +74,17 @@ const bankPanel: Panel = {
 
 const marketPanel: Panel = {
   title: "Market",
-  html: ({ clock }) => `An order trades at the first prices dated after it.
+  html: () => `An order trades at the first prices dated after it.
     <form method="post" action="/next-trading-day">
       <button>Move to the next working day and import its prices</button>
       <button formaction="/pay-dividend">Pay a dividend</button>
     </form>
-    Files to import in staff mode: ${renderDownloadLink("funds", createFundsFile())},
-    ${renderDownloadLink("today's prices", createPricesFile([clock.today()]))}`,
+    Files to import in staff mode: <a href="/downloads/funds">funds</a>,
+    <a href="/downloads/prices">today's prices</a>`,
+  downloads: {
+    funds: async () => createFundsFile(),
+    prices: async ({ clock }) => createPricesFile([clock.today()]),
+  },
   actions: {
     async "next-trading-day"(stack) {
       await stack.moveTo(nextWorkingDay(stack.clock.today()));

@@ -2,6 +2,7 @@ import type { Actor } from "@/dev/actor";
 import { type BankRow, runPayouts, simulateBankDay } from "@/dev/invest/bank";
 import { openInvestmentAccount, savePayoutAccount } from "@/dev/invest/clients";
 import { publishDividend, publishPrices } from "@/dev/invest/market";
+import { resetRateLimits } from "@/dev/invest/rate-limits";
 import { investEndpoints } from "@/shared/invest";
 import { convertToHaler } from "@/shared/payouts";
 import type { SeedStep } from "./context";
@@ -67,4 +68,5 @@ export const investSeedSteps: SeedStep[] = [
         { iban: MARTIN_IBAN, name: martin.user.fullName, amountHaler: convertToHaler(3000) },
       ]),
   },
+  { daysAgo: 0, run: ({ stack }) => resetRateLimits(stack) },
 ];

@@ -18,12 +18,12 @@ import {
 } from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
 import { type CashbackOverview, MOST_CASHBACK_PCT, REVERSAL_DAYS } from "@/shared/cashback";
-import { sum } from "@/shared/core/money";
 import { EntryRow } from "./entry-row";
+import { PayoutConditions } from "./payout-conditions";
 import { cashbackQuery } from "./queries";
 import { useText } from "./text";
 
-function Overview({ balanceCzk, pendingCzk, owedCzk, items }: CashbackOverview): ReactNode {
+function Overview({ balanceCzk, pendingCzk, paidCzk, owedCzk, items }: CashbackOverview): ReactNode {
   const t = useText();
   const { money } = useFormat();
   if (items.length === 0) {
@@ -37,7 +37,6 @@ function Overview({ balanceCzk, pendingCzk, owedCzk, items }: CashbackOverview):
       />
     );
   }
-  const paidCzk = sum(items.map(({ paidOn, amountCzk }) => (paidOn ? amountCzk : 0)));
   return (
     <>
       <Hero>
@@ -55,6 +54,7 @@ function Overview({ balanceCzk, pendingCzk, owedCzk, items }: CashbackOverview):
         />
       </Hero>
       {owedCzk > 0 && <Notice tone="warning" text={t("owed", { amount: owedCzk })} />}
+      <PayoutConditions balanceCzk={balanceCzk} />
       <Section title={t("entries")}>
         <ListCard>
           {items.map((entry) => (

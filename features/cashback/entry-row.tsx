@@ -6,14 +6,23 @@ import { useFormat } from "@/hooks/use-language";
 import type { CashbackEntry } from "@/shared/cashback";
 import { useText } from "./text";
 
-const LOOKS: Record<CashbackEntry["status"], { tone: Tone; icon: IconName }> = {
+const STATUS_STYLES: Record<CashbackEntry["status"], { tone: Tone; icon: IconName }> = {
   pending: { tone: "warning", icon: "hourglass-top" },
   confirmed: { tone: "success", icon: "payments" },
   paid: { tone: "primary", icon: "account-balance" },
   reversed: { tone: "muted", icon: "undo" },
 };
 
-const SOURCES = { policy: "/policies", mortgage: "/mortgage" };
+const SOURCE_PATHS = { policy: "/policies", mortgage: "/mortgage" };
+
+function getExplanationKey({
+  status,
+  sourceType,
+  isSending,
+}: CashbackEntry): CashbackEntry["sourceType"] | Exclude<CashbackEntry["status"], "pending"> | "sending" {
+  if (status === "pending") return sourceType;
+  return status === "confirmed" && isSending ? "sending" : status;
+}
 
 export function EntryRow({ entry }: { entry: CashbackEntry }): ReactNode {
   const t = useText();
@@ -21,10 +30,10 @@ export function EntryRow({ entry }: { entry: CashbackEntry }): ReactNode {
   const { status, sourceType, sourceId } = entry;
   return (
     <Row
-      {...LOOKS[status]}
+      {...STATUS_STYLES[status]}
       title={entry.title}
-      detail={t(`waits.${status === "pending" ? sourceType : status}`, { day: entry.paidOn })}
-      onPress={() => router.push(`${SOURCES[sourceType]}/${sourceId}` as Href)}
+      detail={t(`waits.${getExplanationKey(entry)}`, { day: entry.paidOn })}
+      onPress={() => router.push(`${SOURCE_PATHS[sourceType]}/${sourceId}` as Href)}
     >
       <View className="mt-1 flex-row flex-wrap items-center gap-2">
         <Text
@@ -34,7 +43,7 @@ export function EntryRow({ entry }: { entry: CashbackEntry }): ReactNode {
         >
           {money(entry.amountCzk)}
         </Text>
-        <Badge tone={LOOKS[status].tone} label={t(`status.${status}`)} />
+        <Badge tone={STATUS_STYLES[status].tone} label={t(`status.${status}`)} />
       </View>
     </Row>
   );

@@ -13,8 +13,16 @@ export const cashback = {
     policy: "Čeká, až pojišťovna smlouvu aktivuje.",
     mortgage: "Čeká na podpis hypotéky.",
     confirmed: "Je váš a čeká na výplatu.",
+    sending: "Právě ho odesíláme na váš účet.",
     paid: "Odesláno na váš účet {{day, day}}.",
     reversed: "Produkt byl zamítnut nebo zrušen.",
+  },
+  payout: {
+    title: "Příští výplata",
+    ready: "Nic nechybí. S příští výplatou vám pošleme {{amount, money}}.",
+    noAccount: "K výplatě potřebujeme číslo vašeho bankovního účtu.",
+    minimum: "Vyplácíme od {{amount, money}}",
+    missing: "Chybí vám ještě {{amount, money}} potvrzeného cashbacku.",
   },
   empty: {
     title: "Zatím žádný cashback",

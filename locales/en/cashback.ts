@@ -13,8 +13,16 @@ export const cashback = {
     policy: "Waits for the insurer to activate the policy.",
     mortgage: "Waits for you to sign the mortgage.",
     confirmed: "It is yours, and waits for a payout.",
+    sending: "We are sending it to your account.",
     paid: "Sent to your account on {{day, day}}.",
     reversed: "The product was rejected or cancelled.",
+  },
+  payout: {
+    title: "Next payout",
+    ready: "Nothing is missing. We will send {{amount, money}} with the next payout.",
+    noAccount: "We need your bank account before we can pay you.",
+    minimum: "We pay from {{amount, money}}",
+    missing: "You need {{amount, money}} more in confirmed cashback.",
   },
   empty: {
     title: "No cashback yet",

@@ -9,7 +9,7 @@ import {
 } from "@/drizzle/schema/invest";
 import { isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
-import { type Notice, notifyAll } from "@/server/notifications";
+import { type Notice, notify, notifyAll } from "@/server/notifications";
 import { cancelUnsentPayout } from "@/server/payouts";
 import { finishWork } from "@/server/queue";
 import type { Day } from "@/shared/core/days";
@@ -94,6 +94,29 @@ async function reverseDeposit(
   return addInstructions(scope, [{ accountId, instruction: { kind: "reverse", amountHaler, boughtUnits } }]);
 }
 
+async function notifyOfReversal(
+  scope: Scope,
+  accountId: string,
+  { id, amountHaler }: BankMovementRow,
+): Promise<void> {
+  const [account] = await scope.db
+    .select()
+    .from(investmentAccounts)
+    .where(eq(investmentAccounts.id, accountId));
+  if (!account?.userId) return;
+  await notify(scope, {
+    userId: account.userId,
+    key: `deposit-reversed:${id}`,
+    topic: "invest",
+    title: { cs: "Banka stornovala váš vklad", en: "The bank has reversed your deposit" },
+    body: {
+      cs: `Vklad ${formats.cs.haler(amountHaler)} proto z portfolia odečteme. Případnou ztrátu neseme my.`,
+      en: `We are taking the deposit of ${formats.en.haler(amountHaler)} out of your portfolio. Any loss on it is ours.`,
+    },
+    path: "/invest",
+  });
+}
+
 /** Undoes the latest credit that matches `reversal`, if there is one. */
 async function reverseCredit(scope: Scope, reversal: BankMovementRow): Promise<void> {
   const { kind, isReversed, amountHaler, variableSymbol, counterpartyIban, bookedOn, id } = bankMovements;
@@ -121,8 +144,10 @@ async function reverseCredit(scope: Scope, reversal: BankMovementRow): Promise<v
     .where(inArray(id, [credit.id, reversal.id]));
   if (credit.kind === "unmatched") await finishWork(scope, PAYMENT_WORK_KIND, credit.id);
   if (credit.kind === "refunded") await cancelUnsentPayout(scope, credit.id);
-  if (credit.kind === "deposit" && credit.accountId)
+  if (credit.kind === "deposit" && credit.accountId) {
     await reverseDeposit(scope, credit.accountId, credit, reversal.bookedOn);
+    await notifyOfReversal(scope, credit.accountId, credit);
+  }
 }
 
 /** Also retries earlier reversals, since a credit can be imported after its reversal when a gap is filled. */

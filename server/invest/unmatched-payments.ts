@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { type BankMovementRow, bankMovements, investmentAccounts } from "@/drizzle/schema/invest";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
@@ -19,20 +19,34 @@ function getUnmatchedReason({ accountId, amountHaler }: BankMovementRow): Unmatc
   return amountHaler < convertToHaler(MIN_DEPOSIT_CZK) ? "belowMinimum" : "closedAccount";
 }
 
+/** The account of the payment's own symbol, or else the only one that its bank account has deposited to. */
+async function findSuggestedSymbol(
+  { db }: Scope,
+  { accountId, counterpartyIban }: BankMovementRow,
+): Promise<string | null> {
+  const isCandidate = accountId
+    ? eq(investmentAccounts.id, accountId)
+    : sql`id in (select account_id from bank_movements where kind = 'deposit' and counterparty_iban = ${counterpartyIban})`;
+  const [account, otherAccount] = (await db.select().from(investmentAccounts).where(isCandidate)).filter(
+    isAccountOpen,
+  );
+  return account && !otherAccount ? account.variableSymbol : null;
+}
+
 export async function getPayment(call: WorkCall): Promise<UnmatchedPayment> {
   const movement = await loadMovement(call, (await readWork(call, PAYMENT_WORK_KIND)).recordId);
   const { kind, isReversed, bookedOn, amountHaler, variableSymbol, counterpartyIban, counterpartyName } =
     movement;
-  const reason = getUnmatchedReason(movement);
   return {
     kind,
     isReversed,
-    reason,
     bookedOn,
     amountHaler,
     variableSymbol,
     counterpartyIban,
     counterpartyName,
+    reason: getUnmatchedReason(movement),
+    suggestedSymbol: await findSuggestedSymbol(call, movement),
   };
 }
 

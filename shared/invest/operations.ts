@@ -81,6 +81,8 @@ const unmatchedPaymentSchema = z.object({
   variableSymbol: z.string().nullable(),
   counterpartyIban: z.string().nullable(),
   counterpartyName: z.string().nullable(),
+  /** The symbol of the open account that the payment most likely belongs to. */
+  suggestedSymbol: z.string().nullable(),
 });
 export type UnmatchedPayment = z.infer<typeof unmatchedPaymentSchema>;
 

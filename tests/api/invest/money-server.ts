@@ -1,4 +1,5 @@
 import { beforeEach } from "vitest";
+import { resetRateLimits } from "@/dev/invest/rate-limits";
 import { serverForFile } from "@/tests/api/server";
 
 /** Prices, statements and payout runs are shared by all users, so each test starts without them. */
@@ -25,4 +26,5 @@ export async function deleteMoneyRecords(server) {
     "fund_prices",
   ];
   await server.sql(tables.map((table) => `delete from ${table}`).join(";"));
+  await resetRateLimits(server);
 }

@@ -167,6 +167,14 @@ describe("unmatched payments", () => {
     expect(await operator.call(endpoints.getPayment, { params })).toMatchObject({ reason: "closedAccount" });
   });
 
+  test("a payment without a symbol suggests the account that its payer has deposited to", async () => {
+    const { variableSymbol } = await createInvestor(server, { depositCzk: 1000 });
+
+    const params = await claimPayment({ amountHaler: 100_000, iban: CLIENT_IBAN });
+
+    expect((await operator.call(endpoints.getPayment, { params })).suggestedSymbol).toBe(variableSymbol);
+  });
+
   test("parallel assignments book one deposit", async () => {
     const investor = await createInvestor(server);
     const input = {

@@ -1,0 +1,1 @@
+export { OpenAccountScreen as default } from "@/features/invest/open-account-screen";

@@ -1,0 +1,1 @@
+export { PayoutAccountScreen as default } from "@/features/payouts/payout-account-screen";

@@ -1,0 +1,1 @@
+export { MarketDataImportScreen as default } from "@/features/invest/market-data-import-screen";

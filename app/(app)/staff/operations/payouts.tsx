@@ -1,0 +1,1 @@
+export { PayoutRunScreen as default } from "@/features/payouts/payout-run-screen";

@@ -1,0 +1,105 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { FormScope, SubmitButton, TextField, useForm } from "@/components/forms";
+import { Button, Fact, ListCard, Loaded, Notice } from "@/components/ui";
+import type { WorkPanelProps } from "@/features/queue";
+import { useAction } from "@/hooks/use-action";
+import { useFormat } from "@/hooks/use-language";
+import { apiQuery } from "@/lib/api/queries";
+import { request } from "@/lib/api/request";
+import { ask } from "@/lib/dialog";
+import { formatAccountNumber } from "@/shared/core/bank-account";
+import { operationsEndpoints, type UnmatchedPayment } from "@/shared/invest/operations";
+import { useOperationsText } from "./text";
+
+function PaymentActions({ itemId, payment }: { itemId: string; payment: UnmatchedPayment }): ReactNode {
+  const t = useOperationsText();
+  const params = { id: itemId };
+
+  function confirmAction(name: "assign" | "refund" | "keep"): Promise<boolean> {
+    const action = t(`payment.${name}`);
+    return ask({
+      title: t("payment.confirmTitle", { action }),
+      message: t("payment.confirmText", { amount: payment.amountHaler }),
+      confirm: action,
+    });
+  }
+
+  const form = useForm({
+    schema: operationsEndpoints.assignPayment.body,
+    initialValues: { variableSymbol: payment.suggestedSymbol ?? "" },
+    async onSubmit(body) {
+      if (await confirmAction("assign")) await request(operationsEndpoints.assignPayment, { params, body });
+    },
+  });
+  const refund = useAction(async () => {
+    if (await confirmAction("refund")) await request(operationsEndpoints.refundPayment, { params });
+  });
+  const keep = useAction(async () => {
+    if (await confirmAction("keep")) await request(operationsEndpoints.keepPayment, { params });
+  });
+  return (
+    <FormScope form={form}>
+      <TextField
+        name="variableSymbol"
+        label={t("payment.target")}
+        hint={t(payment.suggestedSymbol ? "payment.suggestedHint" : "payment.targetHint")}
+        keyboard="digits"
+      />
+      <SubmitButton label={t("payment.assign")} />
+      {payment.counterpartyIban && (
+        <Button
+          needsNetwork
+          variant="soft"
+          icon="undo"
+          label={t("payment.refund")}
+          busy={refund.busy}
+          onPress={refund.run}
+        />
+      )}
+      {payment.reason === "unknownSymbol" && (
+        <Button
+          needsNetwork
+          variant="soft"
+          icon="business"
+          label={t("payment.keep")}
+          busy={keep.busy}
+          onPress={keep.run}
+        />
+      )}
+    </FormScope>
+  );
+}
+
+function PaymentStatus({ kind, isReversed, reason }: UnmatchedPayment): ReactNode {
+  const t = useOperationsText();
+  if (isReversed) return <Notice tone="muted" text={t("payment.outcomes.reversed")} />;
+  if (kind === "deposit" || kind === "refunded" || kind === "operator")
+    return <Notice tone="success" text={t(`payment.outcomes.${kind}`)} />;
+  return <Notice tone="warning" title={t(`payment.reasons.${reason}`)} />;
+}
+
+export function PaymentPanel({ item, held }: WorkPanelProps): ReactNode {
+  const t = useOperationsText();
+  const format = useFormat();
+  const missingText = t("payment.missing");
+  return (
+    <Loaded query={useQuery(apiQuery(operationsEndpoints.getPayment, { params: { id: item.id } }))}>
+      {(payment) => (
+        <>
+          <PaymentStatus {...payment} />
+          <ListCard>
+            <Fact label={t("payment.received")} value={format.day(payment.bookedOn)} />
+            <Fact label={t("payment.payer")} value={payment.counterpartyName ?? missingText} />
+            <Fact
+              label={t("payment.account")}
+              value={payment.counterpartyIban ? formatAccountNumber(payment.counterpartyIban) : missingText}
+            />
+            <Fact label={t("payment.symbol")} value={payment.variableSymbol ?? missingText} />
+          </ListCard>
+          {held && <PaymentActions itemId={item.id} payment={payment} />}
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,2 @@
+export { PayoutAccountRow, PayoutHoldNotice } from "./payout-account-row";
+export { openRunQuery, payoutAccountQuery, runPreviewQuery } from "./queries";

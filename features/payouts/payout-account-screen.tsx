@@ -1,0 +1,65 @@
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { FormScreen, TextField, useForm } from "@/components/forms";
+import { Figure, Hero, Illustration, Intro, Loaded, Notice, Section, Text } from "@/components/ui";
+import { ConfirmEmailNotice, ReauthenticationFields } from "@/features/accounts";
+import { request } from "@/lib/api/request";
+import { goBack } from "@/lib/go-back";
+import { toast } from "@/lib/toast";
+import { type PayoutAccount, payoutEndpoints } from "@/shared/payouts";
+import { PAYOUT_HOLD_HOURS } from "@/shared/payouts/payout-account";
+import { PayoutHoldNotice } from "./payout-account-row";
+import { payoutAccountQuery } from "./queries";
+import { useText } from "./text";
+
+function CurrentAccount({ account }: { account: PayoutAccount | null }): ReactNode {
+  const t = useText();
+  if (!account) {
+    return (
+      <>
+        <Illustration icon="account-balance" />
+        <Intro title={t("account.addTitle")} text={t("account.addText")} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Hero>
+        <Text variant="detail" color="on-hero">
+          {t("account.current")}
+        </Text>
+        <Figure color="on-hero" value={account.maskedNumber} />
+        <Text variant="detail" color="on-hero">
+          {t("account.purpose")}
+        </Text>
+      </Hero>
+      <PayoutHoldNotice />
+      <Section title={t("account.replace")}>
+        <Notice icon="shield" text={t("account.holdWarning", { hours: PAYOUT_HOLD_HOURS })} />
+      </Section>
+    </>
+  );
+}
+
+export function PayoutAccountScreen(): ReactNode {
+  const t = useText();
+  const form = useForm({
+    schema: payoutEndpoints.setAccount.body,
+    initialValues: { iban: "", password: "", code: "" },
+    async onSubmit(body) {
+      await request(payoutEndpoints.setAccount, { body });
+      toast(t("account.saved"));
+      goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title={t("account.title")} submitLabel={t("account.submit")}>
+      <Loaded query={useQuery(payoutAccountQuery)}>
+        {(account) => <CurrentAccount account={account} />}
+      </Loaded>
+      <ConfirmEmailNotice />
+      <TextField name="iban" label={t("account.field")} hint={t("account.hint")} keyboard="capitals" />
+      <ReauthenticationFields />
+    </FormScreen>
+  );
+}
