@@ -63,7 +63,7 @@ export const flatAsInvestment: LessonSource = {
         en: "The tenant will pay the mortgage and I will get the flat for nothing.",
       },
       text: {
-        cs: "ČNB bankám doporučuje půjčit na investiční byt nejvýše {@buyToLetLtvPercent} jeho hodnoty. Novotní by tedy dali {ownFundsCzk} ze svého a půjčili si {loanCzk}. Při sazbě {@mortgageRatePercent} je první rok jen úroky vyjdou skoro na {interestCzk}, zatímco z nájmu zbude {netIncomeCzk}. Rozdíl i celé splácení dluhu půjdou z jejich výplat. Splátkami si sice budují majetek, ale platí ho oni, ne nájemník. Ve skutečnosti tak sázejí na to, že nájmy a ceny dál porostou.",
+        cs: "ČNB bankám doporučuje půjčit na investiční byt nejvýše {@buyToLetLtvPercent} jeho hodnoty. Novotní by tedy dali {ownFundsCzk} ze svého a půjčili si {loanCzk}. Při sazbě {@mortgageRatePercent} zaplatí první rok jen na úrocích skoro {interestCzk}, zatímco z nájmu zbude {netIncomeCzk}. Rozdíl i celé splácení dluhu půjdou z jejich výplat. Splátkami si sice budují majetek, ale platí ho oni, ne nájemník. Ve skutečnosti tak sázejí na to, že nájmy a ceny dál porostou.",
         en: "The Czech National Bank advises banks to lend no more than {@buyToLetLtvPercent} of a buy-to-let flat’s value. So the Novotnýs would put in {ownFundsCzk} and borrow {loanCzk}. At {@mortgageRatePercent}, the first year’s interest alone is almost {interestCzk}, while the rent leaves {netIncomeCzk}. The gap, and all repayment of the debt, will come from their salaries. The repayments do build their wealth, but it is they who pay, not the tenant. What they are really betting on is that rents and prices keep rising.",
       },
     },

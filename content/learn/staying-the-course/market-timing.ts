@@ -134,7 +134,7 @@ export const marketTiming: LessonSource = {
         en: "Times are too uncertain. I will start when things calm down.",
       },
       text: {
-        cs: "Klidná doba se pozná až zpětně a ceny tou dobou bývají dávno nahoře. Pokud vás představa propadu ochromuje, nejspíš plánujete víc akcií, než snesete. Změňte poměr, ne datum. A jestli už v hotovosti čekáte, nehledejte ideální den návratu. Rozdělte částku do několika měsíců a termíny si zapište do kalendáře.",
+        cs: "Klidná doba se pozná až zpětně a ceny už pak bývají dávno nahoře. Pokud vás představa propadu ochromuje, nejspíš plánujete víc akcií, než snesete. Změňte poměr, ne datum. A jestli už v hotovosti čekáte, nehledejte ideální den návratu. Rozdělte částku do několika měsíců a termíny si zapište do kalendáře.",
         en: "Calm is recognised only afterwards, and by then prices have usually long since risen. If the thought of a crash paralyses you, you are probably planning more shares than you can stand. Change the mix, not the date. And if you are already waiting in cash, do not hunt for the perfect day to return. Split the amount over a few months and put the dates in your calendar.",
       },
     },

@@ -204,8 +204,8 @@ export const assetMix: LessonSource = {
       id: "equity-ceiling",
       kind: "choice",
       prompt: {
-        cs: "Alena snese pokles nejvýše o pětinu. Jaký strop pro akcie jí vyjde ze zkoušky na ubrousku?",
-        en: "Alena can take a fall of one fifth at most. What ceiling for shares does the envelope test give her?",
+        cs: "Alena snese pokles nejvýše o pětinu. Kolik nejvýš smí mít v akciích, když mohou spadnout na polovinu a zbytek se nepohne?",
+        en: "Alena can take a fall of one fifth at most. What is the most that she can hold in shares, if they may halve while the rest stands still?",
       },
       options: [
         {
