@@ -12,7 +12,8 @@ function Glossary({ terms }: { terms: Term[] }): ReactNode {
   const t = useText();
   const commonText = useCommonText();
   const [query, setQuery] = useState("");
-  const visibleTerms = query.trim() ? searchCourse(buildSearchIndex([], terms), query).terms : terms;
+  const index = buildSearchIndex([], terms);
+  const visibleTerms = query.trim() ? searchCourse(index, query).terms : terms;
   return (
     <Screen title={t("glossary.title")} scrolls={false}>
       <View className="px-4 pb-3">

@@ -115,6 +115,7 @@ export function buildPlanDocument(
   const selectText = (cs: string, en: string): string => ({ cs, en })[language];
   const { horizonYears, equityPercent, reserveMonths } = answers;
   const { paidInCzk, weak, good, drawdownPercent } = calculatePlanOutlook(answers, reference.history);
+  const firstYear = reference.history[0]?.year;
   const savedOn = pragueDay(new Date(updatedAt));
   const yearUnit = selectText(
     czechPlural(horizonYears, "rok", "roky", "let"),
@@ -156,7 +157,10 @@ export function buildPlanDocument(
           [selectText("Celkem vložím", "Paid in"), money(paidInCzk)],
           [selectText("Při slabém vývoji", "If markets are weak"), money(weak.valueCzk)],
           [selectText("Při dobrém vývoji", "If markets are good"), money(good.valueCzk)],
-          [selectText("Nejhorší minulý propad", "Worst past fall"), percent(-drawdownPercent)],
+          [
+            selectText(`Nejhorší propad od roku ${firstYear}`, `Worst fall since ${firstYear}`),
+            percent(-drawdownPercent),
+          ],
           [
             selectText(`Z každých ${money(100_000)}`, `On each ${money(100_000)}`),
             money(-percentOf(100_000, drawdownPercent)),

@@ -2,10 +2,12 @@ import { fold } from "@/shared/core/language";
 import type { Lesson, Term } from "./lesson";
 import { getLessonBody } from "./lesson-body";
 
+const MIN_STEMMED_LENGTH = 5;
+
 interface IndexEntry<Item> {
   item: Item;
-  foldedTitle: string;
-  foldedText: string;
+  titleWords: string[];
+  allWords: string[];
 }
 
 export interface SearchIndex {
@@ -13,8 +15,21 @@ export interface SearchIndex {
   terms: IndexEntry<Term>[];
 }
 
+function splitWords(text: string): string[] {
+  return fold(text).match(/[a-z0-9]+/g) ?? [];
+}
+
+/** Drops a final vowel or "s", so that "dluhopisy" and "bonds" also match the singular. */
+function stemWord(word: string): string {
+  return word.length >= MIN_STEMMED_LENGTH ? word.replace(/[aeiouys]$/, "") : word;
+}
+
+function countMatches(words: string[], prefix: string): number {
+  return words.filter((word) => word.startsWith(prefix)).length;
+}
+
 function createEntry<Item>(item: Item, title: string, text: string): IndexEntry<Item> {
-  return { item, foldedTitle: fold(title), foldedText: fold(`${title} ${text}`) };
+  return { item, titleWords: splitWords(title), allWords: splitWords(`${title} ${text}`) };
 }
 
 export function buildSearchIndex(lessons: Lesson[], terms: Term[]): SearchIndex {
@@ -26,25 +41,26 @@ export function buildSearchIndex(lessons: Lesson[], terms: Term[]): SearchIndex 
   };
 }
 
-/** Returns the items that contain all `words`: title matches first, then by the number of occurrences. */
-function findMatches<Item>(entries: IndexEntry<Item>[], words: string[]): Item[] {
+/** Returns the items that match all `prefixes`: title matches first, then by the number of occurrences. */
+function findMatches<Item>(entries: IndexEntry<Item>[], prefixes: string[]): Item[] {
   return entries
-    .filter(({ foldedText }) => words.every((word) => foldedText.includes(word)))
-    .map(({ item, foldedTitle, foldedText }) => ({
+    .map(({ item, titleWords, allWords }) => ({
       item,
-      titleMatchCount: words.filter((word) => foldedTitle.includes(word)).length,
-      occurrenceCount: Math.min(...words.map((word) => foldedText.split(word).length - 1)),
+      titleCoverage:
+        prefixes.filter((prefix) => countMatches(titleWords, prefix) > 0).length / titleWords.length,
+      occurrenceCount: Math.min(...prefixes.map((prefix) => countMatches(allWords, prefix))),
     }))
+    .filter(({ occurrenceCount }) => occurrenceCount > 0)
     .sort(
       (left, right) =>
-        right.titleMatchCount - left.titleMatchCount || right.occurrenceCount - left.occurrenceCount,
+        right.titleCoverage - left.titleCoverage || right.occurrenceCount - left.occurrenceCount,
     )
     .map(({ item }) => item);
 }
 
-/** Ignores accents, case and word order. A blank `query` matches nothing. */
+/** Matches word prefixes and ignores accents, case and word order. A blank `query` matches nothing. */
 export function searchCourse(index: SearchIndex, query: string): { lessons: Lesson[]; terms: Term[] } {
-  const words = fold(query).match(/[a-z0-9]+/g);
-  if (!words) return { lessons: [], terms: [] };
-  return { lessons: findMatches(index.lessons, words), terms: findMatches(index.terms, words) };
+  const prefixes = splitWords(query).map(stemWord);
+  if (prefixes.length === 0) return { lessons: [], terms: [] };
+  return { lessons: findMatches(index.lessons, prefixes), terms: findMatches(index.terms, prefixes) };
 }

@@ -90,7 +90,15 @@ export function ScamExercise({ card }: { card: CardOfKind<"scam"> }): ReactNode 
         {lines.map(({ isMarked, isWarningSign, ...line }) => {
           const status = isMarked === isWarningSign ? "correct" : "incorrect";
           const verdict = t(`scam.${isWarningSign ? "warningSign" : "harmless"}.${status}`);
-          return <Feedback key={line.text} status={status} verdict={verdict} {...line} />;
+          const isHighlighted = isMarked || isWarningSign;
+          return (
+            <Feedback
+              key={line.text}
+              status={isHighlighted ? status : "neutral"}
+              verdict={verdict}
+              {...line}
+            />
+          );
         })}
       </View>
     );

@@ -23,3 +23,11 @@ test("a title match ranks above matches in the text", () => {
 test.each(["", "  ", ".*", "(["])("%j matches nothing", (query) => {
   expect(searchCourse(index, query)).toEqual({ lessons: [], terms: [] });
 });
+
+test("a plural finds the singular term", () => {
+  expect(searchCourse(index, "dluhopisy").terms[0].id).toBe("bond");
+});
+
+test("a query does not match inside a word", () => {
+  expect(searchCourse(index, "nehulak").lessons).toEqual([]);
+});
