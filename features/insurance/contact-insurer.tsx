@@ -40,7 +40,7 @@ function ContactSheet({
   providerEmail,
   contractNumber,
   onClose,
-}: InsurerContact & { onClose: () => void }): ReactNode {
+}: InsurerContact & { topics: readonly ContactTopic[]; onClose: () => void }): ReactNode {
   const t = useText();
   const user = useQuery(meQuery).data;
   const [unsentDraft, setUnsentDraft] = useState<Draft>();
@@ -60,7 +60,7 @@ function ContactSheet({
           <Text color="muted">{t("contact.text")}</Text>
           {!providerEmail && <Notice text={t("contact.noAddress")} />}
           <ListCard>
-            {CONTACT_TOPICS.map((topic) => (
+            {topics.map((topic) => (
               <Row
                 key={topic}
                 icon={TOPIC_ICONS[topic]}
@@ -75,13 +75,24 @@ function ContactSheet({
   );
 }
 
-export function ContactInsurerButton(contact: InsurerContact): ReactNode {
+interface ContactInsurerButtonProps extends InsurerContact {
+  /** Set for a provider that is not an insurer, which also omits the claim topic. */
+  label?: string;
+}
+
+export function ContactInsurerButton({ label, ...contact }: ContactInsurerButtonProps): ReactNode {
   const t = useText();
   const [isOpen, setOpen] = useState(false);
+  const topics = label ? CONTACT_TOPICS.filter((topic) => topic !== "claim") : CONTACT_TOPICS;
   return (
     <>
-      <Button variant="soft" icon="mail-outline" label={t("contact.title")} onPress={() => setOpen(true)} />
-      {isOpen && <ContactSheet {...contact} onClose={() => setOpen(false)} />}
+      <Button
+        variant="soft"
+        icon="mail-outline"
+        label={label ?? t("contact.title")}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <ContactSheet {...contact} topics={topics} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -6,3 +6,4 @@ export { PolicyRow } from "./policy-row";
 export { insuranceWork } from "./policy-work";
 export { policiesQuery } from "./queries";
 export { QuoteWizard } from "./quote-wizard";
+export { useAssetOptions } from "./use-asset-options";

@@ -12,7 +12,7 @@ import { describeHolder, formatPolicyTitle, formatRowsAsText, omitEmptyValues } 
 function formatPolicyReference(policy: PolicyRow): string {
   return formatRowsAsText([
     ...omitEmptyValues([
-      ["Pojištění", `${formatPolicyTitle(policy).cs} ${policy.plan}`],
+      ["Produkt", `${formatPolicyTitle(policy).cs} ${policy.plan}`],
       ["Číslo smlouvy", policy.contractNumber],
       ["Naše značka", policy.id],
     ]),
