@@ -17,10 +17,8 @@ const NOTICE = {
 } as const;
 const REMINDER = { ...NOTICE, title: "Time to compare rates", showOn: "2099-03-01" };
 
-beforeEach(async () => {
-  notificationCenter.reset();
-  await AsyncStorage.clear();
-});
+// The record of the permission request outlives a sign-out.
+beforeEach(() => AsyncStorage.clear());
 
 async function waitForInboxPoll() {
   await act(() => jest.advanceTimersByTimeAsync(20_000));

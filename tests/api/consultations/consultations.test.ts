@@ -157,6 +157,16 @@ describe("reply mail", () => {
     await Promise.all(jobs.map(({ payload }) => mailUnreadReplyJob.run(server.services, payload)));
   }
 
+  test("the job runner mails an unread reply after the delay", async () => {
+    const { sendReply } = await createClaimedConsultation(server, client, adviser);
+    await sendReply("Five years.");
+    await server.sql(
+      "select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())",
+    );
+    const mail = await server.mailbox.take(client.user.email);
+    expect(mail).toMatchObject({ subject: REPLY_TITLE, text: expect.not.stringContaining("Five years.") });
+  });
+
   test("consecutive unread replies are mailed once, also when the jobs run twice", async () => {
     const { sendReply } = await createClaimedConsultation(server, client, adviser);
     await sendReply("Five years.");
