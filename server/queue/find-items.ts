@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, type SQL, sql } from "drizzle-orm";
+import { and, asc, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { users } from "@/drizzle/schema/accounts";
 import { workItems } from "@/drizzle/schema/queue";
@@ -45,38 +45,12 @@ async function findItems(
   filter: SQL | undefined,
   order: SQL[] = [],
 ): Promise<WorkItem[]> {
-  const {
-    id,
-    kind,
-    recordId,
-    title,
-    dueOn,
-    status,
-    adviserId,
-    parkedUntil,
-    hasUpdate,
-    finishedAt,
-    createdAt,
-  } = workItems;
+  const { position, clientId, phone, ...columns } = getTableColumns(workItems);
   const rows = await db
-    .select({
-      id,
-      kind,
-      recordId,
-      title,
-      dueOn,
-      status,
-      adviserId,
-      parkedUntil,
-      hasUpdate,
-      finishedAt,
-      createdAt,
-      clientName,
-      adviserName: advisers.fullName,
-    })
+    .select({ ...columns, clientName, adviserName: advisers.fullName })
     .from(workItems)
     .leftJoin(clients, eq(clients.id, workItems.clientId))
-    .leftJoin(advisers, eq(advisers.id, adviserId))
+    .leftJoin(advisers, eq(advisers.id, workItems.adviserId))
     .where(filter)
     .orderBy(...order)
     .limit(PAGE_SIZE + 1);
