@@ -1,7 +1,7 @@
 import type { CaseFacts } from "@/shared/negotiation/facts";
 import type { QuestionEntry } from "@/shared/negotiation/plan-content";
 import type { PhraseVariants } from "@/shared/negotiation/tips";
-import { isExistingLoan, isMidFixation, isNegotiating, isNewLoan, isRefixing } from "./conditions";
+import { isMidFixation, isNegotiating, isNewLoan, isRefixing } from "./conditions";
 
 const OPENINGS = {
   new: {

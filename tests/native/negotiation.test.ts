@@ -111,3 +111,10 @@ test("a tip saved offline reaches the server after reconnecting", async () => {
     { kind: "saved", itemId: "never-bluff" },
   ]);
 });
+
+test("the next tip follows the case's ranking and keeps its figures", async () => {
+  await openPlan();
+  await tap(/Put a rival offer on the table/);
+  await tap("Next tip");
+  await sees(/My fixation ends on 7\sJune 2027/);
+});
