@@ -39,6 +39,7 @@ function ContactSheet({
   provider,
   providerEmail,
   contractNumber,
+  topics,
   onClose,
 }: InsurerContact & { topics: readonly ContactTopic[]; onClose: () => void }): ReactNode {
   const t = useText();

@@ -1,4 +1,3 @@
-export { PagedItems } from "@/components/ui/paged-items";
 export { ContactInsurerButton } from "./contact-insurer";
 export { CATEGORY_ICONS } from "./icons";
 export { OfferCard } from "./offer-card";

@@ -18,17 +18,21 @@ function selectKeyLimits({ category, checks, limits }: Offer): LimitKey[] {
   return [...new Set(keys)].slice(0, KEY_LIMIT_COUNT);
 }
 
-/** Equal column widths keep the limits aligned from one card to the next. */
+/** A common minimum width aligns the columns from one card to the next, and large text wraps. */
 function KeyLimits({ offer }: { offer: Offer }): ReactNode {
   const language = useLanguage();
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-row flex-wrap gap-2">
       {selectKeyLimits(offer).map((key) => (
-        <View key={key} className="flex-1 justify-between gap-0.5">
+        <View key={key} className="min-w-[31%] max-w-full gap-0.5">
           <Text variant="caption" color="muted">
             {LIMIT_LABELS[key][language]}
           </Text>
-          <Text variant="detail" strong color={offer.limits[key] ? "foreground" : "muted"}>
+          <Text
+            strong
+            color={offer.limits[key] ? "foreground" : "muted"}
+            className="text-[13px] leading-[19px]"
+          >
             {formatLimit(key, offer.limits[key], language)}
           </Text>
         </View>

@@ -56,7 +56,7 @@ export const deductibleSchema = z.strictObject({
   percent: z.number().min(0).max(100).default(0),
   minCzk: z.int().min(0).max(1_000_000).default(0),
 });
-export type Deductible = z.infer<typeof deductibleSchema>;
+type Deductible = z.infer<typeof deductibleSchema>;
 
 export const deductiblesSchema = z.partialRecord(limitKeySchema, deductibleSchema);
 export type Deductibles = z.infer<typeof deductiblesSchema>;

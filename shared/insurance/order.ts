@@ -40,7 +40,7 @@ export const CONSENT_TEXTS: Record<ConsentKind, { version: number; title: Wordin
   },
 };
 
-export const holderSchema = z.object({ fullName, birthDate: day, phone, address: addressSchema });
+const holderSchema = z.object({ fullName, birthDate: day, phone, address: addressSchema });
 export type Holder = z.infer<typeof holderSchema>;
 
 export const orderSchema = z.object({

@@ -13,7 +13,7 @@ export type PriceStep = { amountCzk: number } & (
   { type: "cover"; key: LimitKey } | { type: "factor"; input: string } | { type: "minimum" }
 );
 
-export interface Rating {
+interface Rating {
   premium: number;
   limits: Limits;
   steps: PriceStep[];

@@ -200,3 +200,11 @@ test("edited answers replace the offer list", async ({ app, server }) => {
 
   await expect(app.text("Pets: not covered, and you need it.")).toBeVisible();
 });
+
+test("the advice record opens before ordering", async ({ app, server }) => {
+  const client = await server.client();
+  await app.openAs(client, `/offers/${(await createReferenceOffer(client)).id}/confirm`);
+  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(/^Advice record/)]);
+
+  expect(download.suggestedFilename()).toBe("advice-record.pdf");
+});

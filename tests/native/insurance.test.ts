@@ -1,8 +1,9 @@
 import { expect, jest, test } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
-import { createSampleRequest } from "@/dev/insurance/samples";
+import { ALL_CONSENTS, createSampleRequest } from "@/dev/insurance/samples";
 import { insuranceEndpoints } from "@/shared/insurance";
+import { queueEndpoints } from "@/shared/queue";
 import { addPolicy } from "@/tests/fake-api/subjects/insurance";
 import { START_DATE } from "@/tests/support/insurance";
 import { api, choose, doesNotSee, fill, newClient, openAs, sees, tap, tick } from "./app";
@@ -27,13 +28,24 @@ function createLiabilityQuote() {
   return { user, quote };
 }
 
-/** Opens the sample offer of 2,400 CZK with 10 % cashback. */
-async function openReferenceOffer() {
+/** The sample offer of 2,400 CZK with 10 % cashback. */
+function createReferenceOffer() {
   const { user, quote } = createLiabilityQuote();
   const offer = quote.offers.find(
     ({ yearlyPremium, cashbackPct }) => yearlyPremium === 2400 && cashbackPct === 10,
   );
+  return { user, offer };
+}
+
+async function openReferenceOffer() {
+  const { user, offer } = createReferenceOffer();
   await openAs(user, `/offers/${offer.id}`);
+}
+
+function orderReferenceOffer() {
+  const { user, offer } = createReferenceOffer();
+  const body = { offerId: offer.id, holder: user, consents: ALL_CONSENTS };
+  return { user, policy: api.call(user, insuranceEndpoints.orderPolicy, { body }) };
 }
 
 async function reportClaim(hasMailApp: boolean) {
@@ -109,6 +121,31 @@ test("offers that fit can be sorted by price after cashback", async () => {
 
   // 1,450 less 10 % overtakes 1,412 less 7.5 %.
   expect(readNumbers(/^([\d,]+)\sCZK after cashback$/)).toEqual([1305, 1306, 1593, 2160]);
+});
+
+test("cancelling an order first says that its cashback is lost", async () => {
+  const { user, policy } = orderReferenceOffer();
+  await openAs(user, `/policies/${policy.id}`);
+  await tap("Cancel the order");
+  await sees(/You will lose the cashback of 240\sCZK/);
+
+  await tap("Cancel the order");
+  await sees("You cancelled this policy");
+});
+
+test("an adviser rejects an application with a reason", async () => {
+  const { user } = orderReferenceOffer();
+  const adviser = newClient({}, { role: "adviser" });
+  const [item] = api.call(adviser, queueEndpoints.list).items;
+  await openAs(adviser, `/staff/item/${item.id}`);
+  await tap("Claim");
+  await tap("Reject");
+  await fill({ Reason: "Too many earlier claims" });
+  await tap("Reject and tell the client");
+
+  expect(api.call(user, insuranceEndpoints.listPolicies).items).toMatchObject([
+    { status: "rejected", statusReason: "Too many earlier claims" },
+  ]);
 });
 
 test("a policy recorded as held elsewhere removes the warning from Home", async () => {
