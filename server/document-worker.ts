@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { extractFields } from "./contracts/reading/extract-fields";
 import { documentTasks } from "./core/documents/tasks";
 import type { TaskMessage } from "./core/documents/types";
 
@@ -8,7 +9,9 @@ import type { TaskMessage } from "./core/documents/types";
 sharp.concurrency(1);
 sharp.cache(false);
 
-process.on("message", async ({ task, file, pageIndex = 0 }: TaskMessage) => {
-  process.send?.(await documentTasks[task](file, pageIndex));
+const tasks = { ...documentTasks, extractFields };
+
+process.on("message", async ({ task, args }: TaskMessage) => {
+  process.send?.(await Reflect.apply(tasks[task], undefined, args));
 });
 process.on("disconnect", () => process.exit());

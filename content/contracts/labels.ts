@@ -33,21 +33,24 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
     "other",
     /(posledni|mimoradn\w+|minimalni|predcasn\w+|zaverecn\w+) (\w+ )?(splat|pojistne|vklad|prispev).*/,
   ],
-  ["other", /(statni\w* prispev|danov\w+ (odpocet|ulev)|pokut|proviz|priklad|puvodni smlouv|dosavadni).*/],
+  [
+    "other",
+    /(statni\w* prispev|danov\w+ (odpocet|ulev)|pokut|proviz|priklad|zakonn\w+ (minim|limit)|minimalni limit|puvodni smlouv|dosavadni).*/,
+  ],
   [
     "other",
     /poplat(ek|ku)\b.*|prijem|zustatek|(hodnota|cena) (vozidla|nemovitosti|zajezdu|zastavy|bytu|domu)|(kupni|porizovaci) cen|odkupn|pojistna hodnota/,
   ],
-  ["employerContribution", /zamestnavatel.*/],
+  ["employerContribution", /(?<!bez prispevku )zamestnavatel.*/],
   ["contribution", /prispev\w+|prispivat|ulozk\w+|pravideln\w+ (\w+ )?(investic|vklad)|sporit/],
   ["deductible", /spoluucast\w*( (z|u|pro|na|k) .*)?/],
   [
     "discount",
-    /(?<!po |pred |bez |vcetne |se |(?:odecteni|uplatneni|zapocteni|vsech) )\b(slev[ayu]|bonus|prirazk[au])\b( (z|na|za) [^,]*)?/,
+    /(?<!po |pred |bez |vcetne |se |(?:odecteni|uplatneni|zapocteni|vsech) )\b(slev[ayu]|bonus|prirazk[au])\b( (z|na|za) [^,]*)?|slev\w+ (ve vysi|o)$/,
   ],
   [
     "loanAmount",
-    /(vyse|vysi|castka|objem|limit) (\w+ )?(uveru|pujcky|hypoteky)|(uver|pujck[au]|hypotek[au]|prostredky)\b.{0,60} (ve|do) (celkove )?vys[ie]|jistin[au]|(pujcujeme|pujcime|pujcujete|pujcena castka)|uverovy (ramec|limit)/,
+    /(vyse|vysi|castka|objem|limit) (\w+ )?(uveru|pujcky|hypoteky)|(uver|pujck[au]|hypotek[au]|prostredky)\b((?!spla[tc]).){0,60} (ve|do) (celkove )?vys[ie]|jistin[au]|(pujcujeme|pujcime|pujcujete|pujcena castka)|uverovy (ramec|limit)/,
   ],
   [
     "sum",
@@ -59,7 +62,7 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
   ],
   [
     "payment",
-    /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite|budete (platit|splacet)|splacite|\bstoji\b/,
+    /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite?\b|splacet|splacite|\bstoji\b/,
   ],
   ["total", /celkem|soucet|po sleve|po slevach|\bcena\b/, WEAK],
   ["loanAmount", /^(\w+ )?(uver|pujcka|hypoteka):?$/, WEAK],
@@ -74,6 +77,15 @@ export const PREMIUM_QUALIFIERS = {
   perInsurancePeriod: /za (pojistne |poj\. )?obdobi/,
 };
 
+/** An adjective directly before the name of a payment, as in "mesicni splatka". */
+export const PAYMENT_ADJECTIVE =
+  /\w+ni(ch|ho|mi?)?\)? (anuitni\w* |bezne\w* |celkove )?(pojistne\b(?! obdobi)|splat|platb|prispev)/g;
+
+/** Phrases whose frequency word does not describe the amount after them. */
+export const SCHEDULE_PHRASE = /pri .{0,30}(platbe|placeni)|obdobi (je|cini) \w+( rok| mesic\w*)?/g;
+
+export const LOAN_INSTALMENT_LABEL = /splat|splac|anuit|mesicn/;
+
 export type CoverRole = LimitField | "other";
 
 export const COVER_TERMS: Term<CoverRole>[] = [
@@ -83,7 +95,7 @@ export const COVER_TERMS: Term<CoverRole>[] = [
   ],
   [
     "other",
-    /asisten|storno|pravni (ochran|pomoc)|uraz|garaz|odtah|nahradni voz|neschopnost|hospitaliz|stavebni soucasti|elektronik|jizdni kol|povod(en|ne)|vandal|prepeti|zivel|odcizeni|\bstret/,
+    /asisten|storno|pravni (ochran|pomoc)|uraz|garaz|odtah|nahradni voz|neschopnost|hospitaliz|stavebni soucasti|elektronik|jizdni kol|vandal|prepeti|zivel|odcizeni|\bstret/,
     WEAK,
   ],
   ["liability", /odpovednost.{0,60}|povinne\w* ruceni/],
@@ -100,18 +112,21 @@ export const COVER_TERMS: Term<CoverRole>[] = [
   ["disability", /invalidit/],
   ["illness", /(vazn|kritick)\w+ (onemocneni|nemoc|chorob)/],
   ["injury", /trval\w+ nasledk/],
+  ["flood", /povod(en|ne)/, WEAK],
   ["glass", /\bskel\b|\bskl[ao]\b/],
 ];
 
 export const NOT_COVERED =
   /nesjednan\w*|nesjednava\w*|neni sjednan\w*|nepojisten\w*|neni pojisten\w*|nezvolen\w*|^ne$/g;
 
+export const NO_DEDUCTIBLE = /bez spoluucasti/g;
+
 export type DateRole = "start" | "end" | "renewal" | "fixationEnd" | "signed" | "other";
 
 export const DATE_TERMS: Term<DateRole>[] = [
   [
     "other",
-    /(nahrazuj|\brusi\b|puvodni|predchozi|dosavadni|platnost (nabidky|navrhu)|nabidka (plati|je platna)|zelen\w+ kart).*/,
+    /(nahrazuj|\brusi\b|puvodni|predchozi|dosavadni|platnost (nabidky|navrhu)|nabidka (plati|je platna)|zelen\w+ kart|(ucinnost|pocatek)\w* (dodatku|zmeny))((?! a ).)*/,
   ],
   [
     "other",
@@ -124,7 +139,7 @@ export const DATE_TERMS: Term<DateRole>[] = [
   ["renewal", /vyroc\w+( \w+){0,3}|obnov\w+|prolong\w+|(dalsi|pristi)\w* pojistn\w+ (obdobi|rok).*/],
   [
     "start",
-    /(pocat(ek|ku|kem)|zacat(ek|ku|kem)|zacina|pocina\w*|vznik\w*|ucinnost\w*)\b|(plati|platnost\w*|platna|ucinna|sjednava( se)?|pojisten\w*|kryti|chranime( vas)?|neurcitou) ode?( dne)?:?$|odjezd/,
+    /(pocat(ek|ku|kem)|zacat(ek|ku|kem)|zacina|pocina\w*|vznik\w*|ucinnost\w*)\b|(plati|platnost\w*|platna|ucinna|sjednava( se)?|pojisten\w*|kryti|chranime( vas)?|neurcitou) ode?( dne)?:?$|odjezd|\bod ?[/-] ?do:?$/,
   ],
   ["end", /\bkon(ec|ce|ci|cem)\b|(plati|platnost|pojisten\w*) do:?$|navrat/],
   ["signed", /sjednani|sjednan[oa] dne|uzavreni|uzavren[ao]|podpis\w*|podepsan\w*|\bve? .{2,30} dne:?$/],
@@ -133,7 +148,7 @@ export const DATE_TERMS: Term<DateRole>[] = [
     /naroz\w+|\bnar\.|splatn\w+.*|splatk\w+.*|uhrad\w+.*|zaplat\w+.*|registrac\w+|provozu:?$|vystaven\w+|tisk\w*|cerpani.*|vydan\w+/,
   ],
   ["start", /\bode?( dne)?:?$|(pojistna doba|doba pojisteni|doba trvani|termin|platnost)[a-z ]*:?$/, WEAK],
-  ["end", /\bdo:?$|^(-|az)$/, WEAK],
+  ["end", /\bdo:?$|^([/-]|az)$/, WEAK],
   ["other", /datum|:$/, WEAK],
 ];
 
@@ -142,10 +157,7 @@ export const NUMBER_TERMS: Term<"contractNumber" | "other">[] = [
     "other",
     /(nahra[zd]|\brus[ie]|zrus|puvodni|predchoz|dosavadni|\bstar[ea]\b|ramcov|skupinov|vinkul|zastavni|souvisejici).*/,
   ],
-  [
-    "other",
-    /(zprostredkovatel|makler|ziskatel|poradce|spoluprac|zastoupeni)\w*( smlouv\w+)?( c\.| cislo)?:?$/,
-  ],
+  ["other", /(zprostredkov|makler|ziskatel|poradce|spoluprac|zastoupeni)\w*( smlouv\w+)?( c\.| cislo)?:?$/],
   [
     "contractNumber",
     /(cislo|\bc\.) ?(navrhu ?\/? ?|nabidky |vasi |nove )?(pojistne |poj\. ?|uverove |penzijni )?(smlouvy|pojistky)( o [a-z ]+| dps| ?[(/][a-z /]+\)?| je)?[:. ]*$/,
@@ -180,7 +192,7 @@ export const PERCENT_TERMS: Term<"interestRate" | "deductible" | "discount" | "o
 ];
 
 export const FREQUENCY_TERMS: Term<"payment" | "period" | "other">[] = [
-  ["other", /(☐|□|\[ ?\]|kc|czk|,-|%) ?\/?$/],
+  ["other", /(☐|□|\[ ?\]|kc|czk|,-|%) ?\/?$|pocet (splatek|plateb)$/],
   ["payment", /(☒|☑|■|✓|✔|\[x\]|(?<!\d ?)\bx)$/, STRONG],
   ["period", /pojistn\w+ obdobi\w*.{0,25}$/],
   ["payment", /(frekvence|cetnost|interval|periodicita|perioda|jak casto).{0,30}$/, 4],
@@ -256,7 +268,7 @@ export const CATEGORY_KEYWORDS = {
     /(obcansk\w+|osobni) odpovednost|odpovednosti? (obcan|zamestnance)/,
     /(bezn|obcansk)\w+ zivot/,
     /vykonu povolani/,
-    /^pojisteni odpovednosti(?!.*(vozid|provoz))/,
+    /pojisteni odpovednosti(?!.*(vozid|provoz))/,
   ],
   travel: [
     /cestovni\w* pojist|na cesty/,
@@ -280,4 +292,4 @@ export const PROVIDER_LABEL =
 
 /** Words before an institution's name that show it to be a third party. */
 export const THIRD_PARTY_LABEL =
-  /(predchoz|puvodni|dosavadni|minul|nahra[zd]|\brusi|zprostredk|makler|poradce|spojeni|\buc(et|tu)\b|veden\w+ u|vinkul|prospech|zastavni|refinanc|splaceni|prevod|zdravotni|asisten).{0,70}$|\bu$/;
+  /(predchoz|puvodni|dosavadni|minul|nahra[zd]|\brusi|zprostredk|makler|poradce|spojeni|\buc(et|tu)\b|veden\w+ u|vinkul|prospech|zastavni|refinanc|splaceni|prevod|zdravotni|asisten)((?!\b(s|je) pojistitel).){0,70}$|\bu$/;

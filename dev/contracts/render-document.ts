@@ -32,9 +32,8 @@ const MARGIN = 48;
 const GUTTER = 26;
 const BRAND_COLOR = "#17456B";
 const packages = createRequire(resolve("package.json"));
-const REGULAR =
-  process.env.FONT_R ?? packages.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf");
-const BOLD = process.env.FONT_B ?? packages.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf");
+const REGULAR = packages.resolve("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf");
+const BOLD = packages.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf");
 
 function drawTable(
   pdf: PDFKit.PDFDocument,

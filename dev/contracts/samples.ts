@@ -17,7 +17,7 @@ export const SAMPLES = {
     fileName: "Pojištění bytu.pdf",
     seed: 1,
     createContract: (facts) => createHouseholdTable(facts, 3_000_000),
-    facts: { premium: 5880 },
+    facts: { premium: 4380 },
   },
   car: {
     fileName: "Pojištění auta.pdf",

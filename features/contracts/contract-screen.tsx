@@ -5,6 +5,7 @@ import { View } from "react-native";
 import {
   Button,
   Figure,
+  Illustration,
   ListCard,
   Monogram,
   Notice,
@@ -138,7 +139,9 @@ function ContractDetail({ contract }: { contract: Contract }): ReactNode {
           </View>
           {price && <Figure {...price} />}
         </View>
-      ) : null}
+      ) : (
+        <Illustration icon="document-scanner" tone={contract.failureCause ? "error" : "primary"} />
+      )}
       {needsConfirmation(contract) && (
         <Notice
           tone="warning"

@@ -30,7 +30,12 @@ export function FieldList({
         color={source?.isUncertain ? "warning" : undefined}
       />
     );
-    if (!source || !onOpenPage) return <View key={name}>{fact}</View>;
+    if (!source || !onOpenPage)
+      return (
+        <View key={name} className={onOpenPage && contract.pageCount > 0 ? "pr-[26px]" : undefined}>
+          {fact}
+        </View>
+      );
     return (
       <Tappable key={name} onPress={() => onOpenPage(source)} className="flex-row items-center gap-2">
         <View className="flex-1">{fact}</View>

@@ -5,7 +5,7 @@ import { classes } from "@/lib/classes";
 import type { PickedFile } from "@/lib/device/pick-file";
 import { useText } from "./text";
 
-const TILE = "h-[190px] w-[47%] items-center justify-center overflow-hidden rounded-card border";
+const TILE = "h-[230px] w-[47%] items-center justify-center overflow-hidden rounded-card border";
 
 interface FileTrayProps {
   files: PickedFile[];
@@ -27,13 +27,14 @@ export function FileTray({ files, isLocked, onAdd, onRemove }: FileTrayProps): R
                 aria-hidden
                 source={{ uri: file.uri }}
                 resizeMethod="resize"
+                resizeMode="contain"
                 style={{ width: "100%", height: "100%" }}
               />
             ) : (
               <Icon name="picture-as-pdf" size={48} color="primary" />
             )}
           </View>
-          <View className="flex-row items-center pl-3">
+          <View className="w-full flex-row items-center border-t border-border pl-3">
             <Text variant="caption" strong numberOfLines={2} className="flex-1">
               {file.name}
             </Text>

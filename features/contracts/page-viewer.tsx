@@ -11,7 +11,7 @@ const ZOOM_FACTOR = 2.2;
 const A4_ASPECT_RATIO = 210 / 297;
 const HIGHLIGHT_PADDING = 3;
 
-export type PageLocation = Pick<FieldSource, "page"> & Partial<Pick<FieldSource, "box">>;
+export type PageLocation = Pick<FieldSource, "page"> & Partial<FieldSource>;
 
 function Highlight({ box, pageWidth }: { box: FieldSource["box"]; pageWidth: number }): ReactNode {
   return (
@@ -67,6 +67,11 @@ export function PageViewer({
           onPress={() => setPage(page + 1)}
         />
       </View>
+      {location.quote && page === location.page ? (
+        <Text variant="detail" className="bg-warning-soft px-4 py-2.5">
+          {t("pages.quote", location)}
+        </Text>
+      ) : null}
       {query.data ? (
         <ScrollView horizontal tabIndex={0}>
           <Image

@@ -2,10 +2,22 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
-import { Button, Figure, Icon, LoadedScreen, Screen, Section, Text } from "@/components/ui";
+import { Bars } from "@/components/charts/bars";
+import {
+  Button,
+  Card,
+  Figure,
+  Icon,
+  Illustration,
+  LoadedScreen,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
 import { AdviserActions } from "@/features/consultations";
 import { OfferCard } from "@/features/insurance";
 import { useFormat } from "@/hooks/use-language";
+import { usePalette } from "@/hooks/use-palette";
 import { apiQuery } from "@/lib/api/queries";
 import { type Contract, contractEndpoints } from "@/shared/contracts";
 import { GOOD_CONTRACT_RULE, type InspectionReport } from "@/shared/contracts/report";
@@ -35,6 +47,11 @@ function Verdict({
       : t(isGood ? "report.good" : "report.notAssessed");
   return (
     <View className="gap-0.5">
+      {isGood && issueCount === 0 && (
+        <View className="pb-4">
+          <Illustration icon="verified" tone="success" />
+        </View>
+      )}
       <Text variant="detail" color="muted">
         {savingsPerYear > 0 ? t("report.saving", { name }) : name}
       </Text>
@@ -55,11 +72,39 @@ function Verdict({
   );
 }
 
-function BetterOffers({ report: { offers, notice } }: { report: InspectionReport }): ReactNode {
+function PriceBars({ premiumCzk, savingCzk }: { premiumCzk: number; savingCzk: number }): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const palette = usePalette();
+  const marketCzk = premiumCzk - savingCzk;
+  const bars = [
+    {
+      label: t("report.currentPrice"),
+      size: premiumCzk,
+      value: format.money(premiumCzk),
+      color: palette.muted,
+    },
+    { label: t("report.marketPrice"), size: marketCzk, value: format.money(marketCzk) },
+  ];
+  return (
+    <Card>
+      <Bars bars={bars} />
+    </Card>
+  );
+}
+
+/** An offer that only matches the present cover does not fit the client when an upgrade precedes it. */
+function BetterOffers({
+  premium,
+  report: { offers, notice, savingsPerYear },
+}: Pick<Contract, "premium"> & { report: InspectionReport }): ReactNode {
   const t = useText();
   if (offers.length === 0 || !notice) return null;
   return (
     <Section title={t("report.offers")}>
+      {premium !== null && savingsPerYear > 0 && (
+        <PriceBars premiumCzk={premium} savingCzk={savingsPerYear} />
+      )}
       {offers.map((offer, index) => (
         <Fragment key={offer.id}>
           {offer.role !== offers[index - 1]?.role && (
@@ -67,7 +112,7 @@ function BetterOffers({ report: { offers, notice } }: { report: InspectionReport
               {t(`report.roles.${offer.role}`)}
             </Text>
           )}
-          <OfferCard offer={offer} />
+          <OfferCard offer={{ ...offer, fits: offer.fits && offer.role === offers[0]?.role }} />
         </Fragment>
       ))}
       <Text variant="caption" color="muted">
@@ -98,7 +143,7 @@ function Report({ contract, report }: { contract: Contract; report: InspectionRe
       {report.findings.map((finding, index) => (
         <FindingCard key={index} finding={finding} onOpenPage={openPage} />
       ))}
-      <BetterOffers report={report} />
+      <BetterOffers premium={contract.premium} report={report} />
       <ComparisonPrompt contract={contract} />
       <NoticeDeadlineCard contract={contract} />
       <AdviserActions

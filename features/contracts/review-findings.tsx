@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { ChoiceField, NumberField, TextField, useForm } from "@/components/forms";
+import { FormSheet } from "@/components/forms/form-sheet";
 import { IconButton, Section, Text, TextButton } from "@/components/ui";
-import { FormSheet } from "@/features/insurance";
 import { useAction } from "@/hooks/use-action";
 import { useCommonText } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";

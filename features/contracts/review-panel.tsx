@@ -18,7 +18,7 @@ import { queueEndpoints } from "@/shared/queue";
 import { DetailsFields, getInitialValues } from "./details-fields";
 import { OriginalFiles } from "./documents";
 import { FieldList } from "./field-list";
-import { type PageLocation, PageViewer } from "./page-viewer";
+import { type PageLocation, PageViewer, usePageSheet } from "./page-viewer";
 import { ReviewFindings } from "./review-findings";
 import { useText } from "./text";
 
@@ -95,7 +95,9 @@ function ReviewContent({
   const [location, setLocation] = useState<PageLocation>({ page: 1 });
   const [isEditing, setEditing] = useState(false);
   const isSideBySide = isHeld && contract.pageCount > 0 && width >= SIDE_BY_SIDE_MIN_WIDTH;
-  const onOpenPage = isHeld ? setLocation : undefined;
+  const [openSheet, pageSheet] = usePageSheet(contract);
+  // The fields stand beside the page only in a wide window, and the findings further down.
+  const openSource = isSideBySide ? setLocation : openSheet;
 
   return (
     <View onLayout={onLayout} className={classes("gap-4", isSideBySide && "flex-row items-start")}>
@@ -108,13 +110,14 @@ function ReviewContent({
           <PageViewer key={JSON.stringify(location)} contract={contract} location={location} />
         )}
         {isHeld && <OriginalFiles contract={contract} />}
+        {pageSheet}
       </View>
       <View className={classes("gap-3.5", isSideBySide && "flex-1")}>
         {isHeld && isEditing ? (
           <CorrectionForm
             itemId={itemId}
             contract={contract}
-            onOpenPage={setLocation}
+            onOpenPage={openSource}
             onClose={() => setEditing(false)}
           />
         ) : (
@@ -127,9 +130,14 @@ function ReviewContent({
                 tone={contract.isConfirmed ? "success" : "warning"}
                 label={t(contract.isConfirmed ? "staff.confirmed" : "staff.notConfirmed")}
               />
-              <FieldList contract={contract} onOpenPage={onOpenPage} />
+              <FieldList contract={contract} onOpenPage={isHeld ? openSource : undefined} />
             </Section>
-            <ReviewFindings itemId={itemId} review={review} canEdit={isHeld} onOpenPage={onOpenPage} />
+            <ReviewFindings
+              itemId={itemId}
+              review={review}
+              canEdit={isHeld}
+              onOpenPage={isHeld ? openSheet : undefined}
+            />
             <OfferSummary report={report} />
             {isHeld && <PublishButton itemId={itemId} />}
           </>

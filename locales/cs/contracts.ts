@@ -12,7 +12,10 @@ export const contracts = {
     count_few: "{{count}} smlouvy",
     count_other: "{{count}} smluv",
     monthly: "Přibližně {{amount, money}} měsíčně",
-    deadline: { notice: "Nejbližší lhůta pro výpověď: {{day, day}}", fixation: "Fixace končí {{day, day}}" },
+    deadline: {
+      notice: "Výpověď lze podat do {{day, shortDay}}",
+      fixation: "Fixace končí {{day, shortDay}}",
+    },
     search: "Hledat název nebo číslo",
     all: "Vše",
     categories: {
@@ -58,7 +61,7 @@ export const contracts = {
     review: "U poradce",
     ready: "Zkontrolováno",
     failed: "Nejde přečíst",
-    unconfirmed: "Potvrďte údaje",
+    unconfirmed: "K potvrzení",
   },
   progress: {
     title: "Inspektor",
@@ -145,6 +148,7 @@ export const contracts = {
   pages: {
     page: "Strana {{page}}",
     position: "Strana {{page}} z {{pageCount}}",
+    quote: "„{{quote}}“",
     previous: "Předchozí strana",
     next: "Další strana",
     zoomIn: "Přiblížit",
@@ -170,6 +174,8 @@ export const contracts = {
     severities: { risk: "Riziko", warn: "Pozor", info: "Tip", good: "V pořádku" },
     seePage: "Zobrazit stranu {{page}}",
     offers: "Lepší nabídky",
+    currentPrice: "Dnes platíte",
+    marketPrice: "Stejné krytí jinde",
     roles: { upgrade: "S krytím, které potřebujete", cheaper: "Vaše dnešní krytí levněji" },
     offersNote:
       "Nové pojištění by začalo {{day, day}}, den po konci starého. Úspora srovnává stejné krytí a nezahrnuje cashback.",

@@ -21,7 +21,7 @@ import type { FinancialProfile } from "@/shared/health";
 import { type Offer, prefillAnswers, quoteRequestSchema } from "@/shared/insurance";
 import { priceCards } from "@/shared/mortgage";
 
-const MAX_CHEAPER_OFFERS = 2;
+const MAX_CHEAPER_OFFERS = 3;
 
 /** The term and fixation at which mortgage rates are compared. */
 const REFERENCE_MORTGAGE = {
@@ -139,7 +139,7 @@ export async function compareWithMarket(
     offers: [
       ...(upgrade ? [{ ...upgrade, role: "upgrade" as const }] : []),
       ...cheaperOffers
-        .slice(0, MAX_CHEAPER_OFFERS)
+        .slice(0, upgrade ? 1 : MAX_CHEAPER_OFFERS)
         .filter((offer) => !isUpgrade(offer))
         .map((offer) => ({ ...offer, role: "cheaper" as const })),
     ],

@@ -5,9 +5,9 @@ import { enqueue, type Job } from "@/server/core/jobs";
 import { inTransaction, type Scope, scopeOf, type Services } from "@/server/core/services";
 import { isBeingRead } from "@/shared/contracts/contract";
 import { mergeExtraction } from "@/shared/contracts/corrections";
-import type { Extraction } from "@/shared/contracts/field-source";
+import { countKeyFields, type Extraction } from "@/shared/contracts/field-source";
+import type { Word } from "@/shared/core/word";
 import { inspectContract } from "./inspect";
-import { countKeyFields, extractFields } from "./reading/extract-fields";
 import { lockContract, updateContract } from "./records";
 
 /** A step that has crashed or timed out this often is skipped, so that one file cannot block the queue. */
@@ -81,6 +81,19 @@ async function splitFile(
   });
 }
 
+function extractFields({ documentReader }: Services, pages: Word[][]): Promise<Extraction> {
+  return documentReader.extractFields(pages) as Promise<Extraction>;
+}
+
+/** An intact text layer is exact, so OCR replaces it only by finding more key fields. */
+async function isOcrBetter(services: Services, ocrWords: Word[], textLayerWords: Word[]): Promise<boolean> {
+  if (textLayerWords.length === 0) return true;
+  const gain =
+    countKeyFields(await extractFields(services, [ocrWords])) -
+    countKeyFields(await extractFields(services, [textLayerWords]));
+  return gain > 0 || (gain === 0 && textLayerWords.length < MIN_TEXT_LAYER_WORDS);
+}
+
 async function recognizePage(
   services: Services,
   { id, attemptCount }: ContractRow,
@@ -94,12 +107,7 @@ async function recognizePage(
           page.indexInFile,
         );
   const recognized = result && !result.failure ? result.value : undefined;
-  // An intact text layer is exact, so OCR replaces it only by finding more.
-  const isImproved =
-    recognized &&
-    (page.words.length === 0 ||
-      countKeyFields(extractFields([recognized.words])) > countKeyFields(extractFields([page.words])) ||
-      recognized.words.length > 3 * page.words.length);
+  const isImproved = recognized && (await isOcrBetter(services, recognized.words, page.words));
 
   await updateWhileReading(services, id, async (scope) => {
     await scope.db
@@ -155,7 +163,11 @@ export const readContractJob: Job<{ contractId: string }> = {
     const scannedPage = unrecognizedPages.find(({ words }) => words.length < MIN_TEXT_LAYER_WORDS);
     if (scannedPage) return recognizePage(services, contract, scannedPage);
 
-    const extraction = extractFields(pages.map(({ words }) => words));
+    const readablePages = contract.attemptCount > MAX_ATTEMPTS_PER_STEP ? [] : pages;
+    const extraction = await extractFields(
+      services,
+      readablePages.map(({ words }) => words),
+    );
     const fallbackPage = unrecognizedPages.find(({ pageNumber }) => pageNumber <= FALLBACK_OCR_PAGE_COUNT);
     if (fallbackPage && countKeyFields(extraction) < MIN_KEY_FIELD_COUNT)
       return recognizePage(services, contract, fallbackPage);

@@ -1,5 +1,5 @@
 import { addDays, type Day } from "@/shared/core/days";
-import { LIMIT_KEYS, type Offer } from "@/shared/insurance";
+import { LIMIT_KEYS, type Limits, type Offer } from "@/shared/insurance";
 import { getNoticeTerms } from "./deadlines";
 import { type ContractDetails, DEDUCTIBLE_COVERS, type FieldName, getLimits } from "./details";
 
@@ -51,7 +51,8 @@ export function hasEqualOrBetterCover(
   offer: Pick<Offer, "category" | "limits" | "deductibles">,
   details: ContractDetails,
 ): boolean {
-  const limits = getLimits(details);
+  // Most property contracts include flood cover, so an offer needs some unless the contract is known to lack it.
+  const limits: Limits = { flood: 1, ...getLimits(details) };
   const hasLimits = LIMIT_KEYS[offer.category].every((key) => (offer.limits[key] ?? 0) >= (limits[key] ?? 0));
   if (details.deductible === null && details.deductiblePercent === null) return hasLimits;
   const deductibles = DEDUCTIBLE_COVERS[offer.category].flatMap((key) =>

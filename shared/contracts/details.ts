@@ -25,7 +25,7 @@ export const PERIOD_MONTHS = [12, 6, 3, 1];
 /** The limits that a stored contract records, under the keys that policies and offers use. */
 export const CONTRACT_LIMITS = {
   car: ["liability", "collision", "glass"],
-  property: ["building", "contents", "liability"],
+  property: ["building", "contents", "flood", "liability"],
   liability: ["liability"],
   travel: ["medical", "liability", "luggage"],
   life: ["death", "disability", "illness", "injury"],
@@ -73,6 +73,7 @@ export const contractDetailsSchema = z.object({
   glass: limit,
   building: limit,
   contents: limit,
+  flood: limit,
   medical: limit,
   luggage: limit,
   death: limit,

@@ -18,3 +18,9 @@ export interface Extraction {
   details: Partial<ContractDetails>;
   sources: FieldSources;
 }
+
+/** How many of provider, number, start and main amount were found. */
+export function countKeyFields({ details }: Extraction): number {
+  const mainAmount = details.premium ?? details.loanAmount ?? details.contribution;
+  return [details.provider, details.contractNumber, details.startDate, mainAmount].filter(Boolean).length;
+}

@@ -18,7 +18,7 @@ export interface MarketPrice {
 export interface InspectionInput {
   details: ContractDetails;
   today: Day;
-  profile?: Pick<FinancialProfile, "age" | "debts" | "savings" | "monthlyIncome">;
+  profile?: Pick<FinancialProfile, "age" | "debts" | "monthlyIncome">;
   /** The insured home or car. */
   asset?: Pick<Asset, "id" | "kind" | "valueCzk">;
   /** The client's other active policies. */

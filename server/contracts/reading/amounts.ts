@@ -4,12 +4,16 @@ import {
   COVER_TERMS,
   type CoverRole,
   NORMAL,
+  PAYMENT_ADJECTIVE,
+  SCHEDULE_PHRASE,
 } from "@/content/contracts/labels";
 import type { DocumentLayout } from "./blocks";
 import type { Candidate } from "./candidates";
-import { getCellsAbove, getCellsToLeft } from "./layout";
+import { getCellsAbove, getCellsToLeft, getCellsToRight } from "./layout";
 import { findLabel, matchTerms, type Token } from "./tokens";
 import { findAmounts, parseFrequency } from "./values";
+
+const MAX_HEADER_LENGTH = 50;
 
 /** An amount with what its label says about it. */
 export interface Amount extends Token<number> {
@@ -30,11 +34,8 @@ export function findOwnCover({
   sentence,
 }: Token<unknown>): CoverRole | undefined {
   const purpose = /^(pro|na|za|u|pri|v pripade) [^,]*?(?= a |,|$)/.exec(suffix)?.[0] ?? "";
-  const header = rowLabels.length === 0 || matchTerms([columnLabel], AMOUNT_TERMS) ? columnLabel : "";
-  return matchTerms(
-    [purpose, prefix, ...rowLabels, sentence, /[a-z]:/.test(prefix) ? "" : header],
-    COVER_TERMS,
-  )?.role;
+  const header = /[a-z]:/.test(prefix) || columnLabel.length > MAX_HEADER_LENGTH ? "" : columnLabel;
+  return matchTerms([purpose, prefix, ...rowLabels, sentence, header], COVER_TERMS)?.role;
 }
 
 /** The cover that the nearest heading above the label of `token` names. */
@@ -47,19 +48,38 @@ export function findSectionCover({ cell, prefix }: Token<unknown>): CoverRole | 
   )?.role;
 }
 
+function findPeriodMonths({ suffix, leftLabel, cell }: Token<number>, label: string): number | undefined {
+  const unit = /^\(?(\/ ?\w+\.?|(za|kazd\w) \w+|\w+e\b)/.exec(suffix)?.[0];
+  const adjectives = label.match(PAYMENT_ADJECTIVE)?.reverse() ?? [];
+  const unitCell = leftLabel && !suffix ? getCellsToRight(cell)[0] : undefined;
+  return [
+    unit,
+    ...adjectives,
+    label.replace(SCHEDULE_PHRASE, ""),
+    unitCell?.words.length === 1 ? unitCell.key : "",
+  ]
+    .map((text = "") => parseFrequency(text))
+    .find((months) => months !== undefined);
+}
+
 function describeAmount(token: Token<number>): Amount {
   const { prefix, suffix, sentence, leftLabel, columnLabel, rowLabels } = token;
   const columnTerm = matchTerms([columnLabel], AMOUNT_TERMS);
+  // Where the columns name the covers, the row says what its amounts are.
+  const transposedLabels = matchTerms([columnLabel], COVER_TERMS) ? rowLabels : [];
   const nearestTerm =
     findLabel(token, AMOUNT_TERMS) ??
-    (prefix.includes(":") ? undefined : matchTerms([sentence, leftLabel], AMOUNT_TERMS));
+    (prefix.includes(":") ? undefined : matchTerms([sentence, leftLabel, ...transposedLabels], AMOUNT_TERMS));
   // A row that only says "total" takes its meaning from the column.
   const term = nearestTerm?.role === "total" && columnTerm?.role === "premium" ? columnTerm : nearestTerm;
   const label = term?.text === columnLabel ? `${rowLabels[0] ?? ""} ${columnLabel}` : (term?.text ?? "");
-  const unit = /^\(?(\/ ?\w+\.?|za \w+|\w+e\b)/.exec(suffix)?.[0] ?? "";
-  const periodMonths =
-    parseFrequency(unit) ?? parseFrequency((term?.text ?? "").replace(/pri \w+ (platbe|placeni)/, ""));
-  return { ...token, role: term?.role, label, cover: findOwnCover(token), periodMonths };
+  return {
+    ...token,
+    role: term?.role,
+    label,
+    cover: findOwnCover(token),
+    periodMonths: findPeriodMonths(token, term?.text ?? ""),
+  };
 }
 
 export function findLabelledAmounts(layout: DocumentLayout): Amount[] {

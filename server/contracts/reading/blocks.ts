@@ -18,7 +18,12 @@ export interface DocumentLayout {
 }
 
 function isShortValue(cell: Cell | undefined): boolean {
-  return cell !== undefined && cell.words.length < MIN_PROSE_WORDS && /^\d/.test(cell.text);
+  return (
+    cell !== undefined &&
+    cell.words.length < MIN_PROSE_WORDS &&
+    /^\d/.test(cell.text) &&
+    !/\. \p{Lu}\p{Ll}{2}/u.test(cell.text)
+  );
 }
 
 function isContinuation(previous: Cell, cell: Cell, isParagraph: boolean): boolean {

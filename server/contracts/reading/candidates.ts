@@ -10,6 +10,7 @@ const MIN_MARGIN = 0.25;
 const CERTAIN_MARGIN = 1.5;
 const CERTAIN_SCORE = 2;
 const REPEAT_BONUS = 0.3;
+const MAX_COUNTED_REPEATS = 3;
 
 export interface Candidate<Value> {
   value: Value;
@@ -23,31 +24,31 @@ export interface Selection<Value> {
   isUncertain: boolean;
 }
 
+/** Every digit of a number has to be legible, whereas a name or keyword is recognisable from its best word. */
 function getConfidence({ token }: Candidate<unknown>): number {
   const digitWords = token.words.filter(({ text }) => /\d/.test(text));
-  return Math.min(...(digitWords.length > 0 ? digitWords : token.words).map(({ confidence }) => confidence));
+  return digitWords.length > 0
+    ? Math.min(...digitWords.map(({ confidence }) => confidence))
+    : Math.max(...token.words.map(({ confidence }) => confidence));
 }
 
-/** Picks the best-supported value. Returns nothing when two different values are equally well supported. */
+/** Picks the best-supported value. Returns nothing if it is illegible or another value is equally well supported. */
 export function selectValue<Value>(candidates: Candidate<Value>[]): Selection<Value> | undefined {
-  const groups = new Map<Value, Candidate<Value> & { count: number }>();
-  const readable = candidates.filter(
-    (candidate) => candidate.score > 0 && getConfidence(candidate) >= MIN_CONFIDENCE,
-  );
-  for (const candidate of readable.sort((left, right) => right.score - left.score)) {
-    const group = groups.get(candidate.value) ?? { ...candidate, count: 0 };
-    const bonus = group.count > 0 && group.count < 4 ? REPEAT_BONUS : 0;
-    groups.set(candidate.value, { ...group, count: group.count + 1, score: group.score + bonus });
-  }
-  const [best, rival] = [...groups.values()].sort((left, right) => right.score - left.score);
+  const ranked = candidates.filter(({ score }) => score > 0).sort((left, right) => right.score - left.score);
+  const [best, rival] = ranked
+    .filter((candidate) => ranked.find(({ value }) => value === candidate.value) === candidate)
+    .map((candidate) => {
+      const repeatCount = ranked.filter(({ value }) => value === candidate.value).length - 1;
+      const score = candidate.score + REPEAT_BONUS * Math.min(repeatCount, MAX_COUNTED_REPEATS);
+      // OCR rarely makes the same mistake twice, so a repeated value counts as legible.
+      return { ...candidate, score, confidence: repeatCount > 0 ? 100 : getConfidence(candidate) };
+    })
+    .sort((left, right) => right.score - left.score);
   const margin = best && rival ? best.score - rival.score : Infinity;
-  if (!best || margin < MIN_MARGIN) return undefined;
-  const isLegible = best.count > 1 || getConfidence(best) >= CERTAIN_CONFIDENCE;
-  return {
-    value: best.value,
-    token: best.token,
-    isUncertain: !isLegible || best.score < CERTAIN_SCORE || margin < CERTAIN_MARGIN,
-  };
+  if (!best || margin < MIN_MARGIN || best.confidence < MIN_CONFIDENCE) return undefined;
+  const isUncertain =
+    best.confidence < CERTAIN_CONFIDENCE || best.score < CERTAIN_SCORE || margin < CERTAIN_MARGIN;
+  return { value: best.value, token: best.token, isUncertain };
 }
 
 /** The tokens whose label has `role`, scored by the weight of that label. */

@@ -7,6 +7,7 @@ import { findTokens, type Token } from "./tokens";
 
 const MAX_COUNTED_MATCHES = 3;
 const TITLE_WEIGHT = 4;
+const MAX_TITLE_WORDS = 12;
 const MIN_SCORE = 2;
 
 /** Terms and conditions mention every kind of cover, so only the first pages are classified. */
@@ -23,6 +24,8 @@ function selectByKeywords<Name extends string>(
   const bodyFontSize = fontSizes[Math.floor(fontSizes.length / 2)] ?? 0;
   const isInTitle = ({ cell }: Token<Name>): boolean =>
     cell.pageNumber === 1 &&
+    cell.words.length <= MAX_TITLE_WORDS &&
+    !cell.text.endsWith(".") &&
     (cell.lineIndex < 4 || (cell.lineIndex < 12 && cell.fontSize > 1.3 * bodyFontSize));
 
   const candidates = (Object.keys(keywords) as Name[]).flatMap((value) => {

@@ -1,4 +1,4 @@
-import { COVER_TERMS, NOT_COVERED, PERCENT_TERMS } from "@/content/contracts/labels";
+import { COVER_TERMS, NO_DEDUCTIBLE, NOT_COVERED, PERCENT_TERMS } from "@/content/contracts/labels";
 import { CONTRACT_LIMITS, DEDUCTIBLE_COVERS, type LimitField } from "@/shared/contracts/details";
 import type { Category } from "@/shared/insurance";
 import { type Amount, findOwnCover, findSectionCover, getAmountCandidates } from "./amounts";
@@ -22,21 +22,49 @@ const MIN_LIMITS_CZK: Record<LimitField, number> = {
   illness: 50_000,
   injury: 50_000,
   glass: 4000,
+  flood: 20_000,
 };
+/** No car is worth this much, so the size alone identifies a motor liability limit. */
+const MIN_MOTOR_LIMIT_CZK = 18_000_000;
 const MAX_DEDUCTIBLE_CZK = 200_000;
 
-/** The cover that a sum belongs to when the contract names none. */
-const DEFAULT_COVERS: Partial<Record<Category, LimitField>> = { liability: "liability", life: "death" };
+/** The cover that a sum belongs to when neither its label nor its section names one. */
+function findDefaultCover({ blocks }: DocumentLayout, category: Category): LimitField | undefined {
+  if (category === "liability") return "liability";
+  if (category === "life") return "death";
+  const namedCovers = DEDUCTIBLE_COVERS[category].filter((cover) =>
+    COVER_TERMS.some(([role, pattern]) => role === cover && blocks.some(({ key }) => pattern.test(key))),
+  );
+  return namedCovers.length === 1 ? namedCovers[0] : undefined;
+}
 
-function scoreLimit(amount: Amount, field: LimitField, category: Category): number {
+function scoreLimit(
+  amount: Amount,
+  field: LimitField,
+  category: Category,
+  defaultCover?: LimitField,
+): number {
   if (amount.value < MIN_LIMITS_CZK[field]) return 0;
   if (amount.role !== "sum") return !amount.role && amount.cover === field ? 2.5 : 0;
   if (amount.cover) return amount.cover === field ? 5 : 0;
-  // No car is worth as much as a motor liability limit, so the size tells the two apart.
-  if (category === "car" && amount.value >= 30_000_000) return field === "liability" ? 3 : 0;
+  if (category === "car" && amount.value >= MIN_MOTOR_LIMIT_CZK) return field === "liability" ? 3 : 0;
   const sectionCover = findSectionCover(amount);
-  if (sectionCover) return sectionCover === field ? 3 : 0;
-  return DEFAULT_COVERS[category] === field ? 1.9 : 0;
+  if (sectionCover && ["other", ...CONTRACT_LIMITS[category]].includes(sectionCover))
+    return sectionCover === field ? 3 : 0;
+  return defaultCover === field ? 1.9 : 0;
+}
+
+/** A motor contract states one limit for injury and one for property, and the lower one is what matters. */
+function keepLowestMotorLimit(candidates: Candidate<number>[]): Candidate<number>[] {
+  const limits = candidates.filter(({ value, score }) => score > 0 && value >= MIN_MOTOR_LIMIT_CZK);
+  const topScore = Math.max(...limits.map(({ score }) => score));
+  const lowestCzk = Math.min(
+    ...limits
+      .filter(({ score }) => score === topScore)
+      .slice(0, 2)
+      .map(({ value }) => value),
+  );
+  return limits.filter(({ value }) => value === lowestCzk);
 }
 
 function selectDeductible(
@@ -68,24 +96,26 @@ export function findCovers(layout: DocumentLayout, amounts: Amount[], category: 
   const coveredAmounts = amounts.filter((amount) => !isExcluded(amount));
   const percentages = findPercentages(layout).filter((token) => !isExcluded(token));
 
+  const defaultCover = findDefaultCover(layout, category);
+  const waivers = findTokens(layout, NO_DEDUCTIBLE, () => 0).map((token) => ({ value: 0, score: 1, token }));
+
   const fields: CoverFields = {
     deductible: selectDeductible(
-      getAmountCandidates(coveredAmounts, "deductible", 0, MAX_DEDUCTIBLE_CZK),
+      [...getAmountCandidates(coveredAmounts, "deductible", 0, MAX_DEDUCTIBLE_CZK), ...waivers],
       category,
     ),
     deductiblePercent: selectDeductible(findCandidates(percentages, PERCENT_TERMS, "deductible"), category),
   };
   for (const field of CONTRACT_LIMITS[category]) {
+    const candidates = coveredAmounts.map((token) => ({
+      value: token.value,
+      score: scoreLimit(token, field, category, defaultCover),
+      token,
+    }));
+    const exclusion = exclusions.find(({ cover }) => cover === field);
     fields[field] = selectValue([
-      ...coveredAmounts.map((token) => ({
-        value: token.value,
-        score: scoreLimit(token, field, category),
-        token,
-      })),
-      ...exclusions
-        .filter(({ cover }) => cover === field)
-        .slice(0, 1)
-        .map(({ token }) => ({ value: 0, score: 2, token })),
+      ...(category === "car" && field === "liability" ? keepLowestMotorLimit(candidates) : candidates),
+      ...(exclusion ? [{ value: 0, score: 2, token: exclusion.token }] : []),
     ]);
   }
   return fields;

@@ -1,7 +1,9 @@
 import {
+  type AmountRole,
   DATE_TERMS,
   type DateRole,
   DURATION_TERMS,
+  LOAN_INSTALMENT_LABEL,
   NUMBER_TERMS,
   PERCENT_TERMS,
   REPLACED_SUFFIX,
@@ -25,9 +27,11 @@ import { findCovers } from "./covers";
 import { getCellsAbove, getCellsToLeft } from "./layout";
 import { findPremium, findSchedule } from "./premium";
 import { findProvider } from "./provider";
+import type { Token } from "./tokens";
 import { findDates, findDurations, findIdentifiers, findPercentages } from "./values";
 
 const MAX_QUOTE_LENGTH = 160;
+const MAX_QUOTED_CELLS = 3;
 
 type Selections = { [Name in FieldName]?: Selection<ContractDetails[Name]> };
 
@@ -56,6 +60,14 @@ function findInsuranceFields(layout: DocumentLayout, amounts: Amount[]): Selecti
   };
 }
 
+/** The end may close a range such as "1. 7. 2024 - 30. 6. 2029", whose label stands before the first date. */
+function findFixationEnd(layout: DocumentLayout): Selection<Day> | undefined {
+  const rangeEnds = findDates(layout)
+    .filter(({ prefix }) => /(^-|\bdo)$/.test(prefix))
+    .map((token) => ({ ...token, prefix: `${token.leftLabel || token.columnLabel} ${token.sentence} do` }));
+  return findDate(layout, "fixationEnd") ?? selectValue(findCandidates(rangeEnds, DATE_TERMS, "fixationEnd"));
+}
+
 function findLoanFields(layout: DocumentLayout, amounts: Amount[]): Selections {
   const startDate = findDate(layout, "signed") ?? findDate(layout, "start");
   const fixation = selectValue(findCandidates(findDurations(layout), DURATION_TERMS, "fixation"));
@@ -66,18 +78,27 @@ function findLoanFields(layout: DocumentLayout, amounts: Amount[]): Selections {
     startDate,
     loanAmount: selectValue(getAmountCandidates(amounts, "loanAmount", 3000, Infinity)),
     interestRate: selectValue(findCandidates(findPercentages(layout), PERCENT_TERMS, "interestRate")),
-    instalment: selectValue(getAmountCandidates(amounts, "payment", 400, 500_000)),
-    fixationEnd: findDate(layout, "fixationEnd") ?? calculatedEnd,
+    instalment: selectValue(
+      getAmountCandidates(
+        amounts.filter(({ label }) => LOAN_INSTALMENT_LABEL.test(label)),
+        "payment",
+        400,
+        500_000,
+      ),
+    ),
+    fixationEnd: findFixationEnd(layout) ?? calculatedEnd,
   };
 }
 
 function findSavingsFields(layout: DocumentLayout, amounts: Amount[]): Selections {
   const monthlyAmounts = amounts.filter(({ periodMonths = 1 }) => periodMonths === 1);
+  const findMonthlyAmount = (role: AmountRole): Selection<number> | undefined =>
+    selectValue(getAmountCandidates(monthlyAmounts, role, 100, 200_000));
   const signedDate = findDate(layout, "signed");
   return {
     startDate: findDate(layout, "start") ?? (signedDate && { ...signedDate, isUncertain: true }),
-    contribution: selectValue(getAmountCandidates(monthlyAmounts, "contribution", 100, 200_000)),
-    employerContribution: selectValue(getAmountCandidates(monthlyAmounts, "employerContribution", 0, 50_000)),
+    contribution: findMonthlyAmount("contribution") ?? findMonthlyAmount("payment"),
+    employerContribution: findMonthlyAmount("employerContribution"),
   };
 }
 
@@ -90,17 +111,24 @@ const FIELD_FINDERS = {
   other: findSavingsFields,
 };
 
+/** The cell of `token`, preceded by its row or column label unless the cell holds its own. */
+function getQuote({ cell, prefix, leftLabel, rowLabels }: Token<unknown>): string {
+  const isNumeric = /\d/.test(cell.text);
+  if (/[a-z]{4}/.test(prefix) || (!isNumeric && !leftLabel)) return cell.text;
+  const labelCells =
+    rowLabels.length > 0
+      ? getCellsToLeft(cell).slice(0, MAX_QUOTED_CELLS).reverse()
+      : getCellsAbove(cell).slice(0, 1);
+  return [...labelCells, cell].map(({ text }) => text).join(" ");
+}
+
 function toSource({ token, isUncertain }: Selection<unknown>): FieldSource {
-  const { cell, prefix, rowLabels } = token;
+  const { cell } = token;
   const words = token.words.filter((word) => cell.words.includes(word));
   const left = Math.min(...words.map((word) => word.left));
-  const hasInlineLabel = /[a-z]{4}/.test(prefix) || !/\d/.test(cell.text);
-  const labelCells =
-    rowLabels.length > 0 ? getCellsToLeft(cell).filter(({ key }) => /^[a-z]/.test(key)) : getCellsAbove(cell);
-  const quote = hasInlineLabel ? cell.text : `${labelCells[0]?.text ?? ""} ${cell.text}`;
   return {
     page: cell.pageNumber,
-    quote: [...quote.trim()].slice(-MAX_QUOTE_LENGTH).join(""),
+    quote: [...getQuote(token)].slice(-MAX_QUOTE_LENGTH).join(""),
     box: {
       left,
       top: cell.baseline - cell.fontSize,
@@ -134,10 +162,4 @@ export function extractFields(pages: Word[][]): Extraction {
     extraction.sources[name] = toSource(selection);
   }
   return extraction;
-}
-
-/** How many of provider, number, start and main amount were found. */
-export function countKeyFields({ details }: Extraction): number {
-  const mainAmount = details.premium ?? details.loanAmount ?? details.contribution;
-  return [details.provider, details.contractNumber, details.startDate, mainAmount].filter(Boolean).length;
 }

@@ -7,6 +7,9 @@ const MAX_GAP_INSIDE_WORD = 0.12;
 /** OCR boxes are tight around the ink, so the same space measures wider in them. */
 const MIN_CELL_GAP = { textLayer: 1, ocr: 1.3 };
 
+/** Bounds the cost of finding a cell's neighbours. */
+const MAX_CELLS_PER_LINE = 20;
+
 /** Words on one line with only ordinary spaces between them. */
 export interface Cell {
   words: Word[];
@@ -45,7 +48,7 @@ export function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-export function isRecognized(word: Word): boolean {
+function isRecognized(word: Word): boolean {
   return word.confidence < 100;
 }
 
@@ -93,6 +96,11 @@ function splitAtGaps(line: Word[]): [Word, ...Word[]][] {
   return groups;
 }
 
+/** Specks and the remains of borders are recognised as short cells of low confidence. */
+function isNoise({ key, words }: Cell): boolean {
+  return key.length <= 3 && !/^(od|do|\d{3})/.test(key) && words.some(({ confidence }) => confidence < 75);
+}
+
 /** Returns the cells of one page in reading order. */
 export function findCells(pageWords: Word[], pageNumber: number): Cell[] {
   const pageLines: Cell[][] = [];
@@ -114,10 +122,7 @@ export function findCells(pageWords: Word[], pageNumber: number): Cell[] {
         pageLines,
       };
     });
-    // Specks and the remains of borders are recognised as short cells of low confidence.
-    const textCells = cells.filter(
-      ({ text, words }) => text.length > 3 || words.every(({ confidence }) => confidence > 75),
-    );
+    const textCells = cells.filter((cell) => !isNoise(cell)).slice(0, MAX_CELLS_PER_LINE);
     if (textCells.length > 0) pageLines.push(textCells);
   }
   return pageLines.flat();

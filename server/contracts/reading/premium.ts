@@ -15,6 +15,10 @@ const MAX_PREMIUM_CZK = 500_000;
 /** Twelve rounded instalments differ from the yearly premium by at most this much. */
 const ROUNDING_TOLERANCE_CZK = 12;
 
+/** Bounds the search for the amounts that a total adds up. */
+const MAX_ADDEND_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 100;
+
 /** In months, with 0 for a single payment. */
 export interface Schedule {
   payment?: Selection<number>;
@@ -22,6 +26,7 @@ export interface Schedule {
 }
 
 interface PremiumCandidate extends Candidate<number> {
+  token: Amount;
   /** Calculated from an instalment. */
   isDerived: boolean;
   isTotal: boolean;
@@ -34,7 +39,9 @@ export function findSchedule(layout: DocumentLayout): Schedule {
     const { value, suffix } = token;
     if (/^(splat|platb|placeni)/.test(suffix)) return { value, token, score: value === 12 ? 1.6 : 2.5 };
     // Every contract states a yearly premium, so only another period says how it is paid.
-    return value !== 12 && /^pojistne\b(?! obdobi)/.test(suffix) ? { value, token, score: 2 } : [];
+    if (value === 12) return [];
+    if (/^pojistne\b(?! obdobi)/.test(suffix)) return { value, token, score: 2 };
+    return token.prefix.endsWith("kc") ? { value, token, score: 1.3 } : [];
   });
   const payment = selectValue([
     ...findCandidates(tokens, FREQUENCY_TERMS, "payment").filter(
@@ -77,8 +84,8 @@ function toCandidate(amount: Amount, schedule: Schedule): PremiumCandidate[] {
     : [{ value, score, token: amount, isTotal, isDerived: value !== amount.value }];
 }
 
-/** Removes each candidate that a stated discount reduces to another candidate. */
-function removeUndiscounted(
+/** Replaces each candidate with the one that a stated discount reduces it to, if there is one. */
+function applyDiscounts(
   candidates: PremiumCandidate[],
   amounts: Amount[],
   layout: DocumentLayout,
@@ -104,40 +111,67 @@ function removeUndiscounted(
   });
 }
 
+/** Finds candidates whose values add up to `totalCzk`, within 1 CZK of rounding. */
+function findAddends(totalCzk: number, candidates: PremiumCandidate[]): PremiumCandidate[] | undefined {
+  if (Math.abs(totalCzk) <= 1) return [];
+  const [first, ...rest] = candidates;
+  if (!first || totalCzk < 0) return undefined;
+  const addends = findAddends(totalCzk - first.value, rest);
+  return addends ? [first, ...addends] : findAddends(totalCzk, rest);
+}
+
+/** The amounts that price a single cover and not the whole contract. */
+function findPartialAmounts(candidates: PremiumCandidate[]): Set<Amount> {
+  const stated = candidates.filter(
+    (candidate) => candidates.find(({ token }) => token === candidate.token) === candidate,
+  );
+  const additions = stated.flatMap((total, index) => {
+    const smaller = stated
+      .slice(0, index)
+      .filter(
+        ({ value, isDerived }) =>
+          value < total.value - ROUNDING_TOLERANCE_CZK && isDerived === total.isDerived,
+      );
+    const addends = findAddends(total.value, smaller.slice(-MAX_ADDEND_COUNT));
+    return addends ? { total, addends } : [];
+  });
+  // A label that repeats with different amounts belongs to single covers, even if the document never adds them up.
+  const repeated = stated.filter(
+    (candidate) =>
+      !additions.some(({ total }) => total === candidate) &&
+      stated.some(
+        ({ token, value, isTotal }) =>
+          value !== candidate.value &&
+          (token.label === candidate.token.label ||
+            (!isTotal && !candidate.isTotal && token.cover && candidate.token.cover)),
+      ),
+  );
+  return new Set([...additions.flatMap(({ addends }) => addends), ...repeated].map(({ token }) => token));
+}
+
 /** The yearly premium after discounts, or the price of a single trip. */
 export function findPremium(
   layout: DocumentLayout,
   amounts: Amount[],
   schedule: Schedule,
 ): Selection<number> | undefined {
-  const premiumAmounts = amounts.filter(
-    ({ role }) => role === "premium" || role === "payment" || role === "total",
-  );
-  const candidates = removeUndiscounted(
-    premiumAmounts.slice(0, 100).flatMap((amount) => toCandidate(amount, schedule)),
+  const premiumAmounts = amounts
+    .filter(({ role }) => role === "premium" || role === "payment" || role === "total")
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const candidates = applyDiscounts(
+    premiumAmounts.flatMap((amount) => toCandidate(amount, schedule)),
     amounts,
     layout,
   );
-  const stated = candidates.filter(({ isDerived }) => !isDerived);
-  const parts = stated.filter(({ isTotal, token }) => !isTotal && (token as Amount).role === "premium");
-  const hasSeveralParts = new Set(parts.map(({ value }) => value)).size > 1;
-
+  const partialAmounts = findPartialAmounts(candidates);
+  const totals = candidates.filter(({ token }) => !partialAmounts.has(token));
   return selectValue(
-    candidates.map((candidate) => {
-      const otherParts = parts.filter((part) => !isClose(part.value, candidate.value));
-      const isSumOfParts =
-        otherParts.length > 1 && isClose(sum(otherParts.map(({ value }) => value)), candidate.value);
-      // Where the label repeats for each cover, none of those amounts is the premium of the whole contract.
-      const isPart = hasSeveralParts && parts.includes(candidate) && !isSumOfParts;
+    totals.map((candidate) => {
       // An instalment supports the stated yearly premium that it rounds to.
-      const value = candidate.isDerived
-        ? stated.find((other) => isClose(other.value, candidate.value))?.value
+      const stated = candidate.isDerived
+        ? totals.find(({ value, isDerived }) => !isDerived && isClose(value, candidate.value))
         : undefined;
-      return {
-        ...candidate,
-        value: value ?? candidate.value,
-        score: isPart ? 0 : candidate.score + Number(isSumOfParts),
-      };
+      return { ...candidate, value: (stated ?? candidate).value };
     }),
   );
 }

@@ -42,6 +42,11 @@ function isValueCell({ key }: Cell): boolean {
   );
 }
 
+/** A cell that holds a label together with its own value labels no other cell. */
+function toLabel(key: string): string {
+  return /: \S|\d ?kc$/.test(key) ? "" : key.slice(-MAX_CONTEXT_LENGTH);
+}
+
 function getWordsInRange(block: Block, start: number, end: number): { word: Word; cell: Cell }[] {
   const entries: { word: Word; cell: Cell }[] = [];
   let offset = 0;
@@ -98,9 +103,9 @@ export function findTokens<Value>(
         sentence: block.key.slice(sentenceStart, start).trim(),
         prefix: block.key.slice(Math.max(sentenceStart, matches[index - 1]?.end ?? 0), start).trim(),
         suffix: block.key.slice(end, Math.min(sentenceEnd, matches[index + 1]?.start ?? Infinity)).trim(),
-        leftLabel: leftCells[0] && !isValueCell(leftCells[0]) ? getBlockKey(leftCells[0]) : "",
+        leftLabel: leftCells[0] && !isValueCell(leftCells[0]) ? toLabel(getBlockKey(leftCells[0])) : "",
         rowLabels: leftCells.filter((other) => !isValueCell(other)).map(getBlockKey),
-        columnLabel: headerCell ? getBlockKey(headerCell).slice(-MAX_CONTEXT_LENGTH) : "",
+        columnLabel: headerCell ? toLabel(getBlockKey(headerCell)) : "",
       };
     });
   });

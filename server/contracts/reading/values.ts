@@ -22,7 +22,7 @@ const PERCENT = /(?<![\d,.])\d\d?(?:[,.]\d{1,3})? ?%/g;
 const DURATION = /\b(?<count>\d{1,3}) ?(?<unit>let\w*|rok\w*|mesic\w*)/g;
 const FREQUENCY = new RegExp(FREQUENCY_WORDS.map(([, pattern]) => pattern.source).join("|"), "g");
 const IDENTIFIER =
-  /(?<![\w/-])(?:[a-z]{1,5}[-/]?){0,2}\d[a-z\d]*(?:[-/][a-z\d]+| \d{2,}(?![\d.,:]\d| ?kc|\. ?\d))*/g;
+  /(?<![\w/-])(?:(?<=: |\bc\. |^)(?!ico?|tel|vs|rc)[a-z]{2,3} )?(?:[a-z]{1,5}[-/]?){0,2}\d[a-z\d]*(?:[-/][a-z\d]+| \d{2,}(?![\d.,:]\d| ?kc|\. ?\d))*/g;
 
 export function findDates(layout: DocumentLayout): Token<Day>[] {
   return findTokens(layout, DATE, ([text]) => {
@@ -77,6 +77,9 @@ export function findFrequencies(layout: DocumentLayout): Token<number>[] {
 export function findIdentifiers(layout: DocumentLayout): Token<string>[] {
   return findTokens(layout, IDENTIFIER, (_match, text) => {
     const identifier = text.replaceAll(" ", "").toUpperCase();
-    return identifier.replace(/\D/g, "").length >= 5 && identifier.length <= 24 ? identifier : undefined;
+    // A lower-case letter after a digit is a misread digit.
+    const isPlausible =
+      identifier.replace(/\D/g, "").length >= 5 && identifier.length <= 24 && !/\d[a-z]/.test(text);
+    return isPlausible ? identifier : undefined;
   });
 }

@@ -64,9 +64,10 @@ export function createDocumentReader(entryPath: string, execArgv: string[] = [])
   const parser = new WorkerProcess(entryPath, execArgv);
   const recognizer = new WorkerProcess(entryPath, execArgv, constants.priority.PRIORITY_LOW);
   return {
-    measureDocument: (file) => parser.runTask({ task: "measureDocument", file }),
-    splitDocument: (file) => parser.runTask({ task: "splitDocument", file }),
-    recognizePage: (file, pageIndex) => recognizer.runTask({ task: "recognizePage", file, pageIndex }),
+    measureDocument: (...args) => parser.runTask({ task: "measureDocument", args }),
+    splitDocument: (...args) => parser.runTask({ task: "splitDocument", args }),
+    extractFields: (...args) => parser.runTask({ task: "extractFields", args }),
+    recognizePage: (...args) => recognizer.runTask({ task: "recognizePage", args }),
     close() {
       parser.stop();
       recognizer.stop();

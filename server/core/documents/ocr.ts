@@ -31,7 +31,8 @@ async function getSharedWorker(): Promise<Worker> {
   if (sharedWorker) return sharedWorker;
   sharedWorker = await createOcrWorker();
   await sharedWorker.setParameters({
-    tessedit_pageseg_mode: (process.env.PSM as PSM) ?? PSM.SINGLE_BLOCK,
+    // Other modes merge the lines of adjacent columns or skip table cells.
+    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
     user_defined_dpi: "200",
     debug_file: "/dev/null",
   });

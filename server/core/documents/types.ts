@@ -29,12 +29,16 @@ export interface DocumentTasks {
   recognizePage: (file: FileContent, pageIndex: number) => Promise<ReadResult<DocumentPage>>;
 }
 
-export interface TaskMessage {
-  task: keyof DocumentTasks;
-  file: FileContent;
-  pageIndex?: number;
+export interface WorkerTasks extends DocumentTasks {
+  /** The worker's entry point supplies this task, and its caller knows the type of the result. */
+  extractFields: (pages: Word[][]) => Promise<unknown>;
 }
 
-export interface DocumentReader extends DocumentTasks {
+export interface TaskMessage {
+  task: keyof WorkerTasks;
+  args: unknown[];
+}
+
+export interface DocumentReader extends WorkerTasks {
   close: () => void;
 }
