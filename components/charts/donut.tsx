@@ -11,17 +11,19 @@ export interface Slice {
   /** The size in words, such as "42%". */
   value: string;
   color?: string;
+  /** A caption under the legend entry. */
+  detail?: string;
 }
 
 const SIZE = 112;
 
 /** Parts of a whole, beside a legend that says the same in words. */
 export function Donut({ slices }: { slices: Slice[] }): ReactNode {
-  const colored = slices.map((slice, place) => ({
-    color: CHART_COLORS[place % CHART_COLORS.length] as string,
+  const coloredSlices = slices.map((slice, index) => ({
+    color: CHART_COLORS[index % CHART_COLORS.length] as string,
     ...slice,
   }));
-  const drawn = colored.filter(({ size }) => size > 0);
+  const visibleSlices = coloredSlices.filter(({ size }) => size > 0);
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-4">
       <Svg width={SIZE} height={SIZE} aria-hidden>
@@ -31,15 +33,15 @@ export function Donut({ slices }: { slices: Slice[] }): ReactNode {
           height={SIZE}
           padding={2}
           innerRadius={34}
-          padAngle={drawn.length > 1 ? 2 : 0}
-          data={drawn.map(({ size }) => ({ y: size }))}
-          colorScale={drawn.map(({ color }) => color)}
+          padAngle={visibleSlices.length > 1 ? 2 : 0}
+          data={visibleSlices.map(({ size }) => ({ y: size }))}
+          colorScale={visibleSlices.map(({ color }) => color)}
           labels={() => null}
         />
       </Svg>
       <View className="min-w-[170px] flex-1 gap-2.5">
-        {colored.map(({ label, color, value }) => (
-          <LegendItem key={label} label={label} color={color} value={value} />
+        {coloredSlices.map(({ label, color, value, detail }) => (
+          <LegendItem key={label} label={label} color={color} value={value} detail={detail} />
         ))}
       </View>
     </View>

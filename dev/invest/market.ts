@@ -84,7 +84,8 @@ export async function publishPrices(adviser: Actor, today: Day): Promise<void> {
   const dates = Array.from({ length: daysBetween(lastDay, today) }, (_, index) =>
     addDays(lastDay, index + 1),
   );
-  await importMarketFile(adviser, createPricesFile(dates.filter(isWorkingDay)));
+  const workingDays = dates.filter(isWorkingDay);
+  if (workingDays.length > 0) await importMarketFile(adviser, createPricesFile(workingDays));
 }
 
 /** Pays a dividend of the world shares fund today, on the units held at the last prices. */

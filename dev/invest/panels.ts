@@ -5,6 +5,7 @@ import { LOGINS } from "@/dev/seed/context";
 import { PASSWORD } from "@/dev/settings";
 import type { Stack } from "@/dev/stack";
 import { accountEndpoints } from "@/shared/accounts";
+import { addDays } from "@/shared/core/days";
 import { nextWorkingDay } from "@/shared/core/working-days";
 import { convertToHaler } from "@/shared/payouts";
 import {
@@ -65,9 +66,12 @@ const bankPanel: Panel = {
         (candidate) => candidate.variableSymbol === variableSymbol,
       );
       const amountHaler = convertToHaler(Number(amountCzk)) * (isReversal ? -1 : 1);
-      await simulateBankDay(stack, await signInAdviser(stack), [
-        { ...payer, amountHaler, isReversal: Boolean(isReversal) },
-      ]);
+      const rows = [{ ...payer, amountHaler, isReversal: Boolean(isReversal) }];
+      const adviser = await signInAdviser(stack);
+      if ((await simulateBankDay(stack, adviser, rows)).knownRowCount === 0) return;
+      // Paying again after a reversal reproduces one of today's statements, so the payment moves to tomorrow.
+      await stack.moveTo(addDays(stack.clock.today(), 1));
+      await simulateBankDay(stack, adviser, rows);
     },
   },
 };

@@ -15,11 +15,12 @@ const ASSET_CLASS_COLORS: ByAssetClass<string> = {
 export function AllocationDonut({
   parts,
 }: {
-  parts: { assetClass: AssetClass; weight: number }[];
+  parts: { assetClass: AssetClass; weight: number; detail?: string }[];
 }): ReactNode {
   const language = useLanguage();
   const format = useFormat();
-  const slices = parts.map(({ assetClass, weight }) => ({
+  const slices = parts.map(({ assetClass, weight, detail }) => ({
+    detail,
     label: ASSET_CLASS_NAMES[assetClass][language],
     color: ASSET_CLASS_COLORS[assetClass],
     size: weight,

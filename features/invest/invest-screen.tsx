@@ -61,7 +61,6 @@ function Introduction({ closedAccount }: { closedAccount: InvestmentAccount | nu
           onHero
           items={[
             { label: t("entryFee"), value: money(0) },
-            { label: t("welcome.rebalancing"), value: t("welcome.automatic") },
             { label: t("welcome.withdrawals"), value: t("welcome.anyTime") },
           ]}
         />

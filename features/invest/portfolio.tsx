@@ -12,7 +12,13 @@ import { PerformanceCard } from "./performance-card";
 import { useText } from "./text";
 import { TransactionRow } from "./transaction-row";
 
-function ValueSummary({ valueCzk, gainCzk, gainPercent, contributionsCzk }: InvestmentAccount): ReactNode {
+function ValueSummary({
+  valueCzk,
+  gainCzk,
+  gainPercent,
+  contributionsCzk,
+  withdrawnCzk,
+}: InvestmentAccount): ReactNode {
   const t = useText();
   const format = useFormat();
   const gainColor = gainCzk > 0 ? "success" : "error";
@@ -27,6 +33,7 @@ function ValueSummary({ valueCzk, gainCzk, gainPercent, contributionsCzk }: Inve
           {`${gainCzk < 0 ? "" : "+"}${format.money(gainCzk)} (${format.percent(gainPercent)})`}
         </Text>
         {t("portfolio.gainBasis", { amount: contributionsCzk })}
+        {withdrawnCzk > 0 && t("portfolio.gainWithdrawn", { amount: withdrawnCzk })}
       </Text>
     </View>
   );

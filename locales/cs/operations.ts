@@ -88,7 +88,7 @@ export const operations = {
     symbol: "Variabilní symbol",
     missing: "Neuvedeno",
     reasons: {
-      unknownSymbol: "Tento symbol nemá žádný účet",
+      unknownSymbol: "Symbol chybí, nebo ho neznáme",
       belowMinimum: "Méně než nejnižší vklad",
       closedAccount: "Účet je zrušený",
     },

@@ -87,7 +87,7 @@ export const operations = {
     symbol: "Variable symbol",
     missing: "Not given",
     reasons: {
-      unknownSymbol: "No account has this symbol",
+      unknownSymbol: "The symbol is missing or unknown",
       belowMinimum: "Under the minimum deposit",
       closedAccount: "The account is closed",
     },

@@ -2,7 +2,7 @@ export const payouts = {
   account: {
     title: "Payout account",
     missing: "Not set yet",
-    current: "We pay you to",
+    current: "We send your money to",
     purpose: "Cashback and withdrawals go here.",
     addTitle: "Where should we send your money?",
     addText: "We pay cashback and withdrawals to one account at a Czech bank.",

@@ -6,7 +6,7 @@ import { isReversedByCancelling } from "@/shared/cashback";
 import { formats } from "@/shared/core/format";
 import { inBoth } from "@/shared/core/language";
 
-export type NewCashback = Pick<CashbackRow, "sourceType" | "sourceId" | "title" | "amountCzk"> & {
+type NewCashback = Pick<CashbackRow, "sourceType" | "sourceId" | "title" | "amountCzk"> & {
   userId: string;
 };
 

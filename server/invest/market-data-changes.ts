@@ -148,19 +148,20 @@ export async function listPriceChanges(
   return { changes, outliers: moves.filter(({ percent }) => Math.abs(percent) > MAX_PLAUSIBLE_PERCENT) };
 }
 
+function getDividendKey({ recordOn, assetClass }: { recordOn: Day; assetClass: string }): string {
+  return `${recordOn} ${assetClass}`;
+}
+
 export async function listDividendChanges(
   scope: Scope,
   fileRows: DividendRow[],
 ): Promise<{ changes: (DividendRow & Fund)[]; outliers: Outliers }> {
-  const storedDividends = await scope.db.select().from(fundDividends);
-  const rows = deduplicateRows(
-    joinFunds(fileRows, await loadAllFunds(scope)),
-    (row) => `${row.recordOn} ${row.assetClass}`,
+  const dividendsByKey = new Map(
+    (await scope.db.select().from(fundDividends)).map((row) => [getDividendKey(row), row]),
   );
+  const rows = deduplicateRows(joinFunds(fileRows, await loadAllFunds(scope)), getDividendKey);
   const changes = rows.filter((row) => {
-    const stored = storedDividends.find(
-      ({ assetClass, recordOn }) => assetClass === row.assetClass && recordOn === row.recordOn,
-    );
+    const stored = dividendsByKey.get(getDividendKey(row));
     const isChanged = stored?.amountPerUnit !== row.amountPerUnit || stored.payOn !== row.payOn;
     if (isChanged && stored?.isBooked) {
       throw createLineError(row.lineNumber, {

@@ -10,10 +10,13 @@ import type { Fund } from "@/shared/invest/endpoints";
 import { ASSET_CLASS_NAMES, ASSET_CLASSES } from "@/shared/invest/models";
 import { MAX_PRICE_CZK } from "@/shared/invest/trading";
 import { createFileError } from "./file-error";
-import { type CsvRow, decodeLines, normalizeLabel, readTable, validateRows } from "./read-csv";
+import { type CsvTable, decodeLines, normalizeLabel, readTable, validateRows } from "./read-csv";
 
 const MIN_PRICE_CZK = 0.0001;
+const PRICE_DECIMALS = 8;
 const MAX_YEARLY_COST_PERCENT = 5;
+/** A unit price can have three decimals, so the mark in "1,234" could be a decimal or a thousands separator. */
+const AMBIGUOUS_NUMBER_PATTERN = /^\D*[1-9]\d{0,2}[.,]\d{3}[^\d.,]*$/;
 
 const SYMBOL_HEADERS = ["symbol", "ticker"];
 const FUND_HEADERS = {
@@ -78,25 +81,33 @@ const dateCell = z
   .transform((value) => value.replace(/[ T]0?0:00(:00)?$/, ""))
   .pipe(day);
 
-/**
- * Unit prices can have three decimals, so "1,234" is read as a decimal. It is refused if other cells of
- * `column` use the other decimal mark, because its mark may then group thousands.
- */
-function createAmountCell(rows: CsvRow[], column: string): z.ZodType<string, string> {
-  const marks = new Set(rows.flatMap(({ cells }) => /([.,])[^.,]*$/.exec(cells[column] ?? "")?.[1] ?? []));
+/** The decimal marks that the unambiguous cells of `column` use, or else the one that goes with the delimiter. */
+function listDecimalMarks({ rows, delimiter }: CsvTable, column: string): string[] {
+  const marks = rows
+    .map(({ cells }) => cells[column] ?? "")
+    .filter((value) => !AMBIGUOUS_NUMBER_PATTERN.test(value))
+    .flatMap((value) => /([.,])[^.,]*$/.exec(value)?.[1] ?? []);
+  if (marks.length > 0) return [...new Set(marks)];
+  return [delimiter === "," ? "." : ","];
+}
+
+/** Outputs a decimal string. */
+function createAmountCell(table: CsvTable, column: string): z.ZodType<string, string> {
+  const decimalMarks = listDecimalMarks(table, column);
   return text(40).transform((value, context) => {
-    if (marks.size > 1 && /^[1-9]\d{0,2}[.,]\d{3}(?![\d.,])/.test(value)) {
+    if (AMBIGUOUS_NUMBER_PATTERN.test(value) && !decimalMarks.every((mark) => value.includes(mark))) {
       return reject(context, {
-        cs: "Není jasné, zda jde o tisíce, nebo o desetinná místa. Pište v celém sloupci stejný desetinný oddělovač.",
-        en: "This could be thousands or decimals. Use one decimal mark in the whole column.",
+        cs: "Není jasné, zda jde o tisíce, nebo o desetinná místa. Pište čísla bez oddělovače tisíců.",
+        en: "This could be thousands or decimals. Write numbers without a thousands separator.",
       });
     }
     const amount = readDecimal(value) ?? readAmount(value);
-    if (amount && amount >= MIN_PRICE_CZK && amount <= MAX_PRICE_CZK)
-      return new Decimal(amount).toDecimalPlaces(8).toFixed();
+    if (amount && amount >= MIN_PRICE_CZK && amount <= MAX_PRICE_CZK) {
+      return new Decimal(amount).toDecimalPlaces(PRICE_DECIMALS).toFixed();
+    }
     return reject(context, {
-      cs: `Zadejte kladné číslo do ${formats.cs.money(MAX_PRICE_CZK)}.`,
-      en: `Enter a positive number up to ${formats.en.money(MAX_PRICE_CZK)}.`,
+      cs: `Zadejte kladné číslo do ${formats.cs.money(MAX_PRICE_CZK)}, jen číslicemi.`,
+      en: `Enter a positive number up to ${formats.en.money(MAX_PRICE_CZK)}, in plain digits.`,
     });
   });
 }
@@ -114,10 +125,10 @@ export type MarketData =
   | { kind: "prices"; rows: PriceRow[] }
   | { kind: "dividends"; rows: DividendRow[] };
 
-function validateFunds(rows: CsvRow[]): FundRow[] {
+function validateFunds(table: CsvTable): FundRow[] {
   const yearlyCostPercent = percent({ max: MAX_YEARLY_COST_PERCENT });
   return validateRows(
-    rows,
+    table,
     z.object({
       symbol: symbolCell,
       isin: isinCell,
@@ -128,20 +139,20 @@ function validateFunds(rows: CsvRow[]): FundRow[] {
   );
 }
 
-function validatePrices(rows: CsvRow[]): PriceRow[] {
+function validatePrices(table: CsvTable): PriceRow[] {
   return validateRows(
-    rows,
-    z.object({ symbol: symbolCell, date: dateCell, price: createAmountCell(rows, "price") }),
+    table,
+    z.object({ symbol: symbolCell, date: dateCell, price: createAmountCell(table, "price") }),
   );
 }
 
-function validateDividends(rows: CsvRow[]): DividendRow[] {
+function validateDividends(table: CsvTable): DividendRow[] {
   const schema = z
     .object({
       symbol: symbolCell,
       recordOn: dateCell,
       payOn: dateCell,
-      amountPerUnit: createAmountCell(rows, "amountPerUnit"),
+      amountPerUnit: createAmountCell(table, "amountPerUnit"),
     })
     .check(
       across(
@@ -153,18 +164,18 @@ function validateDividends(rows: CsvRow[]): DividendRow[] {
           },
       ),
     );
-  return validateRows(rows, schema);
+  return validateRows(table, schema);
 }
 
 /** The header decides which kind of data the file holds. */
 export function parseMarketData(bytes: Uint8Array): MarketData {
   const lines = decodeLines(bytes);
-  const fundRows = readTable(lines, FUND_HEADERS);
-  if (fundRows) return { kind: "funds", rows: validateFunds(fundRows) };
-  const dividendRows = readTable(lines, DIVIDEND_HEADERS);
-  if (dividendRows) return { kind: "dividends", rows: validateDividends(dividendRows) };
-  const priceRows = readTable(lines, PRICE_HEADERS);
-  if (priceRows) return { kind: "prices", rows: validatePrices(priceRows) };
+  const fundTable = readTable(lines, FUND_HEADERS);
+  if (fundTable) return { kind: "funds", rows: validateFunds(fundTable) };
+  const dividendTable = readTable(lines, DIVIDEND_HEADERS);
+  if (dividendTable) return { kind: "dividends", rows: validateDividends(dividendTable) };
+  const priceTable = readTable(lines, PRICE_HEADERS);
+  if (priceTable) return { kind: "prices", rows: validatePrices(priceTable) };
   throw createFileError({
     cs: "Nenašli jsme záhlaví. Ceny mají sloupce Symbol, Datum a Cena; dividendy Symbol, Rozhodný den, Den výplaty a Dividenda; fondy Symbol, ISIN, Název, Třída aktiv a Roční náklady. Soubor uložte jako CSV ve Windows-1250 nebo v UTF-8 s BOM, jak to dělá Excel.",
     en: "We found no header. Prices have the columns Symbol, Date and Price; dividends Symbol, Record date, Pay date and Dividend; funds Symbol, ISIN, Name, Asset class and Yearly cost. Save the file as CSV in Windows-1250 or UTF-8 with a BOM, as Excel does.",

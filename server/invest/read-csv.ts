@@ -1,22 +1,28 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { CsvError, type Options, parse } from "csv-parse/sync";
 import type * as z from "zod";
-import { formats } from "@/shared/core/format";
 import { fold } from "@/shared/core/language";
 import { check } from "@/shared/core/problems";
+import { found } from "@/shared/core/refusal";
 import { createFileError, createLineError } from "./file-error";
 
 const DELIMITERS = [";", ",", "\t"];
-const MAX_FILE_BYTES = 2_000_000;
+/** About twenty years of daily prices. */
+const MAX_FILE_KILOBYTES = 500;
 /** Title rows may precede the header. */
 const MAX_HEADER_LINE = 20;
+const MAX_QUOTED_LENGTH = 40;
 
 /** The accepted headers of each column, in the form that `normalizeLabel` returns. */
-export type ColumnHeaders = Record<string, string[]>;
+type ColumnHeaders = Record<string, string[]>;
 
-export interface CsvRow {
-  lineNumber: number;
-  cells: Record<string, string>;
+type ColumnIndexes = [column: string, index: number][];
+
+export interface CsvTable {
+  delimiter: string;
+  /** Each column's header as the file spells it. */
+  headers: Record<string, string>;
+  rows: { lineNumber: number; cells: Record<string, string> }[];
 }
 
 /** Drops case, accents, punctuation and a unit in brackets: "Roční náklady (%)" becomes "rocninaklady". */
@@ -26,11 +32,17 @@ export function normalizeLabel(label: string): string {
 
 /** Czech Excel writes Windows-1250, or Unicode with a byte order mark. */
 export function decodeLines(bytes: Uint8Array): string[] {
-  if (bytes.length <= MAX_FILE_BYTES) return legacyHookDecode(bytes, "windows-1250").split(/\r\n|\r|\n/);
+  if (bytes.length <= 1000 * MAX_FILE_KILOBYTES)
+    return legacyHookDecode(bytes, "windows-1250").split(/\r\n|\r|\n/);
   throw createFileError({
-    cs: `Soubor CSV smí mít nejvýše ${formats.cs.number(MAX_FILE_BYTES / 1e6)} MB.`,
-    en: `A CSV file can be at most ${formats.en.number(MAX_FILE_BYTES / 1e6)} MB.`,
+    cs: `Soubor CSV smí mít nejvýše ${MAX_FILE_KILOBYTES} kB.`,
+    en: `A CSV file can be at most ${MAX_FILE_KILOBYTES} kB.`,
   });
+}
+
+/** PostgreSQL cannot store a NUL, so control characters become spaces. */
+function cleanCell(value: string): string {
+  return value.replace(/\p{Cc}/gu, " ").trim();
 }
 
 function parseRecords(lines: string[], options: Options): { lineNumber: number; values: string[] }[] {
@@ -43,7 +55,7 @@ function parseRecords(lines: string[], options: Options): { lineNumber: number; 
       skip_empty_lines: true,
       ltrim: true,
       on_record(values, { lines: lineNumber }) {
-        records.push({ lineNumber, values: values.map((value) => value.trim()) });
+        records.push({ lineNumber, values: values.map(cleanCell) });
         return null;
       },
     });
@@ -57,10 +69,7 @@ function parseRecords(lines: string[], options: Options): { lineNumber: number; 
   return records;
 }
 
-function findColumnIndexes(
-  values: string[],
-  columns: ColumnHeaders,
-): [column: string, index: number][] | undefined {
+function findColumnIndexes(values: string[], columns: ColumnHeaders): ColumnIndexes | undefined {
   const labels = values.map(normalizeLabel);
   const indexes = Object.entries(columns).map(([column, headers]): [string, number] => [
     column,
@@ -69,49 +78,57 @@ function findColumnIndexes(
   return indexes.every(([, index]) => index >= 0) ? indexes : undefined;
 }
 
-/** Returns the rows under the first header that has all of `columns`, or undefined if there is no such header. */
-export function readTable(lines: string[], columns: ColumnHeaders): CsvRow[] | undefined {
+function selectCells(values: string[], indexes: ColumnIndexes): Record<string, string> {
+  return Object.fromEntries(indexes.map(([column, index]) => [column, values[index] ?? ""]));
+}
+
+/** Returns the table under the first header that has all of `columns`, or undefined if there is no such header. */
+export function readTable(lines: string[], columns: ColumnHeaders): CsvTable | undefined {
   for (const delimiter of DELIMITERS) {
     const candidates = parseRecords(lines.slice(0, MAX_HEADER_LINE), { delimiter, quote: false });
     const header = candidates.find(({ values }) => findColumnIndexes(values, columns));
     const indexes = header && findColumnIndexes(header.values, columns);
     if (!header || !indexes) continue;
 
-    const columnCount = header.values.findLastIndex(Boolean) + 1;
     // Blanking the lines up to the header keeps the line numbers.
     const bodyLines = lines.map((line, index) => (index < header.lineNumber ? "" : line));
-    return parseRecords(bodyLines, { delimiter })
-      .filter(({ values }) => values.some(Boolean))
-      .map(({ lineNumber, values }) => {
-        if (values.slice(columnCount).some(Boolean)) {
-          throw createLineError(lineNumber, {
-            cs: "má více sloupců než záhlaví. Hodnotu, která obsahuje oddělovač, dejte do uvozovek.",
-            en: "it has more columns than the header. Put a value that contains the separator in quotation marks.",
-          });
-        }
-        return {
-          lineNumber,
-          cells: Object.fromEntries(indexes.map(([column, index]) => [column, values[index] ?? ""])),
-        };
+    const records = parseRecords(bodyLines, { delimiter }).filter(({ values }) => values.some(Boolean));
+    const columnCount = header.values.findLastIndex(Boolean) + 1;
+    const overlongRecord = records.find(({ values }) => values.slice(columnCount).some(Boolean));
+    if (overlongRecord) {
+      throw createLineError(overlongRecord.lineNumber, {
+        cs: "má více sloupců než záhlaví. Hodnotu, která obsahuje oddělovač, dejte do uvozovek.",
+        en: "it has more columns than the header. Put a value that contains the separator in quotation marks.",
       });
+    }
+    if (records.length === 0) {
+      throw createFileError({
+        cs: "Pod záhlavím nejsou žádné řádky.",
+        en: "There are no rows under the header.",
+      });
+    }
+    return {
+      delimiter,
+      headers: selectCells(header.values, indexes),
+      rows: records.map(({ lineNumber, values }) => ({ lineNumber, cells: selectCells(values, indexes) })),
+    };
   }
   return undefined;
 }
 
+/** Throws for the first invalid cell, naming its line, column and value. */
 export function validateRows<Schema extends z.ZodType<object>>(
-  rows: CsvRow[],
+  { headers, rows }: CsvTable,
   schema: Schema,
 ): (z.output<Schema> & { lineNumber: number })[] {
   return rows.map(({ lineNumber, cells }) => {
     const result = check(schema, cells);
     if (!result.problems) return { ...result.value, lineNumber };
-    const problems = Object.entries(result.problems).map(([column, problem]) => ({
-      ...problem,
-      value: cells[column]?.slice(0, 40),
-    }));
+    const [column, problem] = found(Object.entries(result.problems)[0]);
+    const value = cells[column]?.slice(0, MAX_QUOTED_LENGTH);
     throw createLineError(lineNumber, {
-      cs: problems.map(({ value, cs }) => (value ? `„${value}“: ${cs}` : "Chybí hodnota.")).join(" "),
-      en: problems.map(({ value, en }) => (value ? `“${value}”: ${en}` : "A value is missing.")).join(" "),
+      cs: value ? `${headers[column]} „${value}“. ${problem.cs}` : `sloupec ${headers[column]} je prázdný.`,
+      en: value ? `${headers[column]} “${value}”. ${problem.en}` : `the column ${headers[column]} is empty.`,
     });
   });
 }

@@ -69,7 +69,7 @@ export async function assignPayment(call: Call<typeof operationsEndpoints.assign
     .where(eq(investmentAccounts.variableSymbol, call.body.variableSymbol));
   if (!account || !isAccountOpen(account)) {
     const wording = {
-      cs: "Tento variabilní symbol nemá žádný otevřený účet.",
+      cs: "Tento variabilní symbol nepatří k žádnému otevřenému účtu.",
       en: "No open account has this variable symbol.",
     };
     throw brokenRule("unknown_symbol", wording, "variableSymbol");

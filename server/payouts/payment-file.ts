@@ -10,7 +10,7 @@ const MESSAGES: Record<PayoutKind, string> = {
   refund: "Opora vrácení platby",
 };
 
-export interface PaymentFile {
+interface PaymentFile {
   payerIban: string;
   payerName: string;
   fileNumber: number;

@@ -32,7 +32,7 @@ function describeAccountChange({ maskedNumber, heldUntil }: PayoutAccount): Word
   };
   return {
     cs: `Peníze vám budeme posílat na účet ${maskedNumber}.${hold ? hold.cs : ""} Pokud jste to nebyli vy, ihned si změňte heslo a ozvěte se nám.`,
-    en: `We will pay you to account ${maskedNumber}.${hold ? hold.en : ""} If this was not you, change your password at once and contact us.`,
+    en: `We will send your money to account ${maskedNumber}.${hold ? hold.en : ""} If this was not you, change your password at once and contact us.`,
   };
 }
 

@@ -61,7 +61,7 @@ export function calculateCashbackTotals(entries: EntryState[]): z.infer<typeof c
   };
 }
 
-export interface CashbackPayoutPlan {
+interface CashbackPayoutPlan {
   amountCzk: number;
   /** The part of `amountCzk` that cancelling a policy today would reverse. */
   recentCzk: number;

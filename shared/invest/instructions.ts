@@ -29,7 +29,7 @@ export type Instruction =
   | { kind: "reverse"; amountHaler: number; boughtUnits: Units }
   | { kind: "close" };
 
-export interface LedgerEntry {
+interface LedgerEntry {
   type: TransactionType;
   /** The change in the account's cash balance. */
   cashHaler: number;
@@ -38,7 +38,7 @@ export interface LedgerEntry {
   price?: string;
 }
 
-export interface Position {
+interface Position {
   cashHaler: number;
   /** The units that no withdrawal has reserved. */
   freeUnits: Units;

@@ -3,7 +3,7 @@ import { sum } from "@/shared/core/money";
 import { HALER_PER_CZK } from "@/shared/payouts";
 import { ASSET_CLASSES, type AssetClass, type ByAssetClass, mapAssetClasses } from "./models";
 
-export const UNIT_DECIMALS = 8;
+const UNIT_DECIMALS = 8;
 /** Up to this price, rounding units to `UNIT_DECIMALS` changes their value by at most 0.1 haléř. */
 export const MAX_PRICE_CZK = 100_000;
 export const MAX_DRIFT_POINTS = 5;

@@ -56,6 +56,28 @@ test("the proposal names a missing reserve as the reason for its cap", async () 
   await sees("Your reserve is not complete");
 });
 
+test("a confirmed portfolio change returns to the Invest tab with the new model", async () => {
+  await openAsInvestor("/invest");
+  await tap(/^Change portfolio/);
+
+  await tap("Switch to this portfolio");
+  await sees("Switch your portfolio?");
+  await tap("Switch to this portfolio");
+
+  await sees("Portfolio value");
+  await sees("Dynamic");
+});
+
+test("a confirmed closing is shown on the Invest tab", async () => {
+  await openAsInvestor("/invest");
+  await tap(/^Withdraw or close/);
+
+  await tap("Withdraw all and close the account");
+  await tap("Close account");
+
+  await sees(/Your account is closing/);
+});
+
 test("the Cashback screen names both missing conditions of a payout", async () => {
   const user = newClient();
   addCashback(api, {

@@ -41,6 +41,12 @@ test.each([
   ]);
 });
 
+test("drops a NUL from a fund's name", () => {
+  const [fund] = parseRows("Symbol;ISIN;Name;Asset class;TER\nSVET;XX0000000011;World\0;World shares;0,2");
+
+  expect(fund.name).toBe("World");
+});
+
 test("reads dividends", () => {
   expect(parseRows("Symbol;Rozhodný den;Den výplaty;Dividenda\nSVET;7.1.2027;20.1.2027;1,125")).toEqual([
     { symbol: "SVET", recordOn: "2027-01-07", payOn: "2027-01-20", amountPerUnit: "1.125" },
@@ -48,32 +54,42 @@ test("reads dividends", () => {
 });
 
 test.each([
-  ["an ambiguous date", "Symbol;Datum;Cena\nSVET;01/02/2027;100", /Line 2: “01\/02\/2027”: It is unclear/],
+  [
+    "an ambiguous date",
+    "Symbol;Datum;Cena\nSVET;01/02/2027;100",
+    /Line 2: Datum “01\/02\/2027”. It is unclear/,
+  ],
   [
     "an ambiguous number",
     "Symbol;Datum;Cena\nSVET;7.1.2027;2.480\nSTAT;7.1.2027;104,5",
-    /Line 2: “2.480”: This could be thousands/,
+    /Line 2: Cena “2.480”. This could be thousands/,
   ],
   [
     "an unquoted decimal comma between commas",
     "Symbol,Datum,Cena\nSVET,7.1.2027,2480,5",
     /Line 2: it has more columns/,
   ],
-  ["a zero price", "Symbol;Datum;Cena\n\nSVET;7.1.2027;0", /Line 3: “0”: Enter a positive number/],
-  ["a missing value", "Symbol;Datum;Cena\nSVET;7.1.2027", /Line 2: A value is missing/],
+  ["a zero price", "Symbol;Datum;Cena\n\nSVET;7.1.2027;0", /Line 3: Cena “0”. Enter a positive number/],
+  ["a missing value", "Symbol;Datum;Cena\nSVET;7.1.2027", /Line 2: the column Cena is empty/],
   [
     "an unclosed quotation mark",
     'Symbol;Datum;Cena\nSVET;7.1.2027;1\n"STAT;7.1.2027;1',
     /Line 3: a quotation mark/,
   ],
-  ["a formula as the symbol", "Symbol;Datum;Cena\n=A1;7.1.2027;100", /Line 2: “=A1”: A symbol has only/],
+  [
+    "a formula as the symbol",
+    "Symbol;Datum;Cena\n=A1;7.1.2027;100",
+    /Line 2: Symbol “=A1”. A symbol has only/,
+  ],
   [
     "a pay date before the record date",
     "Symbol;Record date;Pay date;Dividend\nSVET;7.1.2027;6.1.2027;1",
     /cannot precede/,
   ],
+  ["a thousands comma and no decimals", 'Symbol,Date,Price\nSVET,2027-01-07,"2,480"', /could be thousands/],
+  ["no rows", "Symbol;Datum;Cena\n", /no rows under the header/],
   ["no header", "SVET;7.1.2027;100", /We found no header/],
-  ["more than 2 MB", " ".repeat(2_000_001), /at most 2 MB/],
+  ["more than 500 kB", " ".repeat(500_001), /at most 500 kB/],
 ])("rejects a file with %s", (_variant, content, expected) => {
   expect(() => parseRows(content)).toThrow(expected);
 });
