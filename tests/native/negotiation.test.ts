@@ -113,7 +113,7 @@ test("a tip saved offline reaches the server after reconnecting", async () => {
 });
 
 test("the next tip follows the case's ranking and keeps its figures", async () => {
-  await openPlan();
+  await openPlan([{ ...RIVAL_OFFER, ratePct: 4.29 }]);
   await tap(/Put a rival offer on the table/);
   await tap("Next tip");
   await sees(/My fixation ends on 7\sJune 2027/);
