@@ -6,7 +6,7 @@ import type { Slice } from "./donut";
 import { LegendItem } from "./legend";
 
 interface StackedBarProps {
-  segments: Required<Slice>[];
+  segments: (Slice & { color: string })[];
   /** A labelled line at `percent` of the bar's width, such as a target or a limit. */
   marker?: { percent: number; label: string };
 }

@@ -177,6 +177,38 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "goal_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "goal_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"goal_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount_czk" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "goal_snapshots" (
+	"goal_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"saved_czk" bigint NOT NULL,
+	CONSTRAINT "goal_snapshots_goal_id_date_pk" PRIMARY KEY("goal_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"idea" text,
+	"status" text NOT NULL,
+	"target_czk" integer NOT NULL,
+	"target_date" date NOT NULL,
+	"recorded_czk" integer NOT NULL,
+	"account_id" uuid,
+	"account_share_percent" integer NOT NULL,
+	"monthly_plan_czk" integer NOT NULL,
+	"plan_start_date" date NOT NULL,
+	"plan_start_czk" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "goals_recorded_not_negative" CHECK (recorded_czk >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "assets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -581,6 +613,10 @@ ALTER TABLE "retrieval_requests" ADD CONSTRAINT "retrieval_requests_contract_id_
 ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goal_entries" ADD CONSTRAINT "goal_entries_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goal_snapshots" ADD CONSTRAINT "goal_snapshots_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_account_id_investment_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."investment_accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assets" ADD CONSTRAINT "assets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "financial_profiles" ADD CONSTRAINT "financial_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_snapshots" ADD CONSTRAINT "health_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -632,6 +668,9 @@ CREATE INDEX "retrieval_requests_user_id_index" ON "retrieval_requests" USING bt
 CREATE INDEX "retrieval_requests_contract_id_index" ON "retrieval_requests" USING btree ("contract_id");--> statement-breakpoint
 CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_thread_index" ON "outbox" USING btree ("thread");--> statement-breakpoint
+CREATE INDEX "goal_entries_goal_id_id_index" ON "goal_entries" USING btree ("goal_id","id");--> statement-breakpoint
+CREATE INDEX "goals_user_id_index" ON "goals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "goals_account_id_index" ON "goals" USING btree ("account_id") WHERE account_id is not null;--> statement-breakpoint
 CREATE INDEX "assets_user_id_index" ON "assets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "offers_quote_id_index" ON "offers" USING btree ("quote_id");--> statement-breakpoint
 CREATE INDEX "policies_user_id_index" ON "policies" USING btree ("user_id");--> statement-breakpoint
