@@ -1,3 +1,1 @@
-import type { Subject } from "@/server/core/subject";
-
-export const goals: Subject = { routes: [] };
+export { goals } from "./routes";

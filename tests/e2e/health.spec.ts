@@ -2,7 +2,9 @@ import { PASSWORD } from "@/dev/settings";
 import { newEmail } from "@/tests/support/test-server";
 import { expect, test } from "./fixtures";
 
-test("acceptance check 1: sign-up and onboarding lead to a score", async ({ app }) => {
+test("acceptance check 1: sign-up and onboarding lead to a score and no contracts, policies or goals", async ({
+  app,
+}) => {
   await app.open();
   await app.tap("Create an account");
   await app.fill({ "Full name": "Jana Nováková", "E-mail": newEmail(), Password: PASSWORD });
@@ -20,6 +22,11 @@ test("acceptance check 1: sign-up and onboarding lead to a score", async ({ app 
 
   // The reserve scores 40 and weighs 25 %; every other area scores 100.
   await expect(app.text(/^85/)).toBeVisible();
+  // The Contracts tab also lists policies.
+  await app.tab("Contracts");
+  await expect(app.text("No contracts yet")).toBeVisible();
+  await app.tab("Goals");
+  await expect(app.text("No goals yet")).toBeVisible();
 });
 
 test("acceptance check 11: a car without a policy is at risk and links to car insurance", async ({

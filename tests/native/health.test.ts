@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { choose, fill, newClient, open, openAs, sees, settle, tap } from "./app";
 
-test("acceptance check 1: sign-up and onboarding lead to a score", async () => {
+test("acceptance check 1: sign-up and onboarding lead to a score and no contracts, policies or goals", async () => {
   await open();
   await tap("Create an account");
   await fill({ "Full name": "Jana Nováková", "E-mail": "jana@opora.example", Password: "zelena stodola" });
@@ -20,6 +20,11 @@ test("acceptance check 1: sign-up and onboarding lead to a score", async () => {
 
   // The reserve scores 40 and weighs 25 %; every other area scores 100.
   await sees(/^85/);
+  // The Contracts tab also lists policies.
+  await tap("Contracts");
+  await sees("No contracts yet");
+  await tap("Goals");
+  await sees("No goals yet");
 });
 
 test("acceptance check 11: a car without a policy is at risk and links to car insurance", async () => {

@@ -13,6 +13,7 @@ export default function TabsLayout(): ReactNode {
           { route: "products", title: t("tabs.products"), icon: "storefront" },
           { route: "contracts", title: t("tabs.contracts"), icon: "description" },
           { route: "invest", title: t("tabs.invest"), icon: "trending-up" },
+          { route: "goals", title: t("tabs.goals"), icon: "flag" },
         ]}
       />
     </Onboarded>

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { Notice } from "@/components/ui";
+import { useToday } from "@/hooks/use-connection";
+import type { Goal } from "@/shared/goals";
+import { getNextPayment, getPace } from "@/shared/goals/plan";
+import { useText } from "./text";
+
+/** `goal` must be active. */
+export function NextStep({ goal, onPress }: { goal: Goal; onPress?: () => void }): ReactNode {
+  const t = useText();
+  const today = useToday();
+  const { name } = goal;
+  if (goal.needsNewDate)
+    return (
+      <Notice
+        tone="error"
+        icon="event-busy"
+        title={t("nextStep.overdue", { name })}
+        text={t("nextStep.overdueText", { amount: goal.targetCzk - goal.savedCzk })}
+        onPress={onPress}
+      />
+    );
+  return (
+    <Notice
+      icon="event-available"
+      title={t("nextStep.payment", getNextPayment(goal, today))}
+      text={t(getPace(goal) === "behind" ? "nextStep.catchUp" : "nextStep.keepUp", { name })}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { goalEndpoints } from "./endpoints";
+export type { Goal, GoalDetail, GoalIdea, GoalList } from "./goal";

@@ -1,0 +1,73 @@
+import { Decimal } from "decimal.js";
+import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
+import { percentOf } from "@/shared/core/money";
+import type { Goal, GoalContext, GoalRecord, GoalTerms } from "./goal";
+
+export const MAX_HORIZON_YEARS = 60;
+/** A deviation up to this share of `monthlyPlanCzk` is on plan, so small price moves do not flip the pace. */
+const PACE_TOLERANCE_PERCENT = 5;
+
+type Plan = Pick<GoalRecord, "monthlyPlanCzk" | "planStartDate" | "planStartCzk">;
+type Target = Pick<GoalRecord, "targetCzk" | "targetDate">;
+
+export function calculateSavedCzk(
+  recordedCzk: number,
+  accountSharePercent: number,
+  account: GoalContext["account"],
+): number {
+  return recordedCzk + (account ? percentOf(account.valueCzk, accountSharePercent) : 0);
+}
+
+/** The plan assumes no return. With less than a month left, the whole remainder is one payment. */
+export function createPlan({ targetCzk, targetDate }: Target, savedCzk: number, today: Day): Plan {
+  const monthCount = Math.max(1, monthsBetween(today, targetDate));
+  const remainingCzk = Math.max(0, targetCzk - savedCzk);
+  return {
+    monthlyPlanCzk: Decimal.div(remainingCzk, monthCount).ceil().toNumber(),
+    planStartDate: today,
+    planStartCzk: savedCzk,
+  };
+}
+
+export function createPlanFromTerms(terms: GoalTerms, { account }: GoalContext, today: Day): Plan {
+  return createPlan(terms, calculateSavedCzk(terms.savedCzk, terms.accountSharePercent, account), today);
+}
+
+export function countElapsedMonths({ planStartDate }: Plan, date: Day): number {
+  return Math.max(0, monthsBetween(planStartDate, date));
+}
+
+/** A payment falls due at the end of each whole month after `planStartDate`. */
+export function calculatePlannedCzk(goal: Plan & Target, date: Day): number {
+  return Math.min(goal.targetCzk, goal.planStartCzk + goal.monthlyPlanCzk * countElapsedMonths(goal, date));
+}
+
+/** The first future due date that `savedCzk` does not cover, with the missing amount. `goal` must be active. */
+export function getNextPayment(goal: Goal, today: Day): { dueDate: Day; amountCzk: number } {
+  const coveredMonthCount = Math.floor((goal.savedCzk - goal.planStartCzk) / goal.monthlyPlanCzk);
+  const monthNumber = Math.max(countElapsedMonths(goal, today), coveredMonthCount) + 1;
+  const scheduledDate = addMonths(goal.planStartDate, monthNumber);
+  const dueDate = scheduledDate < goal.targetDate ? scheduledDate : goal.targetDate;
+  return { dueDate, amountCzk: calculatePlannedCzk(goal, scheduledDate) - goal.savedCzk };
+}
+
+export type Pace = "ahead" | "onPlan" | "behind" | "overdue" | "reached" | "archived";
+
+export function getPace(goal: Goal): Pace {
+  if (goal.status !== "active") return goal.status;
+  if (goal.needsNewDate) return "overdue";
+  const deviationCzk = goal.savedCzk - goal.plannedCzk;
+  if (Math.abs(deviationCzk) <= percentOf(goal.monthlyPlanCzk, PACE_TOLERANCE_PERCENT)) return "onPlan";
+  return deviationCzk > 0 ? "ahead" : "behind";
+}
+
+/** Rounds down, so that 100 always means reached. */
+export function calculateProgressPercent(goal: Pick<Goal, "status" | "savedCzk" | "targetCzk">): number {
+  return goal.status === "reached" ? 100 : Math.min(100, Math.floor((100 * goal.savedCzk) / goal.targetCzk));
+}
+
+/** The goal with the earliest next payment. An overdue goal's is in the past, so it comes first. */
+export function findMostUrgentGoal(activeGoals: Goal[], today: Day): Goal | undefined {
+  const getDueDate = (goal: Goal): Day => getNextPayment(goal, today).dueDate;
+  return [...activeGoals].sort((left, right) => getDueDate(left).localeCompare(getDueDate(right)))[0];
+}
