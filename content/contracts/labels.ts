@@ -35,26 +35,26 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
   ],
   [
     "other",
-    /(statni\w* prispev|danov\w+ (odpocet|ulev)|pokut|proviz|priklad|zakonn\w+ (minim|limit)|minimalni limit|puvodni smlouv|dosavadni).*/,
+    /(statni\w* prispev|danov\w+ (odpocet|ulev)|pokut|proviz|sublimit|dilci limit|priklad|zakonn\w+ (minim|limit)|minimalni limit|puvodni smlouv|dosavadni).*/,
   ],
   [
     "other",
     /poplat(ek|ku)\b.*|prijem|zustatek|(hodnota|cena) (vozidla|nemovitosti|zajezdu|zastavy|bytu|domu)|(kupni|porizovaci) cen|odkupn|pojistna hodnota/,
   ],
   ["employerContribution", /(?<!bez prispevku )zamestnavatel.*/],
-  ["contribution", /prispev\w+|prispivat|ulozk\w+|pravideln\w+ (\w+ )?(investic|vklad)|sporit/],
-  ["deductible", /spoluucast\w*( (z|u|pro|na|k) .*)?/],
+  ["contribution", /prispev\w+|prispivat|ulozk\w+|mesicni vklad|pravideln\w+ (\w+ )?(investic|vklad)|sporit/],
+  ["deductible", /(spoluucast\w*|podil na skode)( (z|u|pro|na|k) .*)?/],
   [
     "discount",
     /(?<!po |pred |bez |vcetne |se |(?:odecteni|uplatneni|zapocteni|vsech) )\b(slev[ayu]|bonus|prirazk[au])\b( (z|na|za) [^,]*)?|slev\w+ (ve vysi|o)$/,
   ],
   [
     "loanAmount",
-    /(vyse|vysi|castka|objem|limit) (\w+ )?(uveru|pujcky|hypoteky)|(uver|pujck[au]|hypotek[au]|prostredky)\b((?!spla[tc]).){0,60} (ve|do) (celkove )?vys[ie]|jistin[au]|(pujcujeme|pujcime|pujcujete|pujcena castka)|uverovy (ramec|limit)/,
+    /(vyse|vysi|castka|objem|limit) (\w+ )?(uveru|pujcky|hypoteky)|(uver|pujck[au]|hypotek[au]|prostredky)\b((?!spla[tc]).){0,60} (ve|do) (celkove )?vys[ie]|jistin[au]|(pujcujeme|pujcime|pujcujete|pujcena castka|(poskytnut|schvalen)\w+ (uver|castk))|uverovy (ramec|limit)/,
   ],
   [
     "sum",
-    /poj(istn\w+|\.) ?castk\w+|limit\w*( pojistneho)?|(hranic\w+|vyse) (pojistneho )?plneni|vyplatime|\baz do\b|do vyse/,
+    /poj(istn\w+|\.) ?castk\w+|limit\w*( pojistneho)?|(hranic\w+|vyse) (pojistneho )?plneni|vyplatime|uhradime|\baz do\b|do vyse|vyse kryti/,
   ],
   [
     "premium",
@@ -62,7 +62,7 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
   ],
   [
     "payment",
-    /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite?\b|splacet|splacite|\bstoji\b/,
+    /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite?\b|splacet|splacite|\bstoji\b|hradite|vychazi na|predpis\b/,
   ],
   ["total", /celkem|soucet|po sleve|po slevach|\bcena\b/, WEAK],
   ["loanAmount", /^(\w+ )?(uver|pujcka|hypoteka):?$/, WEAK],
@@ -100,13 +100,13 @@ export const COVER_TERMS: Term<CoverRole>[] = [
   ],
   ["liability", /odpovednost.{0,60}|povinne\w* ruceni/],
   ["liability", /(ujm|skod)\w* na (zdravi|majetku|veci)|(majetkov|vecn)\w+ (skod|ujm)/, WEAK],
-  ["collision", /havari|kasko|all ?risk/],
+  ["collision", /havari|kasko|all ?risk|castka vozidla/],
   ["contents", /(?<!(clen|vedeni|provoz|spolecn)\w{0,3} )domacnost|vybaveni( bytu| domu)?|\bmovit\w+ vec/],
   [
     "building",
     /\bstavb[ayu]\b|staveb\b|budov|nemovitost|\bdum\b|\bdomu\b|\bbytu?\b|bytov\w+ jednotk|\bchat[ay]\b|chalup/,
   ],
-  ["medical", /lecebn\w+ vyloh|naklady na leceni/],
+  ["medical", /lecebn\w+ vyloh|naklady na leceni|lecebne naklady|\blecb[au]\b/],
   ["luggage", /zavazad/],
   ["death", /smrt|umrti/],
   ["disability", /invalidit/],
@@ -134,7 +134,7 @@ export const DATE_TERMS: Term<DateRole>[] = [
   ],
   [
     "fixationEnd",
-    /(konec|konce|ukonceni) (\w+ ){0,2}(fix|platnosti (\w+ ){0,2}sazby|pevn\w+ (\w+ )?sazby).*|(fix|pevn|sazb).{0,70}\b(do|konci)( dne| dnem)?:?$|refix.*|zmen[ay] (urokove )?sazby.*/,
+    /(konec|konce|ukonceni) (\w+ ){0,2}(fix|platnosti (\w+ ){0,2}sazby|pevn\w+ (\w+ )?sazby).*|(fix|pevn|sazb).{0,70}\b(do|konci)( dne| dnem)?:?$|fixac\w+|refix.*|zmen[ay] (urokove )?sazby.*/,
   ],
   ["renewal", /vyroc\w+( \w+){0,3}|obnov\w+|prolong\w+|(dalsi|pristi)\w* pojistn\w+ (obdobi|rok).*/],
   [
@@ -172,7 +172,11 @@ export const NUMBER_TERMS: Term<"contractNumber" | "other">[] = [
     "other",
     /\b(ico?|dic|tel\w*|mobil|rodne|r\. ?c|rc|uc(et|tu)|iban|vin|psc|prukazu|klienta|vlozka|spojeni|dodatek)\b.{0,12}$/,
   ],
-  ["contractNumber", /(variabilni\w* symbol\w*|var\. ?symbol|\bvs)[:. ]*$|^(cislo|c\.)[: ]*$/, WEAK],
+  [
+    "contractNumber",
+    /(variabilni\w* symbol\w*|var\. ?symbol|\bvs)[:. ]*$|^((reg|ev|ref)\w*\.? ?)?(cislo|c\.)[: ]*$/,
+    WEAK,
+  ],
   ["other", /cislo|:$/, WEAK],
 ];
 

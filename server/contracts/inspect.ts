@@ -10,7 +10,6 @@ import { addWork, finishWork } from "@/server/queue";
 import { getNoticeTerms, getRecheckDay, getReminderDay } from "@/shared/contracts/deadlines";
 import { getContractTitle } from "@/shared/contracts/details";
 import { GOOD_CONTRACT_RULE } from "@/shared/contracts/report";
-import { addDays } from "@/shared/core/days";
 import { formats } from "@/shared/core/format";
 import { nextWorkingDay } from "@/shared/core/working-days";
 import type { Finances } from "@/shared/health";

@@ -1,2 +1,3 @@
 export type { Contract } from "./contract";
 export { contractEndpoints, retrievalEndpoints, reviewEndpoints } from "./endpoints";
+export { isRequestOpen } from "./retrieval";

@@ -65,6 +65,8 @@ test("several photos become the pages of one contract", async () => {
     .mocked(launchCameraAsync)
     .mockResolvedValueOnce({ assets: [{ uri: "file:///1.jpg" }] })
     .mockResolvedValueOnce({ assets: [{ uri: "file:///2.jpg" }] });
+  // Node's FormData rejects the `{ uri }` parts that React Native's accepts.
+  jest.spyOn(FormData.prototype, "append").mockReturnValue(undefined);
   const client = newClient();
   await openAs(client, "/contracts/add");
   await tap("Take a photo");

@@ -63,7 +63,7 @@ function findPeriodMonths({ suffix, leftLabel, cell }: Token<number>, label: str
 }
 
 function describeAmount(token: Token<number>): Amount {
-  const { prefix, suffix, sentence, leftLabel, columnLabel, rowLabels } = token;
+  const { prefix, sentence, leftLabel, columnLabel, rowLabels } = token;
   const columnTerm = matchTerms([columnLabel], AMOUNT_TERMS);
   // Where the columns name the covers, the row says what its amounts are.
   const transposedLabels = matchTerms([columnLabel], COVER_TERMS) ? rowLabels : [];

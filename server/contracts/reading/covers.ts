@@ -26,6 +26,7 @@ const MIN_LIMITS_CZK: Record<LimitField, number> = {
 };
 /** No car is worth this much, so the size alone identifies a motor liability limit. */
 const MIN_MOTOR_LIMIT_CZK = 18_000_000;
+const SUBLIMIT_RATIO = 4;
 const MAX_DEDUCTIBLE_CZK = 200_000;
 
 /** The cover that a sum belongs to when neither its label nor its section names one. */
@@ -65,6 +66,15 @@ function keepLowestMotorLimit(candidates: Candidate<number>[]): Candidate<number
       .map(({ value }) => value),
   );
   return limits.filter(({ value }) => value === lowestCzk);
+}
+
+/** Among equally well labelled amounts, a small fraction of another one is its sub-limit. */
+function omitSublimits(candidates: Candidate<number>[]): Candidate<number>[] {
+  const limits = candidates.filter(({ score }) => score > 0);
+  return limits.filter(
+    ({ value, score }) =>
+      !limits.some((other) => other.score === score && other.value >= SUBLIMIT_RATIO * value),
+  );
 }
 
 function selectDeductible(
@@ -114,7 +124,9 @@ export function findCovers(layout: DocumentLayout, amounts: Amount[], category: 
     }));
     const exclusion = exclusions.find(({ cover }) => cover === field);
     fields[field] = selectValue([
-      ...(category === "car" && field === "liability" ? keepLowestMotorLimit(candidates) : candidates),
+      ...(category === "car" && field === "liability"
+        ? keepLowestMotorLimit(candidates)
+        : omitSublimits(candidates)),
       ...(exclusion ? [{ value: 0, score: 2, token: exclusion.token }] : []),
     ]);
   }

@@ -42,9 +42,9 @@ function isValueCell({ key }: Cell): boolean {
   );
 }
 
-/** A cell that holds a label together with its own value labels no other cell. */
+/** A sentence, or a cell that holds a label together with its own value, labels no other cell. */
 function toLabel(key: string): string {
-  return /: \S|\d ?kc$/.test(key) ? "" : key.slice(-MAX_CONTEXT_LENGTH);
+  return /: \S|\d ?kc\.?$|.{40}\.$/.test(key) ? "" : key.slice(-MAX_CONTEXT_LENGTH);
 }
 
 function getWordsInRange(block: Block, start: number, end: number): { word: Word; cell: Cell }[] {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createFacts } from "@/dev/contracts/facts";
-import { TUNING_LAYOUTS } from "@/bench/contracts/corpus";
+import { TUNING_LAYOUTS } from "@/bench/contracts/tuning-layouts";
 import { renderDocument } from "@/dev/contracts/render-document";
 import { extractFields } from "@/server/contracts/reading/extract-fields";
 import { readPdfWords } from "@/server/core/documents/pdf-text";
