@@ -46,7 +46,7 @@ export const questionnaire = {
     label: "Investovali jste v posledních pěti letech?",
     none: "Ne",
     occasional: "Občas, nebo menší částky",
-    regular: "Pravidelně, celkem přes 100 000 Kč",
+    regular: "Pravidelně, celkem přes 100\u00a0000\u00a0Kč",
   },
   background: {
     label: "Máte vzdělání nebo praxi ve financích?",
@@ -73,7 +73,7 @@ export const questionnaire = {
     unaffected: "Můj život by se nezměnil",
   },
   reaction: {
-    label: "Vašich 100 000 Kč klesne na 80 000 Kč. Co uděláte?",
+    label: "Vašich 100\u00a0000\u00a0Kč klesne na 80\u00a0000\u00a0Kč. Co uděláte?",
     sell: "Prodám, než bude hůř",
     wait: "Počkám, až se hodnota vrátí",
     buy: "Přikoupím, dokud je levno",
