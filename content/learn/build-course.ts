@@ -6,13 +6,14 @@ import {
   type Lesson,
   type LessonContent,
   lessonContentSchema,
-  termSchema,
+  type Term,
+  termContentSchema,
 } from "@/shared/learn/lesson";
 import { getLessonBody } from "@/shared/learn/lesson-body";
 import type { ToolId } from "@/shared/learn/tools";
 import { SOURCES, TOOL_REFERENCE } from "./figures";
 import { listFigureSources, localizeContent } from "./localize";
-import type { ChapterSource, LessonSource } from "./types";
+import type { ChapterSource, LessonSource, TermSource } from "./types";
 
 const WORDS_PER_MINUTE: Record<Language, number> = { cs: 180, en: 215 };
 const MINUTES_PER_INTERACTION = 0.4;
@@ -56,7 +57,18 @@ function buildLesson(source: LessonSource, language: Language): Omit<Lesson, "or
   };
 }
 
+/** The term links to the first card of `lessons` that uses it. */
+function buildTerm(source: TermSource, lessons: LessonSource[], language: Language): Term {
+  const content = termContentSchema.parse(localizeContent(source, language));
+  for (const { id: lessonId, cards } of lessons) {
+    const stepIndex = cards.findIndex((card) => JSON.stringify(card).includes(`](${source.id})`));
+    if (stepIndex >= 0) return { ...content, lessonId, stepIndex, sourceIds: listFigureSources(source) };
+  }
+  throw new Error(`No lesson links the term "${source.id}"`);
+}
+
 export function buildCourse(chapters: ChapterSource[], language: Language): Course {
+  const allLessons = chapters.flatMap(({ lessons }) => lessons);
   return {
     chapters: chapters.map(({ id, title }) => chapterSchema.parse(localizeContent({ id, title }, language))),
     lessons: chapters
@@ -64,8 +76,11 @@ export function buildCourse(chapters: ChapterSource[], language: Language): Cour
         lessons.map((source) => ({ ...buildLesson(source, language), chapterId: id })),
       )
       .map((lesson, index) => ({ ...lesson, order: index + 1 })),
+    // A term's own chapter is searched first, because an earlier one may only mention it.
     terms: chapters
-      .flatMap(({ glossary }) => glossary.map((term) => termSchema.parse(localizeContent(term, language))))
+      .flatMap(({ glossary, lessons }) =>
+        glossary.map((term) => buildTerm(term, [...lessons, ...allLessons], language)),
+      )
       .sort((left, right) => left.name.localeCompare(right.name, language)),
     sources: Object.entries(SOURCES).map(([id, { name, asOf }]) => ({ id, name: name[language], asOf })),
     toolReference: TOOL_REFERENCE,

@@ -23,6 +23,7 @@ export const SOURCES = {
   marketHistory: { name: MARKET_HISTORY_CREDIT, asOf: "2024-12-31" },
   taxExemptions: citeIncomeTaxAct("4"),
   employerContribution: citeIncomeTaxAct("6"),
+  foreignDividends: citeIncomeTaxAct("8, 38g"),
   retirementDeduction: citeIncomeTaxAct("15–15b"),
   taxRates: citeIncomeTaxAct("16"),
   withholdingTax: citeIncomeTaxAct("36"),
@@ -39,8 +40,15 @@ export const SOURCES = {
   },
   capitalMarketAct: {
     name: {
-      cs: "Zákon č. 256/2004 Sb., o podnikání na kapitálovém trhu, § 130",
-      en: "Capital Market Business Act (256/2004), § 130",
+      cs: "Zákon č. 256/2004 Sb., o podnikání na kapitálovém trhu, § 12e, 130 a 132",
+      en: "Capital Market Business Act (256/2004), § 12e, 130 and 132",
+    },
+    asOf: "2026-10-01",
+  },
+  fundAct: {
+    name: {
+      cs: "Zákon č. 240/2013 Sb., o investičních společnostech a investičních fondech, § 60 a 102",
+      en: "Investment Companies and Funds Act (240/2013), § 60 and 102",
     },
     asOf: "2026-10-01",
   },
@@ -69,20 +77,41 @@ export const SOURCES = {
   vanguard: {
     name: {
       cs: "Vanguard, srovnání jednorázové a rozložené investice, MSCI World 1976–2022",
-      en: "Vanguard's comparison of lump-sum investing and cost averaging, MSCI World 1976–2022",
+      en: "Vanguard’s comparison of lump-sum investing and cost averaging, MSCI World 1976–2022",
     },
     asOf: "2022-12-31",
   },
   crashes: {
     name: {
       cs: "Vlastní výpočet z měsíčních průměrů indexu S&P 500 s dividendami, v dolarech (data R. Shillera)",
-      en: "Our calculation from monthly averages of the S&P 500 with dividends, in dollars (R. Shiller's data)",
+      en: "Our calculation from monthly averages of the S&P 500 with dividends, in dollars (R. Shiller’s data)",
     },
     asOf: "2023-06-30",
   },
   exchangeRates: {
     name: { cs: "Referenční kurzy ECB ke konci roku", en: "ECB reference rates at year end" },
     asOf: "2024-12-31",
+  },
+  flatPrices: {
+    name: {
+      cs: "Ceny bytů podle ČSÚ (2009) a HB Indexu (2023), ze zpráv ČTK",
+      en: "Flat prices from the Czech Statistical Office (2009) and the HB Index (2023), as reported by ČTK",
+    },
+    asOf: "2023-09-30",
+  },
+  goldPrices: {
+    name: {
+      cs: "Vlastní výpočet z ročních průměrů ceny zlata v dolarech (Světová banka)",
+      en: "Our calculation from yearly average gold prices in dollars (World Bank)",
+    },
+    asOf: "2025-12-31",
+  },
+  bitcoinPrices: {
+    name: {
+      cs: "Propady bitcoinu v dolarech podle Newhedge.io",
+      en: "Bitcoin’s falls in dollars, as listed by Newhedge.io",
+    },
+    asOf: "2024-12-16",
   },
 } satisfies Record<string, Source>;
 export type SourceId = keyof typeof SOURCES;
@@ -98,6 +127,7 @@ export const FIGURES = {
   cryptoValueTestCzk: { value: 100_000, source: "taxExemptions" },
   cryptoExemptionCapCzk: { value: 40_000_000, source: "taxExemptions" },
   propertyTimeTestYears: { value: 10, source: "taxExemptions" },
+  filingThresholdCzk: { value: 20_000, source: "foreignDividends" },
   employerContributionCzk: { value: 50_000, source: "employerContribution" },
   retirementDeductionCzk: { value: 48_000, source: "retirementDeduction" },
   retirementLockMonths: { value: 120, source: "retirementDeduction" },
@@ -136,6 +166,9 @@ export const FIGURES = {
   czkPerUsd2017: { value: 21.292, source: "exchangeRates" },
   czkPerUsd2023: { value: 22.375, source: "exchangeRates" },
   czkPerUsd2024: { value: 24.242, source: "exchangeRates" },
+  goldFallPercent: { value: 55, source: "goldPrices" },
+  goldRecoveryYears: { value: 27, source: "goldPrices" },
+  bitcoinFallPercent: { value: 75, source: "bitcoinPrices" },
 } satisfies Record<string, { value: number; source: SourceId }>;
 
 export const TOOL_REFERENCE: ToolReference = {

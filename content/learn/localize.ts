@@ -11,10 +11,10 @@ function getFigure(figureId: string): { value: number; source: SourceId } {
   return FIGURES[figureId as keyof typeof FIGURES];
 }
 
-/** Lists the sources of the `{@figureId}` placeholders anywhere in `content`. */
+/** Lists the distinct sources of the `{@figureId}` placeholders anywhere in `content`. */
 export function listFigureSources(content: object): SourceId[] {
   const figureIds = JSON.stringify(content).match(FIGURE_PATTERN) ?? [];
-  return figureIds.map((figureId) => getFigure(figureId).source);
+  return [...new Set(figureIds.map((figureId) => getFigure(figureId).source))];
 }
 
 function formatByName(format: Format, name: string, value: number, decimals: number): string {

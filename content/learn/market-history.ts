@@ -2,8 +2,8 @@ import type { Wording } from "@/shared/core/language";
 import type { MarketYear } from "@/shared/learn/tools";
 
 export const MARKET_HISTORY_CREDIT: Wording = {
-  cs: "Roky 2001–2024, před poplatky a daní. Akcie: S&P 500 s dividendami (A. Damodaran, NYU), přepočtený na koruny kurzy ECB. Dluhopisy: vlastní model desetiletého českého státního dluhopisu z výnosů OECD. Inflace: ČSÚ a Světová banka.",
-  en: "2001–2024, before fees and tax. Shares: the S&P 500 with dividends (A. Damodaran, NYU), converted to koruna at ECB rates. Bonds: our model of a ten-year Czech government bond, from OECD yields. Inflation: Czech Statistical Office and World Bank.",
+  cs: "Data za roky 2001–2024, před poplatky a daní. Akcie: S&P 500 s dividendami (A. Damodaran, NYU), přepočtený na koruny kurzy ECB. Dluhopisy: vlastní model desetiletého českého státního dluhopisu z výnosů OECD. Inflace: ČSÚ a Světová banka.",
+  en: "Data for 2001–2024, before fees and tax. Shares: the S&P 500 with dividends (A. Damodaran, NYU), converted to koruna at ECB rates. Bonds: our model of a ten-year Czech government bond, from OECD yields. Inflation: Czech Statistical Office and World Bank.",
 };
 
 /**

@@ -46,7 +46,7 @@ export const recommendationRules: RecommendationRule[] = [
     area: "savings",
     isRelevant: (profile) => leftEachMonth(profile) > 0,
     getReason: (profile, { money }) => ({
-      cs: `Měsíčně vám zbývá ${money(leftEachMonth(profile))}. Podívejte se, co i z části udělá čas.`,
+      cs: `Měsíčně vám zbývá ${money(leftEachMonth(profile))}. Podívejte se, co čas dokáže i s částí těchto peněz.`,
       en: `You have ${money(leftEachMonth(profile))} left each month. See what time does with even part of it.`,
     }),
   },
@@ -64,8 +64,8 @@ export const recommendationRules: RecommendationRule[] = [
     area: "savings",
     isRelevant: ({ age }) => age >= RETIREMENT_PLANNING_AGE && age < RETIREMENT_AGE,
     getReason: () => ({
-      cs: "Penze se blíží a na spoření na ni vám přispěje stát.",
-      en: "Retirement is getting closer, and the state tops up what you save for it.",
+      cs: "Na penzi vám může přispívat stát i zaměstnavatel. Ověřte si, že o nic nepřicházíte.",
+      en: "The state and your employer can both add to your pension. Check that you are not missing out.",
     }),
   },
   {

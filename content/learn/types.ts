@@ -1,5 +1,5 @@
 import type { Wording } from "@/shared/core/language";
-import type { Chapter, LessonContent, Term } from "@/shared/learn/lesson";
+import type { Chapter, LessonContent, TermContent } from "@/shared/learn/lesson";
 import type { LessonText } from "@/shared/learn/lesson-text";
 import type { SourceId } from "./figures";
 
@@ -15,7 +15,7 @@ export interface LessonSource extends Bilingual<LessonContent> {
   values?: Record<string, number>;
 }
 
-export type TermSource = Bilingual<Term>;
+export type TermSource = Bilingual<TermContent>;
 
 export interface ChapterSource extends Bilingual<Chapter> {
   lessons: LessonSource[];

@@ -1,17 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { FlatList, View } from "react-native";
-import { Card, EmptyState, LoadedScreen, Screen, SearchBox, Text } from "@/components/ui";
+import { EmptyState, LoadedScreen, Screen, SearchBox } from "@/components/ui";
 import { useCommonText } from "@/hooks/use-language";
-import type { Term } from "@/shared/learn/lesson";
+import type { Course } from "@/shared/learn/endpoints";
 import { buildSearchIndex, searchCourse } from "@/shared/learn/search";
 import { courseQuery } from "./queries";
+import { TermCard } from "./term-card";
 import { useText } from "./text";
 
-function Glossary({ terms }: { terms: Term[] }): ReactNode {
+function Glossary({ course }: { course: Course }): ReactNode {
   const t = useText();
   const commonText = useCommonText();
   const [query, setQuery] = useState("");
+  const { terms } = course;
   const index = buildSearchIndex([], terms);
   const visibleTerms = query.trim() ? searchCourse(index, query).terms : terms;
   return (
@@ -25,17 +27,10 @@ function Glossary({ terms }: { terms: Term[] }): ReactNode {
       </View>
       <FlatList
         data={visibleTerms}
-        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerClassName="grow gap-2 px-4 pb-6"
-        renderItem={({ item: term }) => (
-          <Card className="gap-1">
-            <Text strong color="primary" role="heading">
-              {term.name}
-            </Text>
-            <Text variant="detail">{term.definition}</Text>
-          </Card>
-        )}
+        renderItem={({ item: term }) => <TermCard term={term} course={course} />}
         ListEmptyComponent={
           <EmptyState icon="search-off" title={commonText("nothingFound")} text={t("search.noResultsText")} />
         }
@@ -49,7 +44,7 @@ export function GlossaryScreen(): ReactNode {
   const query = useQuery(courseQuery);
   return (
     <LoadedScreen title={t("glossary.title")} query={query}>
-      {({ terms }) => <Glossary terms={terms} />}
+      {(course) => <Glossary course={course} />}
     </LoadedScreen>
   );
 }

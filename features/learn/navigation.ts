@@ -1,5 +1,6 @@
 import type { Href } from "expo-router";
 
-export function getLessonHref(id: string): Href {
-  return { pathname: "/learn/lesson/[id]", params: { id } };
+/** Without `stepIndex`, the lesson opens at its saved position. */
+export function getLessonHref(id: string, stepIndex?: number): Href {
+  return { pathname: "/learn/lesson/[id]", params: { id, step: stepIndex } };
 }

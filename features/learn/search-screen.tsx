@@ -1,21 +1,27 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useDeferredValue, useState } from "react";
-import { EmptyState, ListCard, Loaded, Row, Screen, SearchBox, Section } from "@/components/ui";
+import { EmptyState, Loaded, Screen, SearchBox, Section } from "@/components/ui";
 import { useCommonText } from "@/hooks/use-language";
 import type { Course } from "@/shared/learn/endpoints";
 import { buildSearchIndex, searchCourse, type SearchIndex } from "@/shared/learn/search";
 import { LessonList } from "./lesson-list";
 import { courseQuery } from "./queries";
+import { TermCard } from "./term-card";
 import { useText } from "./text";
 
 const MAX_LESSON_RESULTS = 8;
 const MAX_TERM_RESULTS = 12;
 
-function selectSearchIndex({ lessons, terms }: Course): SearchIndex {
-  return buildSearchIndex(lessons, terms);
+interface IndexedCourse {
+  course: Course;
+  index: SearchIndex;
 }
 
-function SearchResults({ index, query }: { index: SearchIndex; query: string }): ReactNode {
+function indexCourse(course: Course): IndexedCourse {
+  return { course, index: buildSearchIndex(course.lessons, course.terms) };
+}
+
+function SearchResults({ course, index, query }: IndexedCourse & { query: string }): ReactNode {
   const t = useText();
   const commonText = useCommonText();
   if (!query.trim())
@@ -35,11 +41,9 @@ function SearchResults({ index, query }: { index: SearchIndex; query: string }):
       )}
       {terms.length > 0 && (
         <Section title={t("search.terms")}>
-          <ListCard>
-            {terms.slice(0, MAX_TERM_RESULTS).map(({ id, name, definition }) => (
-              <Row key={id} title={name} detail={definition} />
-            ))}
-          </ListCard>
+          {terms.slice(0, MAX_TERM_RESULTS).map((term) => (
+            <TermCard key={term.id} term={term} course={course} />
+          ))}
         </Section>
       )}
     </>
@@ -49,13 +53,15 @@ function SearchResults({ index, query }: { index: SearchIndex; query: string }):
 export function SearchScreen(): ReactNode {
   const t = useText();
   const commonText = useCommonText();
-  const indexQuery = useQuery({ ...courseQuery, select: selectSearchIndex });
+  const indexQuery = useQuery({ ...courseQuery, select: indexCourse });
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   return (
     <Screen title={commonText("search")} refreshable={false}>
       <SearchBox autoFocus value={query} onChange={setQuery} label={t("search.label")} />
-      <Loaded query={indexQuery}>{(index) => <SearchResults index={index} query={deferredQuery} />}</Loaded>
+      <Loaded query={indexQuery}>
+        {(indexedCourse) => <SearchResults {...indexedCourse} query={deferredQuery} />}
+      </Loaded>
     </Screen>
   );
 }

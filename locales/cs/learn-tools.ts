@@ -73,7 +73,7 @@ export const learnTools = {
   compounding: {
     label: "Za {{duration}}",
     gain: "Sami vložíte {{paidInCzk, money}} a výnosy k tomu přidají {{differenceCzk, money}}.",
-    loss: "Vložíte {{paidInCzk, money}} a o {{differenceCzk, money}} přijdete. I ztráty se skládají.",
+    loss: "Vložíte {{paidInCzk, money}} a o {{differenceCzk, money}} přijdete. I ztráty se vrší jedna na druhou.",
   },
   bond: {
     label: "Cena dluhopisu s kuponem {{couponPercent, percent}}",
@@ -135,21 +135,21 @@ export const learnTools = {
       "Dopadli jste jako ten, kdo jen držel. Nebývá to nejlepší ani nejhorší výsledek a nemusíte při tom nic uhodnout.",
     next: "Zkusit jiný propad",
     footnote:
-      "Začali jste s {{initialCzk, money}}. Prodej převede všechny akcie na neúročenou hotovost, nákup naopak. Výnosy jsou skutečné; letopočty prozradíme na konci.",
+      "Začali jste s {{initialCzk, money}}. Prodej převede všechny akcie na neúročenou hotovost, nákup naopak. Výnosy amerických akcií v korunách jsou skutečné, zprávy jsme shrnuli vlastními slovy. Letopočty prozradíme na konci.",
     news: {
       y2001: "Technologická bublina splaskla a Amerika je v recesi.",
-      y2002: "Velké firmy padají kvůli účetním podvodům. Akciím už nevěří skoro nikdo.",
+      y2002: "Velké firmy padají kvůli účetním podvodům. Důvěra investorů je otřesená.",
       y2003: "Akcie konečně rostou, ale slábnoucí dolar vám většinu zisku bere.",
       y2004: "Firmám se daří, jenže koruna dál sílí.",
       y2005: "Dolar posílil a máte za sebou slušný rok. Ropa je rekordně drahá.",
       y2007: "Američané přestávají splácet hypotéky a dolar slábne.",
       y2008: "Padají velké banky. Mluví se o nejhorší krizi od třicátých let.",
-      y2009: "Akcie se odrazily, ale nezaměstnanost roste. Prý přijde druhé dno.",
+      y2009: "Akcie se odrazily, ale firmy celý rok propouštěly. Vydrží ten růst?",
       y2010: "Řecko potřebuje záchranu a Evropa se bojí dluhů.",
       y2011: "Noviny píšou o možném rozpadu eurozóny.",
       y2012: "Akcie rostou čtvrtým rokem, zatímco Česko je v recesi.",
       y2022: "Válka na Ukrajině, drahé energie a dvouciferná inflace.",
-      y2023: "Ohlašovaná americká recese nepřišla. Akcie jsou prý zase drahé.",
+      y2023: "Ohlašovaná americká recese nepřišla. Akcie jsou zase těsně pod rekordem.",
     },
   },
   currency: {
@@ -163,7 +163,7 @@ export const learnTools = {
   },
   tolerance: {
     label: "Nejhorší propad této směsi",
-    limit: "Unesu pokles o",
+    limit: "Snesu pokles o",
     marker: "Vaše hranice",
     savingTime: "Tolik odložíte za",
     within: "Tento propad by se do vaší hranice {{limitCzk, money}} vešel. Příští může být hlubší.",

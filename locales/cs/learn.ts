@@ -67,7 +67,10 @@ export const learn = {
     previous: "Předchozí karta",
     takeaways: "Tři věci, které si odnést",
     quote: "„{{quote}}“",
-    source: "Zdroj, stav k {{asOf, shortDay}}: {{name}}",
+    sources_one: "Zdroj",
+    sources_few: "Zdroje",
+    sources_other: "Zdroje",
+    source: "{{name}} (stav k {{asOf, shortDay}})",
   },
   visuals: {
     highest: "Nejvíc ({{year}})",
@@ -121,6 +124,7 @@ export const learn = {
     complete: "Máte zopakováno",
     explanation: "Otázka, ve které chybujete, se vrátí za 1, 3, 7 a 21 dní, abyste si ji zapamatovali.",
     next: "Příští opakování: {{day, dayAndMonth}}",
+    missedLessons: "Co si přečíst znovu",
     more: "Zopakovat další otázky",
   },
   bookmarks: {

@@ -29,7 +29,7 @@ export const learnTools = {
     real: "In today’s prices",
     loss: "Your savings will buy what {{realCzk, money}} buys today. You lose {{lossPercent, percent}} of their buying power.",
     kept: "The interest keeps up with prices: your savings will buy what {{realCzk, money}} buys today.",
-    footnote: "An illustration. Real inflation and interest rates change from year to year.",
+    footnote: "An illustration. Actual inflation and interest rates change from year to year.",
   },
   reserve: {
     label: "With no income you would last",
@@ -132,21 +132,21 @@ export const learnTools = {
       "You did as well as someone who just held. That is rarely the best or the worst result, and it takes no guessing.",
     next: "Try another crash",
     footnote:
-      "You began with {{initialCzk, money}}. Selling turns all your shares into cash that earns nothing; buying does the reverse. The returns are real, and the years are revealed at the end.",
+      "You began with {{initialCzk, money}}. Selling turns all your shares into cash that earns nothing; buying does the reverse. These are actual returns of American shares in koruna, with the news in our own words. The years are revealed at the end.",
     news: {
       y2001: "The technology bubble has burst and America is in recession.",
-      y2002: "Big companies are collapsing over accounting fraud. Hardly anyone trusts shares.",
+      y2002: "Big companies are collapsing over accounting fraud. Investors’ trust is shaken.",
       y2003: "Shares are rising at last, but a sliding dollar takes most of your gain.",
       y2004: "Companies are doing well, yet the koruna keeps getting stronger.",
       y2005: "The dollar has recovered and it was a decent year. Oil is at record prices.",
       y2007: "Americans are falling behind on their mortgages and the dollar is sliding.",
       y2008: "Big banks are failing. People call it the worst crisis since the 1930s.",
-      y2009: "Shares have bounced, but unemployment is climbing. There is talk of a second dip.",
+      y2009: "Shares have bounced, but companies have been laying people off all year. Will the rise last?",
       y2010: "Greece needs a rescue and Europe is worried about debt.",
       y2011: "The papers say that the euro area could break up.",
       y2012: "Shares have risen for a fourth year, while Czechia is in recession.",
       y2022: "War in Ukraine, costly energy and double-digit inflation.",
-      y2023: "The American recession that was forecast never came. Shares are said to be expensive again.",
+      y2023: "The American recession that was forecast never came. Shares are close to a record again.",
     },
   },
   currency: {
@@ -191,7 +191,7 @@ export const learnTools = {
     atOnce: {
       label: "All at once wins by",
       gain: "Result, all at once",
-      sentence: "The later purchases were dearer on average, so waiting cost you {{differenceCzk, money}}.",
+      sentence: "The later purchases cost more on average, so waiting cost you {{differenceCzk, money}}.",
     },
     spread: {
       label: "Spreading wins by",
@@ -207,7 +207,7 @@ export const learnTools = {
     target: "Target {{targetPercent, percent}}",
     sell: "You hold more shares than you meant to. Sell a further {{transferCzk, money}} and buy bonds.",
     buy: "You hold fewer shares than you meant to. Move a further {{transferCzk, money}} over from bonds.",
-    balanced: "Balanced. You carry just the risk that you chose.",
+    balanced: "Balanced. You carry just the risk you chose.",
     footnote:
       "You start with {{lumpSumCzk, money}} in the target mix. Bond prices stay still; tax and fees are left out.",
   },

@@ -46,7 +46,7 @@ export const learn = {
     plan: "your plan",
   },
   cards: {
-    situation: "From life",
+    situation: "Picture this",
     idea: "The idea",
     example: "Worked example",
     picture: "At a glance",
@@ -63,7 +63,9 @@ export const learn = {
     previous: "Previous card",
     takeaways: "Three things to remember",
     quote: "“{{quote}}”",
-    source: "Source, as of {{asOf, shortDay}}: {{name}}",
+    sources_one: "Source",
+    sources_other: "Sources",
+    source: "{{name}} (as of {{asOf, shortDay}})",
   },
   visuals: {
     highest: "Highest ({{year}})",
@@ -102,7 +104,7 @@ export const learn = {
   result: {
     title: "Lesson complete",
     perfect: "Not a single slip.",
-    withMistakes: "The questions that you missed come back tomorrow in a short review.",
+    withMistakes: "The questions you missed come back tomorrow in a short review.",
     upNext: "Up next: {{title}}",
     nextStep: "Put it to use",
     nextLesson: "Next lesson",
@@ -114,8 +116,9 @@ export const learn = {
     dueDetail: "It only takes a moment",
     empty: "Nothing to revisit today",
     complete: "Review complete",
-    explanation: "A question that you miss comes back after 1, 3, 7 and 21 days, until it sticks.",
+    explanation: "A question you miss comes back after 1, 3, 7 and 21 days, until it sticks.",
     next: "Next review: {{day, dayAndMonth}}",
+    missedLessons: "Worth another read",
     more: "Review more questions",
   },
   bookmarks: {

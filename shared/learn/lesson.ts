@@ -78,7 +78,16 @@ export type Lesson = z.infer<typeof lessonSchema>;
 export const chapterSchema = z.object({ id: z.string(), title: lessonText });
 export type Chapter = z.infer<typeof chapterSchema>;
 
-export const termSchema = z.object({ id: z.string(), name: lessonText, definition: lessonText });
+export const termContentSchema = z.object({ id: z.string(), name: lessonText, definition: lessonText });
+export type TermContent = z.infer<typeof termContentSchema>;
+
+export const termSchema = termContentSchema.extend({
+  /** With `stepIndex`, identifies the card that explains the term. */
+  lessonId: z.string(),
+  stepIndex: z.int(),
+  /** The sources of the figures in `definition`. */
+  sourceIds: z.array(z.string()),
+});
 export type Term = z.infer<typeof termSchema>;
 
 /** `asOf` is the day for which the source's figures hold. */

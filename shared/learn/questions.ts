@@ -34,7 +34,7 @@ export const questionSchema = z.discriminatedUnion("kind", [
     max: z.number(),
     step: z.number().positive(),
     answer: z.number(),
-    tolerance: z.number().min(0),
+    tolerance: z.number().positive(),
     explanation: lessonText,
   }),
   /** `items` are in the correct order. The app shuffles them. */

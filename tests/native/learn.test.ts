@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { learnEndpoints } from "@/shared/learn";
-import { getLesson } from "@/tests/support/learn";
+import { createAnswerEvent, getLesson } from "@/tests/support/learn";
 import { api, fill, newClient, openAs, restart, sees, settle, tap, tick } from "./app";
 import { phone } from "./phone";
 
@@ -62,6 +62,31 @@ test("tapping a term opens its definition", async () => {
   await openAs(newClient(), `${LESSON_PATH}?step=1`);
   fireEvent.press(await screen.findByRole("link", { name: "purchasing power" }));
   await sees(/How much your money can buy/);
+});
+
+test("a glossary entry opens the card that explains it", async () => {
+  await openAs(newClient(), "/learn/glossary");
+  await tap(/^Accumulating fund/);
+  await sees("It is the sum that counts");
+});
+
+test("returning to an answered question shows its solution", async () => {
+  await openAs(newClient(), `${LESSON_PATH}?step=${lesson.cards.length}`);
+  await tap("I don’t know");
+  await tap("Continue");
+  await tap("Previous card");
+  await sees("The right answer");
+});
+
+test("a review lists the lesson of a missed question", async () => {
+  const user = newClient();
+  api.call(user, learnEndpoints.recordProgress, {
+    body: { events: [createAnswerEvent(false, "2026-12-01")] },
+  });
+  await openAs(user, "/learn/review");
+  await tap("I don’t know");
+  await tap("Continue");
+  await sees(lesson.summary);
 });
 
 test("a bookmarked lesson is listed under Bookmarks", async () => {

@@ -13,8 +13,8 @@ export const expensiveDebt: LessonSource = {
   id: "expensive-debt",
   title: { cs: "Drahé dluhy", en: "Expensive debt" },
   summary: {
-    cs: "Jediný vysoký výnos, který je opravdu zaručený.",
-    en: "The only high return that really is guaranteed.",
+    cs: "Jejich splacení je jediný vysoký výnos, který je opravdu zaručený.",
+    en: "Paying it off is the only high return that really is guaranteed.",
   },
   values: {
     debtCzk,
@@ -38,7 +38,7 @@ export const expensiveDebt: LessonSource = {
       title: { cs: "Obě aplikace dohromady", en: "Both apps together" },
       text: {
         cs: "Investice měla slušný rok a vynesla 7 %. Karta si účtuje [úrok](interest) {cardRatePercent} ročně, tedy asi {monthlyInterestCzk} měsíčně. Po částech to nevypadá hrozně, tak to sečtěme za celý rok.",
-        en: "The investment had a decent year and made 7%. The card charges {cardRatePercent} a year in [interest](interest), or about {monthlyInterestCzk} a month. In slices that looks harmless, so let us add up the year.",
+        en: "The investment had a decent year and made 7%. The card charges {cardRatePercent} a year in [interest](interest), or about {monthlyInterestCzk} a month. Month by month that looks harmless, so let’s add up the year.",
       },
       rows: [
         { label: { cs: "Výnos investice", en: "Investment gain" }, value: gainCzk },
@@ -47,7 +47,7 @@ export const expensiveDebt: LessonSource = {
       ],
       conclusion: {
         cs: "Kdyby před rokem místo investování kartu doplatila, byla by na nule. Takhle prodělala, a to se trhům dařilo. Ve špatném roce by platila stejné úroky a k tomu nesla ztrátu.",
-        en: "Had she cleared the card a year ago instead of investing, she would be level. As it is she lost money, and this was a good year. In a bad one she would pay the same interest and take a loss on top.",
+        en: "Had she cleared the card a year ago instead of investing, she would have broken even. As it is she lost money, and this was a good year. In a bad one she would pay the same interest and take a loss on top.",
       },
     },
     {
@@ -55,7 +55,7 @@ export const expensiveDebt: LessonSource = {
       title: { cs: "Splátka je investice naruby", en: "A repayment is an investment in reverse" },
       text: {
         cs: "Každá koruna, o kterou snížíte [jistinu](principal), vám ušetří budoucí úroky. Splatit dluh s úrokem dvacet procent je proto totéž jako investovat s výnosem dvacet procent. Jen bez rizika, bez poplatků za správu a bez daně.\n\nCenu půjčky poznáte podle [RPSN](apr). Na rozdíl od úroku z reklamy zahrnuje i povinné poplatky a pojištění. Najdete ji ve smlouvě a jen podle ní se dají půjčky férově porovnat.",
-        en: "Every koruna that you take off the [principal](principal) saves you future interest. Repaying a debt at twenty per cent is therefore the same as investing at twenty per cent, only with no risk, no management fee and no tax.\n\nTo see what a loan costs, look for its [APR](apr), shown as RPSN in Czech contracts. Unlike the advertised rate, it includes compulsory fees and insurance, which makes it the fair way to compare loans.",
+        en: "Every koruna you take off the [principal](principal) saves you future interest. Repaying a debt at twenty per cent is therefore the same as investing at twenty per cent, only with no risk, no management fee and no tax.\n\nTo see what a loan costs, look for its [APR](apr), shown as RPSN in Czech contracts. Unlike the advertised rate, it includes compulsory fees and insurance, which makes it the fair way to compare loans.",
       },
       keyPoint: {
         cs: "Úrok z dluhu je jistý. Výnos z investice ne.",
@@ -138,11 +138,11 @@ export const expensiveDebt: LessonSource = {
       title: { cs: "Všem trochu", en: "A little for everyone" },
       quote: {
         cs: "Mám tři půjčky, tak na každou pošlu pětistovku navíc.",
-        en: "I have three loans, so I will send an extra five hundred to each.",
+        en: "I have three loans, so I’ll send an extra five hundred to each.",
       },
       text: {
         cs: "Zní to spravedlivě, ale stojí to víc. Plaťte všude povinné splátky a všechno navíc posílejte na dluh s nejvyšším úrokem. Až zmizí, přesuňte celou jeho splátku na další v pořadí. Na předčasné splacení máte právo, jen se předem zeptejte na případný poplatek.\n\nNechte si přitom aspoň měsíční rezervu, jinak vás první porucha vrátí ke kreditce. A pokud nezvládáte ani povinné splátky, neberte si další půjčku. Ozvěte se věřiteli a bezplatné dluhové poradně co nejdřív.",
-        en: "It sounds fair, but it costs more. Make the required payment on every loan and send everything extra to the one with the highest rate. When that is gone, move its whole payment to the next in line. You have the right to repay early; just ask first whether there is a fee.\n\nKeep at least one month’s reserve meanwhile, or the first breakdown will send you back to the card. And if you cannot manage even the required payments, do not borrow again. Talk to the lender and a free debt advice centre as early as you can.",
+        en: "It sounds fair, but it costs more. Make the required payment on every loan and send everything extra to the one with the highest rate. When that is gone, move its whole payment to the next in line. You have the right to repay early; just ask first whether there is a fee.\n\nKeep at least one month’s reserve meanwhile, or the first breakdown will send you back to the card. And if you cannot manage even the required payments, do not borrow again. Talk to the lender and a free debt advice service as early as you can.",
       },
     },
     {

@@ -134,7 +134,15 @@ export const glossary: TermSource[] = [
     name: { cs: "Investiční horizont", en: "Time horizon" },
     definition: {
       cs: "Doba, po kterou investované peníze nebudete potřebovat. Každý cíl má vlastní.",
-      en: "How long you will not need the money that you invest. Each goal has its own.",
+      en: "How long you will not need the money you invest. Each goal has its own.",
+    },
+  },
+  {
+    id: "recession",
+    name: { cs: "Recese", en: "Recession" },
+    definition: {
+      cs: "Období, kdy ekonomika klesá. Firmy méně prodávají, propouštějí a práce se hledá hůř.",
+      en: "A period when the economy shrinks. Companies sell less and lay people off, and jobs are harder to find.",
     },
   },
 ];

@@ -101,7 +101,7 @@ export const inflation: LessonSource = {
           },
         },
         {
-          text: { cs: "Oba stejně", en: "Neither" },
+          text: { cs: "Oba stejně", en: "Both the same" },
           explanation: {
             cs: "Už prostý součet dává sestře dvacet procent, a zdražení se navíc vrší na sebe.",
             en: "Simple addition already gives her twenty per cent, and the rises also pile on top of each other.",
@@ -123,11 +123,11 @@ export const inflation: LessonSource = {
       title: { cs: "Z jednoho extrému do druhého", en: "From one extreme to the other" },
       quote: {
         cs: "Na účtu peníze ztrácejí, tak je rychle všechny zainvestuju.",
-        en: "Money loses value in the bank, so I had better invest all of it now.",
+        en: "Money loses value in the bank, so I’d better invest all of it now.",
       },
       text: {
         cs: "Strach z inflace je oblíbený prodejní argument. Jenže investice umí za rok ztratit víc, než běžná inflace vezme za deset let. Peníze, které budete brzy potřebovat, proto na účet patří a malá ztráta je cena za jistotu. Inflaci řešte u těch, které by jinak ležely roky.",
-        en: "Fear of inflation is a favourite sales pitch. But an investment can lose more in one year than ordinary inflation takes in ten. Money that you will need soon belongs in the bank, and the small loss is the price of certainty. Worry about inflation for the money that would otherwise sit there for years.",
+        en: "Fear of inflation is a favourite sales pitch. But an investment can lose more in one year than ordinary inflation takes in ten. Money you will need soon belongs in the bank, and the small loss is the price of certainty. Worry about inflation for the money that would otherwise sit there for years.",
       },
     },
     {
@@ -143,7 +143,7 @@ export const inflation: LessonSource = {
         },
         {
           cs: "Nejvíc škodí inflace penězům, které leží dlouho. Právě o nich je tento kurz.",
-          en: "Inflation hurts most the money that sits longest. That money is what this course is about.",
+          en: "The longer money sits idle, the more inflation takes. That long-term money is what this course is about.",
         },
       ],
     },
@@ -264,7 +264,7 @@ export const inflation: LessonSource = {
     label: { cs: "Zkontrolovat své úspory", en: "Check your savings" },
     text: {
       cs: "Kalkulačky v kurzu vycházejí z vašich čísel. Ověřte, že platí.",
-      en: "The course’s tools start from your own numbers. Make sure that they are current.",
+      en: "The course’s tools start from your own numbers. Make sure they are current.",
     },
     href: "/profile/finances",
   },

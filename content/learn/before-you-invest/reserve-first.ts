@@ -25,7 +25,7 @@ export const reserveFirst: LessonSource = {
     {
       kind: "situation",
       icon: "car-repair",
-      title: { cs: "Dvě rány v jednom měsíci", en: "Two blows in one month" },
+      title: { cs: "Dvě rány za jeden podzim", en: "Two blows in one autumn" },
       text: {
         cs: "Radek z Kolína dělá mistra u dodavatele pro automobilky. V říjnu mu odešla převodovka. V listopadu firma přišla o zakázku a zrušila celou jeho směnu.\n\nJeho kolega Milan dostal výpověď ve stejný den. Milan měl stranou na čtyři měsíce života, a tak si mohl v klidu vybírat. Radek vzal první práci, která se naskytla, o šest tisíc horší, a opravu auta splácí dodnes. Vydělávali přitom stejně. Lišili se jen jedním účtem.",
         en: "Radek from Kolín is a foreman at a car-parts supplier. In October his gearbox died. In November the firm lost an order and cut his whole shift.\n\nHis colleague Milan was let go on the same day. Milan had four months of living costs set aside, so he could afford to be choosy. Radek took the first job going, for six thousand a month less, and is still paying off the repair. They had earned the same. The only difference was one bank account.",
@@ -36,7 +36,7 @@ export const reserveFirst: LessonSource = {
       title: { cs: "Základy se staví první", en: "Foundations go in first" },
       text: {
         cs: "[Rezerva](reserve) jsou peníze na věci, které nečekáte a nemůžete odložit. Jejím úkolem není vydělávat. Má být celá k dispozici zítra ráno, ať se na trzích děje cokoli. Této vlastnosti se říká [likvidita](liquidity).\n\nRozumné minimum jsou tři měsíce výdajů. Šest měsíců se hodí, když živíte děti, splácíte hypotéku, podnikáte nebo domácnost stojí na jediném příjmu.",
-        en: "A [reserve](reserve) is money for things that you do not expect and cannot put off. Its job is not to earn. Its job is to be there in full tomorrow morning, whatever the markets are doing. That quality is called [liquidity](liquidity).\n\nThree months of expenses is a sensible minimum. Six suits you better if you have children or a mortgage, work for yourself, or live on a single income.",
+        en: "A [reserve](reserve) is money for things you do not expect and cannot put off. Its job is not to earn. Its job is to be there in full tomorrow morning, whatever the markets are doing. That quality is called [liquidity](liquidity).\n\nThree months of expenses is a sensible minimum. Six suits you better if you have children or a mortgage, work for yourself, or live on a single income.",
       },
       visual: {
         kind: "pyramid",
@@ -53,7 +53,7 @@ export const reserveFirst: LessonSource = {
             },
           },
           {
-            label: { cs: "Spoření na blízké cíle", en: "Saving for near goals" },
+            label: { cs: "Spoření na blízké cíle", en: "Saving for short-term goals" },
             detail: { cs: "Dovolená, auto, nová střecha", en: "A holiday, a car, a new roof" },
           },
           {
@@ -81,6 +81,7 @@ export const reserveFirst: LessonSource = {
           label: { cs: "Doprava, telefon, pojistky", en: "Transport, phone, insurance" },
           value: expenses.otherCzk,
         },
+        { label: { cs: "Za měsíc celkem", en: "Total for a month" }, value: monthlyExpenses },
         { label: { cs: "Rezerva na tři měsíce", en: "A three-month reserve" }, value: reserveCzk },
       ],
       conclusion: {
@@ -91,7 +92,7 @@ export const reserveFirst: LessonSource = {
     {
       kind: "tool",
       toolId: "reserve",
-      title: { cs: "Jak dlouho byste vydrželi", en: "How long would you last" },
+      title: { cs: "Jak dlouho byste vydrželi", en: "How long would you last?" },
       text: {
         cs: "Představte si, že příští výplata nepřijde. Zvolte, na kolik měsíců chcete mít klid, a podívejte se, kdy se tam svým tempem dostanete.",
         en: "Imagine that your next pay never arrives. Choose how many months of calm you want, and see when you would get there at your own pace.",
@@ -102,11 +103,11 @@ export const reserveFirst: LessonSource = {
       title: { cs: "Rezerva v akciích", en: "A reserve made of shares" },
       quote: {
         cs: "Rezervu nepotřebuju. Kdyby něco, prodám investice.",
-        en: "I do not need a reserve. If anything happens, I will sell some investments.",
+        en: "I don’t need a reserve. If anything happens, I’ll sell some investments.",
       },
       text: {
-        cs: "Potíž je, že propouštění a propady na burze chodí spolu, protože mají stejnou příčinu. Kdo měl začátkem roku 2008 rezervu {reserveCzk} v amerických akciích, našel tam na konci roku {afterCrashCzk}. Právě tehdy začaly české továrny rušit směny.\n\nBez rezervy prodáváte, když musíte. S rezervou, až když chcete.",
-        en: "The trouble is that lay-offs and market falls arrive together, because they have the same cause. Anyone who began 2008 with a reserve of {reserveCzk} in American shares ended the year with {afterCrashCzk}. That was just when Czech factories started cutting shifts.\n\nWithout a reserve you sell when you must. With one, you sell when you choose.",
+        cs: "Potíž je, že propouštění a propady na burze často chodí spolu, protože obojí přináší [recese](recession). Kdo měl začátkem roku 2008 rezervu {reserveCzk} v amerických akciích, našel tam na konci roku {afterCrashCzk}. Právě tehdy začaly české továrny rušit směny.\n\nBez rezervy prodáváte, když musíte. S rezervou, až když chcete.",
+        en: "The trouble is that lay-offs and market falls often arrive together, because a [recession](recession) brings both. Anyone who began 2008 with a reserve of {reserveCzk} in American shares ended the year with {afterCrashCzk}. That was just when Czech factories started cutting shifts.\n\nWithout a reserve you sell when you must. With one, you sell when you choose.",
       },
       sourceIds: ["marketHistory"],
     },
@@ -183,7 +184,7 @@ export const reserveFirst: LessonSource = {
           en: "Keep it where it cannot fall and where you can reach it by tomorrow.",
         },
         {
-          cs: "Jejím výnosem je půjčka, kterou si nevezmete, a ztráta, se kterou neprodáte.",
+          cs: "Vyplatí se tím, že si v nouzi nemusíte draze půjčovat ani prodávat se ztrátou.",
           en: "It pays you back in the loan you never take and the sale you are never forced into.",
         },
       ],
@@ -217,7 +218,7 @@ export const reserveFirst: LessonSource = {
       },
       groups: [
         { cs: "Z rezervy", en: "The reserve" },
-        { cs: "Spořit zvlášť", en: "Save apart" },
+        { cs: "Spořit zvlášť", en: "Its own pot" },
       ],
       items: [
         {
@@ -288,7 +289,7 @@ export const reserveFirst: LessonSource = {
       kind: "order",
       prompt: {
         cs: "Kdo potřebuje rezervu na nejvíc měsíců? Začněte od největší.",
-        en: "Who needs the most months in reserve? Start with the largest.",
+        en: "Order these people by how many months of reserve they need, most first.",
       },
       items: [
         {

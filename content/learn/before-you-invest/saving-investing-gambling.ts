@@ -20,7 +20,7 @@ export const savingInvestingGambling: LessonSource = {
       title: { cs: "Tři investoři u jednoho stolu", en: "Three investors at one table" },
       text: {
         cs: "Po čtvrtečním florbalu přijde řeč na peníze. Ondra říká, že investuje: má termínovaný vklad. Katka taky: každý měsíc posílá dva tisíce do fondu světových akcií. A Filip samozřejmě také: včera koupil kryptoměnu, o které psali na internetu, a do pondělí ji chce prodat za dvojnásobek.\n\nVšichni používají stejné slovo, ale každý dělá něco úplně jiného. Nic z toho není zakázané. Problém nastane, teprve když si myslíte, že děláte jedno, a ve skutečnosti děláte druhé.",
-        en: "After Thursday’s floorball the talk turns to money. Ondra says that he invests: he has a term deposit. So does Katka: she sends two thousand a month to a global share fund. And so, of course, does Filip: yesterday he bought a crypto coin that he read about online, and he plans to sell it for double by Monday.\n\nAll three use the same word for quite different things. None of them is forbidden. Trouble starts only when you believe you are doing one and are really doing another.",
+        en: "After Thursday’s floorball the talk turns to money. Ondra says he invests: he has a term deposit. Katka says the same: she sends two thousand a month to a global share fund. And so, of course, does Filip: yesterday he bought a crypto coin that he read about online, and he plans to sell it for double by Monday.\n\nAll three use the same word for quite different things. None of them is forbidden. Trouble starts only when you believe you are doing one and are really doing another.",
       },
     },
     {
@@ -37,7 +37,7 @@ export const savingInvestingGambling: LessonSource = {
     },
     {
       kind: "sort",
-      title: { cs: "Co je co", en: "Which is which" },
+      title: { cs: "Co je co", en: "Which is which?" },
       text: {
         cs: "Nerozhoduje název produktu, ale to, na čem výsledek závisí.",
         en: "Ignore the name of the product and ask what the outcome depends on.",
@@ -79,7 +79,7 @@ export const savingInvestingGambling: LessonSource = {
           },
         },
         {
-          text: { cs: "Garáž, kterou pronajímáte", en: "A garage that you rent out" },
+          text: { cs: "Garáž, kterou pronajímáte", en: "A garage you rent out" },
           groupIndex: 1,
           explanation: {
             cs: "Nese nájem, i když ji nikdy neprodáte.",
@@ -138,7 +138,7 @@ export const savingInvestingGambling: LessonSource = {
       title: { cs: "A co opatrný Ondra?", en: "And what about careful Ondra?" },
       text: {
         cs: "Ondrovi je třicet a na termínovaném vkladu chce nechat všechno, i peníze na penzi. Říká, že jako jediný u stolu nic neriskuje. Co mu hrozí nejvíc?",
-        en: "Ondra is thirty and plans to keep everything in term deposits, his retirement money included. He says that he is the only one at the table who risks nothing. What is his biggest danger?",
+        en: "Ondra is thirty and plans to keep everything in term deposits, his retirement money included. He says he is the only one at the table who risks nothing. What is his biggest danger?",
       },
       options: [
         {
@@ -215,7 +215,7 @@ export const savingInvestingGambling: LessonSource = {
         },
         {
           cs: "Když neumíte říct, odkud se výnos bere, nedávejte tam peníze, které potřebujete.",
-          en: "If you cannot say where the return comes from, do not put in money that you need.",
+          en: "If you cannot say where the return comes from, do not put in money you need.",
         },
       ],
     },
@@ -309,7 +309,7 @@ export const savingInvestingGambling: LessonSource = {
           groupIndex: 1,
           explanation: {
             cs: "Vyděláte, jen když za ně někdo dá víc korun.",
-            en: "You gain only if someone gives more koruna for them.",
+            en: "You gain only if someone pays more koruna for them.",
           },
         },
       ],
@@ -319,11 +319,11 @@ export const savingInvestingGambling: LessonSource = {
       kind: "choice",
       prompt: {
         cs: "Třikrát po sobě jste uhodli, kam se akcie pohne do druhého dne. Co z toho plyne?",
-        en: "Three times running, you have guessed which way a share would move by the next day. What follows?",
+        en: "Three times running, you have guessed which way a share would move by the next day. What does that tell you?",
       },
       options: [
         {
-          text: { cs: "Nic, to se stává i náhodou", en: "Nothing, as luck does that too" },
+          text: { cs: "Nic, to se stává i náhodou", en: "Nothing; it could be luck" },
           isCorrect: true,
           explanation: {
             cs: "Tři hody mincí po sobě uhodne každý osmý člověk.",

@@ -34,7 +34,7 @@ export const timeHorizon: LessonSource = {
     },
     {
       kind: "example",
-      title: { cs: "Rozhodlo datum výběru", en: "The withdrawal date decided" },
+      title: { cs: "Rozhodlo datum výběru", en: "It all came down to the date" },
       text: {
         cs: "Na podzim přišla finanční krize. Takhle se vyvíjela hodnota každého z obou vkladů, v korunách a před poplatky.",
         en: "That autumn brought the financial crisis. This is how each sister’s money fared, in koruna and before fees.",
@@ -102,7 +102,7 @@ export const timeHorizon: LessonSource = {
       title: { cs: "Když datum neznáte", en: "When you do not know the date" },
       text: {
         cs: "Martinovi je osmadvacet, bydlí v nájmu a tvrdí, že investuje na stáří. Mezi řečí ale zmíní, že by s přítelkyní možná do tří let koupili byt a na hypotéku by pak použil všechno, co má. S jakým horizontem má počítat?",
-        en: "Martin is twenty-eight, rents a flat and says that he is investing for old age. In passing he mentions that he and his girlfriend might buy a place within three years, and that he would then use everything he has. Which horizon should he plan for?",
+        en: "Martin is twenty-eight, rents a flat and says he is investing for old age. In passing he mentions that he and his girlfriend might buy a place within three years, and that he would then use everything he has. Which horizon should he plan for?",
       },
       options: [
         {
@@ -143,7 +143,7 @@ export const timeHorizon: LessonSource = {
       title: { cs: "Čas pomáhá, ale neručí", en: "Time helps, but gives no guarantee" },
       text: {
         cs: "Často uslyšíte, že za deset let se na akciích prodělat nedá. Dá. Z {decadeCount} desetiletých období v našich datech skončila {losingDecadeCount} ve ztrátě. To nejhorší zasáhly dva krachy a k tomu prudce posílila koruna.\n\nVšechna patnáctiletá období už skončila v plusu, to nejslabší ovšem těsně nestačilo na inflaci. A budoucnost může být horší než čtvrtstoletí, které máme změřené.",
-        en: "You will often hear that shares cannot lose over ten years. They can. Of the {decadeCount} ten-year periods in our data, {losingDecadeCount} ended in a loss. The worst was hit by two crashes and a sharply stronger koruna.\n\nEvery fifteen-year period did end ahead, though the weakest fell just short of inflation. And the future could be worse than the quarter of a century that we have measured.",
+        en: "You will often hear that shares cannot lose over ten years. They can. Of the {decadeCount} ten-year periods in our data, {losingDecadeCount} ended in a loss. The worst was hit by two crashes and a sharply stronger koruna.\n\nEvery fifteen-year period did end ahead, though the weakest fell just short of inflation. And the future could be worse than the quarter of a century we have measured.",
       },
       visual: {
         kind: "bars",
@@ -175,11 +175,11 @@ export const timeHorizon: LessonSource = {
       title: { cs: "Horizont se krátí", en: "Horizons shrink" },
       quote: {
         cs: "Dceři spořím na osmnáct let, tak to nechám v akciích až do konce.",
-        en: "I am saving for my daughter over eighteen years, so it can stay in shares to the end.",
+        en: "I’m saving for my daughter over eighteen years, so it can stay in shares to the end.",
       },
       text: {
-        cs: "Osmnáct let to bylo v porodnici. V den jejích patnáctých narozenin máte horizont tříletý a na účtu nejvíc peněz za celou dobu. Několik let před cílem proto začněte úspory po částech přesouvat do bezpečí.\n\nU penze to platí mírněji. Nevyberete ji v jeden den, takže část peněz má před sebou dalších dvacet let i v pětašedesáti.",
-        en: "It was eighteen years in the maternity ward. On her fifteenth birthday your horizon is three years, and the account holds more than it ever has. So start moving the money to safety, step by step, several years before the goal.\n\nRetirement is gentler. You will not spend it all in one day, so even at sixty-five some of the money has another twenty years ahead of it.",
+        cs: "Osmnáct let jste měli před sebou, když se narodila. V den jejích patnáctých narozenin máte horizont tříletý a na účtu nejvíc peněz za celou dobu. Několik let před cílem proto začněte úspory po částech přesouvat do bezpečí.\n\nU penze to platí mírněji. Nevyberete ji v jeden den, takže část peněz má před sebou dalších dvacet let i v pětašedesáti.",
+        en: "You had eighteen years on the day she was born. On her fifteenth birthday your horizon is three years, and the account holds more than it ever has. So start moving the money to safety, step by step, several years before the goal.\n\nRetirement is gentler. You will not spend it all in one day, so even at sixty-five some of the money has another twenty years ahead of it.",
       },
     },
     {
@@ -187,7 +187,7 @@ export const timeHorizon: LessonSource = {
       points: [
         {
           cs: "Peníze, které budete potřebovat do tří let, do akcií nepatří.",
-          en: "Money that you need within three years does not belong in shares.",
+          en: "Money you need within three years does not belong in shares.",
         },
         {
           cs: "Dlouhý horizont dává šanci přečkat propad. Záruku nedává.",
@@ -218,7 +218,7 @@ export const timeHorizon: LessonSource = {
           groupIndex: 0,
           explanation: {
             cs: "Propad by nestihl odeznít a byt by vám utekl.",
-            en: "A fall would have no time to heal, and you would lose the flat.",
+            en: "There would be no time to recover from a fall, and you would lose the flat.",
           },
         },
         {
@@ -286,21 +286,21 @@ export const timeHorizon: LessonSource = {
       ],
     },
     {
-      id: "forced-sale",
+      id: "delayed-goal",
       kind: "estimate",
       prompt: {
-        cs: "Na auto za 300 000 Kč máte přesně našetřeno a dáte to na rok do akcií. Přijde pokles o 30 %. Kolik vám bude chybět?",
-        en: "You have saved exactly 300,000 CZK for a car and put it in shares for a year. They fall by 30%. How much are you short?",
+        cs: "Našetřených 300 000 Kč na auto dáte na rok do akcií a ty klesnou o 30 %. Kolik měsíců budete ztrátu dohánět, když odkládáte 5 000 Kč měsíčně?",
+        en: "You put the 300,000 CZK saved for a car into shares for a year, and they fall by 30%. Saving 5,000 CZK a month, how many months do you need to make up the loss?",
       },
-      unit: "czk",
+      unit: "number",
       min: 0,
-      max: 300_000,
-      step: 5_000,
-      answer: 300_000 - applyReturns(300_000, [-30]),
-      tolerance: 10_000,
+      max: 24,
+      step: 1,
+      answer: (300_000 - applyReturns(300_000, [-30])) / 5_000,
+      tolerance: 2,
       explanation: {
-        cs: "Tři desetiny ceny auta. Průměrný rok by vám přitom přidal jen zlomek této částky.",
-        en: "Three tenths of the price of the car. An average year would have added only a fraction of that.",
+        cs: "Chybí 90 000 Kč, tedy rok a půl spoření. Průměrný rok by vám přitom přidal jen zlomek této částky.",
+        en: "You are 90,000 CZK short, which is a year and a half of saving. An average year would have added only a fraction of that.",
       },
     },
     {

@@ -27,16 +27,16 @@ export const bonds: LessonSource = {
       icon: "receipt-long",
       title: { cs: "Konzervativní, a v minusu", en: "Cautious, and in the red" },
       text: {
-        cs: "Pan Zdeněk z Plzně nikdy nechtěl riskovat. V bance řekl, že akcie ani náhodou, a odešel s fondem českých státních dluhopisů. Stát přece nezkrachuje.\n\nNa konci roku 2022 otevřel výpis a chyběla mu skoro pětina peněz. Stát přitom opravdu nezkrachoval a každý úrok zaplatil na den přesně. Jak se dá prodělat na půjčce, kterou dlužník řádně splácí? Odpověď se vyplatí znát dřív, než podobný výpis přijde vám.",
-        en: "Zdeněk from Plzeň never wanted to take risks. He told his bank that shares were out of the question and left with a fund of Czech government bonds. The state would hardly go bust, after all.\n\nAt the end of 2022 he opened his statement and almost a fifth of his money was missing. The state had indeed not gone bust, and had paid all its interest on the day. How can you lose on a loan that is being repaid properly? It is worth knowing before such a statement lands in your own letterbox.",
+        cs: "Pan Zdeněk z Plzně nikdy nechtěl riskovat. V bance řekl, že akcie ani náhodou, a odešel s fondem dlouhodobých českých státních dluhopisů. Stát přece nezkrachuje.\n\nNa konci roku 2022 otevřel výpis a chyběla mu skoro pětina peněz. Stát přitom opravdu nezkrachoval a každý úrok zaplatil na den přesně. Jak se dá prodělat na půjčce, kterou dlužník řádně splácí? Odpověď se vyplatí znát dřív, než podobný výpis přijde vám.",
+        en: "Zdeněk from Plzeň never wanted to take risks. He told his bank that shares were out of the question and left with a fund of long-term Czech government bonds. The state would hardly go bust, after all.\n\nAt the end of 2022 he opened his statement and almost a fifth of his money was missing. The state had indeed not gone bust, and had paid all its interest on the day. How can you lose on a loan that is being repaid properly? It is worth knowing before such a statement lands in your own letterbox.",
       },
     },
     {
       kind: "idea",
       title: { cs: "Tentokrát jste banka vy", en: "This time you are the bank" },
       text: {
-        cs: "[Dluhopis](bond) je půjčka, kterou lze prodat dál. Stát nebo firma, tedy [emitent](issuer), vám platí pravidelný úrok zvaný [kupon](coupon) a v den [splatnosti](maturity) vrátí půjčenou částku.\n\nNa rozdíl od akcionáře nedostanete nic navíc, když se dlužníkovi daří. Zato jste na řadě před majiteli, když se mu nedaří. Možnosti, že nezaplatí vůbec, se říká [kreditní riziko](credit-risk). U českého státu je malé, u neznámé firmy může být obrovské.",
-        en: "A [bond](bond) is a loan that can be sold on. A state or a company, the [issuer](issuer), pays you regular interest called the [coupon](coupon) and returns the sum at [maturity](maturity).\n\nUnlike a shareholder, you get nothing extra when the borrower does well. In return you stand ahead of the owners when it does badly. The chance that it will not pay at all is called [credit risk](credit-risk). For the Czech state it is small; for an unknown company it can be enormous.",
+        cs: "[Dluhopis](bond) je půjčka, kterou lze prodat dál. Stát nebo firma, tedy [emitent](issuer), vám platí pravidelný úrok zvaný [kupon](coupon) a v den [splatnosti](maturity) vrátí půjčenou částku neboli [jmenovitou hodnotu](face-value).\n\nNa rozdíl od akcionáře nedostanete nic navíc, když se dlužníkovi daří. Zato jste na řadě před majiteli, když se mu nedaří. Možnosti, že nezaplatí vůbec, se říká [kreditní riziko](credit-risk). U českého státu je malé, u neznámé firmy může být obrovské.",
+        en: "A [bond](bond) is a loan that can be sold on. A state or a company, the [issuer](issuer), pays you regular interest called the [coupon](coupon) and repays the sum borrowed, the [face value](face-value), at [maturity](maturity).\n\nUnlike a shareholder, you get nothing extra when the borrower does well. In return you stand ahead of the owners when it does badly. The chance that it will not pay at all is called [credit risk](credit-risk). For the Czech state it is small; for an unknown company it can be enormous.",
       },
       keyPoint: {
         cs: "Nápadně vysoký kupon znamená, že dlužníkovi nikdo nechce půjčit levněji.",
@@ -58,7 +58,7 @@ export const bonds: LessonSource = {
     },
     {
       kind: "example",
-      title: { cs: "Kolik musíte slevit", en: "How big a discount" },
+      title: { cs: "Kolik musíte slevit", en: "How big a discount?" },
       text: {
         cs: "Do splatnosti zbývá osm let. Kupec by u vás každý rok dostal o tři tisíce méně než jinde a tento rozdíl, přepočtený na dnešní peníze, si strhne z ceny.",
         en: "There are eight years to maturity. Each year the buyer would get three thousand less from your bond than from a new one, and takes that difference, in today’s money, off the price.",
@@ -70,7 +70,7 @@ export const bonds: LessonSource = {
       ],
       conclusion: {
         cs: "Kdyby do splatnosti zbýval jediný rok, dostali byste {shortBondPriceCzk}. Čím delší dluhopis, tím dál od středu houpačky sedíte. U fondů tuto citlivost prozradí číslo zvané [durace](duration). Je-li pět, pak růst sazeb o jeden [procentní bod](percentage-point) srazí cenu zhruba o pět procent. Na blízké cíle se proto hodí jen krátké dluhopisy.",
-        en: "With only one year to go, you would get {shortBondPriceCzk}. The longer the bond, the further from the middle of the seesaw you sit. A fund states this sensitivity as its [duration](duration). If that is five, a rise in rates of one [percentage point](percentage-point) cuts the price by about five per cent. That is why only short bonds suit near goals.",
+        en: "With only one year to go, you would get {shortBondPriceCzk}. The longer the bond, the further from the middle of the seesaw you sit. A fund states this sensitivity as its [duration](duration). If that is five, a rise in rates of one [percentage point](percentage-point) cuts the price by about five per cent. That is why only short bonds suit a goal that is close.",
       },
     },
     {
@@ -87,16 +87,16 @@ export const bonds: LessonSource = {
       title: { cs: "Dluhopis není vklad", en: "A bond is not a deposit" },
       quote: {
         cs: "Má to pevný úrok, takže je to jako termínovaný vklad.",
-        en: "It has a fixed rate, so it is just like a term deposit.",
+        en: "It has a fixed rate, so it’s just like a term deposit.",
       },
       text: {
-        cs: "Vklad v bance je pojištěný a jeho hodnota nekolísá. Dluhopis pojištěný není a před splatností může stát méně. Když vydržíte do konce a dlužník zaplatí, dostanete všechny slíbené koruny, jen možná oslabené inflací.\n\nDluhopisový fond ale obvykle žádný den splatnosti nemá. Staré dluhopisy průběžně nahrazuje novými, takže ztrátu z růstu sazeb dohání postupně díky vyšším kuponům.",
-        en: "A bank deposit is insured and its value never moves. A bond is not insured, and before maturity it can be worth less. If you hold on to the end and the borrower pays, you get every koruna promised, though inflation may have weakened them.\n\nA bond fund, however, usually has no maturity date. It keeps replacing old bonds with new ones, so it makes up a loss from rising rates gradually, through the higher coupons.",
+        cs: "Vklad v bance je do limitu pojištěný a jeho hodnota nekolísá. Dluhopis pojištěný není a před splatností může stát méně. Když vydržíte do konce a dlužník zaplatí, dostanete všechny slíbené koruny, jen možná oslabené inflací.\n\nDluhopisový fond ale obvykle žádný den splatnosti nemá. Staré dluhopisy průběžně nahrazuje novými, takže ztrátu z růstu sazeb dohání postupně díky vyšším kuponům.",
+        en: "A bank deposit is insured up to a limit, and its value never moves. A bond is not insured, and before maturity it can be worth less. If you hold on to the end and the borrower pays, you get every koruna promised, though inflation may have weakened them.\n\nA bond fund, however, usually has no maturity date. It keeps replacing old bonds with new ones, so it makes up a loss from rising rates gradually, through the higher coupons.",
       },
     },
     {
       kind: "picture",
-      title: { cs: "K čemu tedy jsou", en: "So what are they for" },
+      title: { cs: "K čemu tedy jsou", en: "So what are they for?" },
       text: {
         cs: "Pan Zdeněk zažil prudký růst sazeb: desetileté státní dluhopisy za dva roky ztratily {twoYearLossPercent}. Většinou ale kolísají mnohem méně než akcie a v krizích často drží. V roce 2008, kdy se akcie zřítily, vydělaly {return2008Percent}. V portfoliu proto slouží jako tlumič, ne jako motor.",
         en: "Zdeněk lived through a steep rise in rates: ten-year government bonds lost {twoYearLossPercent} in two years. Mostly, though, they swing far less than shares and often hold up in a crisis. In 2008, when shares collapsed, they earned {return2008Percent}. In a portfolio they are the shock absorber, not the engine.",
@@ -228,25 +228,25 @@ export const bonds: LessonSource = {
       },
       options: [
         {
-          text: { cs: "Dělí se štědře o své zisky", en: "It shares its profits generously" },
+          text: { cs: "Jeho projekty víc vydělávají", en: "Its projects earn more" },
           explanation: {
-            cs: "Žádná firma neplatí na úrocích víc, než musí.",
-            en: "No company pays more interest than it has to.",
+            cs: "Ani velmi zisková firma neplatí na úrocích víc, než musí.",
+            en: "Even a very profitable company pays no more interest than it has to.",
           },
         },
         {
-          text: { cs: "Stavby jsou sázka na jistotu", en: "Property is a sure thing" },
+          text: { cs: "Ušetří tím, že obejde banku", en: "It saves by cutting out the bank" },
           explanation: {
-            cs: "Na jistotu by mu levněji půjčila banka.",
-            en: "If it were, a bank would lend to it for less.",
+            cs: "Spolehlivé firmě by banka půjčila levněji. Drahé peníze od lidí jsou až náhradní řešení.",
+            en: "A bank would lend to a sound company for less. Expensive money from the public is the fallback.",
           },
         },
         {
-          text: { cs: "Hrozí, že peníze nevrátí", en: "It may never pay you back" },
+          text: { cs: "Levněji mu nikdo nepůjčí", en: "Nobody will lend to it for less" },
           isCorrect: true,
           explanation: {
-            cs: "Rozdíl v úroku je cena za kreditní riziko.",
-            en: "The extra interest is the price of credit risk.",
+            cs: "Rozdíl v úroku je cena za riziko, že peníze nevrátí.",
+            en: "The extra interest is the price of the risk that it never pays you back.",
           },
         },
       ],

@@ -26,15 +26,6 @@ export const compounding: LessonSource = {
   },
   cards: [
     {
-      kind: "situation",
-      icon: "ac-unit",
-      title: { cs: "To nemá cenu", en: "Hardly worth it" },
-      text: {
-        cs: "Klára z Olomouce si od pětadvaceti odkládá {monthlyCzk} měsíčně. Její spolužák Tomáš se tomu směje. Z takových drobných prý nikdy nic nebude. On počká, až bude pořádně vydělávat, a pak to dožene dvojnásobkem.\n\nKdo někdy stavěl sněhuláka, tuší, v čem se Tomáš plete. První otočky koule skoro nic nepřidají. Čím je ale větší, tím víc sněhu nabere na každém dalším metru. Nejvíc nakonec záleží na tom, jak dlouhou máte zahradu.",
-        en: "Klára from Olomouc has been putting away {monthlyCzk} a month since she was twenty-five. Her classmate Tomáš laughs at her. Small change like that will never amount to anything, he says. He will wait until he earns proper money and then catch up by paying in double.\n\nAnyone who has built a snowman can guess his mistake. The first turns of the ball add almost nothing. The bigger it gets, the more snow it picks up with every metre. In the end, what matters most is the length of your garden.",
-      },
-    },
-    {
       kind: "guess",
       title: { cs: "Třicet let bez dotyku", en: "Thirty years untouched" },
       text: {
@@ -60,8 +51,8 @@ export const compounding: LessonSource = {
           text: { cs: "{thirtyYearCzk}", en: "{thirtyYearCzk}" },
           isCorrect: true,
           explanation: {
-            cs: "Po zaokrouhlení tolik. Víc než polovinu vydělaly peníze, které jste nikdy nevložili.",
-            en: "That much, once rounded. More than half was earned by money that you never paid in.",
+            cs: "Skoro šestinásobek vkladu. Víc než polovinu tvoří výnosy z dřívějších výnosů.",
+            en: "Almost six times your deposit. More than half of it is growth on earlier growth.",
           },
         },
       ],
@@ -79,11 +70,20 @@ export const compounding: LessonSource = {
       },
     },
     {
+      kind: "situation",
+      icon: "ac-unit",
+      title: { cs: "To nemá cenu", en: "Hardly worth it" },
+      text: {
+        cs: "Klára z Olomouce si od pětadvaceti odkládá {monthlyCzk} měsíčně. Její spolužák Tomáš se tomu směje. Z takových drobných prý nikdy nic nebude. On počká, až bude pořádně vydělávat, a pak to dožene dvojnásobkem.\n\nKdo někdy stavěl sněhuláka, tuší, v čem se Tomáš plete. První otočky koule skoro nic nepřidají. Čím je ale větší, tím víc sněhu nabere na každém dalším metru. Nejvíc nakonec záleží na tom, jak dlouhou máte zahradu.",
+        en: "Klára from Olomouc has been putting away {monthlyCzk} a month since she was twenty-five. Her classmate Tomáš laughs at her. Small change like that will never amount to anything, he says. He will wait until he earns proper money and then catch up by paying in double.\n\nAnyone who has built a snowman can guess his mistake. The first turns of the ball add almost nothing. The bigger it gets, the more snow it picks up with every metre. In the end, what matters most is the length of your garden.",
+      },
+    },
+    {
       kind: "picture",
       title: { cs: "Dlouho nic, a potom hodně", en: "Nothing for ages, then a lot" },
       text: {
         cs: "Za prvních patnáct let Klára nashromáždí {firstFifteenYearsCzk}. Dalších deset přidá {lastTenYearsCzk}, ačkoli posílá pořád stejně. Mezera mezi oběma čarami je práce, kterou za ni odvedl čas.",
-        en: "In her first fifteen years Klára builds up {firstFifteenYearsCzk}. The next ten add {lastTenYearsCzk}, though she never pays in any more. The gap between the two lines is the work that time did for her.",
+        en: "In her first fifteen years Klára builds up {firstFifteenYearsCzk}. The next ten add {lastTenYearsCzk}, on the very same monthly deposit. The gap between the two lines is the work that time did for her.",
       },
       visual: {
         kind: "line",
@@ -130,7 +130,7 @@ export const compounding: LessonSource = {
       title: { cs: "Nejtěžší práci udělá čas", en: "Time does the heavy lifting" },
       text: {
         cs: "Přidávejte roky a sledujte, jak se nůžky rozevírají. Velká čísla ale berte střízlivě: {finalCzk} bude mít za pětadvacet let při inflaci 2,5 % hodnotu dnešních {finalRealCzk}.",
-        en: "Drag the years and watch the gap open. Stay sober about the big numbers, though: after twenty-five years of 2.5% inflation, {finalCzk} will buy what {finalRealCzk} buys today.",
+        en: "Add more years and watch the gap open. Stay sober about the big numbers, though: after twenty-five years of 2.5% inflation, {finalCzk} will buy what {finalRealCzk} buys today.",
       },
     },
     {
@@ -138,19 +138,19 @@ export const compounding: LessonSource = {
       title: { cs: "Odchod před druhým poločasem", en: "Leaving at half-time" },
       quote: {
         cs: "Po třech letech to skoro nic nevydělalo. Končím.",
-        en: "Three years in and it has made next to nothing. I give up.",
+        en: "Three years in and it’s made next to nothing. I give up.",
       },
       text: {
         cs: "Klára má po třech letech navíc jen {threeYearGainCzk}, a to jde všechno podle plánu. Skutečné výnosy navíc nechodí hladce jako v grafu, takže může být klidně ve ztrátě. Začátek je nudný pro každého. Kdo vybere a později začne znovu, prožije tu nudnou část dvakrát a tu zajímavou nikdy.",
-        en: "After three years Klára is only {threeYearGainCzk} ahead, and that is with everything going to plan. Real returns do not arrive smoothly as in the chart, so she could easily be behind. The start is dull for everyone. Cash out and begin again later, and you live through the dull part twice and never reach the good one.",
+        en: "After three years Klára is only {threeYearGainCzk} ahead, and that is with everything going to plan. Actual returns are never as smooth as in the chart, so she could easily be behind. The start is dull for everyone. Cash out and begin again later, and you live through the dull part twice and never reach the good one.",
       },
     },
     {
       kind: "idea",
-      title: { cs: "Na začátku táhnete vy", en: "At first, you do the pulling" },
+      title: { cs: "Na začátku táhnete vy", en: "At first, your deposits do the work" },
       text: {
         cs: "Dokud máte naspořeno dvacet tisíc, přinese procento výnosu navíc dvě stovky ročně. Pětistovka přidaná k měsíčnímu vkladu přinese šest tisíc. V prvních letech proto neztrácejte večery hledáním dokonalého fondu. Nastavte [trvalý příkaz](standing-order) na den po výplatě a zvedněte ho pokaždé, když dostanete přidáno.",
-        en: "While you have twenty thousand saved, one extra per cent of return brings two hundred koruna a year. Five hundred added to your monthly deposit brings six thousand. So do not spend the early years hunting for the perfect fund. Set up a [standing order](standing-order) for the day after payday, and raise it whenever you get a rise.",
+        en: "While you have twenty thousand saved, one extra per cent of return brings two hundred koruna a year. Five hundred added to your monthly deposit brings six thousand. So do not spend the early years hunting for the perfect fund. Set up a [standing order](standing-order) for the day after payday, and increase it with every pay rise.",
       },
       keyPoint: {
         cs: "Nejdřív rozhoduje, kolik vkládáte. Později, jak dlouho vydržíte.",
@@ -162,7 +162,7 @@ export const compounding: LessonSource = {
       points: [
         {
           cs: "Výnosy, které nevyberete, vydělávají další výnosy.",
-          en: "Gains that you leave alone earn gains of their own.",
+          en: "Gains you leave alone earn gains of their own.",
         },
         {
           cs: "Malá částka brzy dokáže víc než velká částka pozdě.",
@@ -198,8 +198,8 @@ export const compounding: LessonSource = {
       id: "same-deposits",
       kind: "order",
       prompt: {
-        cs: "Všichni vloží celkem 360 000 Kč se stejným kladným výnosem. Kdo bude mít na konci nejvíc? Začněte jím.",
-        en: "Each pays in 360,000 CZK in all, at the same positive return. Who ends with most? Start with them.",
+        cs: "Každý ze tří střadatelů vloží celkem 360 000 Kč se stejným kladným výnosem. Seřaďte je od toho, kdo bude mít nejvíc.",
+        en: "Three savers each pay in 360,000 CZK in all, at the same positive return. Order them by what they end up with, most first.",
       },
       items: [
         {

@@ -29,24 +29,24 @@ export const fees: LessonSource = {
   },
   cards: [
     {
+      kind: "mistake",
+      title: { cs: "Dvě procenta z čeho?", en: "Two per cent of what?" },
+      quote: {
+        cs: "Fond si bere dvě procenta? To mi pořád zůstane devadesát osm procent výnosu.",
+        en: "The fund charges two per cent? That still leaves me ninety-eight per cent of the gains.",
+      },
+      text: {
+        cs: "Poplatek se nepočítá z výnosu, ale ze všeho, co ve fondu máte, a to každý rok znovu. Když trh vydělá šest procent, dvě procenta jsou **třetina výnosu**. Po tříprocentní inflaci zbudou ze šesti procent jen tři: dvě pro správce a jedno pro vás. A platíte i v letech, kdy fond prodělá.",
+        en: "The fee is charged not on your gains but on everything you have in the fund, and again every year. If the market makes six per cent, two per cent is **a third of the return**. After three per cent inflation, only three of the six are left: two for the manager and one for you. And you pay in losing years too.",
+      },
+    },
+    {
       kind: "situation",
       icon: "water-drop",
       title: { cs: "Účet, který nikdy nepřijde", en: "The bill that never arrives" },
       text: {
         cs: "Jirka z Liberce jezdí tankovat přes půl města, protože tam mají benzin o korunu levnější. Kvůli poplatku za vedení účtu změnil banku. Když se ho ale zeptáte, kolik platí za svůj podílový fond, řekne, že nic. Žádná faktura mu přece nikdy nepřišla.\n\nMá v něm půl milionu a ve skutečnosti platí deset tisíc ročně. Fond si je strhává po drobných každý den přímo z hodnoty investice, takže to vypadá jen jako o něco slabší výnos.",
-        en: "Jirka from Liberec drives across town to fill up where petrol is a koruna cheaper. He changed banks over an account fee. But ask what he pays for his mutual fund and he will say nothing at all. He has never been sent an invoice.\n\nHe has half a million in it and really pays ten thousand a year. The fund takes it in small change every day, straight from the value of his investment, so it just looks like a slightly weaker return.",
-      },
-    },
-    {
-      kind: "mistake",
-      title: { cs: "Dvě procenta z čeho?", en: "Two per cent of what?" },
-      quote: {
-        cs: "Dvě procenta? To mi pořád zůstane devadesát osm procent výnosu.",
-        en: "Two per cent? That still leaves me ninety-eight per cent of the gains.",
-      },
-      text: {
-        cs: "Poplatek se nepočítá z výnosu, ale ze všeho, co ve fondu máte, a to každý rok znovu. Když trh vydělá šest procent, dvě procenta jsou **třetina výnosu**. Pokud další tři vezme inflace, nechá si správce z toho, co zbylo, dvakrát víc než vy. A platíte i v letech, kdy fond prodělá.",
-        en: "The fee is charged not on your gains but on everything you have in the fund, and again every year. If the market makes six per cent, two per cent is **a third of the return**. If inflation takes another three, the manager keeps twice as much of what is left as you do. And you pay in losing years too.",
+        en: "Jirka from Liberec drives across town to fill up where petrol is a koruna cheaper. He changed banks over an account fee. But ask what he pays for his mutual fund and he will tell you it is free. He has never been sent an invoice.\n\nHe has half a million in it and really pays ten thousand a year. The fund takes it in small change every day, straight from the value of his investment, so it just looks like a slightly weaker return.",
       },
     },
     {
@@ -54,7 +54,7 @@ export const fees: LessonSource = {
       title: { cs: "Tři místa, kde se platí", en: "Three places where you pay" },
       text: {
         cs: "[Vstupní poplatek](entry-fee) se strhne z vkladu dřív, než začne pracovat. [Průběžné náklady](ongoing-charges) platíte každý rok z celé hodnoty, a proto časem váží nejvíc. Některé fondy si navíc berou [výkonnostní poplatek](performance-fee), tedy díl ze zisku. Na ztrátě se nepodílejí.\n\nVšechny najdete v krátkém [sdělení klíčových informací](kid), které musíte dostat před nákupem. Přičtěte k nim i to, co si účtuje poradce nebo aplikace, přes kterou investujete.",
-        en: "An [entry fee](entry-fee) comes off your deposit before it starts to work. [Ongoing charges](ongoing-charges) are taken every year from the whole value, so in time they weigh the most. Some funds also take a [performance fee](performance-fee), a cut of the gains. They take no cut of the losses.\n\nYou will find them all in the short [key information document](kid) that you must be given before you buy. Add whatever is charged by the adviser or app that you invest through.",
+        en: "An [entry fee](entry-fee) comes off your deposit before it starts to work. [Ongoing charges](ongoing-charges) are taken every year from the whole value, so in time they weigh the most. Some funds also take a [performance fee](performance-fee), a cut of the gains. They take no cut of the losses.\n\nYou will find them all in the short [key information document](kid) that you must be given before you buy. Add whatever is charged by the adviser or app you invest through.",
       },
       keyPoint: {
         cs: "Výnos si nevyberete. Náklady ano.",
@@ -72,7 +72,7 @@ export const fees: LessonSource = {
         { label: { cs: "Sestra bude mít", en: "His sister ends with" }, value: lowFeeValueCzk },
         { label: { cs: "Jirka bude mít", en: "Jirka ends with" }, value: highFeeValueCzk },
         {
-          label: { cs: "Dražší fond ho stál", en: "The dearer fund cost him" },
+          label: { cs: "Dražší fond ho stál", en: "The higher fee cost him" },
           value: lowFeeValueCzk - highFeeValueCzk,
         },
       ],
@@ -146,7 +146,7 @@ export const fees: LessonSource = {
       title: { cs: "Váš vlastní účet", en: "Your own bill" },
       text: {
         cs: "Dosaďte poplatek fondu, který máte nebo který vám nabízejí. Pak ho snižte o jediný procentní bod. Platit za službu není chyba. Poradce, který vás v krizi udrží od prodeje, si svou odměnu zaslouží. Jen máte vědět, kolik vás ta služba stojí v korunách, a říct si, jestli byste mu stejnou částku poslali i složenkou.",
-        en: "Put in the fee of a fund that you own or have been offered. Then lower it by a single percentage point. Paying for a service is no mistake. An adviser who stops you selling in a crisis has earned their keep. You should just know the price in koruna, and ask whether you would pay the same sum if it came as a bill.",
+        en: "Put in the fee of a fund you own or have been offered. Then lower it by a single percentage point. Paying for a service is no mistake. An adviser who stops you selling in a crisis has earned their keep. You should just know the price in koruna, and ask whether you would pay the same sum if it came as a bill.",
       },
     },
     {
@@ -162,7 +162,7 @@ export const fees: LessonSource = {
         },
         {
           cs: "Než drahý fond opustíte, ověřte si výstupní poplatek a daň. Nové vklady můžete jinam posílat hned.",
-          en: "Before leaving a dear fund, check the exit fee and the tax. New deposits can go elsewhere straight away.",
+          en: "Before leaving an expensive fund, check the exit fee and the tax. New deposits can go elsewhere straight away.",
         },
       ],
     },

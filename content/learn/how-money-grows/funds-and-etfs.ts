@@ -29,8 +29,8 @@ export const fundsAndEtfs: LessonSource = {
       kind: "idea",
       title: { cs: "Společný košík", en: "One shared basket" },
       text: {
-        cs: "[Fond](fund) vybere peníze od mnoha lidí a nakoupí za ně stovky akcií nebo dluhopisů. Vám patří poměrná část celého košíku, i když jste dali jen pětistovku.\n\n[Aktivní fond](active-fund) platí manažera, který se snaží vybrat vítěze. Indexový fond nikoho nevybírá a koupí celý [index](index), tedy seznam firem sestavený podle pevných pravidel. [ETF](etf) je fond, který se kupuje na burze jako akcie. Většina ETF je indexových.",
-        en: "A [fund](fund) collects money from many people and buys hundreds of shares or bonds with it. You own a slice of the whole basket, even if you put in only five hundred koruna.\n\nAn [active fund](active-fund) pays a manager to try to pick the winners. An index fund picks nobody and buys a whole [index](index), which is a list of companies drawn up by fixed rules. An [ETF](etf) is a fund that you buy on an exchange like a share. Most ETFs follow an index.",
+        cs: "[Fond](fund) vybere peníze od mnoha lidí a nakoupí za ně stovky akcií nebo dluhopisů. Vy dostanete [podíly](fund-unit), tedy poměrnou část celého košíku, i když jste dali jen pětistovku.\n\n[Aktivní fond](active-fund) platí manažera, který se snaží vybrat vítěze. [Indexový fond](index-fund) nikoho nevybírá a koupí celý [index](index), tedy seznam firem sestavený podle pevných pravidel. [ETF](etf) je fond, který se kupuje na burze jako akcie. Většina ETF je indexových.",
+        en: "A [fund](fund) collects money from many people and buys hundreds of shares or bonds with it. You get [units](fund-unit), your slice of the whole basket, even if you put in only five hundred koruna.\n\nAn [active fund](active-fund) pays a manager to try to pick the winners. An [index fund](index-fund) does no picking and buys a whole [index](index), which is a list of companies drawn up by fixed rules. An [ETF](etf) is a fund you buy on an exchange like a share. Most ETFs follow an index.",
       },
       visual: {
         kind: "comparison",
@@ -91,10 +91,10 @@ export const fundsAndEtfs: LessonSource = {
     },
     {
       kind: "picture",
-      title: { cs: "Nevybere odborník lépe?", en: "Would an expert not pick better?" },
+      title: { cs: "Nevybere odborník lépe?", en: "Surely an expert picks better?" },
       text: {
-        cs: "Zní to rozumně, ale čísla říkají opak. Za deset let zaostalo za svým indexem **{@fundsBehindIndexPercent}** aktivních eurových fondů světových akcií.\n\nManažeři nejsou hloupí. Obchodují ale hlavně jeden s druhým, takže dohromady vydělají zhruba tolik co trh. Z toho se pak odečtou jejich poplatky. Pár jich vždy vyhraje, jenže předem nepoznáte kteří. Přehledy v reklamách navíc klamou, protože nejhorší fondy se potichu zavírají a v tabulkách zůstanou jen ty, které přežily.",
-        en: "It sounds reasonable, but the numbers disagree. Over ten years, **{@fundsBehindIndexPercent}** of active euro funds of global shares fell behind their index.\n\nThe managers are not stupid. But they trade mostly with each other, so together they earn about what the market does. Then their fees come off. A few always win, only you cannot tell in advance which. The tables in adverts flatter them too, because the worst funds are quietly closed and only the survivors remain on the list.",
+        cs: "Zní to rozumně, ale čísla říkají opak. Za deset let zaostalo za svým indexem **{@fundsBehindIndexPercent}** aktivních fondů světových akcií vedených v eurech.\n\nManažeři nejsou hloupí. Obchodují ale hlavně jeden s druhým, takže dohromady vydělají zhruba tolik co trh. Z toho se pak odečtou jejich poplatky. Pár jich vždy vyhraje, jenže předem nepoznáte kteří. Přehledy v reklamách navíc klamou, protože nejhorší fondy se potichu zavírají a v tabulkách zůstanou jen ty, které přežily.",
+        en: "It sounds reasonable, but the numbers disagree. Over ten years, **{@fundsBehindIndexPercent}** of active global share funds priced in euros fell behind their index.\n\nThe managers are not stupid. But they trade mostly with each other, so together they earn about what the market does. Then their fees come off. A few always win, only you cannot tell in advance which. The tables in adverts flatter active funds too, because the worst funds are quietly closed and only the survivors remain on the list.",
       },
       visual: {
         kind: "dots",
@@ -109,11 +109,12 @@ export const fundsAndEtfs: LessonSource = {
     {
       kind: "mistake",
       title: { cs: "Tři písmena nejsou záruka", en: "Three letters are no guarantee" },
-      quote: { cs: "Je to ETF, takže je to bezpečné.", en: "It is an ETF, so it is safe." },
+      quote: { cs: "Je to ETF, takže je to bezpečné.", en: "It’s an ETF, so it’s safe." },
       text: {
         cs: "Když trh spadne o třetinu, indexový fond spadne s ním. A existují i ETF na jediný módní obor nebo taková, která denní pohyby násobí.\n\nChráněni jste proti něčemu jinému. Majetek regulovaného fondu je oddělený od majetku správce a hlídá ho [depozitář](depositary), takže krach správce vás o něj nepřipraví. Evropské fondy pro veřejnost často poznáte podle zkratky UCITS.",
         en: "When the market drops by a third, an index fund drops with it. There are also ETFs that hold one fashionable industry, and others that multiply each day’s move.\n\nWhat you are protected against is something else. A regulated fund’s assets are kept apart from its manager’s and watched by a [depositary](depositary), so the manager’s bankruptcy does not take them from you. European funds for the public often carry the label UCITS.",
       },
+      sourceIds: ["fundAct"],
     },
     {
       kind: "sort",
@@ -234,10 +235,10 @@ export const fundsAndEtfs: LessonSource = {
           },
         },
         {
-          text: { cs: "Opačnou, letos musí prodělat", en: "It must be due for a loss now" },
+          text: { cs: "Malou, důkazem jsou až dva roky", en: "Little: it takes two years to prove skill" },
           explanation: {
-            cs: "Jeden rok nepředpovídá úspěch ani neúspěch.",
-            en: "One year predicts neither success nor failure.",
+            cs: "Ze stovek fondů vyhrají dvakrát po sobě desítky čistou náhodou.",
+            en: "Out of hundreds of funds, dozens will win twice in a row by luck alone.",
           },
         },
       ],

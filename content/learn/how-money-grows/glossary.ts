@@ -62,7 +62,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Kupon", en: "Coupon" },
     definition: {
       cs: "Pravidelný úrok z dluhopisu. Počítá se z jeho jmenovité hodnoty, ne z ceny, za kterou jste ho koupili.",
-      en: "A bond’s regular interest. It is worked out from the face value, not from the price that you paid.",
+      en: "A bond’s regular interest. It is worked out from the face value, not from the price you paid.",
     },
   },
   {
@@ -133,8 +133,8 @@ export const glossary: TermSource[] = [
     id: "depositary",
     name: { cs: "Depozitář", en: "Depositary" },
     definition: {
-      cs: "Banka, která opatruje majetek fondu odděleně od správce a kontroluje, jak s ním správce nakládá.",
-      en: "A bank that keeps a fund’s assets apart from its manager and checks what the manager does with them.",
+      cs: "Instituce, obvykle banka, která opatruje majetek fondu odděleně od správce a kontroluje, jak s ním správce nakládá.",
+      en: "An institution, usually a bank, that keeps a fund’s assets apart from its manager and checks what the manager does with them.",
     },
   },
   {
@@ -142,7 +142,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Vstupní poplatek", en: "Entry fee" },
     definition: {
       cs: "Poplatek za nákup fondu. Strhává se z každého vkladu, nebo předem z celé částky, kterou teprve plánujete vložit.",
-      en: "A fee for buying a fund. It comes off each deposit, or is charged up front on the whole sum that you plan to pay in.",
+      en: "A fee for buying a fund. It comes off each deposit, or is charged up front on the whole sum you plan to pay in.",
     },
   },
   {
@@ -167,6 +167,38 @@ export const glossary: TermSource[] = [
     definition: {
       cs: "Krátký povinný dokument, který jednotným způsobem popisuje riziko, náklady a doporučenou dobu držení investice.",
       en: "A short, compulsory document that sets out an investment’s risk, costs and recommended holding time in a standard way.",
+    },
+  },
+  {
+    id: "security",
+    name: { cs: "Cenný papír", en: "Security" },
+    definition: {
+      cs: "Souhrnný název pro akcie, dluhopisy a podíly ve fondech. Dnes jde většinou jen o elektronický záznam na vašem účtu.",
+      en: "The general name for shares, bonds and fund units. Today it is usually just an electronic entry in your account.",
+    },
+  },
+  {
+    id: "face-value",
+    name: { cs: "Jmenovitá hodnota", en: "Face value" },
+    definition: {
+      cs: "Částka, kterou má dlužník za dluhopis při splatnosti vrátit. Do té doby může být jeho tržní cena vyšší i nižší.",
+      en: "The sum a borrower must repay on a bond at maturity. Until then, the bond’s market price can be higher or lower.",
+    },
+  },
+  {
+    id: "fund-unit",
+    name: { cs: "Podíl ve fondu (podílový list)", en: "Fund unit" },
+    definition: {
+      cs: "Kus fondu, který dostanete za svůj vklad. Jeho cena roste a klesá s hodnotou všeho, co fond vlastní.",
+      en: "The piece of a fund you get for your money. Its price rises and falls with the value of everything the fund owns.",
+    },
+  },
+  {
+    id: "index-fund",
+    name: { cs: "Indexový (pasivní) fond", en: "Index (passive) fund" },
+    definition: {
+      cs: "Fond, který nevybírá vítěze, ale kopíruje index. Bývá levný a vynáší zhruba tolik co trh, v dobrých i špatných letech.",
+      en: "A fund that copies an index instead of picking winners. It is usually cheap and earns about what the market does, in good years and bad.",
     },
   },
 ];

@@ -36,8 +36,8 @@ export const shares: LessonSource = {
       kind: "idea",
       title: { cs: "Jste spolumajitel", en: "You are a part-owner" },
       text: {
-        cs: "Přesně takový díl je [akcie](share). U velkých firem jsou jich miliony a obchodují se na [burze](stock-exchange), kde je obvykle nekupujete od firmy, ale od jiného investora.\n\nVydělat můžete dvojím způsobem. Část zisku vám firma může vyplatit jako [dividendu](dividend). Zbytek si nechá na další růst, a pokud s ním naloží dobře, váš díl bude mít vyšší cenu. Když zkrachuje, přijdete o vložené peníze, ale její dluhy za ni neplatíte.",
-        en: "A [share](share) is exactly such a part. Big companies have millions of them, traded on a [stock exchange](stock-exchange), where you normally buy from another investor and not from the company.\n\nYou can earn in two ways. The company may pay out some of its profit as a [dividend](dividend). It keeps the rest in order to grow, and if it uses that well, your part becomes worth more. If it goes bust, you lose what you put in, but you never have to pay its debts.",
+        cs: "Přesně takový díl je [akcie](share), nejznámější [cenný papír](security). Velké firmy jich mají miliony a obchoduje se s nimi na [burze](stock-exchange), kde je obvykle nekupujete od firmy, ale od jiného investora.\n\nVydělat můžete dvojím způsobem. Část zisku vám firma může vyplatit jako [dividendu](dividend). Zbytek si nechá na další růst, a pokud s ním naloží dobře, váš díl bude mít vyšší cenu. Když zkrachuje, přijdete o vložené peníze, ale její dluhy za ni neplatíte.",
+        en: "A [share](share) is exactly such a part, and the best-known kind of [security](security). Big companies have millions of them, traded on a [stock exchange](stock-exchange), where you normally buy from another investor and not from the company.\n\nYou can earn in two ways. The company may pay out some of its profit as a [dividend](dividend). It keeps the rest in order to grow, and if it uses that well, your part becomes worth more. If it goes bust, you lose what you put in, but you never have to pay its debts.",
       },
       keyPoint: {
         cs: "Akcie je nárok na budoucí zisky firmy. Nikdo vám je nezaručuje.",
@@ -133,7 +133,7 @@ export const shares: LessonSource = {
       title: { cs: "Skvělá firma, drahá akcie", en: "A great company at a steep price" },
       quote: {
         cs: "Jejich výrobky kupuje každý, na tom se nedá prodělat.",
-        en: "Everyone buys their products, so I cannot lose.",
+        en: "Everyone buys their products, so I can’t lose.",
       },
       text: {
         cs: "Že je firma skvělá, ví i ten, kdo vám akcii prodává, a řekne si podle toho o cenu. Kdyby Pavel zaplatil za díl pekárny pětkrát víc, chleba by chutnal stejně, ale jeho výnos by byl mizerný. Abyste výběrem akcií porazili ostatní, nestačí mít pravdu. Musíte vědět něco, co tisíce profesionálů přehlédly.\n\nNenechte se zmást ani cenou za kus. Akcie za padesát korun není levnější než ta za pět tisíc. Firma je možná jen nakrájená na víc dílů, a z pizzy také nemáte víc, když ji rozdělíte na šestnáctiny.",
@@ -183,17 +183,17 @@ export const shares: LessonSource = {
       },
       options: [
         {
-          text: { cs: "Firma své výsledky zfalšovala", en: "The company faked its results" },
+          text: { cs: "Trh si zprávy ještě nevšiml", en: "The market has not noticed yet" },
           explanation: {
-            cs: "To je vzácné. Pokles po dobrých číslech je naopak běžný.",
-            en: "That is rare, whereas a fall after good figures is common.",
+            cs: "Výsledky velkých firem čtou profesionálové hned, jak vyjdou.",
+            en: "Professionals read a large company’s results the moment they come out.",
           },
         },
         {
-          text: { cs: "Zisk na cenu nemá vliv", en: "Profit does not affect price" },
+          text: { cs: "Po rekordu zisk obvykle klesá", en: "Profit falls after a record" },
           explanation: {
-            cs: "Dlouhodobě na něm záleží nejvíc ze všeho.",
-            en: "In the long run it matters more than anything.",
+            cs: "Rostoucí firma hlásí rekord skoro každý rok. Sám o sobě varováním není.",
+            en: "A growing company sets a record almost every year. That alone is no warning.",
           },
         },
         {
@@ -229,7 +229,7 @@ export const shares: LessonSource = {
       kind: "sort",
       prompt: {
         cs: "Máte pár akcií velké firmy. S čím můžete počítat?",
-        en: "You own a few shares in a large company. What can you count on?",
+        en: "You own a few shares in a large company. True or false?",
       },
       groups: [
         { cs: "Platí", en: "True" },
@@ -256,7 +256,7 @@ export const shares: LessonSource = {
           },
         },
         {
-          text: { cs: "Můžu přijít o vše, co jsem vložil", en: "I can lose all that I put in" },
+          text: { cs: "Můžu přijít o vše, co jsem vložil", en: "I can lose all I put in" },
           groupIndex: 0,
           explanation: {
             cs: "Při krachu jsou majitelé na řadě poslední.",
@@ -274,33 +274,33 @@ export const shares: LessonSource = {
       ],
     },
     {
-      id: "next-year",
+      id: "cheaper-company",
       kind: "choice",
       prompt: {
-        cs: "Akcie dlouhodobě vynášely kolem šesti procent ročně. Co z toho plyne pro příští rok?",
-        en: "Shares have returned about six per cent a year over the long run. What does that say about next year?",
+        cs: "Dvě firmy mají stejný zisk, dluhy i vyhlídky. První vydala milion akcií a jedna stojí 500 Kč, druhá deset milionů po 100 Kč. Která je levnější?",
+        en: "Two companies have the same profit, debts and prospects. The first has a million shares at 500 CZK each, the second ten million at 100 CZK. Which is cheaper?",
       },
       options: [
         {
-          text: { cs: "Výnos bude mezi 4 a 8 %", en: "It will bring 4% to 8%" },
-          explanation: {
-            cs: "Do tohoto pásma se v našich datech netrefil ani jeden rok.",
-            en: "Not a single year in our data landed in that band.",
-          },
-        },
-        {
-          text: { cs: "Možný je velký zisk i ztráta", en: "A big gain or loss is possible" },
+          text: { cs: "První, o polovinu", en: "The first, by half" },
           isCorrect: true,
           explanation: {
-            cs: "Průměr vzniká z let, která se mu vůbec nepodobají.",
-            en: "The average is made of years that look nothing like it.",
+            cs: "Celá stojí půl miliardy, druhá miliardu. Za stejné peníze tak získáte dvojnásobný díl zisku.",
+            en: "The whole company costs half a billion and the second a billion, so your money buys twice as much profit.",
           },
         },
         {
-          text: { cs: "Po slabém roce přijde silný rok", en: "A weak year is followed by a strong one" },
+          text: { cs: "Druhá, pětkrát", en: "The second, by far" },
           explanation: {
-            cs: "Po ztrátovém roce 2001 přišel ještě horší rok 2002.",
-            en: "The losing year of 2001 was followed by an even worse 2002.",
+            cs: "Pětkrát levnější je jen jedna její akcie. Připadá na ni ale desetkrát menší díl firmy.",
+            en: "One of its shares costs a fifth as much, but gives you only a tenth as much of the company.",
+          },
+        },
+        {
+          text: { cs: "Obě jsou stejně drahé", en: "They cost the same" },
+          explanation: {
+            cs: "Stejně vydělávají, ale stejně nestojí. Vynásobte cenu akcie jejich počtem.",
+            en: "They earn the same but do not cost the same. Multiply the share price by the number of shares.",
           },
         },
       ],

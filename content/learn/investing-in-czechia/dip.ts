@@ -1,6 +1,6 @@
 import { TOOL_REFERENCE } from "@/content/learn/figures";
 import type { LessonSource } from "@/content/learn/types";
-import { calculateFutureValue, calculateStateSupport, getRetirementLockYears } from "@/shared/learn/tools";
+import { calculateFutureValue, calculateStateSupport } from "@/shared/learn/tools";
 
 const { limits } = TOOL_REFERENCE;
 const taxSavingCzk = calculateStateSupport({ dipMonthlyCzk: 4_000 }, limits).taxSavingCzk;
@@ -23,8 +23,8 @@ export const dip: LessonSource = {
       icon: "account-balance",
       title: { cs: "Nabídka u přepážky", en: "An offer at the counter" },
       text: {
-        cs: "Dvaatřicetiletý Filip si šel do banky jen pro novou kartu. Odchází s letákem, na kterém stojí: „Odečtěte si z daní až {@retirementDeductionCzk} ročně!“ Bankéřka dodala, že do konce roku to ještě stihne.\n\nCestou domů už v duchu utrácí skoro padesát tisíc od státu. Zároveň ale s přítelkyní šetří na byt, který by chtěli koupit asi za šest let. O tom u přepážky řeč nebyla, a přitom je to to nejdůležitější.",
-        en: "Filip, who is thirty-two, only went to the bank for a new card. He leaves with a leaflet that says, “Deduct up to {@retirementDeductionCzk} a year from your tax!” There is still time before the year ends, the banker added.\n\nOn the way home he is already spending almost fifty thousand of the state’s money in his head. But he and his girlfriend are also saving for a flat, which they hope to buy in about six years. That never came up at the counter, and it matters most of all.",
+        cs: "Dvaatřicetiletý Štěpán si šel do banky jen pro novou kartu. Odchází s letákem, na kterém stojí: „Odečtěte si z daní až {@retirementDeductionCzk} ročně!“ Bankéřka dodala, že do konce roku to ještě stihne.\n\nCestou domů už v duchu utrácí skoro padesát tisíc od státu. Zároveň ale s přítelkyní šetří na byt, který by chtěli koupit asi za šest let. O tom u přepážky řeč nebyla, a přitom je to to nejdůležitější.",
+        en: "Štěpán, who is thirty-two, only went to the bank for a new card. He leaves with a leaflet that says, “Deduct up to {@retirementDeductionCzk} a year from your tax!” There is still time before the year ends, the banker added.\n\nOn the way home he is already spending almost fifty thousand of the state’s money in his head. But he and his girlfriend are also saving for a flat, which they hope to buy in about six years. That never came up at the counter, and it matters most of all.",
       },
     },
     {
@@ -41,7 +41,7 @@ export const dip: LessonSource = {
     },
     {
       kind: "example",
-      title: { cs: "Kolik Filip opravdu dostane", en: "What Filip really gets" },
+      title: { cs: "Kolik Štěpán opravdu dostane", en: "What Štěpán really gets" },
       text: {
         cs: "Kdyby posílal 4 000 Kč měsíčně, využil by celý limit. Z těchto peněz by pak neplatil daň {@incomeTaxPercent}.",
         en: "By sending 4,000 CZK a month he would use the whole limit. He would then be spared the {@incomeTaxPercent} tax on that money.",
@@ -64,8 +64,8 @@ export const dip: LessonSource = {
       kind: "idea",
       title: { cs: "Zámek na dva klíče", en: "A lock with two keys" },
       text: {
-        cs: "Bez postihu smíte vybírat až po **{@retirementLockMonths} měsících** od založení a zároveň nejdřív v roce, kdy vám bude **{@retirementLockAge} let**. Výjimkou je například invalidita třetího stupně. Uvnitř účtu můžete investice měnit a celý DIP lze převést jinam.\n\nPři předčasném výběru, i částečném, dodaníte odpočty za posledních {@deductionClawbackYears} let a také příspěvky zaměstnavatele. Kdyby Filip po šesti letech sáhl na peníze kvůli bytu, vracel by {clawbackCzk} právě ve chvíli, kdy počítá každou korunu.",
-        en: "You can withdraw without penalty only after **{@retirementLockMonths} months**, and no earlier than the year in which you turn **{@retirementLockAge}**. There are a few exceptions, such as third-degree disability. You may switch investments inside the account, or move the whole DIP elsewhere.\n\nAn early withdrawal, even a partial one, makes the last {@deductionClawbackYears} years of deductions taxable, along with your employer’s contributions. If Filip took the money for a flat after six years, he would owe {clawbackCzk} just when every koruna counts.",
+        cs: "Bez postihu smíte vybírat až po **{@retirementLockMonths} měsících** od založení a zároveň nejdřív v roce, kdy vám bude **{@retirementLockAge} let**. Výjimkou je například invalidita třetího stupně. Uvnitř účtu můžete investice měnit a celý DIP lze převést jinam.\n\nPři předčasném výběru, i částečném, dodaníte odpočty za posledních {@deductionClawbackYears} let a také příspěvky zaměstnavatele. Kdyby Štěpán po šesti letech sáhl na peníze kvůli bytu, vracel by {clawbackCzk} právě ve chvíli, kdy počítá každou korunu.",
+        en: "You can withdraw without penalty only after **{@retirementLockMonths} months**, and no earlier than the year in which you turn **{@retirementLockAge}**. There are a few exceptions, such as third-degree disability. You may switch investments inside the account, or move the whole DIP elsewhere.\n\nAn early withdrawal, even a partial one, makes the last {@deductionClawbackYears} years of deductions taxable, along with your employer’s contributions. If Štěpán took the money for a flat after six years, he would owe {clawbackCzk} just when every koruna counts.",
       },
       keyPoint: {
         cs: "Do DIP patří jen peníze, které jsou opravdu na stáří.",
@@ -77,19 +77,19 @@ export const dip: LessonSource = {
       title: { cs: "Úleva drahý fond nezachrání", en: "Relief will not rescue a costly fund" },
       quote: {
         cs: "Na poplatcích nesejde, vždyť mi je zaplatí stát.",
-        en: "The fees do not matter. The state is paying them for me.",
+        en: "The fees don’t matter. The state is paying them for me.",
       },
       text: {
         cs: "Úleva se počítá jen z letošních vkladů a má pevný strop. [Průběžné poplatky](ongoing-charges) se naproti tomu strhávají z celé naspořené částky, takže rok od roku rostou. Zpočátku vede úleva, později poplatky. Stejný odpočet přitom dostanete u levného i drahého poskytovatele. Ptejte se i na cenu převodu a ověřte si firmu v seznamu [ČNB](cnb).",
-        en: "The relief applies only to this year’s deposits, and it has a fixed cap. [Ongoing charges](ongoing-charges) come off everything that you have saved, so they grow year by year. The relief leads at first and the fees overtake it later. Yet a cheap provider gets you the same deduction as a dear one. Ask what a transfer costs too, and look the firm up in the [Czech National Bank’s](cnb) list.",
+        en: "The relief applies only to this year’s deposits, and it has a fixed cap. [Ongoing charges](ongoing-charges) come off everything you have saved, so they grow year by year. The relief leads at first and the fees overtake it later. Yet a cheap provider gets you the same deduction as an expensive one. Ask what a transfer costs too, and look the firm up in the [Czech National Bank’s](cnb) list.",
       },
     },
     {
       kind: "picture",
-      title: { cs: "Do Filipovy šedesátky", en: "By the time Filip is sixty" },
+      title: { cs: "Do Štěpánovy šedesátky", en: "By the time Štěpán is sixty" },
       text: {
-        cs: "Počítejme osmadvacet let stejných vkladů a pro ukázku výnos 6 % ročně. Na dani Filip ušetří celkem {totalSavingCzk}. Pokud si ale místo účtu s náklady 0,5 % ročně vybere účet za 2 %, bude mít na konci o {feeGapCzk} méně. Hodina nad ceníky mu tedy může vynést víc než celá státní podpora.",
-        en: "Take twenty-eight years of the same deposits and, for illustration, a return of 6% a year. Filip saves {totalSavingCzk} in tax altogether. But if he picks an account that costs 2% a year over one that costs 0.5%, he ends up with {feeGapCzk} less. An hour with the price lists could earn him more than all the state’s support.",
+        cs: "Počítejme osmadvacet let stejných vkladů a pro ukázku výnos 6 % ročně. Na dani Štěpán ušetří celkem {totalSavingCzk}. Pokud si ale místo účtu s náklady 0,5 % ročně vybere účet za 2 %, bude mít na konci o {feeGapCzk} méně. Hodina nad ceníky mu tedy může vynést víc než celá státní podpora.",
+        en: "Take twenty-eight years of the same deposits and, for illustration, a return of 6% a year. Štěpán saves {totalSavingCzk} in tax altogether. But if he picks an account that costs 2% a year over one that costs 0.5%, he ends up with {feeGapCzk} less. An hour with the price lists could earn him more than all the state’s support.",
       },
       visual: {
         kind: "bars",
@@ -101,12 +101,18 @@ export const dip: LessonSource = {
             tone: "success",
           },
           {
-            label: { cs: "Ztráta z dražšího účtu", en: "Lost to the dearer account" },
+            label: { cs: "Úlevy, kdyby je investoval", en: "The relief, if he invested it" },
+            value: calculateFutureValue({ ...plan, monthlyCzk: taxSavingCzk / 12, annualFeePercent: 0.5 }),
+            tone: "success",
+          },
+          {
+            label: { cs: "Ztráta z dražšího účtu", en: "Lost to the higher fee" },
             value: feeGapCzk,
             tone: "error",
           },
         ],
       },
+      sourceIds: ["retirementDeduction", "taxRates"],
     },
     {
       kind: "tool",
@@ -134,6 +140,7 @@ export const dip: LessonSource = {
           en: "Choose by cost and contents. The deduction is the same everywhere.",
         },
       ],
+      sourceIds: ["retirementDeduction", "taxRates"],
     },
   ],
   quiz: [
@@ -156,22 +163,36 @@ export const dip: LessonSource = {
       },
     },
     {
-      id: "earliest-age",
-      kind: "estimate",
+      id: "earliest-withdrawal",
+      kind: "choice",
       prompt: {
-        cs: "Jarmila si založí DIP v 56 letech. V kolika letech může nejdřív vybírat, aniž by úlevu vracela?",
-        en: "Jarmila opens a DIP at 56. At what age can she first withdraw without repaying the relief?",
+        cs: "Jarmila si založí DIP v 56 letech. Kdy může nejdřív vybírat, aniž by úlevu vracela?",
+        en: "Jarmila opens a DIP at 56. When can she first withdraw without repaying the relief?",
       },
-      unit: "number",
-      min: 56,
-      max: 70,
-      step: 1,
-      answer: 56 + getRetirementLockYears(56, limits),
-      tolerance: 0,
-      explanation: {
-        cs: "Samotný věk nestačí. Od založení musí uplynout také {@retirementLockMonths} měsíců.",
-        en: "Age alone is not enough. The account must also have run for {@retirementLockMonths} months.",
-      },
+      options: [
+        {
+          text: { cs: "Až jí bude 60 let", en: "Once she turns 60" },
+          explanation: {
+            cs: "Samotný věk nestačí. Od založení musí uplynout také {@retirementLockMonths} měsíců.",
+            en: "Age alone is not enough. The account must also have run for {@retirementLockMonths} months.",
+          },
+        },
+        {
+          text: { cs: "Až půjde do důchodu", en: "As soon as she retires" },
+          explanation: {
+            cs: "Odchod do důchodu zámek neotevírá. Rozhoduje věk a doba od založení.",
+            en: "Retiring does not open the lock. What counts is her age and how long the account has run.",
+          },
+        },
+        {
+          text: { cs: "Až jí bude 66 let", en: "Once she turns 66" },
+          isCorrect: true,
+          explanation: {
+            cs: "Teprve tehdy splní obě podmínky: věk i {@retirementLockMonths} měsíců od založení.",
+            en: "Only then does she meet both conditions: the age and the {@retirementLockMonths} months.",
+          },
+        },
+      ],
     },
     {
       id: "suitable-money",
@@ -253,7 +274,7 @@ export const dip: LessonSource = {
     label: { cs: "Zkontrolovat rezervu", en: "Check your reserve" },
     text: {
       cs: "Než peníze zamknete, ujistěte se, že je nebudete potřebovat při první nehodě.",
-      en: "Before you lock money away, make sure that you will not need it at the first mishap.",
+      en: "Before you lock money away, make sure you will not need it at the first mishap.",
     },
     href: "/health/reserve",
   },

@@ -25,7 +25,7 @@ export const flatAsInvestment: LessonSource = {
       title: { cs: "Cihla je cihla", en: "Safe as houses" },
       text: {
         cs: "Novotní z Plzně spláceli vlastní byt dvacet let a jeho cena se mezitím několikrát znásobila. Není divu, že chtějí koupit další. Vyhlédli si dvoupokojový za 5 000 000 Kč, který se dá pronajmout za 18 000 Kč měsíčně bez služeb.\n\nMakléř mluví o výnosu {grossYieldPercent} a o tom, že hypotéku zaplatí nájemník. Akciím Novotní nevěří, na byt si mohou sáhnout. Zkusme ho ale spočítat stejně přísně jako kterýkoli fond.",
-        en: "The Novotnýs from Plzeň spent twenty years paying off their flat, and its price multiplied along the way. No wonder they want another. They have found a two-room flat for 5,000,000 CZK that would let for 18,000 CZK a month, without utilities.\n\nThe agent talks of a {grossYieldPercent} yield and says that the tenant will pay the mortgage. The Novotnýs distrust shares; a flat is something they can touch. But let us check its figures as strictly as any fund’s.",
+        en: "The Novotnýs from Plzeň spent twenty years paying off their flat, and its price multiplied along the way. No wonder they want another. They have found a two-room flat for 5,000,000 CZK that would let for 18,000 CZK a month, without utilities.\n\nThe agent talks of a {grossYieldPercent} yield and says that the tenant will pay the mortgage. The Novotnýs distrust shares; a flat is something they can touch. But let’s check its figures as strictly as any fund’s.",
       },
     },
     {
@@ -52,7 +52,7 @@ export const flatAsInvestment: LessonSource = {
       title: { cs: "Spočítejte byt ze své ulice", en: "Try a flat in your own street" },
       text: {
         cs: "Zadejte cenu a nájem, jaké znáte ze svého okolí. Potom zkuste špatný rok, kdy nájemník čtyři měsíce neplatí. Zálohy na vodu a energie do nájmu nepočítejte, ty jen posíláte dál. K ceně bytu naopak přičtěte právníka, vybavení a opravy před prvním pronájmem. Výsledek si nakonec porovnejte s tím, co by stejné peníze bez práce nesly na spořicím účtu.",
-        en: "Enter a price and a rent that you know from your area. Then try a bad year in which the tenant misses four months. Leave advances for water and energy out of the rent, since you only pass them on. Do add the lawyer, furniture and first repairs to the price. Finally, compare the result with what the same money would earn in a savings account, with no work.",
+        en: "Enter a price and a rent you know from your area. Then try a bad year in which the tenant misses four months. Leave payments for water and energy out of the rent, since you only pass them on. Do add the lawyer, furniture and first repairs to the price. Finally, compare the result with what the same money would earn in a savings account, with no work.",
       },
     },
     {
@@ -60,19 +60,19 @@ export const flatAsInvestment: LessonSource = {
       title: { cs: "Nájem nestačí ani na úroky", en: "The rent does not even cover the interest" },
       quote: {
         cs: "Hypotéku zaplatí nájemník a byt budu mít zadarmo.",
-        en: "The tenant will pay the mortgage and I will get the flat for nothing.",
+        en: "The tenant will pay the mortgage and I’ll get the flat for nothing.",
       },
       text: {
-        cs: "ČNB bankám doporučuje půjčit na investiční byt nejvýše {@buyToLetLtvPercent} jeho hodnoty. Novotní by tedy dali {ownFundsCzk} ze svého a půjčili si {loanCzk}. Při sazbě {@mortgageRatePercent} zaplatí první rok jen na úrocích skoro {interestCzk}, zatímco z nájmu zbude {netIncomeCzk}. Rozdíl i celé splácení dluhu půjdou z jejich výplat. Splátkami si sice budují majetek, ale platí ho oni, ne nájemník. Ve skutečnosti tak sázejí na to, že nájmy a ceny dál porostou.",
-        en: "The Czech National Bank advises banks to lend no more than {@buyToLetLtvPercent} of a buy-to-let flat’s value. So the Novotnýs would put in {ownFundsCzk} and borrow {loanCzk}. At {@mortgageRatePercent}, the first year’s interest alone is almost {interestCzk}, while the rent leaves {netIncomeCzk}. The gap, and all repayment of the debt, will come from their salaries. The repayments do build their wealth, but it is they who pay, not the tenant. What they are really betting on is that rents and prices keep rising.",
+        cs: "ČNB bankám doporučuje půjčit na investiční byt nejvýše {@buyToLetLtvPercent} jeho hodnoty. Novotní by tedy dali {ownFundsCzk} ze svého a půjčili si {loanCzk}. Při sazbě {@mortgageRatePercent} zaplatí první rok jen na úrocích zhruba {interestCzk}, zatímco z nájmu zbude {netIncomeCzk}. Rozdíl i celé splácení dluhu půjdou z jejich výplat. Splátkami si sice budují majetek, ale platí ho oni, ne nájemník. Ve skutečnosti tak sázejí na to, že nájmy a ceny dál porostou.",
+        en: "The Czech National Bank advises banks to lend no more than {@buyToLetLtvPercent} of a buy-to-let flat’s value. So the Novotnýs would put in {ownFundsCzk} and borrow {loanCzk}. At {@mortgageRatePercent}, the first year’s interest alone is roughly {interestCzk}, while the rent leaves {netIncomeCzk}. The gap, and all repayment of the debt, will come from their salaries. The repayments do build their wealth, but it is they who pay, not the tenant. What they are really betting on is that rents and prices keep rising.",
       },
     },
     {
       kind: "picture",
       title: { cs: "Páka tlačí oběma směry", en: "A lever works both ways" },
       text: {
-        cs: "Ta sázka může vyjít a mnoha lidem vyšla. Pomohla jim [finanční páka](leverage): zdražuje celý byt, ale dluh zůstává stejný, takže celý přírůstek patří majiteli.\n\nStejně to ovšem funguje při poklesu. Pohne-li se cena bytu o desetinu, vlastní peníze Novotných se změní o třetinu. Byty přitom zlevňovat umějí, u nás například po roce 2008. Jen to není vidět, protože vám jejich cenu nikdo neukazuje každý den na displeji.",
-        en: "That bet can pay off, and for many people it has. They were helped by [leverage](leverage): the whole flat gains in price while the debt stays the same, so all of the gain is the owner’s.\n\nIt works just the same on the way down. If the flat’s price moves by a tenth, the Novotnýs’ own money changes by a third. And flats do get cheaper, as Czech ones did after 2008. You just do not see it, because nobody shows you the price on a screen every day.",
+        cs: "Ta sázka může vyjít a mnoha lidem vyšla. Pomohla jim [finanční páka](leverage): zdražuje celý byt, ale dluh zůstává stejný, takže celý přírůstek patří majiteli.\n\nStejně to ovšem funguje při poklesu. Pohne-li se cena bytu o desetinu, vlastní peníze Novotných se změní o třetinu. Byty přitom zlevňovat umějí, u nás například v letech 2009 a 2023. Jen to není vidět, protože vám jejich cenu nikdo neukazuje každý den na displeji.",
+        en: "That bet can pay off, and for many people it has. They were helped by [leverage](leverage): the whole flat gains in price while the debt stays the same, so all of the gain is the owner’s.\n\nIt works just the same on the way down. If the flat’s price moves by a tenth, the Novotnýs’ own money changes by a third. And flats do get cheaper, as Czech ones did in 2009 and 2023. You just do not see it, because nobody shows you the price on a screen every day.",
       },
       visual: {
         kind: "bars",
@@ -95,6 +95,7 @@ export const flatAsInvestment: LessonSource = {
           },
         ],
       },
+      sourceIds: ["flatPrices"],
     },
     {
       kind: "idea",
@@ -105,7 +106,7 @@ export const flatAsInvestment: LessonSource = {
       },
       keyPoint: {
         cs: "Kupujte jen tehdy, když unesete půl roku bez nájmu i dražší hypotéku.",
-        en: "Buy only if you could bear six months without rent and a dearer mortgage.",
+        en: "Buy only if you could bear six months without rent and a higher mortgage rate.",
       },
     },
     {
@@ -204,7 +205,7 @@ export const flatAsInvestment: LessonSource = {
           },
         },
         {
-          text: { cs: "Zhorší ho, budu víc doplácet", en: "It hurts, as I must add more" },
+          text: { cs: "Zhorší ho, budu víc doplácet", en: "It hurts, as I pay more myself" },
           isCorrect: true,
           explanation: {
             cs: "Každá půjčená stokoruna přinese tři koruny a stojí pět.",

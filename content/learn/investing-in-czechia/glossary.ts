@@ -46,7 +46,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Daňový odpočet", en: "Tax deduction" },
     definition: {
       cs: "Částka, o kterou si snížíte základ daně. Neušetříte ji celou, ale jen daň, kterou byste z ní zaplatili.",
-      en: "An amount taken off your taxable income. You save only the tax that you would have paid on it.",
+      en: "An amount taken off your taxable income. You save only the tax you would have paid on it.",
     },
   },
   {
@@ -70,7 +70,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Transformovaný fond", en: "Transformed fund" },
     definition: {
       cs: "Fond starého penzijního připojištění. Nesmí připsat ztrátu, ale jeho výnos často nestačí na inflaci. Nově do něj vstoupit nelze.",
-      en: "A fund of the old pension scheme, closed to newcomers. It may not credit a loss, but its return often trails inflation.",
+      en: "A fund of the old pension scheme, closed to newcomers. It is not allowed to pass a loss on to savers, but its return often trails inflation.",
     },
   },
   {

@@ -19,8 +19,8 @@ export const investorProtection: LessonSource = {
       icon: "soup-kitchen",
       title: { cs: "Tátova otázka", en: "Dad’s question" },
       text: {
-        cs: "Když se Jitka u nedělního oběda zmíní, že začala investovat přes aplikaci, táta odloží lžíci. V devadesátých letech měl úspory v záložně, která zkrachovala, a dodnes si pamatuje frontu před zamčenými dveřmi. „A co když ta tvoje aplikace jednou prostě zmizí?“\n\nJitka chce říct, že je to určitě nějak pojištěné. Pak si uvědomí, že vlastně neví jak, u koho ani proti čemu. Táta se ptá správně.",
-        en: "When Jitka mentions over Sunday lunch that she has started investing through an app, her father puts down his spoon. In the nineties his savings were in a credit union that collapsed, and he still remembers the queue outside its locked doors. “And what if this app of yours just vanishes one day?”\n\nJitka is about to say that it must be insured somehow. Then she realises that she does not know how, by whom or against what. Her father is asking the right question.",
+        cs: "Když se Zuzana u nedělního oběda zmíní, že začala investovat přes aplikaci, táta odloží lžíci. V devadesátých letech měl úspory v záložně, která zkrachovala, a dodnes si pamatuje frontu před zamčenými dveřmi. „A co když ta tvoje aplikace jednou prostě zmizí?“\n\nZuzana chce říct, že je to určitě nějak pojištěné. Pak si uvědomí, že vlastně neví jak, u koho ani proti čemu. Táta se ptá správně.",
+        en: "When Zuzana mentions over Sunday lunch that she has started investing through an app, her father puts down his spoon. In the nineties his savings were in a credit union that collapsed, and he still remembers the queue outside its locked doors. “And what if this app of yours just vanishes one day?”\n\nZuzana is about to say that it must be insured somehow. Then she realises she does not know how, by whom or against what. Her father is asking the right question.",
       },
     },
     {
@@ -39,8 +39,8 @@ export const investorProtection: LessonSource = {
       kind: "example",
       title: { cs: "Dva účty, jeden limit", en: "Two accounts, one limit" },
       text: {
-        cs: "Jitčina teta má v jedné bance 1 900 000 Kč na spořicím účtu a 1 200 000 Kč na termínovaném. Pro jednoduchost počítejme euro za {euroRateCzk}.",
-        en: "Jitka’s aunt has 1,900,000 CZK in a savings account and 1,200,000 CZK in a term deposit, both at one bank. To keep it simple, take a euro as {euroRateCzk}.",
+        cs: "Zuzanina teta má v jedné bance 1 900 000 Kč na spořicím účtu a 1 200 000 Kč na termínovaném. Pro jednoduchost počítejme euro za {euroRateCzk}.",
+        en: "Zuzana’s aunt has 1,900,000 CZK in a savings account and 1,200,000 CZK in a term deposit, both at one bank. To keep it simple, take a euro as {euroRateCzk}.",
       },
       rows: [
         { label: { cs: "V bance celkem", en: "Total at the bank" }, value: 3_100_000 },
@@ -57,8 +57,8 @@ export const investorProtection: LessonSource = {
       kind: "picture",
       title: { cs: "U investic vás chrání vlastnictví", en: "With investments, ownership protects you" },
       text: {
-        cs: "Jitčiny podíly nepatří aplikaci, ale jí. [Obchodník s cennými papíry](broker) je musí vést odděleně od svého majetku, takže se při jeho krachu vydají zákazníkům. Může to ovšem trvat měsíce. Majetek samotného fondu navíc hlídá [depozitář](depositary).\n\nTeprve kdyby majetek chyběl, třeba kvůli zpronevěře, platí [garanční fond](guarantee-fund). Nahradí {@investorGuaranteePercent} chybějící hodnoty, nejvýše {@investorGuaranteeEur} eur. U zahraničního obchodníka platí systém jeho domovské země, s vlastními limity a v cizím jazyce.",
-        en: "Jitka’s units belong to her, not to the app. A [broker](broker) must keep them apart from its own assets, so if it fails they are handed over to its clients. That can take months, however. A fund’s own assets are also watched over by a [depositary](depositary).\n\nOnly if assets are missing, through embezzlement for example, does the [guarantee fund](guarantee-fund) pay. It makes good {@investorGuaranteePercent} of what is missing, up to {@investorGuaranteeEur} euros. A foreign broker comes under its home country’s scheme, with its own limits and in its own language.",
+        cs: "Zuzaniny podíly nepatří aplikaci, ale jí. [Obchodník s cennými papíry](broker) je musí vést odděleně od svého majetku, takže se při jeho krachu vydají zákazníkům. Může to ovšem trvat měsíce. Majetek samotného fondu navíc hlídá [depozitář](depositary).\n\nTeprve kdyby majetek chyběl, třeba kvůli zpronevěře, platí [garanční fond](guarantee-fund). Nahradí {@investorGuaranteePercent} chybějící hodnoty, nejvýše {@investorGuaranteeEur} eur. U zahraničního obchodníka platí systém jeho domovské země, s vlastními limity a v cizím jazyce.",
+        en: "Zuzana’s units belong to her, not to the app. A [broker](broker) must keep them apart from its own assets, so if it fails they are handed over to its clients. That can take months, however. A fund’s own assets are also watched over by a [depositary](depositary).\n\nOnly if assets are missing, through embezzlement for example, does the [guarantee fund](guarantee-fund) pay. It makes good {@investorGuaranteePercent} of what is missing, up to {@investorGuaranteeEur} euros. A foreign broker comes under its home country’s scheme, with its own limits and in its own language.",
       },
       visual: {
         kind: "pyramid",
@@ -80,13 +80,14 @@ export const investorProtection: LessonSource = {
           },
         ],
       },
+      sourceIds: ["fundAct"],
     },
     {
       kind: "guess",
       title: { cs: "A když spadne trh?", en: "And if the market falls?" },
       text: {
-        cs: "Jitčin fond ztratí během krize třetinu hodnoty. Obchodník má licenci, funguje dál a do garančního fondu řádně přispívá. Kolik ze ztráty dostane Jitka zpět?",
-        en: "Jitka’s fund loses a third of its value in a crisis. Her broker is licensed, stays in business and pays its dues to the guarantee fund. How much of the loss does she get back?",
+        cs: "Zuzanin fond ztratí během krize třetinu hodnoty. Obchodník má licenci, funguje dál a do garančního fondu řádně přispívá. Kolik ze ztráty dostane Zuzana zpět?",
+        en: "Zuzana’s fund loses a third of its value in a crisis. Her broker is licensed, stays in business and pays its dues to the guarantee fund. How much of the loss does she get back?",
       },
       options: [
         {
@@ -128,7 +129,7 @@ export const investorProtection: LessonSource = {
       title: { cs: "Pevný úrok ještě není vklad", en: "Fixed interest does not make a deposit" },
       quote: {
         cs: "Má to pevný úrok a smlouvu, takže je to pojištěné jako v bance.",
-        en: "It has fixed interest and a contract, so it is insured like a bank account.",
+        en: "It has fixed interest and a contract, so it’s insured like a bank account.",
       },
       text: {
         cs: "Když nezaplatí firma, od které máte [dluhopis](corporate-bond), žádný fond vám nic nevrátí. Totéž platí pro půjčky přes internetové platformy, kryptoměny nebo zlato uložené u prodejce. Než peníze odešlete, najděte si firmu v seznamu na webu [ČNB](cnb) a podívejte se, na co přesně má povolení. Pouhý zápis do seznamu ještě nemusí znamenat dohled.",

@@ -93,11 +93,11 @@ export const pensionSavings: LessonSource = {
       title: { cs: "Pětina jednou, ne každý rok", en: "A fifth once, not every year" },
       quote: {
         cs: "Stát mi dává dvacet procent, tak je jedno, v jakém jsem fondu.",
-        en: "The state gives me twenty per cent, so it hardly matters which fund I am in.",
+        en: "The state gives me twenty per cent, so it hardly matters which fund I’m in.",
       },
       text: {
         cs: "Příspěvek dostanete ke každému vkladu jen jednou. Potom ta koruna leží ve fondu desítky let a inflace z ní ukrajuje každý rok. Šárčina stará smlouva je v [transformovaném fondu](transformed-fund), který nesmí připsat ztrátu, a proto investuje velmi opatrně. Novější fondy nabízejí i akcie, ale bez záruky. Přestup je nevratný a končí jím i výhody staré smlouvy, takže těsně před výběrem se vyplatit nemusí.",
-        en: "Each deposit is topped up only once. After that the koruna sits in the fund for decades, and inflation nibbles at it every year. Šárka’s old contract is in a [transformed fund](transformed-fund), which may not credit a loss and so invests very cautiously. The newer funds offer shares too, but no guarantee. Switching cannot be undone and ends the old contract’s benefits, so it may not pay shortly before you withdraw.",
+        en: "Each deposit is topped up only once. After that the koruna sits in the fund for decades, and inflation nibbles at it every year. Šárka’s old contract is in a [transformed fund](transformed-fund), which is not allowed to pass a loss on to savers and so invests very cautiously. The newer funds offer shares too, but no guarantee. Switching cannot be undone and ends the old contract’s benefits, so it may not pay shortly before you withdraw.",
       },
     },
     {
@@ -194,7 +194,7 @@ export const pensionSavings: LessonSource = {
       id: "parental-leave",
       kind: "choice",
       prompt: {
-        cs: "Eva je na rodičovské, daň z příjmů neplatí a na stáří odkládá 1 000 Kč. Kde získá podporu?",
+        cs: "Eva je na rodičovské, daň z příjmů neplatí a na stáří odkládá 1 000 Kč měsíčně. Kde získá podporu?",
         en: "Eva is on parental leave, pays no income tax and saves 1,000 CZK a month for old age. Where does she get support?",
       },
       options: [
@@ -245,7 +245,7 @@ export const pensionSavings: LessonSource = {
       kind: "choice",
       prompt: {
         cs: "Spoříte osm let a čeká vás rok, kdy na vklady mít nebudete. Jak přijdete o nejméně?",
-        en: "You have saved for eight years and face a year when you cannot afford the deposits. How do you lose least?",
+        en: "You have saved for eight years and face a year when you cannot afford the deposits. Which choice costs you least?",
       },
       options: [
         {
@@ -279,6 +279,6 @@ export const pensionSavings: LessonSource = {
       cs: "Najděte poslední výpis z penzijka a spočítejte si, kolik ještě chybí.",
       en: "Find your latest pension statement and work out how much is still missing.",
     },
-    href: "/goals",
+    href: "/goals/new?idea=retirement",
   },
 };

@@ -18,10 +18,10 @@ export const tax: LessonSource = {
     {
       kind: "situation",
       icon: "bathtub",
-      title: { cs: "Koupelna o čtyři měsíce dřív", en: "A bathroom, four months early" },
+      title: { cs: "Prodej, který mohl počkat", en: "A sale that could have waited" },
       text: {
-        cs: "Martina z Třebíče koupila za 120 000 Kč podíly ve fondu. Po dvou letech a osmi měsících mají hodnotu 180 000 Kč a ona za ně chce novou koupelnu. Je listopad, řemeslník může přijít až v dubnu, ale Martina má ráda věci vyřízené. Už má prst nad tlačítkem Prodat vše.\n\nAplikace ji nijak nevaruje a pošle jí celou částku. Daň z prodeje totiž nikdo nestrhává. Spočítat, přiznat a zaplatit ji musí každý sám.",
-        en: "Martina from Třebíč bought fund units for 120,000 CZK. Two years and eight months later they are worth 180,000 CZK, and she wants a new bathroom. It is November and the fitter cannot come until April, but Martina likes to get things done. Her finger is already over Sell all.\n\nThe app will give no warning and will send her the full amount. Nobody deducts tax from a sale. You have to work it out, declare it and pay it yourself.",
+        cs: "Martina z Třebíče koupila za 120 000 Kč podíly ve fondu. Po dvou letech a osmi měsících mají hodnotu 180 000 Kč a ona za ně chce novou koupelnu. Je listopad, řemeslník může přijít až v dubnu, ale Martina má ráda věci vyřízené. Chce proto všechno prodat ještě dnes.\n\nJejí obchodník ji varovat nemusí a pošle jí celou částku. Daň z prodeje totiž nikdo nestrhává. Spočítat, přiznat a zaplatit ji musí každý sám.",
+        en: "Martina from Třebíč bought fund units for 120,000 CZK. Two years and eight months later they are worth 180,000 CZK, and she wants a new bathroom. It is November and the fitter cannot come until April, but Martina likes to get things done. She wants to sell the lot today.\n\nHer broker may give no warning, and will send her the full amount. Nobody deducts tax from a sale. You have to work it out, declare it and pay it yourself.",
       },
     },
     {
@@ -29,7 +29,7 @@ export const tax: LessonSource = {
       title: { cs: "Dvoje dveře k nulové dani", en: "Two doors to zero tax" },
       text: {
         cs: "Dokud neprodáte, růst ceny se nedaní. Při prodeji akcií, fondů nebo ETF si pak položte dvě otázky.\n\n[Časový test](time-test): drželi jste je **déle než {@timeTestYears} roky**? Pak je prodej osvobozený, ať je jakkoli velký.\n\n[Hodnotový test](value-test): utržili jste za všechny prodané cenné papíry v kalendářním roce **nejvýše {@valueTestCzk}**? Pak nezáleží na tom, jak dlouho jste je měli. Sčítají se prodeje u všech obchodníků dohromady. Obojí platí pro soukromý majetek, ne pro ten v podnikání.",
-        en: "A rise in price is not taxed until you sell. When you do sell shares, funds or ETFs, ask two questions.\n\nThe [time test](time-test): did you hold them for **more than {@timeTestYears} years**? If so, the sale is exempt, however large.\n\nThe [value test](value-test): did all the securities that you sold in the calendar year fetch **{@valueTestCzk} or less**? If so, it does not matter how long you held them. Sales through all your brokers are added together. Both rules cover private assets, not those of a business.",
+        en: "A rise in price is not taxed until you sell. When you do sell shares, funds or ETFs, ask two questions.\n\nThe [time test](time-test): did you hold them for **more than {@timeTestYears} years**? If so, the sale is exempt, however large.\n\nThe [value test](value-test): did all the securities you sold in the calendar year fetch **{@valueTestCzk} or less**? If so, it does not matter how long you held them. Sales through all your brokers are added together. Both rules cover private assets, not those of a business.",
       },
       keyPoint: { cs: "Stačí splnit jeden z obou testů.", en: "Passing either test is enough." },
     },
@@ -56,7 +56,7 @@ export const tax: LessonSource = {
       title: { cs: "Stejné podíly, tři různé účty", en: "The same units, three different bills" },
       text: {
         cs: "Martina má dvě zcela legální možnosti, jak nezaplatit nic. Může prodej rozdělit do dvou kalendářních let, nebo počkat, až uplyne lhůta.\n\nČekání ale není bez rizika. Kdyby fond mezitím klesl o desetinu, přijde o víc, než ušetří. U peněz, které na jaře opravdu potřebuje, proto dává větší smysl prostřední cesta. Daň má rozhodnutí doladit, ne ho řídit.",
-        en: "Martina has two perfectly legal ways to pay nothing. She can split the sale across two calendar years, or wait until the holding period is up.\n\nWaiting has its own risk. If the fund fell by a tenth in the meantime, she would lose more than she saved. For money that she really needs in spring, the middle route makes more sense. Tax should fine-tune a decision, not drive it.",
+        en: "Martina has two perfectly legal ways to pay nothing. She can split the sale across two calendar years, or wait until the holding period is up.\n\nWaiting has its own risk. If the fund fell by a tenth in the meantime, she would lose more than she saved. For money she really needs in spring, the middle route makes more sense. Tax should fine-tune a decision, not drive it.",
       },
       visual: {
         kind: "timeline",
@@ -101,7 +101,7 @@ export const tax: LessonSource = {
       title: { cs: "Tržba není zisk", en: "Proceeds are not profit" },
       quote: {
         cs: "Vydělal jsem jen dvacet tisíc, takže jsem hluboko pod limitem.",
-        en: "I only made twenty thousand, so I am well under the limit.",
+        en: "I only made twenty thousand, so I’m well under the limit.",
       },
       text: {
         cs: "Limit se vztahuje na všechno, co jste prodejem utržili, včetně vlastních vložených peněz. A prodejem je i to, když peníze necháte u obchodníka a hned za ně koupíte něco jiného, třeba při [rebalancování](rebalancing). Na dividendy se nevztahuje ani jeden test. Z českých se platí [srážková daň](withholding-tax) {@withholdingTaxPercent} od první koruny.",
@@ -112,8 +112,8 @@ export const tax: LessonSource = {
       kind: "idea",
       title: { cs: "Každý nákup má své hodiny", en: "Every purchase has its own clock" },
       text: {
-        cs: "Lhůta neběží od založení účtu, ale od každého nákupu zvlášť. Kdo deset let investuje měsíčně a pak prodá všechno, má starší podíly osvobozené, kdežto ty z posledních tří let ne.\n\nUkládejte si proto výpisy s datem, počtem kusů a cenou, zvlášť když měníte obchodníka. Pravidla se občas mění, takže si je před větším prodejem ověřte u finanční správy nebo daňového poradce.",
-        en: "The period runs from each purchase, not from the day you opened the account. If you invest monthly for ten years and then sell everything, the older units are exempt and those from the last three years are not.\n\nSo keep statements that show the date, quantity and price, especially when you change broker. The rules change from time to time, so check them with the tax office or a tax adviser before a large sale.",
+        cs: "Lhůta neběží od založení účtu, ale od každého nákupu zvlášť. Kdo deset let investuje měsíčně a pak prodá všechno, má starší podíly osvobozené, kdežto ty z posledních {@timeTestYears} let ne.\n\nUkládejte si proto výpisy s datem, počtem kusů a cenou, zvlášť když měníte obchodníka. Pravidla se občas mění, takže si je před větším prodejem ověřte u finanční správy nebo daňového poradce.",
+        en: "The period runs from each purchase, not from the day you opened the account. If you invest monthly for ten years and then sell everything, the older units are exempt and those from the last {@timeTestYears} years are not.\n\nSo keep statements that show the date, quantity and price, especially when you change broker. The rules change from time to time, so check them with the tax office or a tax adviser before a large sale.",
       },
       keyPoint: {
         cs: "Před prodejem se podívejte na data nákupů.",
@@ -125,12 +125,12 @@ export const tax: LessonSource = {
       kind: "takeaways",
       points: [
         {
-          cs: "Co držíte déle než {@timeTestYears} roky, prodáte bez daně.",
-          en: "What you hold for more than {@timeTestYears} years, you sell free of tax.",
+          cs: "Cenné papíry držené déle než {@timeTestYears} roky prodáte bez daně.",
+          en: "Securities held for more than {@timeTestYears} years can be sold free of tax.",
         },
         {
           cs: "Bez daně jsou i prodeje do {@valueTestCzk} za rok. Počítá se tržba.",
-          en: "So are sales of up to {@valueTestCzk} a year. It is the proceeds that count.",
+          en: "Sales totalling up to {@valueTestCzk} a year are tax-free too. It is the proceeds that count.",
         },
         {
           cs: "Jinak daníte zisk a do přiznání ho uvádíte sami.",
@@ -197,7 +197,7 @@ export const tax: LessonSource = {
       kind: "estimate",
       prompt: {
         cs: "Akcie koupené za 200 000 Kč prodáte po dvou letech za 280 000 Kč. Kolik zaplatíte při základní sazbě?",
-        en: "After two years you sell shares bought for 200,000 CZK for 280,000 CZK. What do you pay at the basic rate?",
+        en: "You buy shares for 200,000 CZK and sell them two years later for 280,000 CZK. How much tax is due at the basic rate?",
       },
       unit: "czk",
       min: 0,
@@ -247,7 +247,7 @@ export const tax: LessonSource = {
       kind: "choice",
       prompt: {
         cs: "Loni koupené akcie letos prodáte u dvou obchodníků, u každého za 60 000 Kč. Splníte hodnotový test?",
-        en: "This year you sell last year’s shares through two brokers, for 60,000 CZK at each. Do you pass the value test?",
+        en: "This year you sell shares bought last year through two brokers, for 60,000 CZK at each. Do you pass the value test?",
       },
       options: [
         {

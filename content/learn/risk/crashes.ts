@@ -58,8 +58,8 @@ export const crashes: LessonSource = {
       kind: "picture",
       title: { cs: "Nebylo to poprvé ani naposled", en: "Neither the first nor the last" },
       text: {
-        cs: "Poklesu o pětinu a víc se říká [medvědí trh](bear-market). Kdo investuje třicet let, téměř jistě jich zažije několik. Tohle jsou čtyři velké [propady](drawdown) amerických akcií, v dolarech a včetně dividend. U každého je doba od vrcholu do návratu na původní hodnotu.\n\nPokaždé měl pád jinou příčinu: spekulace na dluh, drahou ropu, internetovou bublinu, špatné hypotéky. A pokaždé měli lidé přesvědčivé důvody věřit, že tentokrát se trh už nezvedne.",
-        en: "A fall of a fifth or more is called a [bear market](bear-market). Invest for thirty years and you will almost certainly meet several. Here are four great [drawdowns](drawdown) of American shares, in dollars and with dividends. Each shows the time from the peak until the old value was regained.\n\nEach had a different cause: speculation on credit, expensive oil, the internet bubble, bad mortgages. And each time people had convincing reasons to believe that this time the market would not get up again.",
+        cs: "Poklesu o pětinu a víc se říká [medvědí trh](bear-market). Kdo investuje třicet let, téměř jistě jich zažije několik. Tohle jsou čtyři velké [propady](drawdown) amerických akcií, v dolarech a včetně dividend. U každého je doba od vrcholu do návratu na původní hodnotu.\n\nPříčin bylo vždy víc a o jejich váze se dodnes vedou spory. Svou roli sehrály postupně spekulace na dluh, drahá ropa, internetová bublina a špatné hypotéky. A pokaždé měli lidé přesvědčivé důvody věřit, že tentokrát se trh už nezvedne.",
+        en: "A fall of a fifth or more is called a [bear market](bear-market). Invest for thirty years and you will almost certainly meet several. Here are four big [drawdowns](drawdown) of American shares, in dollars and with dividends. Each shows how long it took to get back to the previous peak.\n\nNone had a single cause, and economists still argue over them. Speculation on credit, expensive oil, the internet bubble and bad mortgages each played a part in turn. And each time people had convincing reasons to believe that this time the market would never recover.",
       },
       visual: {
         kind: "bars",
@@ -114,7 +114,7 @@ export const crashes: LessonSource = {
       title: { cs: "Čekání na klid", en: "Waiting for calm" },
       quote: {
         cs: "Teď to prodám a vrátím se, až se situace uklidní.",
-        en: "I will sell now and come back when things have settled.",
+        en: "I’ll sell now and come back when things have settled.",
       },
       text: {
         cs: "Museli byste se trefit dvakrát, při odchodu i při návratu. Trhy se přitom obracejí ve chvíli, kdy jsou zprávy nejhorší. V roce 2009 akcie prudce rostly, zatímco firmy dál propouštěly. Než se situace opravdu uklidní, bývají ceny výš než v den, kdy jste prodali. A nakoupit dráž se vám pak nebude chtít.",
@@ -284,33 +284,33 @@ export const crashes: LessonSource = {
       ],
     },
     {
-      id: "single-company",
+      id: "fallen-share",
       kind: "choice",
       prompt: {
-        cs: "Akcie jedné firmy spadla o 80 %. Známý říká, že trhy se vždycky vrátí. V čem se plete?",
-        en: "One company’s shares are down 80%. A friend says that markets always come back. Where is he wrong?",
+        cs: "Známému spadla jediná akcie o 80 %. Chce ji držet, protože trh se zatím pokaždé zotavil. Co mu řeknete?",
+        en: "A friend’s only share is down 80%. He plans to hold it, because the market has always recovered. What do you tell him?",
       },
       options: [
         {
-          text: { cs: "V ničem, stačí počkat", en: "Nowhere; just wait" },
+          text: { cs: "Vydrž, stačí růst o 80 %", en: "Hold on; it only needs to gain 80%" },
           explanation: {
-            cs: "Řada kdysi slavných firem se nevrátila nikdy.",
-            en: "Many once-famous companies never came back.",
+            cs: "Z pětiny původní ceny by musela vyrůst na pětinásobek, tedy o 400 %.",
+            en: "From a fifth of its old price it would have to grow fivefold, which is 400%.",
           },
         },
         {
-          text: { cs: "Jedna firma není celý trh", en: "One company is not the market" },
+          text: { cs: "Pro jednu firmu to neplatí", en: "That is not true of one company" },
           isCorrect: true,
           explanation: {
-            cs: "Trh se zotavuje i tím, že padlé firmy nahradí nové.",
-            en: "A market recovers partly because new companies replace the fallen.",
+            cs: "Trh se zotavuje i tím, že padlé firmy nahradí nové. Řada kdysi slavných se nevrátila nikdy.",
+            en: "A market recovers partly because new companies replace the fallen. Many famous ones never came back.",
           },
         },
         {
-          text: { cs: "Návrat trvá vždy pět let", en: "A recovery always takes five years" },
+          text: { cs: "Přikup, budeš dřív na nule", en: "Buy more to break even sooner" },
           explanation: {
-            cs: "Žádná pevná lhůta neexistuje ani pro celý trh.",
-            en: "There is no fixed time, even for a whole market.",
+            cs: "Snížil by si průměrnou cenu, ale na stejnou firmu v potížích by vsadil ještě víc.",
+            en: "That lowers his average price, but stakes even more on the same troubled company.",
           },
         },
       ],

@@ -22,7 +22,7 @@ export const currencyRisk: LessonSource = {
     {
       kind: "situation",
       icon: "currency-exchange",
-      title: { cs: "Kam se poděl skvělý rok", en: "Where did the great year go" },
+      title: { cs: "Kam se poděl skvělý rok", en: "Where did the great year go?" },
       text: {
         cs: "Na Silvestra 2017 si Eva z Brna přečetla, že americké akcie mají za sebou výborný rok. V lednu do nich vložila {investedCzk}, a tak už v duchu vybírala dovolenou. Pak se přihlásila k účtu a našla tam zisk, který stačil tak na večeři pro dva.\n\nNejdřív podezírala poplatky. Viníka ale znala z léta, jen ji tehdy těšil: v cizině bylo všechno nějak levnější. Koruna ten rok výrazně posílila.",
         en: "On New Year’s Eve 2017, Eva from Brno read that American shares had had an excellent year. She had put {investedCzk} into them in January, and was already choosing a holiday in her head. Then she logged in and found a gain that would just about buy dinner for two.\n\nAt first she suspected the fees. But she had met the culprit that summer, and liked it then: everything abroad had seemed cheaper. The koruna had risen sharply that year.",
@@ -30,7 +30,7 @@ export const currencyRisk: LessonSource = {
     },
     {
       kind: "example",
-      title: { cs: "Dvě směny, dva kurzy", en: "Two exchanges, two rates" },
+      title: { cs: "Dvě směny, dva kurzy", en: "Two conversions, two rates" },
       text: {
         cs: "Akcie v dolarech vydělaly {dollarReturnPercent}. Jenže Eva kupovala dolar za {@czkPerUsd2016} Kč a na konci roku by za něj dostala jen {@czkPerUsd2017} Kč.",
         en: "In dollars the shares made {dollarReturnPercent}. But Eva had bought each dollar for {@czkPerUsd2016} CZK, and by the end of the year it would fetch only {@czkPerUsd2017} CZK.",
@@ -75,10 +75,10 @@ export const currencyRisk: LessonSource = {
     },
     {
       kind: "picture",
-      title: { cs: "Kurz se nemusí vrátit", en: "The rate need not come back" },
+      title: { cs: "Kurz se nemusí vrátit", en: "The rate may never come back" },
       text: {
         cs: "Říká se, že se pohyby měn časem vyrovnají. Někdy ano. Mezi lety 2000 a 2007 ale dolar ztratil vůči koruně přes polovinu hodnoty, protože česká ekonomika doháněla Západ a dolar slábl i jinde. Na původní úroveň se už nedostal. Kam se kurz vydá dál, spolehlivě neví nikdo. Nemá proto smysl čekat s investicí na výhodný kurz. Kdo nakupuje každý měsíc, pořídí během let dolary drahé i levné.",
-        en: "Currency moves are said to even out in time. Sometimes they do. But between 2000 and 2007 the dollar lost over half its value against the koruna, as the Czech economy caught up with the West and the dollar weakened everywhere. It has not returned to its old level. Nobody reliably knows where it goes next. So there is no point in waiting for a good rate before you invest. Buy every month, and over the years you will get dear dollars and cheap ones.",
+        en: "Currency moves are said to even out in time. Sometimes they do. But between 2000 and 2007 the dollar lost over half its value against the koruna, as the Czech economy caught up with the West and the dollar weakened everywhere. It has not returned to its old level. Nobody reliably knows where it goes next. So there is no point in waiting for a good rate before you invest. Buy every month, and over the years you will get both expensive dollars and cheap ones.",
       },
       visual: {
         kind: "bars",
@@ -100,7 +100,7 @@ export const currencyRisk: LessonSource = {
       title: { cs: "Měna na cenovce", en: "The currency on the price tag" },
       quote: {
         cs: "Fond kupuju v korunách, takže se mě kurz netýká.",
-        en: "I buy the fund in koruna, so the exchange rate is not my problem.",
+        en: "I buy the fund in koruna, so the exchange rate isn’t my problem.",
       },
       text: {
         cs: "Měna, ve které platíte, je jen cenovka. Rozhoduje, co fond vlastní. Americké akcie zůstanou americkými, ať je koupíte za koruny, eura, nebo dolary.\n\nKurz z výsledku odstraní teprve [měnové zajištění](currency-hedging) do korun, v názvu fondu obvykle „CZK hedged“. Něco stojí, jeho výsledek ovlivňuje rozdíl úrokových sazeb a připraví vás i o pohyby ve váš prospěch.",
@@ -111,8 +111,8 @@ export const currencyRisk: LessonSource = {
       kind: "sort",
       title: { cs: "Kdy kurz řešit", en: "When the rate matters" },
       text: {
-        cs: "Čím klidnější má investice být a čím dřív peníze potřebujete, tím víc kurz vadí. Kde byste se mu vyhnuli?",
-        en: "The calmer an investment is meant to be, and the sooner you need the money, the more the rate matters. Where would you avoid it?",
+        cs: "Čím klidnější má investice být a čím dřív peníze potřebujete, tím víc kurz vadí. Kde byste se měnovému riziku vyhnuli?",
+        en: "The calmer an investment is meant to be, and the sooner you need the money, the more the rate matters. Where would you avoid currency risk?",
       },
       groups: [
         { cs: "Koruny nebo zajištění", en: "Koruna or hedged" },

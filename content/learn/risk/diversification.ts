@@ -41,8 +41,8 @@ export const diversification: LessonSource = {
       kind: "idea",
       title: { cs: "Dva druhy rizika", en: "Two kinds of risk" },
       text: {
-        cs: "Požár, podvod nebo nepovedený výrobek potká vždy jen někoho. Takové [riziko koncentrace](concentration-risk) skoro zmizí, když své [portfolio](portfolio) rozložíte mezi mnoho firem, oborů a zemí. Tomu se říká [diverzifikace](diversification).\n\nRecese nebo panika ale zasáhne všechny naráz. Tohle [tržní riziko](market-risk) vám zůstane, i kdybyste vlastnili každou akcii na světě. Jen za ně můžete čekat odměnu. Za riziko, kterého se lze snadno zbavit, vám nikdo nepřiplatí.",
-        en: "A fire, a fraud or a failed product only ever hits a few. That [concentration risk](concentration-risk) almost disappears when you spread your [portfolio](portfolio) over many companies, industries and countries. This is called [diversification](diversification).\n\nA recession or a panic hits everyone at once. This [market risk](market-risk) would stay even if you owned every share in the world. It is the only kind that you can expect a reward for. Nobody pays you extra for a risk that is easy to get rid of.",
+        cs: "Požár, podvod nebo nepovedený výrobek potká vždy jen někoho. Takové [riziko koncentrace](concentration-risk) skoro zmizí, když své [portfolio](portfolio) rozložíte mezi mnoho firem, oborů a zemí. Tomu se říká [diverzifikace](diversification).\n\nRecese nebo panika ale zasáhne všechny naráz. Tohle [tržní riziko](market-risk) vám zůstane, i kdybyste vlastnili každou akcii na světě. Jen za toto riziko můžete čekat odměnu. Za riziko, kterého se lze snadno zbavit, vám nikdo nepřiplatí.",
+        en: "A fire, a fraud or a failed product only ever hits a few. That [concentration risk](concentration-risk) almost disappears when you spread your [portfolio](portfolio) over many companies, industries and countries. This is called [diversification](diversification).\n\nA recession or a panic hits everyone at once. This [market risk](market-risk) would stay even if you owned every share in the world. It is the only kind you can expect a reward for. Nobody pays you extra for a risk that is easy to get rid of.",
       },
       keyPoint: {
         cs: "Rozložení chrání před krachem firmy. Před poklesem trhu ne.",
@@ -63,7 +63,7 @@ export const diversification: LessonSource = {
       ],
       conclusion: {
         cs: "Z životní pohromy je cena jednoho nákupu. Něco to stojí: na jediné zázračné akcii už nezbohatne. Zato má jistotu, že budoucí vítěze z těch pěti set vlastní taky.",
-        en: "A life’s disaster shrinks to the price of one trip to the shops. There is a cost: he will never get rich on a single miracle share. In exchange he is sure to own whichever of the five hundred turn out to be winners.",
+        en: "A life-changing disaster shrinks to the price of one trip to the shops. There is a cost: he will never get rich on a single miracle share. In exchange he is sure to own whichever of the five hundred turn out to be winners.",
       },
     },
     {
@@ -75,7 +75,7 @@ export const diversification: LessonSource = {
       },
       text: {
         cs: "[Sklon k domácímu trhu](home-bias) mají investoři všude na světě. Pražská burza je ale maličká a stojí hlavně na energetice a několika bankách. Jediná nová daň tak může zasáhnout většinu vašich úspor.\n\nNa české ekonomice navíc už závisí vaše mzda, byt i budoucí důchod. Investice jsou jediná část majetku, kterou snadno pošlete jinam. Totéž platí dvojnásob pro akcie zaměstnavatele. Pokud je dostáváte jako benefit, berte je, ale nenechte z nich vyrůst většinu rodinných úspor.",
-        en: "Investors everywhere have this [home bias](home-bias). But the Prague exchange is tiny and rests mainly on energy and a few banks. A single new tax could hit most of your savings.\n\nYour wage, your home and your future pension already depend on the Czech economy. Investments are the one part of your wealth that you can easily send elsewhere. That goes double for your employer’s shares. If they come as a benefit, take them, but do not let them grow into most of the family’s savings.",
+        en: "Investors everywhere have this [home bias](home-bias). But the Prague exchange is tiny and rests mainly on energy and a few banks. A single new tax could hit most of your savings.\n\nYour wage, your home and your future pension already depend on the Czech economy. Investments are the one part of your wealth you can easily send elsewhere. That goes double for your employer’s shares. If they come as a benefit, take them, but do not let them grow into most of the family’s savings.",
       },
     },
     {
@@ -102,7 +102,7 @@ export const diversification: LessonSource = {
           },
         },
         {
-          text: { cs: "Oba stejně", en: "Neither" },
+          text: { cs: "Oba stejně", en: "Both the same" },
           explanation: {
             cs: "Kdyby se přestalo dařit technologiím, ona to pocítí mnohem víc.",
             en: "If technology stumbled, she would feel it far more.",
@@ -159,7 +159,7 @@ export const diversification: LessonSource = {
       kind: "sort",
       prompt: {
         cs: "Držíte fond akcií celého světa. Před čím vás rozložení ochrání?",
-        en: "You hold an all-world share fund. What does that spread protect you from?",
+        en: "You hold an all-world share fund. What does being so widely spread protect you from?",
       },
       groups: [
         { cs: "Ochrání", en: "It protects me" },
@@ -257,11 +257,11 @@ export const diversification: LessonSource = {
           },
         },
         {
-          text: { cs: "Rozložení funguje, jak má", en: "The spread is doing its job" },
+          text: { cs: "Rozložení funguje, jak má", en: "Diversification is working" },
           isCorrect: true,
           explanation: {
-            cs: "Kdyby všechno rostlo společně, bude to společně i padat.",
-            en: "If everything rose together, it would fall together too.",
+            cs: "Co vždy roste společně, to společně i padá.",
+            en: "Things that always rise together also fall together.",
           },
         },
         {

@@ -14,7 +14,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Volatilita", en: "Volatility" },
     definition: {
       cs: "Míra kolísání ceny. Čím je vyšší, tím větší výkyvy nahoru i dolů můžete čekat.",
-      en: "How much a price swings. The higher it is, the bigger the moves that you can expect, both up and down.",
+      en: "How much a price swings. The higher it is, the bigger the moves you can expect, both up and down.",
     },
   },
   {
@@ -86,7 +86,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Nerealizovaná ztráta", en: "Paper loss" },
     definition: {
       cs: "Pokles hodnoty investice, kterou stále držíte. Konečnou se stane prodejem; do té doby se může zmenšit i zvětšit.",
-      en: "A fall in the value of an investment that you still hold. Selling makes it final; until then it can shrink or grow.",
+      en: "A fall in the value of an investment you still hold. Selling makes it final; until then it can shrink or grow.",
     },
   },
   {
@@ -126,7 +126,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Tolerance k riziku", en: "Risk tolerance" },
     definition: {
       cs: "Jak velké kolísání snesete psychicky, aniž byste opustili svůj plán.",
-      en: "How much swinging you can stand emotionally without abandoning your plan.",
+      en: "How big a fall your nerves can stand before you abandon your plan.",
     },
   },
   {

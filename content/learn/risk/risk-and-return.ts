@@ -24,15 +24,6 @@ export const riskAndReturn: LessonSource = {
   },
   cards: [
     {
-      kind: "situation",
-      icon: "balance",
-      title: { cs: "Tři skromná přání", en: "Three modest wishes" },
-      text: {
-        cs: "Paní Dana ze Zlína prodala zahradu a přesně ví, co chce. Aby peníze pořádně vydělávaly. Aby o ně nemohla přijít. A aby si je mohla kdykoli vybrat.\n\nV první bance jí řekli, že všechno najednou nejde. Ve druhé také. Až třetí pán, který za ní ochotně přijel domů, přikývl na všechna tři přání. Měl nejhezčí brožuru a byl z nich zdaleka nejpříjemnější. A jako jediný jí neřekl pravdu.",
-        en: "Dana from Zlín has sold her allotment and knows just what she wants. The money should earn well. She should not be able to lose it. And she should be free to take it out at any time.\n\nThe first bank told her that she could not have all three. So did the second. Only a third gentleman, who kindly came to her home, nodded at every wish. He had the nicest brochure and was by far the most pleasant. He was also the only one who did not tell her the truth.",
-      },
-    },
-    {
       kind: "guess",
       title: { cs: "Dvě obálky", en: "Two envelopes" },
       text: {
@@ -68,8 +59,8 @@ export const riskAndReturn: LessonSource = {
       kind: "idea",
       title: { cs: "Odměna za nejistotu", en: "A reward for uncertainty" },
       text: {
-        cs: "[Riziko](risk) znamená, že to může dopadnout hůř, než čekáte. Kdyby akcie neslibovaly víc než spořicí účet, nikdo by jejich nejistotu nesnášel. Výnosu navíc se říká [riziková prémie](risk-premium).\n\nRozlišujte přitom dvě věci. [Volatilita](volatility) je kolísání ceny, které se dá s dostatkem času často přečkat. Trvalá ztráta přijde, když firma zkrachuje, když vás někdo podvede nebo když musíte prodat dole. Tu už čekání nespraví.",
-        en: "[Risk](risk) means that things may turn out worse than you expect. If shares held out no more than a savings account, nobody would put up with their uncertainty. The extra return is called the [risk premium](risk-premium).\n\nKeep two things apart. [Volatility](volatility) is the swinging of prices, which you can often sit out if you have time. A permanent loss comes when a company fails, when you are cheated, or when you have to sell at the bottom. No amount of waiting mends that.",
+        cs: "[Riziko](risk) znamená, že to může dopadnout hůř, než čekáte. Kdyby akcie neslibovaly víc než spořicí účet, nikdo by jejich nejistotu nepodstupoval. Výnosu navíc se říká [riziková prémie](risk-premium).\n\nRozlišujte přitom dvě věci. [Volatilita](volatility) je kolísání ceny, které se dá s dostatkem času často přečkat. Trvalá ztráta přijde, když firma zkrachuje, když vás někdo podvede nebo když musíte prodat dole. Tu už čekání nespraví.",
+        en: "[Risk](risk) means that things may turn out worse than you expect. If shares offered no more than a savings account, nobody would put up with their uncertainty. The extra return is called the [risk premium](risk-premium).\n\nKeep two things apart. [Volatility](volatility) is prices going up and down, which you can often sit out if you have time. A permanent loss comes when a company fails, when you are cheated, or when you have to sell at the bottom. No amount of waiting mends that.",
       },
       keyPoint: {
         cs: "Vyšší výnos vyžaduje vyšší riziko. Vyšší riziko ale vyšší výnos nezaručuje.",
@@ -128,11 +119,20 @@ export const riskAndReturn: LessonSource = {
       },
     },
     {
+      kind: "situation",
+      icon: "balance",
+      title: { cs: "Tři skromná přání", en: "Three modest wishes" },
+      text: {
+        cs: "Paní Dana ze Zlína prodala zahradu a přesně ví, co chce. Aby peníze pořádně vydělávaly. Aby o ně nemohla přijít. A aby si je mohla kdykoli vybrat.\n\nV první bance jí řekli, že všechno najednou nejde. Ve druhé také. Až třetí pán, který za ní ochotně přijel domů, přikývl na všechna tři přání. Měl nejhezčí brožuru a byl z nich zdaleka nejpříjemnější. A jako jediný jí neřekl pravdu.",
+        en: "Dana from Zlín has sold her allotment and knows just what she wants. The money should earn well. She should not be able to lose it. And she should be free to take it out at any time.\n\nThe first bank told her that she could not have all three. So did the second. Then a man who kindly came to her home nodded at every wish. He had the nicest brochure and was by far the most pleasant. He was also the only one who did not tell her the truth.",
+      },
+    },
+    {
       kind: "mistake",
       title: { cs: "Rovná čára neznamená bezpečí", en: "A straight line is not safety" },
       quote: {
         cs: "Tohle nekolísá a nese deset procent. Je to tedy bezpečnější než akcie.",
-        en: "This never moves and pays ten per cent, so it is safer than shares.",
+        en: "This never moves and pays ten per cent, so it’s safer than shares.",
       },
       text: {
         cs: "Cena často nekolísá jen proto, že se s danou věcí neobchoduje a nikdo ji neměří. Půjčka pochybné firmě vypadá jako rovná čára až do dne, kdy spadne na nulu. Když vám někdo nabízí výrazně víc než banka a vy žádné riziko nevidíte, neznamená to, že tam není. Jen jste ho ještě nenašli.",
@@ -212,33 +212,33 @@ export const riskAndReturn: LessonSource = {
       },
     },
     {
-      id: "risk-free-offer",
+      id: "riskier-fund",
       kind: "choice",
       prompt: {
-        cs: "Banky dávají 3 %. Leták slibuje 11 % ročně „zcela bez rizika“. Co si pomyslíte?",
-        en: "Banks pay 3%. A leaflet promises 11% a year “entirely without risk”. What do you conclude?",
+        cs: "Z dluhopisového fondu přejdete na deset let do akciového. Co tím určitě získáte?",
+        en: "You switch from a bond fund to a share fund for ten years. What are you sure to get?",
       },
       options: [
         {
-          text: { cs: "Banky jsou prostě lakomé", en: "The banks are just stingy" },
+          text: { cs: "Vyšší výnos, pokud vydržím", en: "A higher return if I hold on" },
           explanation: {
-            cs: "Kdyby jistých 11 % existovalo, banky by je skoupily první.",
-            en: "If a certain 11% existed, the banks would snap it up first.",
+            cs: "Můžete ho čekat, ale jistý není. Akcie už za dluhopisy zaostávaly i déle než deset let.",
+            en: "You can expect one, but not count on it. Shares have trailed bonds for longer than ten years before.",
           },
         },
         {
-          text: { cs: "Riziko tam je, jen skryté", en: "The risk is there, but hidden" },
+          text: { cs: "Širší rozpětí možných výsledků", en: "A wider range of outcomes" },
           isCorrect: true,
           explanation: {
-            cs: "Osm bodů navíc je platba za něco, o čem leták mlčí.",
-            en: "The extra eight points pay for something that the leaflet leaves out.",
+            cs: "Můžete skončit mnohem výš i níž. Kdyby byl vyšší výnos jistý, nebylo by za co platit prémii.",
+            en: "You could end up much higher or much lower. If the higher return were certain, there would be no premium.",
           },
         },
         {
-          text: { cs: "Se smlouvou je to bezpečné", en: "With a contract it will be safe" },
+          text: { cs: "Menší šanci, že skončím ve ztrátě", en: "Less chance of ending in a loss" },
           explanation: {
-            cs: "Smlouva nepomůže, když dlužník nemá z čeho platit.",
-            en: "A contract is no help if the borrower has nothing to pay with.",
+            cs: "Vyšší průměrný výnos před ztrátou nechrání, protože s ním rostou i výkyvy.",
+            en: "A higher average is no shield against a loss, because the swings grow with it.",
           },
         },
       ],

@@ -13,7 +13,7 @@ function calculateWorstLoss(equityPercent: number): number {
 
 export const riskCapacity: LessonSource = {
   id: "risk-capacity",
-  title: { cs: "Co unesete a co snesete", en: "What you can bear, and stomach" },
+  title: { cs: "Co unesete a co snesete", en: "What you can bear and stomach" },
   summary: {
     cs: "Peněženka a nervy mají každá svůj limit. Platí ten nižší.",
     en: "Your wallet and your nerves each have a limit. The lower one counts.",
@@ -26,15 +26,15 @@ export const riskCapacity: LessonSource = {
       title: { cs: "Odvážný a opatrná", en: "The bold one and the careful one" },
       text: {
         cs: "Marek z Ústí je instalatér na živnost a o víkendech leze po skalách. Má dvě malé děti, ženu na rodičovské a čerstvou hypotéku. Pokles na burze by ho nerozhodil, říká, že riziko má rád.\n\nJeho teta Ivana učí dvacet let na gymnáziu. Byt má splacený, děti z domu, rezervu na rok a do penze patnáct let. Když jí ale fond klesne o tři tisíce, nemůže usnout a ráno volá do banky.",
-        en: "Marek from Ústí is a self-employed plumber who climbs rocks at weekends. He has two small children, a wife on parental leave and a brand-new mortgage. A market fall would not bother him; he says that he likes risk.\n\nHis aunt Ivana has taught at a grammar school for twenty years. Her flat is paid off, her children have left home, she has a year’s reserve and fifteen years until retirement. But when her fund drops by three thousand, she lies awake and rings the bank in the morning.",
+        en: "Marek from Ústí is a self-employed plumber who goes rock climbing at weekends. He has two small children, a wife on parental leave and a brand-new mortgage. A market fall would not bother him; he says he likes risk.\n\nHis aunt Ivana has taught at a grammar school for twenty years. Her flat is paid off, her children have left home, she has a year’s reserve and fifteen years until retirement. But when her fund drops by three thousand, she lies awake and rings the bank in the morning.",
       },
     },
     {
       kind: "guess",
-      title: { cs: "Komu sedí samé akcie?", en: "Who suits an all-share portfolio?" },
+      title: { cs: "Komu sedí samé akcie?", en: "Who should go all in on shares?" },
       text: {
         cs: "Oba zdědili stejnou částku a zvažují, že ji celou vloží do akciového fondu. Komu byste to doporučili?",
-        en: "Both have inherited the same sum and are thinking of putting all of it in a share fund. Who would you say should?",
+        en: "Both have inherited the same sum and are thinking of putting all of it in a share fund. Which of them would you encourage?",
       },
       options: [
         {
@@ -56,7 +56,7 @@ export const riskCapacity: LessonSource = {
           text: { cs: "Jen tetě Ivaně", en: "Only aunt Ivana" },
           explanation: {
             cs: "Její rozpočet by propad vydržel. Ona sama ne.",
-            en: "Her budget would survive a crash. She would not.",
+            en: "Her budget would survive a crash. Her nerves would not.",
           },
         },
       ],
@@ -66,7 +66,7 @@ export const riskCapacity: LessonSource = {
       title: { cs: "Dva různé limity", en: "Two different limits" },
       text: {
         cs: "[Schopnost nést ztrátu](risk-capacity) je věc počtů: jak velký propad přežije váš rozpočet a vaše cíle. [Tolerance k riziku](risk-tolerance) je věc povahy: jak velký propad vydržíte sledovat, aniž byste utekli.\n\nNa obojí se ptá [investiční dotazník](suitability-test), který s vámi musí projít každý, kdo vám radí nebo spravuje portfolio. Není to zkouška a nedá se v něm propadnout. Když si odpovědi přikrášlíte, ošidíte jen sebe.",
-        en: "[Risk capacity](risk-capacity) is arithmetic: how big a fall your budget and your goals can survive. [Risk tolerance](risk-tolerance) is temperament: how big a fall you can watch without running away.\n\nBoth are covered by the [suitability questionnaire](suitability-test) that anyone who advises you or manages your portfolio must take you through. It is not an exam and you cannot fail it. Polish your answers and the only person you cheat is yourself.",
+        en: "[Risk capacity](risk-capacity) is arithmetic: how big a fall your budget and your goals can survive. [Risk tolerance](risk-tolerance) is temperament: how big a fall you can watch without running away.\n\nBoth are covered by the [suitability questionnaire](suitability-test) that anyone who advises you or manages your portfolio must take you through. It is not an exam and you cannot fail it. Flatter yourself in your answers and the only person you cheat is yourself.",
       },
       visual: {
         kind: "comparison",
@@ -91,7 +91,7 @@ export const riskCapacity: LessonSource = {
               { cs: "Povaha, zkušenost, klidný spánek", en: "Temperament, experience, sound sleep" },
               {
                 cs: "Roste pomalu, s každým přečkaným poklesem",
-                en: "Grows slowly, with each fall that you sit out",
+                en: "Grows slowly, with each fall you sit out",
               },
             ],
           },
@@ -107,7 +107,7 @@ export const riskCapacity: LessonSource = {
       title: { cs: "Procenta nebolí", en: "Percentages do not hurt" },
       quote: {
         cs: "Pokles o třicet procent? To bych v pohodě ustál.",
-        en: "A thirty per cent fall? I would be fine with that.",
+        en: "A thirty per cent fall? I’d be fine with that.",
       },
       text: {
         cs: "V dobrých časech se přeceňuje skoro každý. Přeložte si proto procenta do korun a do času. Třicet procent z půl milionu je sto padesát tisíc, tedy dva a půl roku odkládání po pěti tisících. K tomu si představte zprávy plné propouštění a partnera, který se u večeře ptá, čí to byl nápad.",
@@ -118,8 +118,8 @@ export const riskCapacity: LessonSource = {
       kind: "example",
       title: { cs: "Počítejte odzadu", en: "Work backwards" },
       text: {
-        cs: "Ivana má {savingsCzk}. Po poctivé úvaze si řekne, že dočasnou ztrátu {bearableLossCzk} by ještě vydýchala. Hrubé pravidlo říká, že akcie mohou spadnout na polovinu. Smí jich tedy mít nejvýš dvojnásobek své hranice. Zbytek přitom musí zůstat někde, kde neklesne, třeba na termínovaném vkladu. S dluhopisy by si měla nechat ještě kus místa navíc.",
-        en: "Ivana has {savingsCzk}. After some honest thought she decides that she could just about live with a temporary loss of {bearableLossCzk}. The rough rule is that shares can halve. So she may hold at most twice her limit in them. The rest has to stay somewhere it cannot fall, such as a term deposit. With bonds she should leave some extra room.",
+        cs: "Ivana má {savingsCzk}. Po poctivé úvaze si řekne, že dočasnou ztrátu {bearableLossCzk} by ještě vydýchala. Hrubé pravidlo říká, že akcie mohou spadnout na polovinu. Smí jich tedy mít nejvýš dvojnásobek své hranice. Zbytek přitom musí zůstat někde, kde neklesne, třeba na termínovaném vkladu. Kdyby zvolila dluhopisy, které také umějí klesnout, musela by akcií ubrat.",
+        en: "Ivana has {savingsCzk}. After some honest thought she decides that she could just about live with a temporary loss of {bearableLossCzk}. The rough rule is that shares can halve. So she may hold at most twice her limit in them. The rest has to stay somewhere it cannot fall, such as a term deposit. If she chose bonds instead, which can fall too, she would need fewer shares.",
       },
       rows: [
         { label: { cs: "Investuje celkem", en: "She is investing" }, value: savingsCzk },
@@ -172,7 +172,7 @@ export const riskCapacity: LessonSource = {
         },
         {
           cs: "Nejlepší portfolio je to, u kterého vydržíte i ve špatném roce.",
-          en: "The best portfolio is the one that you will keep through a bad year.",
+          en: "The best portfolio is the one you will keep through a bad year.",
         },
       ],
     },
@@ -245,7 +245,7 @@ export const riskCapacity: LessonSource = {
       tolerance: 10_000,
       explanation: {
         cs: "Dvojnásobek snesitelné ztráty, tedy 30 % úspor.",
-        en: "Twice the loss that you can stomach, or 30% of your savings.",
+        en: "Twice the loss you can stomach, or 30% of your savings.",
       },
     },
     {
@@ -253,7 +253,7 @@ export const riskCapacity: LessonSource = {
       kind: "choice",
       prompt: {
         cs: "Portfolio kleslo o 8 % a vy týden špatně spíte. Peníze potřebujete až za dvacet let. Co z toho plyne?",
-        en: "Your portfolio is down 8% and you have slept badly for a week. You do not need the money for twenty years. What follows?",
+        en: "Your portfolio is down 8% and you have slept badly for a week. You do not need the money for twenty years. What does that tell you?",
       },
       options: [
         {
@@ -271,7 +271,7 @@ export const riskCapacity: LessonSource = {
           },
         },
         {
-          text: { cs: "Potřebuji trvale méně akcií", en: "I need fewer shares for good" },
+          text: { cs: "Potřebuji trvale méně akcií", en: "My mix needs fewer shares" },
           isCorrect: true,
           explanation: {
             cs: "Svou toleranci jste poznali levně. Upravte směs a u té zůstaňte.",
@@ -284,8 +284,8 @@ export const riskCapacity: LessonSource = {
       id: "highest-capacity",
       kind: "order",
       prompt: {
-        cs: "Kdo unese největší riziko, bez ohledu na povahu? Začněte jím.",
-        en: "Temperament aside, who can bear the most risk? Start with them.",
+        cs: "Seřaďte tyto lidi od toho, kdo unese největší riziko. Povahu nechte stranou.",
+        en: "Temperament aside, order these people by how much risk they can bear, most first.",
       },
       items: [
         {

@@ -22,7 +22,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Ukotvení", en: "Anchoring" },
     definition: {
       cs: "Lpění na čísle, které už nic neznamená, nejčastěji na vlastní nákupní ceně.",
-      en: "Clinging to a number that no longer means anything, most often the price that you paid.",
+      en: "Clinging to a number that no longer means anything, most often the price you paid.",
     },
   },
   {
@@ -54,7 +54,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Náklady ušlé příležitosti", en: "Opportunity cost" },
     definition: {
       cs: "Výnos, o který přijdete tím, že jste s penězi udělali něco jiného, třeba je nechali ležet.",
-      en: "The return that you give up by doing something else with the money, such as leaving it idle.",
+      en: "The return you give up by doing something else with the money, such as leaving it idle.",
     },
   },
   {

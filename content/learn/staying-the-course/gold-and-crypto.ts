@@ -23,16 +23,16 @@ export const goldAndCrypto: LessonSource = {
       icon: "cake",
       title: { cs: "Spor nad dortem", en: "An argument over the cake" },
       text: {
-        cs: "Na rodinné oslavě sedí Lenka mezi dědou a bratrancem. Dědovi rodiče přišli o úspory při měnové reformě, a tak věří jen zlatým mincím ve skříni. Bratranec Kuba má všechno v bitcoinu a zlato považuje za přežitek.\n\nHádají se celé odpoledne, přestože říkají skoro totéž: státním penězům se nedá věřit a toho mého je na světě jen omezené množství. Lenka má investováno 400 000 Kč a cestou domů přemýšlí, jestli jí něco neutíká.",
-        en: "At a family party Lenka sits between her grandfather and her cousin. Grandpa’s parents lost their savings in a currency reform, so he trusts only the gold coins in his wardrobe. Cousin Kuba has everything in bitcoin and thinks that gold is a relic.\n\nThey argue all afternoon, although they are saying almost the same thing: state money cannot be trusted, and there is only so much of mine in the world. Lenka has 400,000 CZK invested, and on the way home she wonders whether she is missing out.",
+        cs: "Na rodinné oslavě sedí Lenka mezi dědou a bratrancem. Dědovi rodiče přišli o úspory při měnové reformě, a tak věří jen zlatým mincím ve skříni. Bratranec Kuba má všechno v bitcoinu a zlato považuje za přežitek.\n\nHádají se celé odpoledne, přestože říkají skoro totéž: státním penězům se nedá věřit a jejich poklad se na rozdíl od nich nedá dotisknout. Lenka má investováno 400 000 Kč a cestou domů přemýšlí, jestli jí něco neutíká.",
+        en: "At a family party Lenka sits between her grandfather and her cousin. Grandpa’s parents lost their savings in a currency reform, so he trusts only the gold coins in his wardrobe. Cousin Kuba has everything in bitcoin and thinks that gold is a relic.\n\nThey argue all afternoon, although they are saying almost the same thing: state money cannot be trusted, and nobody can print more of their favourite. Lenka has 400,000 CZK invested, and on the way home she wonders whether she is missing out.",
       },
     },
     {
       kind: "idea",
       title: { cs: "Odkud by se vzal výnos?", en: "Where would the return come from?" },
       text: {
-        cs: "Firma vytváří zisk, dlužník platí úrok a nájemník nájem. Mince bude i za třicet let jedna mince. Vyděláte na ní jen tehdy, když někdo další zaplatí víc, a proto se těžko pozná, kdy je drahá.\n\n[Investiční zlato](investment-gold) má za sebou tisíce let důvěry a v krizích často zdražuje. Umí ale také desítky let zaostávat za inflací. [Kryptoměny](crypto) mají historii krátkou. Bitcoin některým lidem přinesl jmění, několikrát však ztratil zhruba tři čtvrtiny ceny a mnoho jiných mincí zaniklo úplně.",
-        en: "A company makes a profit, a borrower pays interest and a tenant pays rent. A coin will still be one coin in thirty years. You gain only if someone else pays more for it, which makes it hard to tell when it is expensive.\n\n[Investment gold](investment-gold) has thousands of years of trust behind it and often rises in a crisis. But it can also trail inflation for decades. [Crypto](crypto) has a short history. Bitcoin has made some people a fortune, yet it has lost about three quarters of its price several times, and many other coins have vanished altogether.",
+        cs: "Firma vytváří zisk, dlužník platí úrok a nájemník nájem. Mince bude i za třicet let jedna mince. Vyděláte na ní jen tehdy, když někdo další zaplatí víc, a proto se těžko pozná, kdy je drahá.\n\n[Investiční zlato](investment-gold) má za sebou tisíce let důvěry a v některých krizích zdražilo. Mezi lety 1980 a 2001 ale v dolarech ztratilo {@goldFallPercent} a na starou cenu se vrátilo až po {@goldRecoveryYears} letech, inflaci nepočítaje.\n\n[Kryptoměny](crypto) mají historii krátkou. Bitcoin některým lidem přinesl jmění, po vrcholech z let 2013, 2017 a 2021 však pokaždé spadl nejméně o {@bitcoinFallPercent}. Mnoho jiných mincí zaniklo úplně.",
+        en: "A company makes a profit, a borrower pays interest and a tenant pays rent. A coin will still be one coin in thirty years. You gain only if someone else pays more for it, which makes it hard to tell when it is expensive.\n\n[Investment gold](investment-gold) has thousands of years of trust behind it and has risen in some crises. But from 1980 to 2001 it lost {@goldFallPercent} in dollars, and it took {@goldRecoveryYears} years to regain its old price, even before inflation.\n\n[Crypto](crypto) has a short history. Bitcoin has made some people a fortune, yet after its peaks of 2013, 2017 and 2021 it fell by at least {@bitcoinFallPercent} each time. Many other coins have vanished altogether.",
       },
       visual: {
         kind: "comparison",
@@ -42,7 +42,7 @@ export const goldAndCrypto: LessonSource = {
             icon: "toll",
             tone: "warning",
             points: [
-              { cs: "Často se hýbe jinak než akcie", en: "Often moves differently from shares" },
+              { cs: "Může se hýbat jinak než akcie", en: "Can move differently from shares" },
               { cs: "Platíte přirážku a úschovu", en: "You pay a mark-up and storage" },
             ],
           },
@@ -51,7 +51,7 @@ export const goldAndCrypto: LessonSource = {
             icon: "currency-bitcoin",
             tone: "primary",
             points: [
-              { cs: "V panice často padají s akciemi", en: "Often falls with shares in a panic" },
+              { cs: "V panice mohou padat s akciemi", en: "Can fall with shares in a panic" },
               { cs: "Chybný převod nejde vrátit", en: "A wrong transfer cannot be undone" },
             ],
           },
@@ -93,7 +93,7 @@ export const goldAndCrypto: LessonSource = {
       title: { cs: "Rozhoduje dávka", en: "The dose makes the poison" },
       text: {
         cs: "Lenka nemusí rozsoudit, kdo má pravdu. Stačí, když si vybere částku, u které se smí mýlit. Takto by její portfolio zasáhl pád sázky o tři čtvrtiny.\n\nPár procent zabolí, ale plán nezničí, a případný velký růst bude i tak znát. Naprosto v pořádku je také nula. K dobrému portfoliu zlato ani kryptoměny nepotřebujete.",
-        en: "Lenka does not have to settle who is right. She only has to choose an amount that she can afford to be wrong about. Here is what her portfolio would lose if the bet fell by three quarters.\n\nA few per cent would hurt without wrecking her plan, and a big rise would still be felt. Zero is perfectly fine too. A good portfolio needs neither gold nor crypto.",
+        en: "Lenka does not have to settle who is right. She only has to choose an amount she can afford to be wrong about. Here is what her portfolio would lose if the bet fell by three quarters.\n\nA few per cent would hurt without wrecking her plan, and a big rise would still be felt. Zero is perfectly fine too. A good portfolio needs neither gold nor crypto.",
       },
       visual: {
         kind: "bars",
@@ -122,7 +122,7 @@ export const goldAndCrypto: LessonSource = {
       title: { cs: "Najděte svou dávku", en: "Find your dose" },
       text: {
         cs: "Nechte cenu spadnout a ubírejte podíl, dokud nedojdete ke ztrátě, kterou byste dokázali doma v klidu oznámit.",
-        en: "Let the price collapse, then cut the stake until you reach a loss that you could calmly announce at home.",
+        en: "Let the price collapse, then cut the stake until you reach a loss you could calmly announce at home.",
       },
     },
     {
@@ -157,45 +157,45 @@ export const goldAndCrypto: LessonSource = {
   ],
   quiz: [
     {
-      id: "source-of-return",
+      id: "crypto-sale",
       kind: "sort",
       prompt: {
-        cs: "Deset let to nesmíte prodat. Může vám to mezitím samo něco vydělat?",
-        en: "You may not sell it for ten years. Can it earn you anything by itself in the meantime?",
+        cs: "Co se u kryptoměn pro účely daně počítá jako prodej?",
+        en: "For tax purposes, which of these counts as selling crypto?",
       },
       groups: [
-        { cs: "Může", en: "It can" },
-        { cs: "Nemůže", en: "It cannot" },
+        { cs: "Je to prodej", en: "A sale" },
+        { cs: "Není", en: "Not a sale" },
       ],
       items: [
         {
-          text: { cs: "Zlatý slitek v trezoru", en: "A gold bar in a safe" },
-          groupIndex: 1,
-          explanation: { cs: "Za trezor naopak platíte vy.", en: "On the contrary, you pay for the safe." },
-        },
-        {
-          text: { cs: "Akcie pivovaru", en: "Shares in a brewery" },
+          text: { cs: "Vyměním bitcoin za jinou minci", en: "I swap bitcoin for another coin" },
           groupIndex: 0,
           explanation: {
-            cs: "Ze zisku může vyplácet dividendy.",
-            en: "It can pay dividends out of its profits.",
+            cs: "I směna je příjem, přestože jste žádné koruny neviděli.",
+            en: "A swap is income too, even though you never saw any koruna.",
           },
         },
         {
-          text: { cs: "Pronajatá garáž", en: "A garage that you let" },
-          groupIndex: 0,
-          explanation: {
-            cs: "Nájem chodí bez ohledu na její cenu.",
-            en: "The rent comes in whatever its price does.",
-          },
-        },
-        {
-          text: { cs: "Bitcoin ve vlastní peněžence", en: "Bitcoin in your own wallet" },
+          text: { cs: "Pošlu mince z burzy do své peněženky", en: "I move coins to my own wallet" },
           groupIndex: 1,
           explanation: {
-            cs: "Případný zisk vznikne až prodejem někomu dalšímu.",
-            en: "Any gain comes only from selling to someone else.",
+            cs: "Majitel se nemění, takže žádný příjem nevzniká.",
+            en: "The owner has not changed, so there is no income.",
           },
+        },
+        {
+          text: { cs: "Zaplatím bitcoinem za notebook", en: "I pay for a laptop in bitcoin" },
+          groupIndex: 0,
+          explanation: {
+            cs: "Minci jste vlastně prodali za cenu notebooku.",
+            en: "In effect, you sold the coins for the price of the laptop.",
+          },
+        },
+        {
+          text: { cs: "Cena mých mincí se zdvojnásobí", en: "My coins double in price" },
+          groupIndex: 1,
+          explanation: { cs: "Samotný růst ceny se nedaní.", en: "A rise in price is not taxed by itself." },
         },
       ],
     },
@@ -230,7 +230,7 @@ export const goldAndCrypto: LessonSource = {
           isCorrect: true,
           explanation: {
             cs: "Vrátíte se k riziku, které jste zvolili s chladnou hlavou.",
-            en: "You return to the risk that you chose with a cool head.",
+            en: "You return to the risk you chose with a cool head.",
           },
         },
         {

@@ -58,8 +58,8 @@ export const marketTiming: LessonSource = {
       kind: "idea",
       title: { cs: "Musíte se trefit dvakrát", en: "You have to be right twice" },
       text: {
-        cs: "[Časování trhu](market-timing) je snaha odejít před poklesem a vrátit se před růstem. Potíž je v tom, že všechno, co víte ze zpráv, vědí i ostatní a už podle toho nakoupili nebo prodali. Cenami hýbe teprve překvapení.\n\nBěhem čekání navíc platíte [náklady ušlé příležitosti](opportunity-cost), které na žádném výpisu neuvidíte. Přechytračit trh se nedaří ani profesionálům: za deset let zaostalo za indexem {@fundsBehindIndexPercent} sledovaných aktivních fondů světových akcií.",
-        en: "[Market timing](market-timing) means trying to leave before a fall and return before the rise. The trouble is that whatever you know from the news, others know too, and they have already bought or sold on it. Only surprises move prices.\n\nWhile you wait you also pay an [opportunity cost](opportunity-cost), which appears on no statement. Even professionals rarely outwit the market: over ten years, {@fundsBehindIndexPercent} of the active world share funds in one study trailed their index.",
+        cs: "[Časování trhu](market-timing) je snaha odejít před poklesem a vrátit se před růstem. Potíž je v tom, že všechno, co víte ze zpráv, vědí i ostatní a už podle toho nakoupili nebo prodali. Cenami hýbe teprve překvapení.\n\nBěhem čekání navíc platíte [náklady ušlé příležitosti](opportunity-cost), které na žádném výpisu neuvidíte. A na druhé straně vašeho obchodu obvykle sedí profesionál, který má stejné zprávy dřív a došel k opačnému závěru.",
+        en: "[Market timing](market-timing) means trying to leave before a fall and return before the rise. The trouble is that whatever you know from the news, others know too, and they have already bought or sold on it. Only surprises move prices.\n\nWhile you wait you also pay an [opportunity cost](opportunity-cost), which appears on no statement. And on the other side of your trade there is usually a professional who had the same news earlier and reached the opposite conclusion.",
       },
       keyPoint: {
         cs: "Odejít je snadné. Těžké je vrátit se, dokud jsou zprávy ještě hrozné.",
@@ -70,8 +70,8 @@ export const marketTiming: LessonSource = {
       kind: "picture",
       title: { cs: "Najdete v tom pravidlo?", en: "Can you find the pattern?" },
       text: {
-        cs: "Po ztrátovém roce 2001 přišel ještě horší. Po ztrátových letech 2008 a 2022 naopak následoval silný růst. A když Vladimírovi v roce 2015 připadal [býčí trh](bull-market) příliš starý, čekalo akcie ještě sedm ziskových let v řadě.\n\nZpětně vypadá každý zlom samozřejmě, protože už známe vysvětlení. Zakryjte si ale pravou část grafu prstem a zkuste uhodnout další sloupec.",
-        en: "The losing year of 2001 was followed by a worse one. The losing years of 2008 and 2022 were followed by strong gains. And when the [bull market](bull-market) looked too old to Vladimír in 2015, seven more profitable years in a row lay ahead.\n\nIn hindsight every turn looks obvious, because we know the explanation. But cover the right of the chart with a finger and try to guess the next column.",
+        cs: "Po ztrátovém roce 2001 přišel ještě horší. Po ztrátových letech 2008 a 2022 naopak následoval silný růst. A když Vladimírovi v roce 2015 připadal [býčí trh](bull-market) příliš starý, čekalo akcie v korunách ještě sedm ziskových let v řadě.\n\nZpětně vypadá každý zlom samozřejmě, protože už známe vysvětlení. Zakryjte si ale pravou část grafu prstem a zkuste uhodnout další sloupec.",
+        en: "The losing year of 2001 was followed by a worse one. The losing years of 2008 and 2022 were followed by strong gains. And when the [bull market](bull-market) looked too old to Vladimír in 2015, seven more years of gains in koruna lay ahead.\n\nIn hindsight every turn looks obvious, because we know the explanation. But cover the right of the chart with a finger and try to guess the next column.",
       },
       visual: {
         kind: "columns",
@@ -128,14 +128,14 @@ export const marketTiming: LessonSource = {
     },
     {
       kind: "mistake",
-      title: { cs: "Na dně nikdo nezvoní", en: "Nobody rings a bell at the bottom" },
+      title: { cs: "Brzda, která se sama neodbrzdí", en: "A brake that never lets go" },
       quote: {
-        cs: "Teď je moc nejistá doba. Začnu, až se to uklidní.",
-        en: "Times are too uncertain. I will start when things calm down.",
+        cs: "Nastavím si automatický prodej při poklesu o desetinu a velký propad mě mine.",
+        en: "I’ll sell automatically if it drops by a tenth, so the big crash will miss me.",
       },
       text: {
-        cs: "Klidná doba se pozná až zpětně a ceny už pak bývají dávno nahoře. Pokud vás představa propadu ochromuje, nejspíš plánujete víc akcií, než snesete. Změňte poměr, ne datum. A jestli už v hotovosti čekáte, nehledejte ideální den návratu. Rozdělte částku do několika měsíců a termíny si zapište do kalendáře.",
-        en: "Calm is recognised only afterwards, and by then prices have usually long since risen. If the thought of a crash paralyses you, you are probably planning more shares than you can stand. Change the mix, not the date. And if you are already waiting in cash, do not hunt for the perfect day to return. Split the amount over a few months and put the dates in your calendar.",
+        cs: "Takový pokyn nepozná krach od běžného zakolísání. Často prodá těsně před obratem a nikdy vám neřekne, kdy se vrátit. Každý planý poplach tak stojí poplatky, možná daň a obvykle i dražší nákup zpět.\n\nPokud vás představa propadu ochromuje, nejspíš plánujete víc akcií, než snesete. Změňte poměr, ne datum.",
+        en: "An order like that cannot tell a crash from an ordinary wobble. It often sells just before the rebound, and it never tells you when to get back in. Each false alarm costs you fees, perhaps tax, and usually a higher price to buy back.\n\nIf the thought of a crash paralyses you, you are probably planning to hold more in shares than you can stand. Change the mix, not the date.",
       },
     },
     {
@@ -229,7 +229,7 @@ export const marketTiming: LessonSource = {
       kind: "choice",
       prompt: {
         cs: "Všechna média měsíc píšou, že přijde recese. Co z toho plyne pro ceny akcií?",
-        en: "For a month all the media have said that a recession is coming. What follows for share prices?",
+        en: "For a month all the media have said that a recession is coming. What does that mean for share prices?",
       },
       options: [
         {
@@ -283,21 +283,21 @@ export const marketTiming: LessonSource = {
           },
         },
         {
-          text: { cs: "Téměř pokaždé", en: "Almost every time" },
+          text: { cs: "Zhruba v polovině případů", en: "About half of the time" },
           explanation: {
-            cs: "Šance se tu nesčítají, ale násobí, takže klesají.",
-            en: "The chances multiply here rather than add, so they shrink.",
+            cs: "Šance se násobí, takže klesají rychleji, než by člověk čekal.",
+            en: "The chances multiply, so they shrink faster than you would expect.",
           },
         },
       ],
     },
   ],
   nextStep: {
-    label: { cs: "Dát svému cíli datum", en: "Give your goal a date" },
+    label: { cs: "Jak rozložit nákup", en: "See how to spread a purchase" },
     text: {
-      cs: "Jediný termín, který můžete znát, je ten, kdy budete peníze potřebovat.",
-      en: "The only date that you can know is the one when you will need the money.",
+      cs: "Leží vám peníze na účtu? Připomeňte si, jak je investovat v pevných termínech.",
+      en: "Is your money sitting in cash? See again how to invest it on fixed dates.",
     },
-    href: "/goals",
+    href: "/learn/lesson/regular-or-lump-sum",
   },
 };

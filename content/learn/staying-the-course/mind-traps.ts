@@ -26,15 +26,15 @@ export const mindTraps: LessonSource = {
       title: { cs: "Tip od spolužáků", en: "A tip from old classmates" },
       text: {
         cs: "Honza je statik a v práci všechno počítá dvakrát. Tři roky klidně posílal peníze do širokého fondu. Pak začali spolužáci z průmyslovky sdílet snímky akcie, která za půl roku vyrostla na dvojnásobek. Odolával do jara, potom fond prodal a koupil ji také.\n\nDnes je o čtyřicet procent níž a ve skupině se o ní už nemluví. Honza kontroluje cenu několikrát denně, čte jen články slibující obrat a říká si, že prodá, jakmile bude na svém. Znalosti mu nechybějí. Jen má stejný mozek jako my všichni.",
-        en: "Honza is a structural engineer who checks every calculation twice. For three years he calmly paid into a broad fund. Then his old classmates began sharing screenshots of a share that had doubled in six months. He held out until spring, then sold his fund and bought it too.\n\nIt is now down forty per cent, and the group no longer mentions it. Honza checks the price several times a day, reads only articles that promise a turnaround, and tells himself that he will sell once he is back to even. He does not lack knowledge. He just has the same brain as the rest of us.",
+        en: "Honza is a structural engineer who checks every calculation twice. For three years he calmly paid into a broad fund. Then his old classmates began sharing screenshots of a share that had doubled in six months. He held out until spring, then sold his fund and bought it too.\n\nIt is now down forty per cent, and the group no longer mentions it. Honza checks the price several times a day, reads only articles that promise a turnaround, and tells himself he will sell once he is back to even. He does not lack knowledge. He just has the same brain as the rest of us.",
       },
     },
     {
       kind: "idea",
       title: { cs: "Čtyři pasti v jednom příběhu", en: "Four traps in one story" },
       text: {
-        cs: "Dovnitř ho dostalo [stádní chování](herd-behaviour): co dělají všichni, působí bezpečně. Ven ho nepustí [averze ke ztrátě](loss-aversion), protože ztráta bolí víc, než stejný zisk těší, a prodejem by si ji musel přiznat.\n\n[Ukotvení](anchoring) mu našeptává, že správná cena je ta, za kterou koupil. Trh o ní ale nic neví. A [potvrzovací zkreslení](confirmation-bias) mu vybírá četbu tak, aby nemusel měnit názor. Ze všech čtyř pomáhá jediná otázka.",
-        en: "[Herd behaviour](herd-behaviour) got him in: what everyone is doing feels safe. [Loss aversion](loss-aversion) will not let him out, because a loss hurts more than an equal gain pleases, and selling would mean admitting it.\n\n[Anchoring](anchoring) whispers that the right price is the one that he paid, though the market knows nothing of it. And [confirmation bias](confirmation-bias) picks his reading so that he never has to change his mind. One question helps with all four.",
+        cs: "Dovnitř ho dostalo [stádní chování](herd-behaviour): co dělají všichni, působí bezpečně. Ven ho nepustí [averze ke ztrátě](loss-aversion), protože ztráta bolí víc, než stejný zisk těší, a prodejem by si ji musel přiznat.\n\n[Ukotvení](anchoring) mu našeptává, že správná cena je ta, za kterou koupil. Trh o ní ale nic neví. A [potvrzovací zkreslení](confirmation-bias) mu vybírá četbu tak, aby nemusel měnit názor. Na všechny čtyři zabírá jediná otázka.",
+        en: "[Herd behaviour](herd-behaviour) got him in: what everyone is doing feels safe. [Loss aversion](loss-aversion) will not let him out, because a loss hurts more than an equal gain pleases, and selling would mean admitting it.\n\n[Anchoring](anchoring) whispers that the right price is the one he paid, though the market knows nothing of it. And [confirmation bias](confirmation-bias) picks his reading so that he never has to change his mind. One question helps with all four.",
       },
       keyPoint: {
         cs: "Kdybych měl dnes místo té investice hotovost, koupil bych ji znovu?",
@@ -73,7 +73,7 @@ export const mindTraps: LessonSource = {
           groupIndex: 0,
           explanation: {
             cs: "Nadšení ostatních už je započtené v ceně, kterou zaplatíte.",
-            en: "Other people’s enthusiasm is already in the price that you will pay.",
+            en: "Other people’s enthusiasm is already in the price you will pay.",
           },
         },
         {
@@ -103,7 +103,7 @@ export const mindTraps: LessonSource = {
           groupIndex: 1,
           explanation: {
             cs: "Jedna akcie se na vaši nákupní cenu nemusí vrátit nikdy.",
-            en: "A single share may never return to the price that you paid.",
+            en: "A single share may never return to the price you paid.",
           },
         },
       ],
@@ -112,11 +112,11 @@ export const mindTraps: LessonSource = {
       kind: "example",
       title: { cs: "Honba za loňským vítězem", en: "Chasing last year’s winner" },
       text: {
-        cs: "Představte si dva fondy, které se střídají: jeden rok přidají 30 %, druhý 10 % ztratí. Honza přesune svých 100 000 Kč vždy do toho, který zrovna vyhrál. Jeho sestra jeden z nich prostě drží.",
-        en: "Imagine two funds that take turns, gaining 30% one year and losing 10% the next. Honza always moves his 100,000 CZK into whichever has just won. His sister simply holds one of them.",
+        cs: "Představte si dva fondy, které se střídají: jeden rok přidají 30 %, druhý 10 % ztratí. Honza přesune svých 100 000 Kč vždy do toho, který zrovna vyhrál. Jeho kolegyně jeden z nich prostě drží.",
+        en: "Imagine two funds that take turns, gaining 30% one year and losing 10% the next. Honza always moves his 100,000 CZK into whichever has just won. His colleague simply holds one of them.",
       },
       rows: [
-        { label: { cs: "Sestra po dvou letech", en: "His sister after two years" }, value: holderCzk },
+        { label: { cs: "Kolegyně po dvou letech", en: "His colleague after two years" }, value: holderCzk },
         { label: { cs: "Honza po dvou letech", en: "Honza after two years" }, value: chaserCzk },
         { label: { cs: "Cena přeskakování", en: "The cost of switching" }, value: holderCzk - chaserCzk },
       ],
@@ -145,7 +145,7 @@ export const mindTraps: LessonSource = {
       title: { cs: "Pátá past", en: "The fifth trap" },
       quote: {
         cs: "Teď když o těch pastech vím, mně se to nestane.",
-        en: "Now that I know about the traps, they will not catch me.",
+        en: "Now that I know about the traps, they won’t catch me.",
       },
       text: {
         cs: "Tomu se říká [přehnaná sebedůvěra](overconfidence). Optický klam nezmizí tím, že ho znáte, a strach také ne. Lépe než vůle fungují překážky postavené předem. Vypněte si upozornění na ceny, vklady nechte na trvalém příkazu a každou změnu odložte o tři dny. Její důvod si mezitím napište a přečtěte ho někomu doma.",
@@ -204,47 +204,32 @@ export const mindTraps: LessonSource = {
       ],
     },
     {
-      id: "reason-or-impulse",
-      kind: "sort",
+      id: "checking-frequency",
+      kind: "order",
       prompt: {
-        cs: "Je to důvod změnit portfolio, nebo jen nutkání?",
-        en: "Is it a reason to change your portfolio, or just an urge?",
+        cs: "Tři lidé drží dvacet let stejný široký fond. Seřaďte je od toho, kdo při kontrole nejčastěji uvidí méně než minule.",
+        en: "Three people hold the same broad fund for twenty years. Order them by how often a check shows less than last time, most often first.",
       },
-      groups: [
-        { cs: "Důvod", en: "A reason" },
-        { cs: "Nutkání", en: "An urge" },
-      ],
       items: [
         {
-          text: { cs: "Švagr vydělal třikrát víc než já", en: "My brother-in-law made three times as much" },
-          groupIndex: 1,
+          text: { cs: "Dívá se každý večer", en: "Looks every evening" },
           explanation: {
-            cs: "Nevíte, co riskoval, a o prohrách se nevypráví.",
-            en: "You do not know what he risked, and nobody talks about losses.",
+            cs: "Jediný den je skoro hod mincí. Každý pokles přitom svádí něco udělat.",
+            en: "A single day is close to a coin toss, and every dip tempts you to act.",
           },
         },
         {
-          text: { cs: "Dům chceme stavět o pět let dřív", en: "We want to build five years sooner" },
-          groupIndex: 0,
+          text: { cs: "Dívá se jednou ročně", en: "Looks once a year" },
           explanation: {
-            cs: "Zkrátil se váš horizont, a tím i únosné riziko.",
-            en: "Your horizon has shrunk, and with it the risk that you can bear.",
+            cs: "Ztrátové roky přicházejí, ale ziskových bývalo víc.",
+            en: "Losing years do come, but there have been more good ones.",
           },
         },
         {
-          text: { cs: "Dva tipy mi vyšly, mám na to nos", en: "Two tips came off, so I have the knack" },
-          groupIndex: 1,
+          text: { cs: "Dívá se jednou za pět let", en: "Looks every five years" },
           explanation: {
-            cs: "Dvakrát po sobě padne i panna na minci.",
-            en: "A coin comes up heads twice in a row too.",
-          },
-        },
-        {
-          text: { cs: "Můj fond zdvojnásobil poplatky", en: "My fund has doubled its fees" },
-          groupIndex: 0,
-          explanation: {
-            cs: "To je jistá změna k horšímu, ne odhad ani nálada.",
-            en: "That is a certain change for the worse, not a guess or a mood.",
+            cs: "Většina výkyvů mezitím odezní. Výnos má stejný jako ostatní, jen s menším trápením.",
+            en: "Most swings have passed by then. The return is the same as for the others, with less worry.",
           },
         },
       ],

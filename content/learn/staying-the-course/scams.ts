@@ -13,20 +13,11 @@ export const scams: LessonSource = {
   },
   cards: [
     {
-      kind: "situation",
-      icon: "phone-in-talk",
-      title: { cs: "Tak milý pan makléř", en: "Such a nice broker" },
-      text: {
-        cs: "Paní Marie, bývalá účetní, viděla na internetu video, ve kterém známý moderátor doporučoval investici do energetiky. Zkusila šest tisíc. Pak jí každý týden volal příjemný makléř, ptal se na vnoučata a na obrazovce jí ukazoval, jak účet roste. Postupně poslala 380 000 Kč.\n\nKdyž chtěla vybrat, měla nejdřív zaplatit daň a potom ještě pojistku. Video bylo vyrobené počítačem, graf vymyšlený a žádná investice nikdy neexistovala. Marie není hloupá. Stála proti lidem, kteří tohle dělají osm hodin denně.",
-        en: "Marie, a retired accountant, saw an online video in which a well-known presenter recommended an energy investment. She tried six thousand koruna. After that a pleasant broker rang every week, asked after her grandchildren and showed her on screen how the account was growing. Bit by bit she sent 380,000 CZK.\n\nWhen she asked to withdraw, she had to pay a tax first, and then an insurance fee. The video was computer-generated, the chart was invented, and there had never been any investment. Marie is no fool. She was up against people who do this eight hours a day.",
-      },
-    },
-    {
       kind: "scam",
-      title: { cs: "Teď píšou vám", en: "Now they are writing to you" },
+      title: { cs: "Přišla vám zpráva", en: "You have a new message" },
       text: {
-        cs: "Označte věty, které by vás měly zastavit. Ne všechny jsou podezřelé.",
-        en: "Mark the sentences that should stop you. Not all of them are suspicious.",
+        cs: "Z webu, kde jste nechali své číslo, se ozval neznámý člověk. Označte věty, které by vás měly zastavit. Ne všechny jsou podezřelé.",
+        en: "You left your number on a website, and a stranger has got in touch. Mark the sentences that should stop you. Not all of them are suspicious.",
       },
       sender: { cs: "Daniel, investiční specialista", en: "Daniel, investment specialist" },
       lines: [
@@ -96,11 +87,20 @@ export const scams: LessonSource = {
       ],
     },
     {
+      kind: "situation",
+      icon: "phone-in-talk",
+      title: { cs: "Tak milý pan makléř", en: "Such a nice broker" },
+      text: {
+        cs: "Paní Marie, bývalá účetní, viděla na internetu video, ve kterém známý moderátor doporučoval investici do energetiky. Zkusila šest tisíc. Pak jí každý týden volal příjemný makléř, ptal se na vnoučata a na obrazovce jí ukazoval, jak účet roste. Postupně poslala 380 000 Kč.\n\nKdyž chtěla vybrat, měla nejdřív zaplatit daň a potom ještě pojistku. Video bylo vyrobené počítačem, graf vymyšlený a žádná investice nikdy neexistovala. Marie není hloupá. Stála proti lidem, kteří tohle dělají osm hodin denně.",
+        en: "Marie, a retired accountant, saw an online video in which a well-known presenter recommended an energy investment. She tried six thousand koruna. After that a pleasant broker rang every week, asked after her grandchildren and showed her on screen how the account was growing. Bit by bit she sent 380,000 CZK.\n\nWhen she asked to withdraw, she had to pay a tax first, and then an insurance fee. The video was computer-generated, the chart was invented, and there had never been any investment. Marie is no fool. She was up against people who do this eight hours a day.",
+      },
+    },
+    {
       kind: "idea",
       title: { cs: "Legální, a přesto nebezpečné", en: "Legal, and still dangerous" },
       text: {
         cs: "O úspory se dá přijít i bez zločinu. [Firemní dluhopis](corporate-bond) může vydat i loni založená společnost bez majetku. Když vám v reklamě nabízí dvanáct procent, zeptejte se, proč si nepůjčí levněji v bance. Častá odpověď zní, že banka viděla její účetnictví.\n\nAni řádně placené úroky nic nedokazují. Mohou pocházet z peněz dalších investorů, a to už je [Ponziho schéma](ponzi-scheme). Podívejte se, zda firma zveřejňuje účetní závěrky v obchodním rejstříku, z čeho chce dluh splatit a jakou provizi bere prodejce.",
-        en: "You can lose your savings without any crime. A [company bond](corporate-bond) can be issued even by a firm set up last year with no assets. When an advert offers you twelve per cent, ask why the firm does not borrow more cheaply from a bank. Often the answer is that the bank has seen its books.\n\nPunctual interest proves nothing either. It may come from newer investors’ money, and that is a [Ponzi scheme](ponzi-scheme). Check whether the firm files accounts in the commercial register, how it means to repay, and what commission the seller gets.",
+        en: "You can lose your savings without any crime. A [company bond](corporate-bond) can be issued even by a firm set up last year with no assets. When an advert offers you twelve per cent, ask why the firm does not borrow more cheaply from a bank. Often the answer is that the bank has seen its books.\n\nInterest paid on time proves nothing either. It may come from newer investors’ money, and that is a [Ponzi scheme](ponzi-scheme). Check whether the firm files accounts in the commercial register, how it means to repay, and what commission the seller gets.",
       },
       keyPoint: {
         cs: "Vysoký úrok není dárek. Je to cena za riziko, že peníze neuvidíte.",
@@ -181,7 +181,7 @@ export const scams: LessonSource = {
         },
         {
           cs: "Firmu si ověřte u ČNB a zavolejte jí na číslo, které si najdete sami.",
-          en: "Check the firm with the Czech National Bank, and ring a number that you found yourself.",
+          en: "Check the firm with the Czech National Bank, and ring a number you found yourself.",
         },
         {
           cs: "Jedné firmě nikdy nepůjčujte částku, jejíž ztráta by vám změnila život.",
@@ -303,10 +303,10 @@ export const scams: LessonSource = {
           },
         },
         {
-          text: { cs: "Usmlouvám to aspoň na polovinu", en: "Bargain them down to half of it" },
+          text: { cs: "Ať si daň strhnou ze zisku", en: "Ask them to take it from the profit" },
           explanation: {
-            cs: "Rádi přistoupí. Je to pro ně dalších deset tisíc.",
-            en: "They will happily agree. It is another ten thousand for them.",
+            cs: "Najdou výmluvu, protože žádný zisk neexistuje. Vy zatím ztrácíte čas, kdy banka ještě může zasáhnout.",
+            en: "They will find an excuse, because there is no profit. Meanwhile you lose time in which your bank could still act.",
           },
         },
         {

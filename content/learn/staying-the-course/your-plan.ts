@@ -8,7 +8,7 @@ export const yourPlan: LessonSource = {
   title: { cs: "Váš plán na jednu stránku", en: "Your one-page plan" },
   summary: {
     cs: "Celý kurz v několika větách, které napíšete sami sobě.",
-    en: "The whole course in a few sentences that you write to yourself.",
+    en: "The whole course in a few sentences you write to yourself.",
   },
   values: { paidInCzk: plan.monthlyCzk * plan.months },
   cards: [
@@ -17,16 +17,16 @@ export const yourPlan: LessonSource = {
       icon: "sticky-note-2",
       title: { cs: "Papír v deskách se smlouvami", en: "A sheet in the household folder" },
       text: {
-        cs: "V březnu 2020 seděla Simona z Hradce Králové o půlnoci nad telefonem a dívala se, jak jí mizí úspory za několik let. Chtěla všechno prodat. Údaje k účtu měla v deskách se smlouvami a navrchu ležel list, který si kdysi napsala.\n\nStálo na něm: „Tyto peníze jsou na rok 2045. Cestou několikrát spadnou, možná o třetinu. Rezervu mám jinde. Až se to stane, neprodám.“ Strach tím nezmizel. Ale radu od člověka, který znal její situaci a měl tehdy čistou hlavu, poslechla a šla spát.",
-        en: "One midnight in March 2020, Simona from Hradec Králové sat over her phone watching several years of savings disappear. She wanted to sell everything. Her account details were in the household folder, and on top of them lay a sheet that she had once written.\n\nIt said: “This money is for 2045. It will fall several times on the way, perhaps by a third. My reserve is elsewhere. When it happens, I will not sell.” The fear did not go away. But she took the advice of someone who knew her situation and had been thinking clearly, and went to bed.",
+        cs: "V březnu 2020 seděla Simona z Mělníka v zavřeném kadeřnictví a dívala se, jak jí v telefonu mizí úspory za několik let. Chtěla všechno prodat. Údaje k účtu měla v deskách se smlouvami a navrchu ležel list, který si kdysi napsala.\n\nStálo na něm: „Tyto peníze jsou na rok 2045. Cestou několikrát spadnou, možná o třetinu. Rezervu mám jinde. Až se to stane, neprodám.“ Strach tím nezmizel. Ale radu od člověka, který znal její situaci a měl tehdy čistou hlavu, poslechla a telefon odložila.",
+        en: "In March 2020 Simona from Mělník sat in her shuttered hair salon, watching several years of savings disappear on her phone. She wanted to sell everything. Her account details were in the household folder, and on top of them lay a sheet she had once written.\n\nIt said: “This money is for 2045. It will fall several times on the way, perhaps by a third. My reserve is elsewhere. When it happens, I will not sell.” The fear did not go away. But she took the advice of someone who knew her situation and had been thinking clearly, and put the phone down.",
       },
     },
     {
       kind: "picture",
       title: { cs: "Stavte odspodu", en: "Build from the bottom" },
       text: {
-        cs: "Simonin plán vydržel, protože stál na pevných základech. Díky [rezervě](reserve) a pojištění nemusela prodávat, ani kdyby přišla o příjem. Neměla drahé dluhy, které by rostly rychleji než investice. A využila peníze, které na stáří přidává zaměstnavatel a stát.\n\nPokud vám některé spodní patro chybí, začněte jím. Věta „nejdřív rok doplňuji rezervu a potom začnu investovat“ je plnohodnotný plán, ne selhání.",
-        en: "Simona’s plan held because it stood on firm foundations. Thanks to her [reserve](reserve) and her insurance, she would not have had to sell even if her income had stopped. She had no expensive debt growing faster than her investments. And she had taken the money that her employer and the state add for old age.\n\nIf one of your lower floors is missing, start there. “First I spend a year filling my reserve, then I start investing” is a proper plan, not a failure.",
+        cs: "Simonin plán vydržel, protože stál na pevných základech. Díky [rezervě](reserve) a pojištění nemusela prodávat, ani když jí vypadl příjem. Neměla drahé dluhy, které by rostly rychleji než investice. A využila peníze, které na stáří přidává zaměstnavatel a stát.\n\nPokud vám některé spodní patro chybí, začněte jím. Věta „nejdřív rok doplňuji rezervu a potom začnu investovat“ je plnohodnotný plán, ne selhání.",
+        en: "Simona’s plan held because it stood on firm foundations. Thanks to her [reserve](reserve) and her insurance, she did not have to sell even when her income stopped. She had no expensive debt growing faster than her investments. And she had taken the money that her employer and the state add for old age.\n\nIf one of your lower floors is missing, start there. “First I spend a year filling my reserve, then I start investing” is a proper plan, not a failure.",
       },
       visual: {
         kind: "pyramid",
@@ -59,7 +59,7 @@ export const yourPlan: LessonSource = {
       },
       keyPoint: {
         cs: "Průměrný plán, který dodržíte, porazí dokonalý, který opustíte.",
-        en: "An average plan that you keep beats a perfect one that you abandon.",
+        en: "An average plan you keep beats a perfect one you abandon.",
       },
     },
     {
@@ -84,7 +84,7 @@ export const yourPlan: LessonSource = {
         },
       ],
       conclusion: {
-        cs: "Skutečnost může skončit i mimo toto rozpětí. Vychází-li váš cíl jen v dobrém scénáři, přidejte peníze nebo čas, případně cíl zmenšete. Větším rizikem mezeru nelepte.",
+        cs: "Skutečnost může skončit i mimo toto rozpětí. Vychází-li váš cíl jen v dobrém scénáři, přidejte peníze nebo čas, případně cíl zmenšete. Nesnažte se to dohnat větším rizikem.",
         en: "Reality may land outside even this range. If your goal works only in the good scenario, add money or time, or shrink the goal. Do not fill the gap with more risk.",
       },
     },
@@ -101,11 +101,11 @@ export const yourPlan: LessonSource = {
       title: { cs: "Kdy plán přepsat", en: "When to rewrite it" },
       quote: {
         cs: "Plán budu průběžně upravovat podle toho, co se děje na trzích.",
-        en: "I will keep adjusting the plan to whatever the markets are doing.",
+        en: "I’ll keep adjusting the plan to whatever the markets are doing.",
       },
       text: {
         cs: "Pak by to nebyl plán, ale deník vašich nálad. Měňte ho, když se změní váš život: narodí se dítě, přijde rozvod, nemoc, vyšší plat nebo se přiblíží cíl. Jinak stačí [roční kontrola](annual-review) v pevný den. Projděte rezervu, výši vkladu, poměr akcií a poplatky. Zabere to půl hodiny a po zbytek roku se můžete věnovat věcem, kvůli kterým vlastně investujete.",
-        en: "Then it would be a diary of your moods rather than a plan. Change it when your life changes: a baby, a divorce, an illness, a pay rise, or a goal drawing near. Otherwise a [yearly review](annual-review) on a fixed day is enough. Go through your reserve, your deposit, your mix and your fees. It takes half an hour, and leaves the rest of the year for the things that you are investing for.",
+        en: "Then it would be a diary of your moods rather than a plan. Change it when your life changes: a baby, a divorce, an illness, a pay rise, or a goal drawing near. Otherwise a [yearly review](annual-review) on a fixed day is enough. Go through your reserve, your deposit, your mix and your fees. It takes half an hour, and leaves the rest of the year for the things you are investing for.",
       },
     },
     {
@@ -213,44 +213,33 @@ export const yourPlan: LessonSource = {
       },
     },
     {
-      id: "rewrite-or-keep",
-      kind: "sort",
-      prompt: { cs: "Přepíšete kvůli tomu plán?", en: "Do you rewrite the plan for this?" },
-      groups: [
-        { cs: "Přepíšu", en: "Rewrite it" },
-        { cs: "Držím se ho", en: "Stick to it" },
-      ],
-      items: [
+      id: "goal-shortfall",
+      kind: "choice",
+      prompt: {
+        cs: "Na cíl za dvanáct let vám peníze vyjdou jen v dobrém scénáři. Jak plán opravíte?",
+        en: "Your goal is twelve years away, and you reach it only in the good scenario. How do you fix the plan?",
+      },
+      options: [
         {
-          text: { cs: "Akcie za měsíc spadly o pětinu", en: "Shares fell by a fifth in a month" },
-          groupIndex: 1,
+          text: { cs: "Zvýším podíl akcií", en: "Hold more in shares" },
           explanation: {
-            cs: "S propady plán počítal od začátku.",
-            en: "The plan allowed for falls from the start.",
+            cs: "Zlepšíte dobrý scénář, ale prohloubíte možný propad. Kolik rizika unesete, se přitom nezměnilo.",
+            en: "That improves the good scenario but deepens the possible fall, and you can bear no more risk than before.",
           },
         },
         {
-          text: { cs: "Čekáme dvojčata", en: "We are expecting twins" },
-          groupIndex: 0,
+          text: { cs: "Posunu termín cíle", en: "Push back the deadline" },
+          isCorrect: true,
           explanation: {
-            cs: "Mění se příjem, výdaje i potřebná rezerva.",
-            en: "Your income, spending and reserve are all about to change.",
+            cs: "Víc času znamená i víc vkladů. Stejně poslouží vyšší vklad nebo menší cíl, protože to vše řídíte vy.",
+            en: "More time also means more deposits. Paying in more or aiming lower works too, as all three are in your hands.",
           },
         },
         {
-          text: { cs: "Do cíle už zbývá jen pět let", en: "The goal is now only five years away" },
-          groupIndex: 0,
+          text: { cs: "Vyberu výnosnější fond", en: "Pick a better-performing fund" },
           explanation: {
-            cs: "Kratší horizont snese méně akcií.",
-            en: "A shorter horizon can take fewer shares.",
-          },
-        },
-        {
-          text: { cs: "Známý ekonom čeká skvělý rok", en: "A famous economist expects a great year" },
-          groupIndex: 1,
-          explanation: {
-            cs: "Předpověď nemění váš cíl ani ztrátu, kterou unesete.",
-            en: "A forecast changes neither your goal nor the loss that you can bear.",
+            cs: "Předem ho nepoznáte. Plán by dál stál na něčem, co neovlivníte.",
+            en: "You cannot spot one in advance, so the plan would still rest on something you do not control.",
           },
         },
       ],

@@ -36,10 +36,10 @@ export const assetMix: LessonSource = {
     },
     {
       kind: "idea",
-      title: { cs: "Motor a tlumiče", en: "An engine and a suspension" },
+      title: { cs: "Motor a tlumiče", en: "Engine and shock absorbers" },
       text: {
         cs: "Akcie a dluhopisy jsou dvě různé [třídy aktiv](asset-class) a každá má jinou práci. Poměru mezi nimi se říká [alokace](asset-allocation). Zápis 60/40 znamená šedesát procent v akciích a čtyřicet v dluhopisech.\n\nDva široké akciové fondy spadnou v krizi skoro stejně. Zato mezi pětinou a čtyřmi pětinami peněz v akciích je rozdíl, který poznáte na vlastním spánku. Poměr proto volte podle svého [horizontu](time-horizon) a podle ztráty, kterou unesete. Složité to být nemusí: celé portfolio mohou tvořit dva levné fondy, jeden se světovými akciemi a druhý s korunovými státními dluhopisy.",
-        en: "Shares and bonds are two different [asset classes](asset-class), each with its own job. The split between them is your [asset allocation](asset-allocation). The shorthand 60/40 means sixty per cent in shares and forty in bonds.\n\nTwo broad share funds will fall by much the same amount in a crisis. But the gap between holding one fifth and four fifths in shares is one that you will notice at night. So choose the split from your [time horizon](time-horizon) and the loss that you can take. It need not be complicated: two cheap funds can make a whole portfolio, one of world shares and one of koruna government bonds.",
+        en: "Shares and bonds are two different [asset classes](asset-class), each with its own job. The split between them is your [asset allocation](asset-allocation). The shorthand 60/40 means sixty per cent in shares and forty in bonds.\n\nTwo broad share funds will fall by much the same amount in a crisis. But the gap between holding one fifth and four fifths in shares is one you will notice at night. So choose the split from your [time horizon](time-horizon) and the loss you can take. It need not be complicated: two cheap funds can make a whole portfolio, one of world shares and one of koruna government bonds.",
       },
       visual: {
         kind: "comparison",
@@ -73,7 +73,7 @@ export const assetMix: LessonSource = {
       kind: "example",
       title: { cs: "Odpověď pro Ivu", en: "An answer for Iva" },
       text: {
-        cs: "Stačí zkouška na ubrousku: představte si, že akcie spadnou na polovinu a dluhopisy zůstanou stát. Takto by dopadlo Liborových 400 000 Kč v poměru 60/40.",
+        cs: "Stačí hrubý odhad: představte si, že akcie spadnou na polovinu a dluhopisy zůstanou stát. Takto by dopadlo Liborových 400 000 Kč v poměru 60/40.",
         en: "The back of an envelope will do: imagine that shares halve while bonds stand still. Here is Libor’s 400,000 CZK in a 60/40 mix.",
       },
       rows: [
@@ -86,7 +86,7 @@ export const assetMix: LessonSource = {
       ],
       conclusion: {
         cs: "Celek klesl o 30 %. Je to pravidlo z lekce o únosném riziku, jen v procentech: **snesitelná ztráta krát dvě** dává hrubý strop pro podíl akcií. Záruka to ovšem není.",
-        en: "The whole has fallen by 30%. This is the rule from the lesson on bearable risk, now in percentages: **twice the loss that you can take** is a rough ceiling for shares. It is no guarantee.",
+        en: "The whole has fallen by 30%. This is the rule from the lesson on bearable risk, now in percentages: **twice the loss you can take** is a rough ceiling for shares. It is no guarantee.",
       },
     },
     {
@@ -176,7 +176,7 @@ export const assetMix: LessonSource = {
         },
         {
           cs: "Dobrá směs je ta, u které vydržíte. S blížícím se cílem akcií ubírejte.",
-          en: "A good mix is one that you will stick with. Cut back on shares as your goal nears.",
+          en: "A good mix is one you will stick with. Cut back on shares as your goal nears.",
         },
       ],
     },

@@ -25,10 +25,10 @@ export const dividends: LessonSource = {
     {
       kind: "situation",
       icon: "outdoor-grill",
-      title: { cs: "Strýcův zaručený trik", en: "Uncle’s sure-fire trick" },
+      title: { cs: "Pět procent za jednu noc", en: "Five per cent overnight" },
       text: {
-        cs: "Strýc Mirek má u grilu každé léto stejné téma. Jeho akcie mu zase poslaly [dividendu](dividend) a on za ni jede do Chorvatska. „Akcie mám pořád a dovolenou zadarmo,“ říká.\n\nSynovce Ondru napadne vylepšení. Koupí akcie poslední den, kdy na dividendu vzniká nárok, hned nato je prodá a peníze si nechá. Pět procent za jedinou noc. Diví se jen tomu, že to nedělají všichni.",
-        en: "Every summer Uncle Mirek brings the same story to the barbecue. His shares have paid their [dividend](dividend) again, and it is taking him to Croatia. “I still have the shares, and the holiday is free,” he says.\n\nHis nephew Ondra thinks of an improvement. He will buy on the last day that qualifies for the dividend, sell straight afterwards and keep the cash. Five per cent for one night. He only wonders why everybody is not doing it.",
+        cs: "Strýc Mirek má u grilu každé léto stejné téma. Jeho akcie mu zase poslaly [dividendu](dividend) a on za ni jede do Chorvatska. „Akcie mám pořád a dovolenou zadarmo,“ říká.\n\nSynovce Vojtu napadne vylepšení. Koupí akcie poslední den, kdy na dividendu vzniká nárok, hned nato je prodá a peníze si nechá. Skoro bez práce a bez čekání. Diví se jen tomu, že to nedělají všichni.",
+        en: "Every summer Uncle Mirek brings the same story to the barbecue. His shares have paid their [dividend](dividend) again, and it is taking him to Croatia. “I still have the shares, and the holiday is free,” he says.\n\nHis nephew Vojta thinks of an improvement. He will buy on the last day that qualifies for the dividend, sell straight afterwards and keep the cash. No work and no waiting. He only wonders why everybody is not doing it.",
       },
     },
     {
@@ -67,8 +67,8 @@ export const dividends: LessonSource = {
       kind: "example",
       title: { cs: "Z kapsy do kapsy", en: "From one pocket to the other" },
       text: {
-        cs: "Ondra koupí sto akcií za 100 000 Kč. Z české dividendy mu firma rovnou strhne [srážkovou daň](withholding-tax) {@withholdingTaxPercent}. Co má potom?",
-        en: "Ondra buys a hundred shares for 100,000 CZK. A Czech dividend arrives with {@withholdingTaxPercent} [withholding tax](withholding-tax) already taken off. What does he have afterwards?",
+        cs: "Vojta koupí sto akcií za 100 000 Kč. Z české dividendy mu firma rovnou strhne [srážkovou daň](withholding-tax) {@withholdingTaxPercent}. Co má potom?",
+        en: "Vojta buys a hundred shares for 100,000 CZK. A Czech dividend arrives with {@withholdingTaxPercent} [withholding tax](withholding-tax) already taken off. What does he have afterwards?",
       },
       rows: [
         { label: { cs: "Sto akcií po 950 Kč", en: "A hundred shares at 950 CZK" }, value: 95_000 },
@@ -84,8 +84,8 @@ export const dividends: LessonSource = {
       kind: "idea",
       title: { cs: "Počítá se součet", en: "It is the sum that counts" },
       text: {
-        cs: "Změna ceny a dividendy dávají dohromady [celkový výnos](total-return). Jen podle něj má smysl investice srovnávat.\n\nU fondů si můžete vybrat, co se s dividendami stane. [Distribuční fond](distributing-fund) vám je posílá. Ty zahraniční pak zpravidla sami uvádíte v daňovém přiznání, i když za ně hned znovu nakoupíte. [Akumulační fond](accumulating-fund) je investuje uvnitř, takže vám nic nechodí a roste cena podílu. V názvu ho obvykle poznáte podle zkratky Acc.",
-        en: "The change in price and the dividends together make up the [total return](total-return). It is the only fair basis for comparing investments.\n\nWith funds you can choose what happens to the dividends. A [distributing fund](distributing-fund) sends them to you. As a rule you then declare foreign ones in your tax return, even if you reinvest them at once. An [accumulating fund](accumulating-fund) invests them internally, so nothing arrives and the unit price grows instead. Its name usually includes “Acc”.",
+        cs: "Změna ceny a dividendy dávají dohromady [celkový výnos](total-return). Jen podle něj má smysl investice srovnávat.\n\nU fondů si můžete vybrat, co se s dividendami stane. [Distribuční fond](distributing-fund) vám je posílá. Ty zahraniční patří do daňového přiznání, i když za ně hned znovu nakoupíte. Zaměstnanec ho kvůli nim zpravidla podává, až když jeho vedlejší příjmy přesáhnou {@filingThresholdCzk} za rok.\n\n[Akumulační fond](accumulating-fund) je investuje uvnitř, takže vám nic nechodí a roste cena podílu. V názvu ho obvykle poznáte podle zkratky Acc.",
+        en: "The change in price and the dividends together make up the [total return](total-return). It is the only fair basis for comparing investments.\n\nWith funds you can choose what happens to the dividends. A [distributing fund](distributing-fund) sends them to you. Foreign ones belong in your tax return, even if you reinvest them at once. An employee usually has to file one only once their side income passes {@filingThresholdCzk} a year.\n\nAn [accumulating fund](accumulating-fund) invests them internally, so nothing arrives and the unit price grows instead. Its name usually includes “Acc”.",
       },
       keyPoint: {
         cs: "Dokud z investic nežijete, bývá akumulační fond jednodušší.",
@@ -97,7 +97,7 @@ export const dividends: LessonSource = {
       title: { cs: "Cena třiceti dovolených", en: "The price of thirty holidays" },
       text: {
         cs: "Vezměme 100 000 Kč, růst ceny o 4 % ročně a tříprocentní dividendu. Kdo ji třicet let utrácí, užije si po zdanění celkem {paidOutCzk}. Kdo za ni přikupuje, dostává příště dividendu i z nových akcií.\n\nStrýc nedělá nic špatného, peníze jsou k užívání. Jen ta dovolená není zadarmo.",
-        en: "Take 100,000 CZK, price growth of 4% a year and a dividend of 3%. Spend it for thirty years and you enjoy {paidOutCzk} in all, after tax. Reinvest it, and next year’s dividend comes from the new shares too.\n\nUncle is doing nothing wrong; money is there to be used. The holiday just is not free.",
+        en: "Take 100,000 CZK, price growth of 4% a year and a dividend of 3%. Spend it for thirty years and you enjoy {paidOutCzk} in all, after tax. Reinvest it, and next year’s dividend comes from the new shares too.\n\nMirek is doing nothing wrong; money is there to be used. The holiday just is not free.",
       },
       visual: {
         kind: "bars",
@@ -136,7 +136,7 @@ export const dividends: LessonSource = {
       title: { cs: "Lákavých dvanáct procent", en: "A tempting twelve per cent" },
       quote: {
         cs: "Vyberu akcie s nejvyšší dividendou a mám lepší spořicí účet.",
-        en: "I will pick the highest dividends and have a better savings account.",
+        en: "I’ll pick the highest dividends and have a better savings account.",
       },
       text: {
         cs: "[Dividendový výnos](dividend-yield) je minulá dividenda dělená dnešní cenou. Když cena spadne na polovinu, protože má firma potíže, výnos se na papíře zdvojnásobí. Příští dividendu přitom nikdo neslíbil: firma ji může snížit nebo úplně zrušit.",
@@ -168,7 +168,7 @@ export const dividends: LessonSource = {
           en: "Compare total returns, not the size of the dividend.",
         },
         {
-          cs: "Dividendy se skládají jen tehdy, když je znovu investujete.",
+          cs: "Další výnosy vám dividendy přinesou, jen když je znovu investujete.",
           en: "Dividends compound only if you reinvest them.",
         },
       ],
@@ -180,7 +180,7 @@ export const dividends: LessonSource = {
       kind: "order",
       prompt: {
         cs: "Seřaďte akcie od té, která za rok vydělala nejvíc. Daně nepočítejte.",
-        en: "Order these shares from the one that earned most in the year. Ignore tax.",
+        en: "Order these shares by what they earned over the year, most first. Ignore tax.",
       },
       items: [
         {

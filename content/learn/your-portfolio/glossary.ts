@@ -54,7 +54,7 @@ export const glossary: TermSource[] = [
     name: { cs: "Rebalancování", en: "Rebalancing" },
     definition: {
       cs: "Návrat portfolia ke zvolenému poměru. Dokoupíte, čeho je málo, případně prodáte, čeho je moc.",
-      en: "Bringing a portfolio back to its chosen mix by buying what is short and, if need be, selling what is over.",
+      en: "Bringing a portfolio back to its chosen mix by buying what has fallen behind and, if need be, selling what has grown too large.",
     },
   },
   {
@@ -125,7 +125,7 @@ export const glossary: TermSource[] = [
     id: "annualised-return",
     name: { cs: "Průměrný roční výnos (p. a.)", en: "Annualised return (p.a.)" },
     definition: {
-      cs: "Stálý roční výnos, který by se skládáním vedl ke stejnému výsledku jako skutečný kolísavý vývoj.",
+      cs: "Stálý roční výnos, který by při složeném úročení vedl ke stejnému výsledku jako skutečný kolísavý vývoj.",
       en: "The steady yearly return that would compound to the same result as the real, bumpy path.",
     },
   },

@@ -22,6 +22,18 @@ export const readingYourReturn: LessonSource = {
   },
   cards: [
     {
+      kind: "mistake",
+      title: { cs: "Procenta se nesčítají", en: "Percentages do not add up" },
+      quote: {
+        cs: "Jeden rok plus padesát, druhý minus čtyřicet. Pořád jsem deset procent v plusu.",
+        en: "Up fifty one year, down forty the next. I’m still ten per cent ahead.",
+      },
+      text: {
+        cs: "Ze stokoruny je nejdřív sto padesát. Čtyřicet procent se pak počítá z této vyšší částky, takže zbude devadesát. Obyčejný průměr ročních výnosů vypadá u kolísavé investice vždy lépe než skutečnost. Ptejte se proto na [průměrný roční výnos](annualised-return) počítaný se složeným úročením, který bývá označen p. a.",
+        en: "A hundred koruna first becomes a hundred and fifty. The forty per cent then comes off that larger amount, leaving ninety. For anything that fluctuates, a simple average of the yearly returns always looks better than the truth. Ask instead for the [annualised return](annualised-return), which allows for compounding and is often marked p.a.",
+      },
+    },
+    {
       kind: "situation",
       icon: "receipt-long",
       title: { cs: "Dvě čísla, která nejdou dohromady", en: "Two numbers that do not agree" },
@@ -64,23 +76,11 @@ export const readingYourReturn: LessonSource = {
       },
     },
     {
-      kind: "mistake",
-      title: { cs: "Procenta se nesčítají", en: "Percentages do not add up" },
-      quote: {
-        cs: "Jeden rok plus padesát, druhý minus čtyřicet. Pořád jsem deset procent v plusu.",
-        en: "Up fifty one year, down forty the next. I am still ten per cent ahead.",
-      },
-      text: {
-        cs: "Ze stokoruny je nejdřív sto padesát. Čtyřicet procent se pak počítá z této vyšší částky, takže zbude devadesát. Obyčejný průměr ročních výnosů vypadá u kolísavé investice vždy lépe než skutečnost. Ptejte se proto na [průměrný roční výnos](annualised-return) počítaný se skládáním, který bývá označen p. a.",
-        en: "A hundred koruna first becomes a hundred and fifty. The forty per cent then comes off that larger amount, leaving ninety. For anything that fluctuates, a simple average of the yearly returns always looks better than the truth. Ask instead for the [annualised return](annualised-return), which allows for compounding and is often marked p.a.",
-      },
-    },
-    {
       kind: "picture",
       title: { cs: "Čtyři otázky pro každé procento", en: "Four questions for any percentage" },
       text: {
         cs: "Leták hlásá „zhodnocení 40 %“. Pokud to trvalo osm let, jde o {annualPercent} ročně, a to jsme ještě neodečetli zdražování.\n\nNakonec výsledek postavte vedle vhodného [srovnávacího indexu](benchmark). Akciový fond, který přidal osm procent v roce, kdy trh přidal dvacet, důvod k oslavě nemá. A fond, který klesl stejně jako trh, nic nepokazil.",
-        en: "A leaflet trumpets “40% growth”. If that took eight years, it is {annualPercent} a year, before we have even taken off rising prices.\n\nFinally, set the result beside a fitting [benchmark](benchmark). A share fund that made eight per cent in a year when the market made twenty has nothing to celebrate. And one that fell as far as the market did nothing wrong.",
+        en: "A leaflet trumpets “40% growth”. If that took eight years, it is {annualPercent} a year, before we have even taken off rising prices.\n\nFinally, set the result beside a suitable [benchmark](benchmark). A share fund that made eight per cent in a year when the market made twenty has nothing to celebrate. And one that fell as far as the market did nothing wrong.",
       },
       visual: {
         kind: "timeline",
@@ -131,7 +131,7 @@ export const readingYourReturn: LessonSource = {
         {
           text: { cs: "Méně než 3 % ročně", en: "Under 3% a year" },
           explanation: {
-            cs: "Tak by to vyšlo, kdyby celou částku vložila první den a výnosy se deset let skládaly.",
+            cs: "Tak by to vyšlo, kdyby celou částku vložila první den a nechala ji deset let růst.",
             en: "That would be so if she had paid it all in on the first day and let it compound for ten years.",
           },
         },

@@ -23,10 +23,10 @@ export const rebalancing: LessonSource = {
     {
       kind: "situation",
       icon: "inventory-2",
-      title: { cs: "Vyvážené portfolio, které vyvážené není", en: "The balanced portfolio that is not" },
+      title: { cs: "Vyvážené portfolio, které vyvážené není", en: "Balanced in name only" },
       text: {
         cs: "Knihovnice Blanka z Opavy si na začátku roku 2009 rozdělila 100 000 Kč: šedesát tisíc do akcií a čtyřicet do dluhopisů. Víc rizika nechtěla. Pak udělala to, co se všude radí, a třináct let na investici nesáhla.\n\nNa konci roku 2021 otevřela výpis a měla radost. Do důchodu jí zbývaly tři roky. Jedné věci si ale nevšimla: tohle už dávno nebylo portfolio, které si vybrala.",
-        en: "At the start of 2009 Blanka, a librarian in Opava, split 100,000 CZK: sixty thousand into shares and forty into bonds. She wanted no more risk than that. Then she did what everyone advises and left it alone for thirteen years.\n\nAt the end of 2021 she opened her statement and was delighted. Retirement was three years away. But she missed one thing: this had long ceased to be the portfolio that she had chosen.",
+        en: "At the start of 2009 Blanka, a librarian in Opava, split 100,000 CZK: sixty thousand into shares and forty into bonds. She wanted no more risk than that. Then she did what everyone advises and left it alone for thirteen years.\n\nAt the end of 2021 she opened her statement and was delighted. Retirement was three years away. But she missed one thing: this had long ceased to be the portfolio she had chosen.",
       },
     },
     {
@@ -112,7 +112,7 @@ export const rebalancing: LessonSource = {
       title: { cs: "Jednou za rok a co nejlevněji", en: "Once a year, as cheaply as you can" },
       text: {
         cs: "Vyberte si jeden den v roce, třeba svátek, a určete si [toleranční pásmo](tolerance-band). Běžná pomůcka je pět [procentních bodů](percentage-point): při cíli 60 % tedy mezi 55 a 65 % neděláte nic.\n\nKaždý prodej může stát poplatek a daň, proto ho nechte až na konec. Smíšené fondy a řízená portfolia obvykle rebalancují za vás. Máte-li na stejný cíl víc účtů, třeba fond a penzijko, posuzujte poměr za všechny dohromady.",
-        en: "Pick one day a year, perhaps your name day, and set a [tolerance band](tolerance-band). A common rule of thumb is five [percentage points](percentage-point): with a target of 60%, you do nothing between 55% and 65%.\n\nEvery sale can cost a fee and tax, so keep selling as the last resort. Mixed funds and managed portfolios usually rebalance for you. If several accounts serve one goal, say a fund and a pension, judge the mix across all of them.",
+        en: "Pick one day a year, perhaps your birthday, and set a [tolerance band](tolerance-band). A common rule of thumb is five [percentage points](percentage-point): with a target of 60%, you do nothing between 55% and 65%.\n\nEvery sale can cost a fee and tax, so keep selling as the last resort. Mixed funds and managed portfolios usually rebalance for you. If several accounts serve one goal, say a fund and a pension, judge the mix across all of them.",
       },
       visual: {
         kind: "timeline",
@@ -130,7 +130,7 @@ export const rebalancing: LessonSource = {
             label: { cs: "Nasměrujte nové vklady", en: "Steer new deposits" },
             detail: {
               cs: "Posílejte je do části, které je málo.",
-              en: "Send them to the part that is short.",
+              en: "Send them to the part that has fallen behind.",
             },
           },
           {
@@ -150,7 +150,7 @@ export const rebalancing: LessonSource = {
       title: { cs: "Proč prodávat vítěze?", en: "Why sell the winner?" },
       quote: {
         cs: "Akciím se daří, byl bych blázen je teď ubírat.",
-        en: "Shares are doing well. I would be mad to trim them now.",
+        en: "Shares are doing well. I’d be mad to trim them now.",
       },
       text: {
         cs: "Možná porostou dál a rebalancování vás o kus zisku připraví. Blanka by s ním v roce 2021 měla méně. Jeho účelem ale není vydělat víc, nýbrž udržet riziko, které unesete. Chcete-li opravdu víc akcií, změňte cíl vědomě a kvůli své situaci, ne kvůli třem dobrým rokům.",

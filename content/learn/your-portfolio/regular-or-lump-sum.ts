@@ -78,7 +78,7 @@ export const regularOrLumpSum: LessonSource = {
         kind: "dots",
         caption: {
           cs: "Období ze sta, kdy vedl nákup naráz",
-          en: "Periods in a hundred when all at once won",
+          en: "Periods out of a hundred in which all at once won",
         },
         count: FIGURES.lumpSumWinPercent.value,
         tone: "primary",
@@ -113,13 +113,13 @@ export const regularOrLumpSum: LessonSource = {
       ],
       conclusion: {
         cs: "Kouzlo to není. Při cenách 100, 125 a 200 Kč byste měli {afterRiseCzk}, zatímco nákup naráz by dal {lumpSumAfterRiseCzk}.",
-        en: "It is no magic. At prices of 100, 125 and 200 CZK you would have {afterRiseCzk}, where buying at once would have given {lumpSumAfterRiseCzk}.",
+        en: "There is no magic in it. At prices of 100, 125 and 200 CZK you would have {afterRiseCzk}, where buying at once would have given {lumpSumAfterRiseCzk}.",
       },
     },
     {
       kind: "tool",
       toolId: "lump-sum",
-      title: { cs: "Vymyslete si příští rok", en: "Invent next year" },
+      title: { cs: "Vymyslete si příští rok", en: "Make up next year’s market" },
       text: {
         cs: "Nechte trh nejdřív růst a potom ho v půlce roku shoďte. Která z obou proher by vás mrzela víc?",
         en: "Let the market rise first, then knock it down in the middle of the year. Which of the two ways to lose would sting more?",
@@ -130,11 +130,11 @@ export const regularOrLumpSum: LessonSource = {
       title: { cs: "Pravidelnost ztrátu nevylučuje", en: "Regular does not mean safe" },
       quote: {
         cs: "Investuju každý měsíc, takže prodělat nemůžu.",
-        en: "I invest every month, so I cannot lose.",
+        en: "I invest every month, so I can’t lose.",
       },
       text: {
         cs: "Propad zasáhne všechno, co už máte nakoupeno. Kdo dával od roku 2001 do amerických akcií 24 000 Kč ročně, vložil do konce roku 2008 celkem {paidInCzk} a měl z nich {valueCzk}. Čím déle investujete, tím méně nový vklad zmůže proti celé hromadě.",
-        en: "A crash hits everything that you have already bought. Someone who put 24,000 CZK a year into American shares from 2001 had paid in {paidInCzk} by the end of 2008, and it was worth {valueCzk}. The longer you invest, the less each new deposit weighs against the pile.",
+        en: "A crash hits everything you have already bought. Someone who put 24,000 CZK a year into American shares from 2001 had paid in {paidInCzk} by the end of 2008, and it was worth {valueCzk}. The longer you invest, the less each new deposit weighs against the pile.",
       },
       sourceIds: ["marketHistory"],
     },
@@ -181,7 +181,7 @@ export const regularOrLumpSum: LessonSource = {
         {
           text: { cs: "Ceny celý rok pomalu rostou", en: "Prices creep up all year" },
           groupIndex: 0,
-          explanation: { cs: "Každý pozdější nákup je dražší.", en: "Every later purchase is dearer." },
+          explanation: { cs: "Každý pozdější nákup je dražší.", en: "Every later purchase costs more." },
         },
         {
           text: { cs: "Na jaře propad, na podzim návrat", en: "A spring slump and an autumn recovery" },
@@ -229,7 +229,7 @@ export const regularOrLumpSum: LessonSource = {
       kind: "choice",
       prompt: {
         cs: "Lucie si nákup rozložila do šesti měsíců. Po druhém trh klesne o desetinu. Její situace se nezměnila. Co teď?",
-        en: "Lucie spreads her purchase over six months. After the second, the market drops by a tenth. Her life is unchanged. What now?",
+        en: "Lucie spreads her purchase over six months. After the second, the market drops by a tenth. Her circumstances have not changed. What now?",
       },
       options: [
         {
@@ -242,7 +242,7 @@ export const regularOrLumpSum: LessonSource = {
         {
           text: { cs: "Prodat a začít znovu příští rok", en: "Sell and start again next year" },
           explanation: {
-            cs: "Ztrátu by uzavřela a za rok řešila stejný strach.",
+            cs: "Z dočasné ztráty by udělala konečnou a za rok by řešila stejný strach.",
             en: "She would lock in the loss and face the same fear in a year.",
           },
         },
@@ -280,10 +280,10 @@ export const regularOrLumpSum: LessonSource = {
           },
         },
         {
-          text: { cs: "Ne, v prosinci bývají akcie dražší", en: "No, shares tend to be dear in December" },
+          text: { cs: "Ne, v prosinci bývají akcie dražší", en: "No, shares tend to cost more in December" },
           explanation: {
             cs: "Na měsíc se spolehnout nedá. Vadí samotné čekání.",
-            en: "No month is reliably cheap or dear. The waiting itself is the problem.",
+            en: "No month is reliably cheap or expensive. The waiting itself is the problem.",
           },
         },
       ],
@@ -293,7 +293,7 @@ export const regularOrLumpSum: LessonSource = {
     label: { cs: "Podívat se, kolik mi zbývá", en: "See what you have left each month" },
     text: {
       cs: "Pravidelná částka má být taková, abyste ji poslali i v drahém měsíci.",
-      en: "A regular amount should be one that you can still send in an expensive month.",
+      en: "A regular amount should be one you can still send in an expensive month.",
     },
     href: "/health/savings",
   },

@@ -69,6 +69,7 @@ export function CardContent({ card, course }: CardContentProps): ReactNode {
       {openTerm && (
         <Sheet title={openTerm.name} onClose={() => setOpenTermId(undefined)}>
           <Text variant="reading">{openTerm.definition}</Text>
+          <SourceList course={course} sourceIds={openTerm.sourceIds} />
         </Sheet>
       )}
     </TermPressContext>

@@ -32,6 +32,10 @@ function QuestionInput({ question, ...props }: QuestionInputProps<Question>): Re
 
 type Result = "correct" | "incorrect";
 
+function gradeResponse(question: Question, response: QuestionResponse): Result {
+  return isResponseCorrect(question, response) ? "correct" : "incorrect";
+}
+
 function ResultMessage({ result }: { result: Result }): ReactNode {
   const t = useText();
   const tone = result === "correct" ? "success" : "warning";
@@ -50,21 +54,29 @@ interface QuestionStepProps {
   lessonId: string;
   question: Question;
   eyebrow: string;
+  /** Once set, the step shows the solution in place of the controls. */
+  submittedResponse?: QuestionResponse;
+  onSubmit: (response: QuestionResponse) => void;
 }
 
 /** Asks one question and records the result, in a lesson or in a review. */
-export function QuestionStep({ frame, lessonId, question, eyebrow }: QuestionStepProps): ReactNode {
+export function QuestionStep({
+  frame,
+  lessonId,
+  question,
+  eyebrow,
+  submittedResponse,
+  onSubmit,
+}: QuestionStepProps): ReactNode {
   const t = useText();
   const scrollRef = useRef<ScrollView>(null);
-  const [response, setResponse] = useState<QuestionResponse>([]);
-  const [result, setResult] = useState<Result>();
+  const [draft, setDraft] = useState<QuestionResponse>([]);
+  const result = submittedResponse && gradeResponse(question, submittedResponse);
 
-  function submitResponse(submitted: QuestionResponse): void {
-    const isCorrect = isResponseCorrect(question, submitted);
-    const newResult = isCorrect ? "correct" : "incorrect";
-    recordEvent({ type: "answer", lessonId, questionId: question.id, isCorrect });
-    setResponse(submitted);
-    setResult(newResult);
+  function submitResponse(response: QuestionResponse): void {
+    const newResult = gradeResponse(question, response);
+    recordEvent({ type: "answer", lessonId, questionId: question.id, isCorrect: newResult === "correct" });
+    onSubmit(response);
     lightTap();
     AccessibilityInfo.announceForAccessibility(t(`quiz.${newResult}`));
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -72,8 +84,8 @@ export function QuestionStep({ frame, lessonId, question, eyebrow }: QuestionSte
 
   const checkAction = {
     label: t("quiz.check"),
-    disabled: !isResponseComplete(question, response),
-    onPress: () => submitResponse(response),
+    disabled: !isResponseComplete(question, draft),
+    onPress: () => submitResponse(draft),
   };
   return (
     <StepScreen
@@ -95,8 +107,8 @@ export function QuestionStep({ frame, lessonId, question, eyebrow }: QuestionSte
       </View>
       <QuestionInput
         question={question}
-        response={response}
-        onChange={setResponse}
+        response={submittedResponse ?? draft}
+        onChange={setDraft}
         isRevealed={result !== undefined}
       />
       {!result && <Button variant="plain" label={t("quiz.reveal")} onPress={() => submitResponse([])} />}

@@ -1,24 +1,37 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Button, EmptyState, Notice, Screen } from "@/components/ui";
+import { Button, EmptyState, Notice, Screen, Section } from "@/components/ui";
 import { CourseLoader } from "@/features/learn/course-loader";
+import { LessonList } from "@/features/learn/lesson-list";
 import { useProgress } from "@/features/learn/progress-sync";
 import { useText } from "@/features/learn/text";
 import { useToday } from "@/hooks/use-connection";
 import type { Lesson } from "@/shared/learn/lesson";
+import { isResponseCorrect, type QuestionResponse } from "@/shared/learn/questions";
 import { getNextReviewDay, type ReviewItem, selectReviewItems } from "@/shared/learn/review-session";
 import { QuestionStep } from "./question-step";
+import { ScoreSummary } from "./score-summary";
+
+interface Session {
+  items: ReviewItem[];
+  /** The submitted responses, in the order of `items`. */
+  responses: QuestionResponse[];
+  index: number;
+}
 
 interface ReviewSummaryProps {
-  answeredCount: number;
+  session: Session;
   /** Set if more questions are due. */
   onContinue?: () => void;
 }
 
-function ReviewSummary({ answeredCount, onContinue }: ReviewSummaryProps): ReactNode {
+function ReviewSummary({ session: { items, responses }, onContinue }: ReviewSummaryProps): ReactNode {
   const t = useText();
   const nextReviewDay = getNextReviewDay(useProgress(), useToday());
-  const state = answeredCount > 0 ? "complete" : "empty";
+  const missedItems = items.filter(
+    ({ question }, index) => !isResponseCorrect(question, responses[index] ?? []),
+  );
+  const missedLessons = [...new Set(missedItems.map(({ lesson }) => lesson))];
   return (
     <Screen
       title={t("review.title")}
@@ -29,34 +42,40 @@ function ReviewSummary({ answeredCount, onContinue }: ReviewSummaryProps): React
         </>
       }
     >
-      <EmptyState
-        icon="done-all"
-        tone="success"
-        title={t(`review.${state}`)}
-        text={t("review.explanation")}
-      />
+      {items.length > 0 ? (
+        <ScoreSummary
+          title={t("review.complete")}
+          text={t("review.explanation")}
+          correctCount={items.length - missedItems.length}
+          totalCount={items.length}
+        />
+      ) : (
+        <EmptyState icon="done-all" tone="success" title={t("review.empty")} text={t("review.explanation")} />
+      )}
       {nextReviewDay && !onContinue ? (
         <Notice icon="event" title={t("review.next", { day: nextReviewDay })} />
       ) : null}
+      {missedLessons.length > 0 && (
+        <Section title={t("review.missedLessons")}>
+          <LessonList lessons={missedLessons} />
+        </Section>
+      )}
     </Screen>
   );
 }
 
 function ReviewSession({ lessons }: { lessons: Lesson[] }): ReactNode {
   const dueItems = selectReviewItems(lessons, useProgress(), useToday());
+  const newSession: Session = { items: dueItems, responses: [], index: 0 };
   // An answer removes its question from `dueItems`, so the session keeps its own copy.
-  const [session, setSession] = useState<{ items: ReviewItem[]; index: number }>({
-    items: dueItems,
-    index: 0,
-  });
-  const { items, index } = session;
+  const [session, setSession] = useState(newSession);
+  const { items, responses, index } = session;
   const item = items[index];
   if (!item) {
-    const startNextSession = (): void => setSession({ items: dueItems, index: 0 });
     return (
       <ReviewSummary
-        answeredCount={items.length}
-        onContinue={dueItems.length > 0 ? startNextSession : undefined}
+        session={session}
+        onContinue={dueItems.length > 0 ? () => setSession(newSession) : undefined}
       />
     );
   }
@@ -66,11 +85,13 @@ function ReviewSession({ lessons }: { lessons: Lesson[] }): ReactNode {
       frame={{
         stepIndex: index,
         stepCount: items.length,
-        onNext: () => setSession({ items, index: index + 1 }),
+        onNext: () => setSession({ ...session, index: index + 1 }),
       }}
       lessonId={item.lesson.id}
       question={item.question}
       eyebrow={item.lesson.title}
+      submittedResponse={responses[index]}
+      onSubmit={(response) => setSession({ ...session, responses: [...responses, response] })}
     />
   );
 }

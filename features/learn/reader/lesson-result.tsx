@@ -1,20 +1,10 @@
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import {
-  Badge,
-  Button,
-  Card,
-  Illustration,
-  Notice,
-  ProgressBar,
-  Screen,
-  Section,
-  Text,
-} from "@/components/ui";
+import { Button, Card, Notice, ProgressBar, Screen, Section, Text } from "@/components/ui";
 import { SourceList } from "@/features/learn/cards/source-list";
 import { getLessonHref } from "@/features/learn/navigation";
 import { useProgress } from "@/features/learn/progress-sync";
+import { ScoreSummary } from "@/features/learn/quiz/score-summary";
 import { useText } from "@/features/learn/text";
 import type { Course } from "@/shared/learn/endpoints";
 import type { Lesson } from "@/shared/learn/lesson";
@@ -47,16 +37,12 @@ export function LessonResult({ lesson, course }: { lesson: Lesson; course: Cours
         )
       }
     >
-      <View className="items-center gap-2">
-        <Illustration icon={isPerfect ? "emoji-events" : "check-circle"} tone="success" />
-        <Text variant="title" className="text-center">
-          {t("result.title")}
-        </Text>
-        <Badge tone={isPerfect ? "success" : "warning"} label={t("score", { correctCount, totalCount })} />
-        <Text color="muted" className="text-center">
-          {t(isPerfect ? "result.perfect" : "result.withMistakes")}
-        </Text>
-      </View>
+      <ScoreSummary
+        title={t("result.title")}
+        text={t(isPerfect ? "result.perfect" : "result.withMistakes")}
+        correctCount={correctCount}
+        totalCount={totalCount}
+      />
       <Card className="gap-2">
         <Text variant="detail" strong>
           {progressLabel}

@@ -13,6 +13,7 @@ import { clamp } from "@/shared/core/money";
 import type { Course } from "@/shared/learn/endpoints";
 import type { Lesson } from "@/shared/learn/lesson";
 import { getLessonProgress } from "@/shared/learn/progress";
+import type { QuestionResponse } from "@/shared/learn/questions";
 import { LessonCover } from "./lesson-cover";
 import { LessonResult } from "./lesson-result";
 
@@ -28,6 +29,8 @@ function LessonReader({ lesson, course, initialStepIndex }: LessonReaderProps): 
   const { id: lessonId, cards, quiz, stepCount } = lesson;
   const { stepIndex: savedStepIndex, isBookmarked } = getLessonProgress(useProgress(), lessonId);
   const [stepIndex, setStepIndex] = useState(clamp(initialStepIndex ?? savedStepIndex, 0, stepCount - 1));
+  // Keyed by question id, so that returning to a question shows its solution instead of asking it again.
+  const [responses, setResponses] = useState<Record<string, QuestionResponse>>({});
 
   function openStep(index: number): void {
     setStepIndex(index);
@@ -68,7 +71,15 @@ function LessonReader({ lesson, course, initialStepIndex }: LessonReaderProps): 
   if (!question) return <LessonResult lesson={lesson} course={course} />;
   const eyebrow = t("quiz.position", { position: questionIndex + 1, totalCount: quiz.length });
   return (
-    <QuestionStep key={stepIndex} frame={frame} lessonId={lessonId} question={question} eyebrow={eyebrow} />
+    <QuestionStep
+      key={stepIndex}
+      frame={frame}
+      lessonId={lessonId}
+      question={question}
+      eyebrow={eyebrow}
+      submittedResponse={responses[question.id]}
+      onSubmit={(response) => setResponses({ ...responses, [question.id]: response })}
+    />
   );
 }
 

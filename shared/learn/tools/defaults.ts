@@ -28,7 +28,10 @@ const EXAMPLE_PROFILE: ToolProfile = {
   mortgageDebt: 0,
 };
 
-/** Initial slider values. Amounts are rounded to the slider step. */
+/**
+ * Initial slider values. Derived amounts are rounded to the slider step. `savingsCzk` and `monthlyExpensesCzk`
+ * are exact, so that the reserve tool agrees with the health score.
+ */
 export interface ToolDefaults {
   age: number;
   /** Years to retirement, at least 5. */
@@ -46,8 +49,8 @@ export interface ToolDefaults {
   hasOnlyMortgage: boolean;
 }
 
-function roundToStep(amountCzk: number, step: number, max: number, min = step): number {
-  return clamp(Math.round(amountCzk / step) * step, min, max);
+function roundToStep(amountCzk: number, step: number, max: number): number {
+  return clamp(Math.round(amountCzk / step) * step, step, max);
 }
 
 export function getToolDefaults(profile: ToolProfile = EXAMPLE_PROFILE): ToolDefaults {
@@ -57,9 +60,9 @@ export function getToolDefaults(profile: ToolProfile = EXAMPLE_PROFILE): ToolDef
     age: profile.age,
     horizonYears: clamp(RETIREMENT_AGE - profile.age, 5, MAX_HORIZON_YEARS),
     hasIncome: profile.monthlyIncome > 0,
-    monthlyExpensesCzk: roundToStep(profile.monthlyExpenses, MONTHLY_STEP_CZK, MAX_MONTHLY_CZK),
+    monthlyExpensesCzk: clamp(profile.monthlyExpenses, MONTHLY_STEP_CZK, MAX_MONTHLY_CZK),
     monthlyCzk,
-    savingsCzk: roundToStep(profile.savings, LUMP_SUM_STEP_CZK, MAX_LUMP_SUM_CZK, 0),
+    savingsCzk: clamp(profile.savings, 0, MAX_LUMP_SUM_CZK),
     lumpSumCzk: roundToStep(investableCzk, LUMP_SUM_STEP_CZK, MAX_LUMP_SUM_CZK),
     repaymentCzk: roundToStep(otherDebt(profile) || investableCzk, LUMP_SUM_STEP_CZK, MAX_LUMP_SUM_CZK),
     hasOnlyMortgage: profile.mortgageDebt > 0 && otherDebt(profile) === 0,

@@ -8,6 +8,8 @@ describe("getToolDefaults", () => {
     ["uses the smallest deposit with zero income", { monthlyIncome: 0 }, { monthlyCzk: 500 }],
     ["keeps the reserve out of the lump sum", { savings: 500_000 }, { lumpSumCzk: 410_000 }],
     ["uses a year of deposits as the lump sum without savings", { savings: 0 }, { lumpSumCzk: 120_000 }],
+    ["does not round savings", { savings: 88_000 }, { savingsCzk: 88_000 }],
+    ["does not round expenses", { monthlyExpenses: 30_200 }, { monthlyExpensesCzk: 30_200 }],
     ["caps very large savings", { savings: 1_000_000_000 }, { savingsCzk: 10_000_000 }],
     ["counts the horizon to retirement", { age: 18 }, { horizonYears: 47 }],
     ["keeps a five-year horizon after retirement", { age: 80 }, { horizonYears: 5 }],

@@ -84,6 +84,22 @@ describe("the course", () => {
     expect(course.terms.map(({ id }) => id).sort()).toEqual(linkedIds.sort());
   });
 
+  test("links a term to its own chapter rather than to an earlier mention", () => {
+    expect(course.terms.find(({ id }) => id === "time-test")).toMatchObject({
+      lessonId: "tax",
+      stepIndex: 1,
+    });
+  });
+
+  test("cites the source of a figure in a definition", () => {
+    expect(course.terms.find(({ id }) => id === "deposit-insurance").sourceIds).toEqual(["bankingAct"]);
+  });
+
+  test("serves only sources that a lesson cites", () => {
+    const citedIds = new Set(course.lessons.flatMap(({ sourceIds }) => sourceIds));
+    expect(course.sources.filter(({ id }) => !citedIds.has(id))).toEqual([]);
+  });
+
   test("contains every recommended lesson", () => {
     expect(lessonIds).toEqual(expect.arrayContaining(recommendationRules.map(({ lessonId }) => lessonId)));
   });
