@@ -42,6 +42,10 @@ async function open(session: Session): Promise<void> {
   useSession.setState({ session });
 }
 
+export async function hasStoredSession(): Promise<boolean> {
+  return Boolean(await secrets.read(SECRET_NAME));
+}
+
 export async function restoreSession(): Promise<void> {
   const stored = await secrets.read(SECRET_NAME);
   if (stored) await open(JSON.parse(stored) as Session);

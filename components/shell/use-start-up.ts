@@ -7,29 +7,24 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { checkNetwork, watchConnection } from "@/lib/connection";
 import { usePreferences } from "@/lib/preferences";
-import { restoreSession } from "@/lib/session";
 
 void preventAutoHideAsync();
 
-/** Whatever fails here, the app still opens: signed out, or in the system's font. */
-function prepare(): Promise<unknown> {
-  return Promise.allSettled([
-    loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialIcons.font }),
-    usePreferences.persist.rehydrate(),
-    checkNetwork(),
-    restoreSession(),
-  ]);
-}
-
-/** True once the first screen can be drawn as the user left it. */
-export function useStartUp(): boolean {
-  const [ready, setReady] = useState(false);
+/** True once the fonts, the preferences, the network state and `restoreState` have loaded. */
+export function useStartUp(restoreState?: () => Promise<void>): boolean {
+  const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    void prepare().then(() => {
-      setReady(true);
+    // After a failure the app still opens: signed out, or with the system font.
+    void Promise.allSettled([
+      loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialIcons.font }),
+      usePreferences.persist.rehydrate(),
+      checkNetwork(),
+      restoreState?.(),
+    ]).then(() => {
+      setIsReady(true);
       hide();
     });
     return watchConnection();
-  }, []);
-  return ready;
+  }, [restoreState]);
+  return isReady;
 }

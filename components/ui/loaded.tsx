@@ -1,26 +1,11 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { useFailureText } from "@/hooks/use-failure-text";
 import { useCommonText } from "@/hooks/use-language";
 import { Button } from "./button";
 import { EmptyState } from "./empty-state";
 import { Screen } from "./screen";
-
-export function Skeleton(): ReactNode {
-  const t = useCommonText();
-  return (
-    <View role="progressbar" aria-label={t("loading")} className="gap-4">
-      <View className="h-40 rounded-hero bg-surface" />
-      {["w-3/5", "w-2/5", "w-1/2"].map((width) => (
-        <View key={width} className="flex-row items-center gap-3 rounded-card bg-surface p-4">
-          <View className="h-10 w-10 rounded-xl bg-border" />
-          <View className={`h-3.5 rounded-full bg-border ${width}`} />
-        </View>
-      ))}
-    </View>
-  );
-}
+import { Skeleton } from "./skeleton";
 
 type Progress = Pick<UseQueryResult, "error" | "isPaused" | "isFetching"> & { refetch: () => unknown };
 

@@ -1,29 +1,39 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BrandMark, Button, Hero, Row, Screen, Text, TextButton } from "@/components/ui";
+// The barrel of components/ui would add axios, zod and decimal.js to the web entry bundle.
+import { BrandMark } from "@/components/ui/brand-mark";
+import { Button, TextButton } from "@/components/ui/button";
+import { Hero } from "@/components/ui/hero";
+import { Row } from "@/components/ui/row";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { useLanguage } from "@/hooks/use-language";
 import { usePreferences } from "@/lib/preferences";
 import { LANGUAGE_NAMES } from "@/shared/core/language";
 import { useText } from "./text";
 
-export function WelcomeScreen(): ReactNode {
+interface WelcomeScreenProps {
+  /** A prop, because the web build also renders this screen before the router has loaded. */
+  onNavigate: (path: "/sign-up" | "/sign-in") => void;
+}
+
+export function WelcomeScreen({ onNavigate }: WelcomeScreenProps): ReactNode {
   const t = useText();
-  const other = useLanguage() === "cs" ? "en" : "cs";
+  const otherLanguage = useLanguage() === "cs" ? "en" : "cs";
   return (
     <Screen
       kind="root"
       refreshable={false}
       actions={
         <TextButton
-          label={LANGUAGE_NAMES[other]}
-          onPress={() => usePreferences.setState({ language: other })}
+          label={LANGUAGE_NAMES[otherLanguage]}
+          onPress={() => usePreferences.setState({ language: otherLanguage })}
         />
       }
       footer={
         <>
-          <Button label={t("createAccount")} onPress={() => router.push("/sign-up")} />
-          <Button label={t("signIn")} variant="soft" onPress={() => router.push("/sign-in")} />
+          <Button label={t("createAccount")} onPress={() => onNavigate("/sign-up")} />
+          <Button label={t("signIn")} variant="soft" onPress={() => onNavigate("/sign-in")} />
         </>
       }
     >

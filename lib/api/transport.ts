@@ -1,4 +1,4 @@
-import { type AxiosRequestConfig, type AxiosResponse, create } from "axios";
+import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from "axios";
 import { useConnection } from "@/lib/connection";
 import { apiOrigin } from "@/lib/device/api-origin";
 import type { PickedFile } from "@/lib/device/pick-file";
@@ -6,7 +6,8 @@ import { chosenLanguage } from "@/lib/preferences";
 import { addressOf, type AnyInput, downloadedFile } from "@/shared/core/calls";
 import { daysBetween, pragueDay } from "@/shared/core/days";
 import { type Endpoint, TODAY_HEADER } from "@/shared/core/endpoint";
-import { asFailure } from "./failure";
+import { errorBodySchema } from "@/shared/core/refusal";
+import { ApiFailure } from "./failure";
 
 const TIMEOUT_MS = 20_000;
 
@@ -48,6 +49,19 @@ async function upload(
     .finally(() => clearTimeout(timer));
 }
 
+function convertAxiosError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  if (!error.response) return new ApiFailure("unreachable");
+  const { status, data, headers, config } = error.response;
+  const isJsonAsBytes =
+    config.responseType === "arraybuffer" && String(headers["content-type"]).includes("json");
+  const body = errorBodySchema.safeParse(
+    isJsonAsBytes ? JSON.parse(new TextDecoder().decode(data)) : data,
+  ).data;
+  if (status >= 500 || !body) return new ApiFailure("server", undefined, status);
+  return new ApiFailure("refused", body.error.message, status, body.error.code, body.error.fields);
+}
+
 /** One attempt at a call. */
 export async function transmit(
   endpoint: Endpoint,
@@ -72,6 +86,6 @@ export async function transmit(
     if (endpoint.output === "file") return downloadedFile((name) => response.headers[name], response.data);
     return endpoint.output && response.data;
   } catch (error) {
-    throw asFailure(error);
+    throw convertAxiosError(error);
   }
 }
