@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { FormScope, SubmitButton, TextField, useForm } from "@/components/forms";
+import { FormScope, NOT_SAVED, SubmitButton, TextField, useForm } from "@/components/forms";
 import { Button, Fact, ListCard, Loaded, Notice } from "@/components/ui";
 import type { WorkPanelProps } from "@/features/queue";
 import { useAction } from "@/hooks/use-action";
@@ -29,7 +29,8 @@ function PaymentActions({ itemId, payment }: { itemId: string; payment: Unmatche
     schema: operationsEndpoints.assignPayment.body,
     initialValues: { variableSymbol: payment.suggestedSymbol ?? "" },
     async onSubmit(body) {
-      if (await confirmAction("assign")) await request(operationsEndpoints.assignPayment, { params, body });
+      if (!(await confirmAction("assign"))) return NOT_SAVED;
+      return request(operationsEndpoints.assignPayment, { params, body });
     },
   });
   const refund = useAction(async () => {

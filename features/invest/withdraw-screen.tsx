@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { FormScreen, MoneyField, useForm } from "@/components/forms";
+import { FormScreen, MoneyField, NOT_SAVED, useForm } from "@/components/forms";
 import { Button, Figure, Hero, ListCard, Notice, Text } from "@/components/ui";
 import { PayoutAccountRow, PayoutHoldNotice } from "@/features/payouts";
 import { useAction } from "@/hooks/use-action";
@@ -25,7 +25,8 @@ function WithdrawForm({ account }: { account: InvestmentAccount }): ReactNode {
     initialValues: { amountCzk: "" },
     async onSubmit(body, idempotencyKey) {
       const title = t("withdraw.confirmTitle", { amount: body.amountCzk });
-      if (!(await ask({ title, message: t("withdraw.confirmText"), confirm: t("withdraw.title") }))) return;
+      if (!(await ask({ title, message: t("withdraw.confirmText"), confirm: t("withdraw.title") })))
+        return NOT_SAVED;
       cacheAccount(await request(investEndpoints.withdraw, { body, idempotencyKey }));
       toast(t("withdraw.requested"));
       goBack();
@@ -43,7 +44,7 @@ function WithdrawForm({ account }: { account: InvestmentAccount }): ReactNode {
     goBack();
   });
   return (
-    <FormScreen brief form={form} title={t("withdraw.title")} submitLabel={t("withdraw.title")}>
+    <FormScreen form={form} title={t("withdraw.title")} submitLabel={t("withdraw.title")}>
       <Hero>
         <Text variant="detail" color="on-hero">
           {t("withdraw.available")}
