@@ -8,6 +8,6 @@ export { FileField, SelectField } from "./picker-fields";
 export { SubmitButton } from "./submit-button";
 export { PasswordField, TextField } from "./text-field";
 export { useField } from "./use-field";
-export { type Form, useForm } from "./use-form";
+export { type Form, NOT_SAVED, useForm } from "./use-form";
 export { useLeaveGuard } from "./use-leave-guard";
 export { Wizard, type WizardStep } from "./wizard";

@@ -11,6 +11,9 @@ import { check } from "@/shared/core/problems";
 
 export type Form<Values = FormikValues> = FormikContextType<Values>;
 
+/** `onSubmit` returns this when it saved nothing, so that the input still counts as unsaved. */
+export const NOT_SAVED = Symbol("NOT_SAVED");
+
 /** The form's `status` after a failed submit. */
 export interface SubmitFailure {
   message: string;
@@ -52,7 +55,8 @@ export function useForm<Schema extends z.ZodType, Values extends FormikValues>({
     async onSubmit(values, { setStatus, resetForm }) {
       setStatus(undefined);
       try {
-        await onSubmit(schema.parse(values), idempotencyKey);
+        const result = await onSubmit(schema.parse(values), idempotencyKey);
+        if (result === NOT_SAVED) return;
       } catch (error) {
         const refused = isRefusal(error);
         const failure: SubmitFailure = {

@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCommonText } from "@/hooks/use-language";
-import { IconButton } from "./button";
+import { Button, IconButton } from "./button";
 import { AboveKeyboard } from "./keyboard";
 import { Text } from "./text";
 import { ToastHost } from "./toast-host";
@@ -11,13 +11,47 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** Closing by the button, the backdrop, Escape or Android's Back then needs a confirmation. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
 }
 
+/** Rendered inside the sheet, because iOS cannot present the app's dialog over a sibling modal. */
+function DiscardPrompt({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }): ReactNode {
+  const t = useCommonText();
+  return (
+    <View className="gap-3 border-t border-border pt-3">
+      <View accessible role="alert" aria-live="assertive">
+        <Text strong>{t("leave.title")}</Text>
+        <Text variant="detail" color="muted">
+          {t("leave.message")}
+        </Text>
+      </View>
+      <View className="flex-row gap-2">
+        <Button variant="danger" className="flex-1" label={t("leave.confirm")} onPress={onDiscard} />
+        <Button className="flex-1" label={t("leave.cancel")} onPress={onCancel} />
+      </View>
+    </View>
+  );
+}
+
 /** A panel over the screen's lower part. Render it only while it is open, and one at a time. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, footer, hasUnsavedInput, children }: SheetProps): ReactNode {
   const t = useCommonText();
   const insets = useSafeAreaInsets();
+  const [isConfirmingClose, setConfirmingClose] = useState(false);
+
+  function requestClose(): void {
+    if (!hasUnsavedInput) return onClose();
+    Keyboard.dismiss();
+    setConfirmingClose(true);
+  }
+
+  const actions = isConfirmingClose ? (
+    <DiscardPrompt onDiscard={onClose} onCancel={() => setConfirmingClose(false)} />
+  ) : (
+    footer
+  );
   return (
     <Modal
       transparent
@@ -25,14 +59,14 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <AboveKeyboard>
         <View
           className="flex-1 items-center justify-end bg-black/50 sm:justify-center"
           style={{ paddingTop: insets.top + 40 }}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <Pressable aria-hidden tabIndex={-1} onPress={requestClose} className="absolute inset-0" />
           <View
             className="w-full max-w-column shrink rounded-t-hero border border-b-0 border-border bg-background sm:rounded-b-hero sm:border-b"
             style={{ paddingBottom: insets.bottom }}
@@ -41,7 +75,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
               <Text variant="section" className="flex-1 py-2">
                 {title}
               </Text>
-              <IconButton icon="close" label={t("close")} onPress={onClose} />
+              <IconButton icon="close" label={t("close")} onPress={requestClose} />
             </View>
             <ScrollView
               tabIndex={0}
@@ -50,7 +84,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
             >
               {children}
             </ScrollView>
-            {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
+            {actions ? <View className="gap-2 px-4 pb-4 pt-1">{actions}</View> : null}
           </View>
         </View>
       </AboveKeyboard>
