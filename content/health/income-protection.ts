@@ -3,11 +3,27 @@ import { RETIREMENT_AGE } from "@/shared/health/areas";
 
 export const incomeAdvice: AdviceRule[] = [
   {
+    id: "life-unknown-sum",
+    advise: ({ life, hasUnknownLifeSum }) =>
+      hasUnknownLifeSum &&
+      life.coverCzk < life.needCzk && {
+        cs: () => [
+          "Doplňte u životní pojistky částku",
+          "Nevíme, kolik vyplatí v případě smrti, a tak ji nemůžeme započítat. Pojistku najdete ve Smlouvách.",
+        ],
+        en: () => [
+          "Add the sum to your life policy",
+          "We do not know what it pays on death, so we cannot count it yet. You will find the policy in Contracts.",
+        ],
+      },
+  },
+  {
     id: "life-none",
     mayHaveElsewhere: true,
     target: ["product", "life"],
-    advise: ({ life }) =>
+    advise: ({ life, hasUnknownLifeSum }) =>
       life.needCzk > 0 &&
+      !hasUnknownLifeSum &&
       life.coverCzk === 0 &&
       !life.pending && {
         cs: ({ money }) => [

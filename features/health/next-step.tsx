@@ -8,12 +8,14 @@ import type { Step } from "@/shared/health/steps";
 import { AREA_ICONS, ASSET_ICONS } from "./icons";
 import { useText } from "./text";
 
-function amountOf(kind: Step["kind"], { profile, life }: HealthReport): number | undefined {
+function getStepAmount(kind: Step["kind"], { profile, life }: HealthReport): number | undefined {
+  const mortgageTargetCzk = EASY_MORTGAGE * 12 * profile.monthlyIncome;
   const amounts: Partial<Record<Step["kind"], number>> = {
     insureLife: life.needCzk - life.coverCzk,
     buildReserve: reserveTarget(profile) - profile.savings,
     repayDebt: otherDebt(profile),
-    lowerMortgage: EASY_MORTGAGE * 12 * profile.monthlyIncome,
+    lowerMortgage: mortgageTargetCzk,
+    lowerAllDebts: mortgageTargetCzk,
     saveMore: savingTarget(profile) - leftEachMonth(profile),
   };
   return amounts[kind];
@@ -44,7 +46,7 @@ function StepNotice({
       <Notice
         tone={tone}
         icon={AREA_ICONS[area]}
-        title={t(`steps.${kind}`, { amount: amountOf(kind, report) })}
+        title={t(`steps.${kind}`, { amount: getStepAmount(kind, report) })}
         text={t("steps.gain", { count })}
         onPress={onPress}
       />

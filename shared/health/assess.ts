@@ -28,6 +28,7 @@ export interface Assessment {
   risks: Area[];
   assets: ProtectedAsset[];
   life: { needCzk: number; coverCzk: number; hasDisabilityCover: boolean; pending: boolean };
+  hasUnknownLifeSum: boolean;
   hasLiabilityCover: boolean;
   hasPropertyCover: boolean;
 }
@@ -59,6 +60,7 @@ export function assess({ profile, assets, covers }: Finances): Assessment {
     risks: AREAS.filter((area) => areas[area] < AT_RISK_BELOW),
     assets: protectedAssets,
     life,
+    hasUnknownLifeSum: lifeCovers.some(({ limits }) => limits.death === undefined),
     hasLiabilityCover: covers.some(({ category }) => category === "liability"),
     hasPropertyCover: covers.some(({ category }) => category === "property"),
   };

@@ -6,7 +6,7 @@ import { type Area, AREAS } from "./areas";
 import { assess, type Finances } from "./assess";
 import { profileSchema } from "./profile";
 import { protectedAssetSchema } from "./protection";
-import { stepSchema, stepsFor } from "./steps";
+import { listSteps, stepSchema } from "./steps";
 
 export const healthReportSchema = z.object({
   score: z.int(),
@@ -41,7 +41,7 @@ export function reportHealth(
     risks,
     history,
     advice: adviceFor(assessment, rules, language),
-    steps: stepsFor(assessment),
+    steps: listSteps(assessment),
     profile,
     assets,
     life,

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { AREAS, debtScores, totalScore } from "./areas";
+import { AREAS, AT_RISK_BELOW, debtScores, totalScore, WEIGHTS } from "./areas";
 import type { Assessment } from "./assess";
 import { propertyScore } from "./protection";
 
@@ -11,7 +11,9 @@ export const stepSchema = z.object({
     "buildReserve",
     "repayDebt",
     "lowerMortgage",
+    "lowerAllDebts",
     "saveMore",
+    "startSaving",
   ]),
   area: z.enum(AREAS),
   /** What the whole score gains once the step is done. */
@@ -21,32 +23,47 @@ export const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-/** What would raise the score, the largest gain first. Among equals the quicker step leads. */
-export function stepsFor({ profile, score, areas, assets, life }: Assessment): Step[] {
-  const step = (kind: Step["kind"], area: Step["area"], reached: number, waiting = false): Step => ({
-    kind,
-    area,
-    points: totalScore({ ...areas, [area]: reached }) - score,
-    waiting,
-  });
-  const insured = assets.filter(({ state }) => state === "active");
-  const debt = debtScores(profile);
-  return [
-    insured.length < assets.length
-      ? step(
-          "insureAssets",
-          "propertyProtection",
-          propertyScore(insured),
-          assets.every(({ state }) => state !== "none"),
-        )
-      : step("raiseCover", "propertyProtection", 100),
-    step("insureLife", "incomeProtection", 100, life.pending),
-    step("buildReserve", "reserve", 100),
-    debt.other < debt.mortgage
-      ? step("repayDebt", "debt", debt.mortgage)
-      : step("lowerMortgage", "debt", debt.other),
-    step("saveMore", "savings", 100),
-  ]
+/** A step with the score that its area reaches once the step is done. */
+type StepTarget = Omit<Step, "points" | "waiting"> & { areaScore: number; waiting?: boolean };
+
+function getPropertyTarget({ assets }: Assessment): StepTarget {
+  const area = "propertyProtection";
+  const insuredAssets = assets.filter(({ state }) => state === "active");
+  const areaScore = propertyScore(insuredAssets);
+  // While an insured asset scores nearly 0, insuring the others gains no point by itself.
+  if (insuredAssets.length === assets.length || areaScore * WEIGHTS[area] < 100)
+    return { kind: "raiseCover", area, areaScore: 100 };
+  return { kind: "insureAssets", area, areaScore, waiting: assets.every(({ state }) => state !== "none") };
+}
+
+function getDebtTarget({ profile }: Assessment): StepTarget {
+  const { mortgage, other } = debtScores(profile);
+  // The lower score counts, so reducing one debt gains little while the other is at risk too.
+  if (mortgage === other || Math.max(mortgage, other) < AT_RISK_BELOW) {
+    return { kind: "lowerAllDebts", area: "debt", areaScore: 100 };
+  }
+  return other < mortgage
+    ? { kind: "repayDebt", area: "debt", areaScore: mortgage }
+    : { kind: "lowerMortgage", area: "debt", areaScore: other };
+}
+
+/** Lists the steps that raise the score, by descending `points`. Among equals the quicker step comes first. */
+export function listSteps(assessment: Assessment): Step[] {
+  const { profile, score, areas, life } = assessment;
+  const targets: StepTarget[] = [
+    getPropertyTarget(assessment),
+    { kind: "insureLife", area: "incomeProtection", areaScore: 100, waiting: life.pending },
+    { kind: "buildReserve", area: "reserve", areaScore: 100 },
+    getDebtTarget(assessment),
+    { kind: profile.monthlyIncome > 0 ? "saveMore" : "startSaving", area: "savings", areaScore: 100 },
+  ];
+  return targets
+    .map(({ kind, area, areaScore, waiting = false }) => ({
+      kind,
+      area,
+      waiting,
+      points: totalScore({ ...areas, [area]: areaScore }) - score,
+    }))
     .filter(({ points }) => points > 0)
-    .sort((one, other) => other.points - one.points);
+    .sort((left, right) => right.points - left.points);
 }

@@ -4,7 +4,7 @@ import { adviceRules } from "@/content/health";
 import { LANGUAGES } from "@/shared/core/language";
 import { AREAS, assess } from "@/shared/health";
 import { adviceFor } from "@/shared/health/advice";
-import { stepsFor } from "@/shared/health/steps";
+import { listSteps } from "@/shared/health/steps";
 import { PROFILE } from "@/tests/support/profile";
 
 const FLAT = { id: "flat", kind: "flat", label: null, valueCzk: 6_000_000 };
@@ -95,14 +95,43 @@ describe("property protection", () => {
 });
 
 test("several uninsured assets are one step", () => {
-  expect(stepsFor(assessProfile({}, [FLAT, CAR]))).toMatchObject([{ kind: "insureAssets", points: 20 }]);
+  expect(listSteps(assessProfile({}, [FLAT, CAR]))).toMatchObject([{ kind: "insureAssets", points: 20 }]);
 });
 
 test("steps are sorted by the points that they add", () => {
-  expect(stepsFor(assessProfile({ savings: 0 }, [CAR]))).toMatchObject([
+  expect(listSteps(assessProfile({ savings: 0 }, [CAR]))).toMatchObject([
     { kind: "buildReserve", points: 25 },
     { kind: "insureAssets", points: 20 },
   ]);
+});
+
+test("two debts that both score 0 are one step", () => {
+  expect(listSteps(assessProfile({ debts: 7_000_000, mortgageDebt: 6_000_000 }))).toContainEqual(
+    expect.objectContaining({ kind: "lowerAllDebts", points: 20 }),
+  );
+});
+
+test("an uninsured car beside a flat with contents cover only gives a step", () => {
+  const covers = [createCover("property", "flat", { building: 0, contents: 500_000 })];
+
+  expect(listSteps(assessProfile({}, [FLAT, CAR], covers))).toMatchObject([
+    { kind: "raiseCover", points: 20 },
+  ]);
+});
+
+test("without an income the savings step names no amount", () => {
+  expect(listSteps(assessProfile({ monthlyIncome: 0 }))).toMatchObject([{ kind: "startSaving" }]);
+});
+
+test("a life policy with an unknown sum is not reported as missing", () => {
+  const assessment = assessProfile(
+    { dependants: 1 },
+    [],
+    [createCover("life", null, { disability: 1_000_000 })],
+  );
+  const advice = adviceFor(assessment, adviceRules, "en").filter(({ area }) => area === "incomeProtection");
+
+  expect(advice).toMatchObject([{ id: "life-unknown-sum" }]);
 });
 
 test.each(AREAS)("%s has at least three advice rules", (area) => {
@@ -131,6 +160,18 @@ describe("for any profile", () => {
         for (const value of [score, ...Object.values(areas)]) {
           expect(Number.isInteger(value) && value >= 0 && value <= 100).toBe(true);
         }
+      }),
+    );
+  });
+
+  test("every area at risk has a step", () => {
+    fc.assert(
+      fc.property(profileArbitrary, assetsArbitrary, (profile, assets) => {
+        const assessment = assessProfile(profile, assets);
+
+        expect(listSteps(assessment).map(({ area }) => area)).toEqual(
+          expect.arrayContaining(assessment.risks),
+        );
       }),
     );
   });
