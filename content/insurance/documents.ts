@@ -38,7 +38,7 @@ const en = {
     describeShortfall: (covers: string) =>
       `It falls short of your needs in: ${covers}. You would bear any loss above its limits yourself.`,
     exclusions: "Main exclusions",
-    documents: "The insurer's documents",
+    documents: "The insurer’s documents",
     productSheet: "Product sheet",
     terms: "Policy terms",
     payment: "How we are paid",

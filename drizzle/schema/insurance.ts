@@ -32,7 +32,9 @@ export const rateCards = pgTable(
     provider: text().notNull(),
     plan: text().notNull(),
     validFrom: date().notNull(),
+    /** Before `card.validUntil` once a later import supersedes the card. */
     validUntil: date().notNull(),
+    /** True for the plan's latest import, which may not be in force yet. */
     isCurrent: boolean().notNull().default(true),
     card: jsonb().$type<RateCardBase>().notNull(),
   },
@@ -40,6 +42,7 @@ export const rateCards = pgTable(
     uniqueIndex()
       .on(table.category, table.provider, table.plan)
       .where(sql`is_current`),
+    index().on(table.validUntil),
   ],
 );
 
@@ -58,7 +61,7 @@ export const quotes = pgTable(
     isListed: boolean().notNull(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.userId, table.position)],
+  (table) => [index().on(table.userId, table.position), index().on(table.category, table.createdAt)],
 );
 
 export const offers = pgTable(
@@ -108,6 +111,7 @@ export const policies = pgTable(
     sentOn: date(),
     concludedOn: date(),
     withdrawalDeadline: date(),
+    coverEndsOn: date(),
     cancellationType: text().$type<Policy["cancellationType"]>(),
     statusReason: text(),
   },
@@ -132,6 +136,7 @@ export const policyConsents = pgTable(
     version: integer().notNull(),
     isGranted: boolean().notNull(),
     createdAt: moment().notNull(),
+    withdrawnAt: moment(),
   },
   (table) => [primaryKey({ columns: [table.policyId, table.kind] }), index().on(table.userId)],
 );

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { MissingScreen } from "@/components/shell/fallback-screens";
 import {
+  Badge,
   Bullet,
   Button,
   Card,
@@ -13,8 +14,11 @@ import {
   Row,
   Screen,
   Section,
+  Sheet,
+  Text,
 } from "@/components/ui";
 import { PagedItems } from "@/components/ui/paged-items";
+import { useToday } from "@/hooks/use-connection";
 import { useLanguage } from "@/hooks/use-language";
 import { apiQuery } from "@/lib/api/queries";
 import {
@@ -25,7 +29,8 @@ import {
   LIMIT_KEYS,
   LIMIT_LABELS,
 } from "@/shared/insurance";
-import { formatPlanName, type Plan } from "@/shared/insurance/offer";
+import { formatPlanName, isOfferExpired, type Plan } from "@/shared/insurance/offer";
+import { CoverList } from "./cover-list";
 import { CATEGORY_ICONS, LIMIT_ICONS } from "./icons";
 import { PlansHero } from "./plans-hero";
 import { plansQuery } from "./queries";
@@ -34,13 +39,18 @@ import { useCategoryParam } from "./use-category-param";
 
 function LatestOffersNotice({ category }: { category: Category }): ReactNode {
   const t = useText();
+  const today = useToday();
   const cheapest = useQuery(apiQuery(insuranceEndpoints.listOffers, { query: { category } })).data?.items[0];
   if (!cheapest) return null;
   return (
     <Notice
       icon="history"
       title={t("category.lastOffers")}
-      text={t("category.lastOffersFrom", { premium: cheapest.yearlyPremium })}
+      text={
+        isOfferExpired(cheapest, today)
+          ? t("offers.expired")
+          : t("category.lastOffersFrom", { premium: cheapest.yearlyPremium })
+      }
       onPress={() => router.push(`/quotes/${cheapest.quoteId}`)}
     />
   );
@@ -49,19 +59,39 @@ function LatestOffersNotice({ category }: { category: Category }): ReactNode {
 function PlanRow({ plan }: { plan: Plan }): ReactNode {
   const t = useText();
   const language = useLanguage();
-  const covers = LIMIT_KEYS[plan.category]
-    .filter((key) => plan.limits[key])
-    .map((key, index) => {
-      const cover = LIMIT_LABELS[key][language];
-      if (index > 0) return cover.toLowerCase();
-      return t("category.upTo", { cover, limit: formatLimit(key, plan.limits[key], language) });
+  const [isOpen, setOpen] = useState(false);
+  const mainKey = LIMIT_KEYS[plan.category].find((key) => plan.limits[key]);
+  const mainCover =
+    mainKey &&
+    t("category.upTo", {
+      cover: LIMIT_LABELS[mainKey][language],
+      limit: formatLimit(mainKey, plan.limits[mainKey], language),
     });
   return (
-    <Row
-      leading={<Monogram name={plan.provider} />}
-      title={formatPlanName(plan)}
-      detail={covers.join(", ")}
-    />
+    <>
+      <Row
+        leading={<Monogram name={plan.provider} />}
+        title={formatPlanName(plan)}
+        detail={mainCover}
+        onPress={() => setOpen(true)}
+      >
+        {plan.cashbackPct > 0 && (
+          <Badge
+            tone="success"
+            className="mt-1"
+            label={t("category.cashback", { percent: plan.cashbackPct })}
+          />
+        )}
+      </Row>
+      {isOpen && (
+        <Sheet title={formatPlanName(plan)} onClose={() => setOpen(false)}>
+          <Text variant="detail" color="muted">
+            {t("category.planNote")}
+          </Text>
+          <CoverList terms={plan} />
+        </Sheet>
+      )}
+    </>
   );
 }
 

@@ -3,7 +3,18 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { MissingScreen } from "@/components/shell/fallback-screens";
-import { Chip, Icon, Monogram, NotLoaded, Screen, Section, Tappable, Text } from "@/components/ui";
+import {
+  Badge,
+  Chip,
+  Icon,
+  ListCard,
+  Monogram,
+  NotLoaded,
+  Screen,
+  Section,
+  Tappable,
+  Text,
+} from "@/components/ui";
 import { classes } from "@/lib/classes";
 import { formatPlanName, type OfferDetail } from "@/shared/insurance/offer";
 import { MAX_COMPARED_OFFERS } from "@/shared/insurance/offer-filter";
@@ -23,9 +34,10 @@ function ColumnHeader({ offer }: { offer: OfferDetail }): ReactNode {
       <Text variant="detail" strong className="mt-1 text-center">
         {offer.provider}
       </Text>
-      <Text variant="caption" color="primary" strong className="text-center">
-        {offer.plan} ›
+      <Text variant="caption" color="muted" className="grow text-center">
+        {offer.plan}
       </Text>
+      <Badge label={t("compare.choose")} className="mt-1 self-center px-4 py-1.5" />
     </Tappable>
   );
 }
@@ -33,20 +45,18 @@ function ColumnHeader({ offer }: { offer: OfferDetail }): ReactNode {
 function TableRow({ label, isDifferent, cells }: ComparisonRow): ReactNode {
   const t = useText();
   return (
-    <View
-      className={classes(
-        "gap-1 rounded-control border border-border px-1 py-2.5",
-        isDifferent && "bg-surface",
-      )}
-    >
-      <Text variant="caption" color="muted" className="text-center">
+    <View className="gap-1 py-2.5">
+      <Text variant="caption" color="muted" className="px-2">
         {label}
       </Text>
-      <View className="flex-row">
+      <View className="flex-row gap-0.5">
         {cells.map(({ text, isBest }, index) => (
           <View
             key={index}
-            className="flex-1 flex-row flex-wrap content-start items-center justify-center gap-x-0.5"
+            className={classes(
+              "flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-0.5 rounded-lg py-1.5",
+              isBest && "bg-success-soft",
+            )}
           >
             <Text
               strong={isDifferent}
@@ -57,7 +67,7 @@ function TableRow({ label, isDifferent, cells }: ComparisonRow): ReactNode {
             </Text>
             {isBest && (
               <View accessible role="img" aria-label={t("compare.best")}>
-                <Icon name="check-circle" size={14} color="success" />
+                <Icon name="check" size={14} color="success" />
               </View>
             )}
           </View>
@@ -78,7 +88,7 @@ function ComparisonTable({ offers }: { offers: OfferDetail[] }): ReactNode {
     .filter(({ rows }) => rows.length > 0);
   return (
     <>
-      <View className="flex-row border-b border-border px-5 pb-3">
+      <View className="flex-row border-b border-border px-6 pb-3">
         {offers.map((offer) => (
           <ColumnHeader key={offer.id} offer={offer} />
         ))}
@@ -97,11 +107,11 @@ function ComparisonTable({ offers }: { offers: OfferDetail[] }): ReactNode {
         </View>
         {groups.map(({ title, rows }) => (
           <Section key={title} title={title}>
-            <View className="gap-1.5">
+            <ListCard className="px-1.5">
               {rows.map((row) => (
                 <TableRow key={row.label} {...row} />
               ))}
-            </View>
+            </ListCard>
           </Section>
         ))}
       </ScrollView>

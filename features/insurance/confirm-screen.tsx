@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { CheckField, FormScreen, TextField, useForm } from "@/components/forms";
+import { CheckField, FormScreen, NOT_SAVED, TextField, useForm } from "@/components/forms";
 import { Card, LoadedScreen, Notice, Section, Text } from "@/components/ui";
 import { meQuery, PersonalFields, personalValues } from "@/features/accounts";
 import { useLanguage } from "@/hooks/use-language";
@@ -13,7 +13,7 @@ import { insuranceEndpoints, isPolicyOpen, type Policy } from "@/shared/insuranc
 import type { OfferDetail } from "@/shared/insurance/offer";
 import { CONSENT_KINDS, CONSENT_TEXTS, orderSchema } from "@/shared/insurance/order";
 import { OfferDocuments } from "./documents";
-import { OfferBadges, OfferHeading, useQuoteSummary } from "./offer-parts";
+import { OfferBadges, OfferHeading, Shortfalls, useQuoteSummary } from "./offer-parts";
 import { cacheNewPolicy, getOfferQuery, policiesQuery } from "./queries";
 import { useText } from "./text";
 import { useRepricing } from "./use-repricing";
@@ -67,15 +67,16 @@ function OrderForm({ offer, user }: { offer: OfferDetail; user: User }): ReactNo
         message: t("confirm.soonText"),
         confirm: t("confirm.soonConfirm"),
       };
-      if (offer.startsSoon && !(await ask(warning))) return;
+      if (offer.startsSoon && !(await ask(warning))) return NOT_SAVED;
       try {
         // The server orders an offer at most once, so a retry needs no idempotency key.
-        openNewPolicy(
+        return openNewPolicy(
           await request(insuranceEndpoints.orderPolicy, { body: { ...values, offerId: offer.id } }),
         );
       } catch (error) {
         if (!isRefusal(error, "offer_expired")) throw error;
         await repriceOffer();
+        return NOT_SAVED;
       }
     },
   });
@@ -87,6 +88,7 @@ function OrderForm({ offer, user }: { offer: OfferDetail; user: User }): ReactNo
           {summary}
         </Text>
         <OfferBadges offer={offer} />
+        <Shortfalls offer={offer} />
       </Card>
       {offer.startsSoon && (
         <Notice tone="warning" title={t("confirm.soonTitle")} text={t("confirm.soonText")} />

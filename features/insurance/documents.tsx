@@ -19,7 +19,7 @@ export function DocumentRow({
 }): ReactNode {
   const t = useText();
   const download = useAction(() => fetchFile().then(shareFile), { changesData: false });
-  const description = kind === "record" ? t("documents.recordDetail") : null;
+  const description = kind === "contract" ? null : t(`documents.${kind}Detail`);
   return (
     <Row
       icon="description"

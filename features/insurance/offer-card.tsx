@@ -5,8 +5,8 @@ import { Card, Divider, Icon, Tappable, Text } from "@/components/ui";
 import { useLanguage } from "@/hooks/use-language";
 import { classes } from "@/lib/classes";
 import { formatLimit, LIMIT_KEYS, LIMIT_LABELS, type LimitKey } from "@/shared/insurance";
-import { calculateNetPremium, listUnmetChecks, type Offer } from "@/shared/insurance/offer";
-import { OfferBadges, OfferHeading } from "./offer-parts";
+import { calculateNetPremium, type Offer } from "@/shared/insurance/offer";
+import { OfferBadges, OfferHeading, Shortfalls } from "./offer-parts";
 import { useText } from "./text";
 
 const KEY_LIMIT_COUNT = 3;
@@ -39,22 +39,6 @@ function KeyLimits({ offer }: { offer: Offer }): ReactNode {
       ))}
     </View>
   );
-}
-
-function Shortfalls({ offer }: { offer: Offer }): ReactNode {
-  const t = useText();
-  const language = useLanguage();
-  return listUnmetChecks(offer).map(({ key, minLimit }) => (
-    <View key={key} className="flex-row items-start gap-1.5">
-      <Icon name="warning-amber" size={19} color="warning" />
-      <Text variant="detail" color="muted" className="flex-1">
-        {t(offer.limits[key] ? "offers.below" : "offers.lacks", {
-          cover: LIMIT_LABELS[key][language],
-          limit: formatLimit(key, minLimit, language),
-        })}
-      </Text>
-    </View>
-  ));
 }
 
 export interface OfferSelection {

@@ -1,18 +1,25 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge, Monogram, Text } from "@/components/ui";
-import { useFormat } from "@/hooks/use-language";
-import type { Offer, QuoteContext } from "@/shared/insurance/offer";
+import { Badge, Icon, Monogram, Text } from "@/components/ui";
+import { useToday } from "@/hooks/use-connection";
+import { useFormat, useLanguage } from "@/hooks/use-language";
+import { formatLimit, LIMIT_LABELS } from "@/shared/insurance";
+import { listUnmetChecks, type Offer, type QuoteContext } from "@/shared/insurance/offer";
 import { useText } from "./text";
 
 export function usePremiumUnit({ category }: Pick<Offer, "category">): string {
   return useText()(category === "travel" ? "perTrip" : "perYear");
 }
 
-/** The insured object and its dates, in one line. */
+/** The insured object and its dates, in one line. A date outside the current year shows its year. */
 export function useQuoteSummary({ summary, startDate, endDate }: QuoteContext): string {
   const t = useText();
-  return `${summary} · ${t(endDate ? "dayRange" : "fromDay", { start: startDate, end: endDate })}`;
+  const format = useFormat();
+  const currentYear = useToday().slice(0, 4);
+  const [start, end] = [startDate, endDate].map(
+    (day) => day && (day.startsWith(currentYear) ? format.dayAndMonth(day) : format.day(day)),
+  );
+  return `${summary} · ${t(end ? "dayRange" : "fromDay", { start, end })}`;
 }
 
 export function OfferHeading({ offer, leading }: { offer: Offer; leading?: ReactNode }): ReactNode {
@@ -52,4 +59,20 @@ export function OfferBadges({ offer }: { offer: Offer }): ReactNode {
       )}
     </View>
   );
+}
+
+export function Shortfalls({ offer }: { offer: Offer }): ReactNode {
+  const t = useText();
+  const language = useLanguage();
+  return listUnmetChecks(offer).map(({ key, minLimit }) => (
+    <View key={key} className="flex-row items-start gap-1.5">
+      <Icon name="warning-amber" size={19} color="warning" />
+      <Text variant="detail" color="muted" className="flex-1">
+        {t(offer.limits[key] ? "offers.below" : "offers.lacks", {
+          cover: LIMIT_LABELS[key][language],
+          limit: formatLimit(key, minLimit, language),
+        })}
+      </Text>
+    </View>
+  ));
 }

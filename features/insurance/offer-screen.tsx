@@ -7,13 +7,13 @@ import { AdviserActions } from "@/features/consultations";
 import { useAction } from "@/hooks/use-action";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat, useLanguage } from "@/hooks/use-language";
-import { CATEGORY_NAMES } from "@/shared/insurance";
+import { CATEGORY_NAMES, isPolicyOpen } from "@/shared/insurance";
 import { formatPlanName, getLastValidDay, isOfferExpired, type OfferDetail } from "@/shared/insurance/offer";
 import { CoverList } from "./cover-list";
 import { OfferDocuments } from "./documents";
 import { OfferBadges, usePremiumUnit, useQuoteSummary } from "./offer-parts";
 import { ClaimExamples, Exclusions, NeedChecks, PriceBreakdown } from "./offer-sections";
-import { getOfferQuery } from "./queries";
+import { getOfferQuery, policiesQuery } from "./queries";
 import { useText } from "./text";
 import { useRepricing } from "./use-repricing";
 
@@ -21,7 +21,9 @@ function MainAction({ offer }: { offer: OfferDetail }): ReactNode {
   const t = useText();
   const today = useToday();
   const repricing = useAction(useRepricing(offer.id));
-  if (offer.policyId) {
+  const policy = useQuery(policiesQuery).data?.items.find(({ id }) => id === offer.policyId);
+  const hasPolicyEnded = policy !== undefined && !isPolicyOpen(policy);
+  if (offer.policyId && !hasPolicyEnded) {
     return (
       <Button
         variant="soft"
@@ -30,7 +32,7 @@ function MainAction({ offer }: { offer: OfferDetail }): ReactNode {
       />
     );
   }
-  if (isOfferExpired(offer, today)) {
+  if (hasPolicyEnded || isOfferExpired(offer, today)) {
     return (
       <Button
         needsNetwork

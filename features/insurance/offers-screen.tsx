@@ -9,16 +9,15 @@ import {
   EmptyState,
   IconButton,
   LoadedScreen,
-  Notice,
   Screen,
   Text,
   TextButton,
 } from "@/components/ui";
 import { PagedItems } from "@/components/ui/paged-items";
 import { AdviserActions } from "@/features/consultations";
-import { useCommonText, useFormat, useLanguage } from "@/hooks/use-language";
+import { useCommonText, useLanguage } from "@/hooks/use-language";
 import { CATEGORY_NAMES } from "@/shared/insurance";
-import { formatPlanName, type Offer, type Quote } from "@/shared/insurance/offer";
+import type { Offer, Quote } from "@/shared/insurance/offer";
 import {
   EMPTY_FILTER,
   filterOffers,
@@ -26,6 +25,7 @@ import {
   sortByNetPremium,
 } from "@/shared/insurance/offer-filter";
 import { OfferCard, type OfferSelection } from "./offer-card";
+import { ExpiredOffersNotice, RecommendationShortcut } from "./offer-notices";
 import { useQuoteSummary } from "./offer-parts";
 import { FilterSheet, RankingSheet } from "./offer-sheets";
 import { getQuoteQuery } from "./queries";
@@ -34,19 +34,6 @@ import { toggleItem } from "./toggle-item";
 
 /** The number of cards that fit on a phone's screen without scrolling. */
 const INITIALLY_VISIBLE_COUNT = 2;
-
-function RecommendationShortcut({ offer }: { offer: Offer }): ReactNode {
-  const t = useText();
-  const format = useFormat();
-  return (
-    <Notice
-      icon="check-circle"
-      title={t("offers.shortcut")}
-      text={`${formatPlanName(offer)} · ${format.money(offer.yearlyPremium)}`}
-      onPress={() => router.push(`/offers/${offer.id}`)}
-    />
-  );
-}
 
 interface CompareFooterProps {
   /** Null until the user starts selecting. */
@@ -129,6 +116,7 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
           {summary}
         </Text>
       </View>
+      <ExpiredOffersNotice offers={quote.offers} />
       {quote.offers.length > 1 && (
         <>
           <ChipRow>

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge, Row, Text, type Tone } from "@/components/ui";
+import { Badge, ListCard, Monogram, Row, Text, type Tone } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { CATEGORY_NAMES } from "@/shared/insurance";
+import { formatPlanName } from "@/shared/insurance/offer";
 import type { Policy, PolicyStatus } from "@/shared/insurance/policy";
 import { CATEGORY_ICONS } from "./icons";
 import { useText } from "./text";
@@ -16,7 +17,7 @@ const STATUS_TONES: Record<PolicyStatus, Tone> = {
   expired: "muted",
 };
 
-export function StatusAndPremium({ policy: { status, premium, endDate } }: { policy: Policy }): ReactNode {
+function StatusAndPremium({ policy: { status, premium, endDate } }: { policy: Policy }): ReactNode {
   const t = useText();
   const format = useFormat();
   return (
@@ -42,5 +43,20 @@ export function PolicyRow({ policy }: { policy: Policy }): ReactNode {
     >
       <StatusAndPremium policy={policy} />
     </Row>
+  );
+}
+
+export function PolicySummary({ policy }: { policy: Policy }): ReactNode {
+  const language = useLanguage();
+  return (
+    <ListCard>
+      <Row
+        leading={<Monogram name={policy.provider} />}
+        title={formatPlanName(policy)}
+        detail={policy.summary?.[language]}
+      >
+        <StatusAndPremium policy={policy} />
+      </Row>
+    </ListCard>
   );
 }

@@ -13,23 +13,25 @@ import { ContactInsurerButton } from "./contact-insurer";
 import { CoverList } from "./cover-list";
 import { DocumentRow } from "./documents";
 import { CancelButton, DeleteButton, WithdrawalCard } from "./policy-actions";
+import { PolicyHero } from "./policy-hero";
 import { PolicyLoader } from "./policy-loader";
+import { PolicySummary } from "./policy-row";
 import {
-  AssistanceNotice,
-  CashbackNotice,
   PaymentDetails,
+  PendingNotice,
   PolicyFacts,
-  PolicyHero,
-  PolicyStatusNotice,
+  PolicyShortcuts,
+  TerminationNotice,
 } from "./policy-sections";
 import { useText } from "./text";
 
+/** Lists the newest document first. */
 function PolicyDocuments({ policy: { id, documents, offerId } }: { policy: Policy }): ReactNode {
   const t = useText();
   return (
     <Section title={t("documents.title")}>
       <ListCard>
-        {documents.map((kind) => (
+        {[...documents].reverse().map((kind) => (
           <DocumentRow
             key={kind}
             kind={kind}
@@ -42,35 +44,26 @@ function PolicyDocuments({ policy: { id, documents, offerId } }: { policy: Polic
   );
 }
 
-function FooterActions({ policy }: { policy: Policy }): ReactNode {
-  const t = useText();
-  const { provider, providerEmail, contractNumber } = policy;
-  const hasContract = policy.source === "uploaded" || policy.concludedOn !== null;
-  return (
-    <>
-      {hasContract && (
-        <ContactInsurerButton
-          provider={provider}
-          providerEmail={providerEmail}
-          contractNumber={contractNumber}
-        />
-      )}
-      {!isPolicyOpen(policy) && (
-        <Button
-          label={t("policy.findAnother")}
-          onPress={() => router.push(`/insurance/${policy.category}`)}
-        />
-      )}
-    </>
-  );
-}
-
 function PolicyDetails({ policy }: { policy: Policy }): ReactNode {
+  const t = useText();
   const common = useCommonText();
   const today = useToday();
   const title = CATEGORY_NAMES[policy.category][useLanguage()];
   const isUploaded = policy.source === "uploaded";
   const isPending = policy.status === "pending";
+  const isOpen = isPolicyOpen(policy);
+  const isWithdrawable = canWithdraw(policy, today);
+  const contactButton = (isUploaded || policy.concludedOn !== null) && (
+    <ContactInsurerButton
+      provider={policy.provider}
+      providerEmail={policy.providerEmail}
+      contractNumber={policy.contractNumber}
+    />
+  );
+  const offersButton = (
+    <Button label={t("policy.findAnother")} onPress={() => router.push(`/insurance/${policy.category}`)} />
+  );
+  const documents = !isUploaded && <PolicyDocuments policy={policy} />;
   return (
     <Screen
       title={title}
@@ -83,20 +76,21 @@ function PolicyDetails({ policy }: { policy: Policy }): ReactNode {
           />
         )
       }
-      footer={!isPending && <FooterActions policy={policy} />}
+      footer={isOpen ? contactButton : offersButton}
     >
-      <PolicyHero policy={policy} />
-      <PolicyStatusNotice policy={policy} />
-      <AssistanceNotice policy={policy} />
-      <CashbackNotice policy={policy} />
-      {isPending && <ConfirmEmailNotice />}
+      {isOpen ? <PolicyHero policy={policy} /> : <PolicySummary policy={policy} />}
+      {isPending && <PendingNotice policy={policy} />}
+      <TerminationNotice policy={policy} />
+      <PolicyShortcuts policy={policy} />
+      {!isOpen && documents}
       <PaymentDetails policy={policy} />
-      {canWithdraw(policy, today) && <WithdrawalCard policy={policy} />}
+      {isWithdrawable && <WithdrawalCard policy={policy} />}
+      {(isPending || isWithdrawable) && <ConfirmEmailNotice />}
       <CoverList terms={policy} />
       <PolicyFacts policy={policy} />
-      {!isUploaded && <PolicyDocuments policy={policy} />}
+      {isOpen ? documents : contactButton}
       {isPending && <AdviserActions topic="insurance" context={`${title}: ${formatPlanName(policy)}`} />}
-      {isPolicyOpen(policy) && <CancelButton policy={policy} />}
+      {isOpen && <CancelButton policy={policy} />}
       {isUploaded && <DeleteButton policy={policy} />}
     </Screen>
   );

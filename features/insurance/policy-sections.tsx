@@ -1,43 +1,16 @@
 import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Badge, Bullet, Card, Fact, Figure, Hero, ListCard, Notice, Section, Text } from "@/components/ui";
+import { Bullet, Card, Fact, ListCard, Notice, Row, Section } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
-import { useFormat, useLanguage } from "@/hooks/use-language";
+import { useFormat } from "@/hooks/use-language";
 import { formatPhone } from "@/shared/core/contact-fields";
-import { getNextAnniversary, getNoticeDeadline, isPolicyOpen, type Policy } from "@/shared/insurance";
-import { formatPlanName } from "@/shared/insurance/offer";
+import { getNoticeDeadline, isPolicyOpen, type Policy } from "@/shared/insurance";
+import { isContractInForce } from "@/shared/insurance/termination";
 import { useText } from "./text";
 
 interface PolicySectionProps {
   policy: Policy;
-}
-
-export function PolicyHero({ policy }: PolicySectionProps): ReactNode {
-  const t = useText();
-  const format = useFormat();
-  const language = useLanguage();
-  return (
-    <Hero>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text strong color="on-hero" className="shrink">
-          {formatPlanName(policy)}
-        </Text>
-        <Badge tone="on-hero" label={t(`statuses.${policy.status}`)} />
-      </View>
-      {policy.premium !== null && (
-        <Figure
-          color="on-hero"
-          value={format.money(policy.premium)}
-          unit={t(policy.endDate ? "perTrip" : "perYear")}
-        />
-      )}
-      <Text variant="detail" color="on-hero">
-        {policy.summary?.[language] ?? t("policy.uploaded")}
-      </Text>
-    </Hero>
-  );
 }
 
 function OrderProgress({ policy }: PolicySectionProps): ReactNode {
@@ -61,64 +34,72 @@ function OrderProgress({ policy }: PolicySectionProps): ReactNode {
   );
 }
 
-export function PolicyStatusNotice({ policy }: PolicySectionProps): ReactNode {
+export function PendingNotice({ policy }: PolicySectionProps): ReactNode {
+  const t = useText();
+  return (
+    <>
+      <Notice tone="warning" title={t("policy.pendingTitle")} text={t("policy.pendingText")} />
+      <OrderProgress policy={policy} />
+    </>
+  );
+}
+
+export function TerminationNotice({ policy }: PolicySectionProps): ReactNode {
   const t = useText();
   const today = useToday();
-  const { status, source, startDate, statusReason, cancellationType } = policy;
-  if (status === "pending") {
+  const { status, statusReason, cancellationType, coverEndsOn, sentOn } = policy;
+  if (status === "pending" || status === "active") return null;
+  const title = t(`policy.endings.${status === "cancelled" ? (cancellationType ?? "notice") : status}`);
+  if (statusReason) return <Notice tone="error" title={title} text={statusReason} />;
+  if (isContractInForce(policy, today)) {
     return (
-      <>
-        <Notice tone="warning" title={t("policy.pendingTitle")} text={t("policy.pendingText")} />
-        <OrderProgress policy={policy} />
-      </>
+      <Notice
+        tone="warning"
+        icon="event-busy"
+        title={title}
+        text={t("policy.runsUntil", { day: coverEndsOn })}
+      />
     );
   }
-  if (status === "active") {
-    const startsLater = source === "app" && startDate !== null && startDate > today;
-    return startsLater && <Notice icon="event" text={t("policy.futureStart", { day: startDate })} />;
-  }
-  const ending = status === "cancelled" ? (cancellationType ?? "notice") : status;
-  const isInsurerInformed = status === "cancelled" && policy.sentOn !== null;
-  return (
-    <Notice
-      tone={statusReason ? "error" : "muted"}
-      title={t(`policy.endings.${ending}`)}
-      text={statusReason ?? (isInsurerInformed ? t("policy.insurerInformed") : undefined)}
-    />
-  );
+  const isInsurerInformed = status === "cancelled" && sentOn !== null;
+  return <Notice title={title} text={isInsurerInformed ? t("policy.insurerInformed") : undefined} />;
 }
 
-export function AssistanceNotice({ policy: { status, assistancePhone } }: PolicySectionProps): ReactNode {
+export function PolicyShortcuts({ policy }: PolicySectionProps): ReactNode {
   const t = useText();
-  if (status !== "active" || !assistancePhone) return null;
+  const today = useToday();
+  const phone = isContractInForce(policy, today) ? policy.assistancePhone : null;
+  const hasCashback = isPolicyOpen(policy) && policy.cashbackCzk > 0;
+  if (!phone && !hasCashback) return null;
+  const cashbackKey = policy.status === "pending" ? "policy.pendingCashback" : "policy.confirmedCashback";
   return (
-    <Notice
-      icon="call"
-      title={t("policy.assistance")}
-      text={formatPhone(assistancePhone)}
-      onPress={() => void openURL(`tel:${assistancePhone}`)}
-    />
+    <ListCard>
+      {phone !== null && (
+        <Row
+          icon="call"
+          title={t("policy.assistance")}
+          detail={formatPhone(phone)}
+          onPress={() => void openURL(`tel:${phone}`)}
+        />
+      )}
+      {hasCashback && (
+        <Row
+          icon="payments"
+          tone="success"
+          title={t(cashbackKey, { amount: policy.cashbackCzk })}
+          onPress={() => router.push("/cashback")}
+        />
+      )}
+    </ListCard>
   );
 }
 
-export function CashbackNotice({ policy }: PolicySectionProps): ReactNode {
-  const t = useText();
-  if (!isPolicyOpen(policy) || policy.cashbackCzk === 0) return null;
-  const textKey = policy.status === "pending" ? "policy.pendingCashback" : "policy.confirmedCashback";
-  return (
-    <Notice
-      tone="success"
-      icon="payments"
-      title={t(textKey, { amount: policy.cashbackCzk })}
-      onPress={() => router.push("/cashback")}
-    />
-  );
-}
-
-export function PaymentDetails({ policy: { status, payment, premium } }: PolicySectionProps): ReactNode {
+export function PaymentDetails({ policy }: PolicySectionProps): ReactNode {
   const t = useText();
   const format = useFormat();
-  if (status !== "active" || !payment || premium === null) return null;
+  const today = useToday();
+  const { payment, premium, endDate } = policy;
+  if (!isContractInForce(policy, today) || !payment || premium === null) return null;
   return (
     <Section title={t("policy.payment")}>
       <ListCard>
@@ -129,7 +110,7 @@ export function PaymentDetails({ policy: { status, payment, premium } }: PolicyS
           value={payment.variableSymbol}
           copies={payment.variableSymbol}
         />
-        <Fact label={t("policy.dueOn")} value={format.day(payment.dueOn)} />
+        <Fact label={t(endDate ? "policy.dueOn" : "policy.firstDueOn")} value={format.day(payment.dueOn)} />
       </ListCard>
     </Section>
   );
@@ -156,9 +137,6 @@ export function PolicyFacts({
           />
         )}
         {endDate !== null && <Fact label={t("policy.end")} value={format.day(endDate)} />}
-        {isRenewing && (
-          <Fact label={t("policy.anniversary")} value={format.day(getNextAnniversary(startDate, today))} />
-        )}
         {isRenewing && (
           <Fact
             label={t("policy.noticeDeadline")}

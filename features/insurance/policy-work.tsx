@@ -1,17 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
-import {
-  Bullet,
-  Button,
-  Card,
-  Fact,
-  ListCard,
-  Loaded,
-  Monogram,
-  Notice,
-  Row,
-  Section,
-} from "@/components/ui";
+import { Bullet, Button, Card, Fact, ListCard, Loaded, Notice, Section } from "@/components/ui";
 import type { WorkKinds, WorkPanelProps } from "@/features/queue";
 import { useAction } from "@/hooks/use-action";
 import { useLanguage } from "@/hooks/use-language";
@@ -19,11 +8,10 @@ import { apiQuery } from "@/lib/api/queries";
 import { request } from "@/lib/api/request";
 import { insuranceEndpoints, type Policy } from "@/shared/insurance";
 import type { LabelledValue } from "@/shared/insurance/describe-answers";
-import { formatPlanName } from "@/shared/insurance/offer";
 import { ActivationSheet, ReasonSheet } from "./application-sheets";
 import { CoverList } from "./cover-list";
 import { DocumentRow } from "./documents";
-import { StatusAndPremium } from "./policy-row";
+import { PolicySummary } from "./policy-row";
 import { PolicyFacts } from "./policy-sections";
 import { useText } from "./text";
 
@@ -95,16 +83,10 @@ function PolicyPanel({ item, held }: WorkPanelProps): ReactNode {
     <Loaded query={useQuery(apiQuery(insuranceEndpoints.getApplication, { params }))}>
       {({ policy, holder, answers, wantsPaper }) => (
         <>
-          <ListCard>
-            <Row
-              leading={<Monogram name={policy.provider} />}
-              title={formatPlanName(policy)}
-              detail={policy.summary?.[language]}
-            >
-              <StatusAndPremium policy={policy} />
-            </Row>
-            {policy.statusReason !== null && <Row title={t("staff.reason")} detail={policy.statusReason} />}
-          </ListCard>
+          <PolicySummary policy={policy} />
+          {policy.statusReason !== null && (
+            <Notice tone="muted" title={t("staff.reason")} text={policy.statusReason} />
+          )}
           {wantsPaper && <Notice tone="warning" icon="local-post-office" text={t("staff.paper")} />}
           <AdviserSteps item={item} held={held} policy={policy} />
           {policy.concludedOn !== null && <PolicyFacts policy={policy} />}

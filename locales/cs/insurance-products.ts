@@ -1,7 +1,7 @@
 export const insuranceProducts = {
   planStats: { plans: "Varianty", insurers: "Pojišťovny", upTo: "až {{percent, percent}}" },
   products: {
-    headline: "Krytí, které potřebujete, za nejnižší cenu",
+    headline: "Srovnejte nabídky a získejte peníze zpět",
     insurance: "Pojištění",
     housing: "Bydlení",
     mortgage: "Hypotéka",
@@ -21,6 +21,8 @@ export const insuranceProducts = {
     audience: "Kdo ho potřebuje",
     plans: "Varianty v nabídce",
     upTo: "{{cover}} až {{limit}}",
+    cashback: "{{percent, percent}} zpět",
+    planNote: "Toto jsou nejvyšší limity varianty. Vaše částky a cenu spočítáme z odpovědí.",
     getOffers: "Spočítat nabídky",
     lastOffers: "Vaše poslední nabídky",
     lastOffersFrom: "Od {{premium, money}}",
@@ -28,7 +30,7 @@ export const insuranceProducts = {
   guides: {
     car: {
       tagline: "Povinné ručení a havarijní",
-      headline: "Jedna nehoda vás nemá připravit o domov",
+      headline: "Ať vás jedna nehoda nestojí všechno",
       audience:
         "Povinné ručení musí mít každý provozovatel registrovaného vozidla, i když s ním nevyjede z garáže.",
       caveat: "U staršího auta, které byste nahradili z úspor, se havarijní pojištění vyplatí málokdy.",
@@ -57,7 +59,7 @@ export const insuranceProducts = {
       tagline: "Příjem pro vás i vaši rodinu",
       headline: "Rodině zůstane domov i příjem",
       audience: "Lidé s hypotékou nebo s dětmi. Invaliditu by měl mít pojištěnou každý, kdo žije z výdělku.",
-      caveat: "Pokud nemáte dluhy a nikdo na vás nezávisí, krytí úmrtí téměř nepotřebujete.",
+      caveat: "Pokud nemáte dluhy a nikoho neživíte, krytí úmrtí téměř nepotřebujete.",
     },
   },
   covers: {

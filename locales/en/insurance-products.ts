@@ -1,7 +1,7 @@
 export const insuranceProducts = {
   planStats: { plans: "Plans", insurers: "Insurers", upTo: "up to {{percent, percent}}" },
   products: {
-    headline: "The cover you need, at the lowest price",
+    headline: "Compare offers and get money back",
     insurance: "Insurance",
     housing: "Housing",
     mortgage: "Mortgage",
@@ -21,6 +21,8 @@ export const insuranceProducts = {
     audience: "Who needs it",
     plans: "Plans on offer",
     upTo: "{{cover}} up to {{limit}}",
+    cashback: "{{percent, percent}} back",
+    planNote: "These are the plan’s highest limits. Your own sums and price follow from your answers.",
     getOffers: "Get offers",
     lastOffers: "Your last offers",
     lastOffersFrom: "From {{premium, money}}",

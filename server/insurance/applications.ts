@@ -1,7 +1,9 @@
 import type { PolicyRow } from "@/drizzle/schema/insurance";
+import { loadUser } from "@/server/accounts";
 import { confirmCashback } from "@/server/cashback";
 import { storeFile } from "@/server/core/files";
 import { finishWork, holdWork, readWork, type WorkCall } from "@/server/queue";
+import type { User } from "@/shared/accounts";
 import type { FileContent } from "@/shared/core/endpoint";
 import { formats } from "@/shared/core/format";
 import type { Language } from "@/shared/core/language";
@@ -9,6 +11,7 @@ import { found } from "@/shared/core/refusal";
 import { workingDayFrom } from "@/shared/core/working-days";
 import { describeAnswers } from "@/shared/insurance/describe-answers";
 import type { Activation, Application } from "@/shared/insurance/endpoints";
+import type { Order } from "@/shared/insurance/order";
 import { assertCanActivate, assertCanLapse, type Policy } from "@/shared/insurance/policy";
 import { buildActivation } from "@/shared/insurance/policy-changes";
 import { presentOffer } from "@/shared/insurance/present-offer";
@@ -48,6 +51,17 @@ export async function getApplication(call: WorkCall, language: Language): Promis
   };
 }
 
+/** An unconfirmed `email` may belong to someone else, so the insurer does not get it. */
+function describeDelivery(
+  { electronicDelivery }: Order["consents"],
+  { email, emailConfirmed }: User,
+): string {
+  if (!electronicDelivery) return "Klient žádá dokumenty v listinné podobě.";
+  return emailConfirmed
+    ? `Klient zvolil elektronické doručování na adresu ${email}.`
+    : "Klient zvolil elektronické doručování. Dokumenty pošlete nám, předáme mu je v aplikaci.";
+}
+
 export async function sendApplication(call: WorkCall): Promise<Policy> {
   const policy = await holdItemPolicy(call);
   if (policy.sentOn) return presentPolicy(policy);
@@ -57,9 +71,7 @@ export async function sendApplication(call: WorkCall): Promise<Policy> {
     "žádáme o uzavření níže uvedeného pojištění. Pošlete nám prosím pojistku, číslo smlouvy a platební údaje.",
     formatRowsAsText(describeOffer(presentOffer(quote, offer), "cs")),
     formatRowsAsText(describeAnswers(quote, "cs")),
-    consents.electronicDelivery
-      ? "Klient zvolil elektronické doručování."
-      : "Klient žádá dokumenty v listinné podobě.",
+    describeDelivery(consents, await loadUser(call, policy.userId)),
   ]);
   return presentPolicy(await updatePolicy(call, policy, { sentOn: call.today }));
 }

@@ -12,13 +12,14 @@ import type { FileContent } from "@/shared/core/endpoint";
 import { formats } from "@/shared/core/format";
 import type { Language } from "@/shared/core/language";
 import { assertTransition, type Policy } from "@/shared/insurance/policy";
+import { buildCancellation } from "@/shared/insurance/policy-changes";
 import { assertCanWithdraw } from "@/shared/insurance/termination";
 import { formatRowsAsText, omitEmptyValues } from "./describe-policy";
 import { lockPolicy, POLICY_WORK_KIND, presentPolicy, updatePolicy } from "./policies";
 import { mailArchive, mailInsurer, notifyStatusChange } from "./policy-mail";
 
 type Termination = Pick<PolicyRow, "status"> &
-  Partial<Pick<PolicyRow, "cancellationType" | "statusReason" | "fileIds">>;
+  Partial<Pick<PolicyRow, "cancellationType" | "coverEndsOn" | "statusReason" | "fileIds">>;
 
 /** Ends `policy` early: reverses its cashback where the rules say so, and finishes its work item. */
 export async function terminatePolicy(
@@ -49,7 +50,7 @@ async function mailCancellation(scope: Scope, policy: PolicyRow): Promise<void> 
 export async function cancelPolicy(scope: Scope, userId: string, id: string): Promise<Policy> {
   const policy = await lockPolicy(scope, userId, id);
   if (policy.status === "cancelled") return presentPolicy(policy);
-  const cancelled = await terminatePolicy(scope, policy, { status: "cancelled", cancellationType: "notice" });
+  const cancelled = await terminatePolicy(scope, policy, buildCancellation(policy, scope.today));
   await mailCancellation(scope, cancelled);
   return presentPolicy(cancelled);
 }

@@ -15,10 +15,16 @@ function createImportError(source: string, message: string): SettingsError {
   return new SettingsError(`${source}: ${message}\nNo rate card was imported.`);
 }
 
+/** A `JSON.parse` reviver. PostgreSQL cannot store NUL, and its error would name neither file nor field. */
+function rejectNul(key: string, value: unknown): unknown {
+  if (typeof value === "string" && value.includes("\0")) throw new Error(`${key}: contains a NUL character`);
+  return value;
+}
+
 async function readJsonFile(path: string): Promise<unknown> {
   try {
     // TextDecoder strips a byte order mark, and with `fatal` it rejects other encodings than UTF-8.
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(await readFile(path)));
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(await readFile(path)), rejectNul);
   } catch (error) {
     throw createImportError(path, (error as Error).message);
   }
@@ -65,8 +71,9 @@ async function readCardDirectory(
 }
 
 /**
- * Imports all cards in `directory`, or none if any is invalid. Each supersedes the current card with the same
- * category, provider and plan. `extraSchemas` validates categories other than insurance. Returns the card count.
+ * Imports all cards in `directory`, or none if any is invalid. From its `validFrom`, each supersedes the earlier
+ * cards with the same category, provider and plan. `extraSchemas` validates categories other than insurance.
+ * Returns the card count.
  */
 export async function importRateCards(
   { db }: Scope,
@@ -80,14 +87,9 @@ export async function importRateCards(
     const { category, provider, plan, validFrom, validUntil } = card;
     await db
       .update(rateCards)
-      .set({ isCurrent: false })
+      .set({ isCurrent: false, validUntil: sql`least(${rateCards.validUntil}, ${validFrom}::date - 1)` })
       .where(
-        and(
-          eq(rateCards.isCurrent, true),
-          eq(rateCards.category, category),
-          eq(rateCards.provider, provider),
-          eq(rateCards.plan, plan),
-        ),
+        and(eq(rateCards.category, category), eq(rateCards.provider, provider), eq(rateCards.plan, plan)),
       );
     await db.insert(rateCards).values({ category, provider, plan, validFrom, validUntil, card });
   }

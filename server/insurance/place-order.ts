@@ -1,4 +1,5 @@
-import { policyConsents } from "@/drizzle/schema/insurance";
+import { eq } from "drizzle-orm";
+import { policyConsents, quotes } from "@/drizzle/schema/insurance";
 import { loadUser, lockUser, updateUser } from "@/server/accounts";
 import { addCashback } from "@/server/cashback";
 import { storeFile } from "@/server/core/files";
@@ -12,6 +13,7 @@ import { assertOfferIsValid } from "@/shared/insurance/offer";
 import {
   assertHolderMatchesAnswers,
   assertOrderIsRepeatable,
+  assertTravellersAreNamed,
   CONSENT_KINDS,
   CONSENT_TEXTS,
   type Holder,
@@ -36,17 +38,23 @@ async function completePersonalData(scope: Scope, userId: string, holder: Holder
   });
 }
 
+/** Stores the asset's id in the quote, so that ordering another of its offers creates no second asset. */
 async function resolveAssetId(
   scope: Scope,
   userId: string,
-  { category, answers, isListed }: OfferWithQuote["quote"],
+  { id, category, answers, isListed }: OfferWithQuote["quote"],
 ): Promise<string | null> {
   const details = getDefinition(category).getAsset?.(answers);
   if (!details) return null;
   // An unlisted quote may repeat an old contract's sum insured, which is not the asset's value.
   const valueCzk = isListed ? details.valueCzk : null;
   const reference = { category, assetChoice: getAssetChoice(answers) };
-  return saveInsuredAsset(scope, userId, reference, { ...details, valueCzk });
+  const assetId = await saveInsuredAsset(scope, userId, reference, { ...details, valueCzk });
+  await scope.db
+    .update(quotes)
+    .set({ answers: { ...answers, assetId } })
+    .where(eq(quotes.id, id));
+  return assetId;
 }
 
 export async function placeOrder(
@@ -66,6 +74,7 @@ export async function placeOrder(
   assertOfferIsValid(offer, scope.today);
   requireAdult(order.holder.birthDate, scope.today, "holder.birthDate");
   assertHolderMatchesAnswers(order.holder, quote.answers);
+  assertTravellersAreNamed(order, quote.answers);
 
   const record = await renderAdviceRecord(scope, offerWithQuote, language, order);
   const policy = await insertPolicy(scope, {

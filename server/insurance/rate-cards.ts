@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lte, sql } from "drizzle-orm";
+import { and, gte, inArray, lte, sql } from "drizzle-orm";
 import { rateCards } from "@/drizzle/schema/insurance";
 import { type Database, prepared } from "@/server/core/database";
 import type { Scope } from "@/server/core/services";
@@ -7,7 +7,7 @@ import type { RateCard, RateCardBase } from "@/shared/insurance/rate-card";
 
 export type StoredCard<Card = RateCard> = Card & { id: number };
 
-// A card row is immutable and a new version gets a new id, so cached entries never go stale.
+// A row's `card` is immutable and a new version gets a new id, so cached entries never go stale.
 const cardCaches = new WeakMap<Database, Map<number, StoredCard<RateCardBase>>>();
 
 const getCurrentIdsQuery = prepared((db) =>
@@ -16,7 +16,6 @@ const getCurrentIdsQuery = prepared((db) =>
     .from(rateCards)
     .where(
       and(
-        eq(rateCards.isCurrent, sql`true`),
         sql`${rateCards.category} = any(${sql.placeholder("categories")})`,
         lte(rateCards.validFrom, sql.placeholder("today")),
         gte(rateCards.validUntil, sql.placeholder("today")),

@@ -18,11 +18,12 @@ import { cancelPolicy, expireEndedTrips, withdrawFromPolicy } from "./end-policy
 import { getOfferDetail, getQuote, listLatestOffers, loadOffer } from "./offers";
 import { placeOrder } from "./place-order";
 import { listPolicies, loadDocument, loadPolicy } from "./policies";
+import { deleteUnusedQuotes } from "./quote-retention";
 import { listRateCards } from "./rate-cards";
 import { createUploadedPolicy, deleteUploadedPolicy, updateUploadedPolicy } from "./uploaded-policies";
 
 export const insurance: Subject = {
-  dueWork: [expireEndedTrips],
+  dueWork: [expireEndedTrips, deleteUnusedQuotes],
   routes: [
     route(endpoints.listPlans, async (call) =>
       wholeList((await listRateCards(call, ...CATEGORIES)).map((card) => presentPlan(card))),

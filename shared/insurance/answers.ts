@@ -53,6 +53,10 @@ export function getAssetChoice(answers: Answers): string | null {
   return "assetId" in answers ? answers.assetId : null;
 }
 
+export function countTravellers(answers: Answers): number {
+  return "travellers" in answers ? answers.travellers.length : 0;
+}
+
 export function assertStartDateIsValid({ startDate }: Answers, today: Day): void {
   if (startDate < today) {
     const wording = { cs: "Pojištění nemůže začít v minulosti.", en: "Cover cannot start in the past." };

@@ -30,6 +30,8 @@ export function formatAnswer(question: Question, value: unknown, language: Langu
       return (value as { age: number }[]).map(({ age }) => age).join(", ");
     case "number":
       return question.unit ? `${text}\u00a0${question.unit}` : text;
+    case "text":
+      return question.keyboard === "postcode" ? `${text.slice(0, 3)} ${text.slice(3)}` : text;
     default:
       return text;
   }

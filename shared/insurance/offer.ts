@@ -12,6 +12,7 @@ export const planSchema = z.object({
   provider: z.string(),
   plan: z.string(),
   limits: limitsSchema,
+  deductibles: deductiblesSchema,
   cashbackPct: z.number(),
 });
 export type Plan = z.infer<typeof planSchema>;
@@ -21,7 +22,6 @@ export const offerSchema = planSchema.extend({
   quoteId: z.uuid(),
   /** For travel, the price of the trip. */
   yearlyPremium: z.int(),
-  deductibles: deductiblesSchema,
   cashbackCzk: z.int(),
   validUntil: instant,
   /** True when every check is met. */

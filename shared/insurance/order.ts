@@ -5,7 +5,7 @@ import { yearsBetween } from "@/shared/core/days";
 import { day, ticked } from "@/shared/core/fields";
 import type { Wording } from "@/shared/core/language";
 import { brokenRule, conflict } from "@/shared/core/refusal";
-import type { Answers } from "./answers";
+import { type Answers, countTravellers } from "./answers";
 import { MAX_TRAVELLER_COUNT } from "./categories/travel";
 import { isPolicyOpen, type Policy } from "./policy";
 
@@ -61,6 +61,16 @@ export function assertHolderMatchesAnswers({ birthDate }: Holder, answers: Answe
     en: `The price is for age ${answers.age}. Correct the date of birth, or the age in your answers.`,
   };
   throw brokenRule("age_mismatch", wording, "holder.birthDate");
+}
+
+/** `travellerNames` may be omitted. Otherwise it must name exactly the travellers that were priced. */
+export function assertTravellersAreNamed({ travellerNames }: Order, answers: Answers): void {
+  if (travellerNames.length === 0 || travellerNames.length === countTravellers(answers)) return;
+  const wording = {
+    cs: "Počet jmen neodpovídá počtu cestujících v nabídce.",
+    en: "The number of names does not match the number of travellers in the offer.",
+  };
+  throw brokenRule("traveller_mismatch", wording, "travellerNames");
 }
 
 /** A repeated order returns the first order's policy, unless that policy has ended. */

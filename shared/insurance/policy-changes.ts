@@ -4,7 +4,7 @@ import { getDefinition, getEndDate } from "./answers";
 import type { Activation } from "./endpoints";
 import type { Policy } from "./policy";
 import { presentOffer, type StoredOffer, type StoredQuote } from "./present-offer";
-import { getWithdrawalDays } from "./termination";
+import { calculateCoverEnd, getWithdrawalDays } from "./termination";
 
 type OrderedTerms = Pick<Policy, "category" | "provider" | "limits" | "source" | "status"> & Partial<Policy>;
 
@@ -45,4 +45,11 @@ export function buildActivation(
     concludedOn: today,
     withdrawalDeadline: withdrawalDays > 0 ? moveToWorkingDay(addDays(today, withdrawalDays)) : null,
   };
+}
+
+export function buildCancellation(
+  policy: Pick<Policy, "concludedOn" | "startDate" | "endDate">,
+  today: Day,
+): Pick<Policy, "status" | "cancellationType" | "coverEndsOn"> {
+  return { status: "cancelled", cancellationType: "notice", coverEndsOn: calculateCoverEnd(policy, today) };
 }

@@ -37,6 +37,8 @@ export const policySchema = z.object({
   sentOn: z.iso.date().nullable(),
   concludedOn: z.iso.date().nullable(),
   withdrawalDeadline: z.iso.date().nullable(),
+  /** The last covered day after the client gave notice, by the statutory periods. */
+  coverEndsOn: z.iso.date().nullable(),
   /** How a cancelled policy ended. */
   cancellationType: z.enum(["notice", "withdrawal", "lapse"]).nullable(),
   /** The adviser's reason for a rejection or a lapse. */
@@ -61,7 +63,7 @@ export function assertTransition({ status }: Pick<Policy, "status">, nextStatus:
   if (NEXT_STATUSES[status].includes(nextStatus)) return;
   throw conflict("policy_status", {
     cs: "Stav pojistky se mezitím změnil, takže to už není možné.",
-    en: "The policy's status has changed, so this is no longer possible.",
+    en: "The policy’s status has changed, so this is no longer possible.",
   });
 }
 

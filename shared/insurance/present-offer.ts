@@ -1,7 +1,7 @@
 import { policyCashback } from "@/shared/cashback";
 import type { Day } from "@/shared/core/days";
 import type { Language, Wording } from "@/shared/core/language";
-import { getAssetChoice, getDefinition, getEndDate, type QuoteRequest } from "./answers";
+import { countTravellers, getAssetChoice, getDefinition, getEndDate, type QuoteRequest } from "./answers";
 import { calculatePayout } from "./claims";
 import { LIMIT_LABELS } from "./cover";
 import type { Need, Risk } from "./definition";
@@ -30,7 +30,8 @@ const MINIMUM_LABEL: Wording = { cs: "Dorovnání na minimální cenu", en: "Top
 
 export function presentPlan(card: RateCard, sums: Risk["sums"] = {}): Plan {
   const { category, provider, plan, cashbackPct } = card;
-  return { category, provider, plan, cashbackPct, limits: calculateLimits(card, sums) };
+  const limits = calculateLimits(card, sums);
+  return { category, provider, plan, cashbackPct, limits, deductibles: getDeductibles(card, limits) };
 }
 
 export function presentOffer(quote: StoredQuote, { id, card, premium, validUntil }: StoredOffer): Offer {
@@ -45,7 +46,6 @@ export function presentOffer(quote: StoredQuote, { id, card, premium, validUntil
     id,
     quoteId: quote.id,
     yearlyPremium: premium,
-    deductibles: getDeductibles(card, plan.limits),
     cashbackCzk: policyCashback(premium, card.cashbackPct),
     validUntil: validUntil.toISOString(),
     fits: checks.every(({ isMet }) => isMet),
@@ -97,7 +97,7 @@ export function presentOfferDetail(
     ...offer,
     ...presentQuoteContext(quote, language),
     assetId: getAssetChoice(answers),
-    travellerCount: "travellers" in answers ? answers.travellers.length : 0,
+    travellerCount: countTravellers(answers),
     exclusions: card.exclusions.map((exclusion) => exclusion[language]),
     priceSteps: (rateRisk(card, quote.risk)?.steps ?? []).map((step) => ({
       label: formatStepLabel(step, quote, language),

@@ -7,6 +7,7 @@ import { getDefinition, getQuestions } from "./answers";
 import { CATEGORIES, type Category, deductibleSchema, LIMIT_KEYS, limitKeySchema } from "./cover";
 import type { Question, Questions } from "./definition";
 
+const isoDate = z.iso.date("expected a date as YYYY-MM-DD");
 const webUrl = z.url({ protocol: /^https?$/ }).max(500);
 const multiplier = z.number().positive().max(50);
 
@@ -17,8 +18,8 @@ export const rateCardBaseSchema = z
     provider: text(60),
     providerEmail: z.email(),
     plan: text(60),
-    validFrom: z.iso.date(),
-    validUntil: z.iso.date(),
+    validFrom: isoDate,
+    validUntil: isoDate,
     termsUrl: webUrl,
     productSheetUrl: webUrl,
   })

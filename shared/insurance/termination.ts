@@ -35,6 +35,14 @@ export function calculateCoverEnd(
     : regularEnd;
 }
 
+/** After notice, the contract binds both parties through `coverEndsOn`. */
+export function isContractInForce(
+  { status, coverEndsOn }: Pick<Policy, "status" | "coverEndsOn">,
+  today: Day,
+): boolean {
+  return status === "active" || (coverEndsOn !== null && today <= coverEndsOn);
+}
+
 /** Returns the length of the withdrawal period, or 0 for a trip shorter than one month. */
 export function getWithdrawalDays({
   category,

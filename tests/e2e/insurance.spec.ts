@@ -178,6 +178,16 @@ test("an offer that expires on the order form is repriced and the form keeps its
   await expect(app.text("You are not covered yet")).toBeVisible();
 });
 
+test("an expired offer list is priced again", async ({ app, server }) => {
+  const client = await server.client();
+  const { quoteId } = await createReferenceOffer(client);
+  server.clock.moveTo("2027-02-02");
+  await app.openAs(client, `/quotes/${quoteId}`);
+  await app.tap("Price it again");
+
+  await expect(app.text(/from 3\sFebruary/)).toBeVisible();
+});
+
 test("an active policy shows its payment details and assistance number offline", async ({ app, server }) => {
   const client = await server.client();
   const policy = await orderRecommendedOffer(client, createSampleRequest("travel", START_DATE));

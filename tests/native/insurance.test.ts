@@ -133,7 +133,29 @@ test("cancelling an order first says that its cashback is lost", async () => {
   await sees("You cancelled this policy");
 });
 
-test("an adviser rejects an application with a reason", async () => {
+test("a policy under notice keeps its assistance number", async () => {
+  const user = newClient();
+  const policy = addPolicy(api, user.id, {
+    status: "cancelled",
+    coverEndsOn: api.today,
+    assistancePhone: "+420222000100",
+  });
+  await openAs(user, `/policies/${policy.id}`);
+
+  await sees("Assistance line");
+});
+
+test("the offer of a cancelled order can be priced again", async () => {
+  const { user, policy } = orderReferenceOffer();
+  api.call(user, insuranceEndpoints.cancelPolicy, { params: { id: policy.id } });
+  await openAs(user, `/offers/${policy.offerId}`);
+  await tap("Price it again");
+
+  await sees("Take it out");
+});
+
+/** Returns the application's client. */
+async function typeRejectionReason() {
   const { user } = orderReferenceOffer();
   const adviser = newClient({}, { role: "adviser" });
   const [item] = api.call(adviser, queueEndpoints.list).items;
@@ -141,6 +163,27 @@ test("an adviser rejects an application with a reason", async () => {
   await tap("Claim");
   await tap("Reject");
   await fill({ Reason: "Too many earlier claims" });
+  return user;
+}
+
+test("closing a form sheet keeps its input when the user stays", async () => {
+  await typeRejectionReason();
+  await tap("Close");
+  await tap("Stay");
+
+  expect(screen.getByLabelText("Reason")).toHaveDisplayValue("Too many earlier claims");
+});
+
+test("closing a form sheet discards it when the user leaves", async () => {
+  await typeRejectionReason();
+  await tap("Close");
+  await tap("Leave");
+
+  doesNotSee("Reject and tell the client");
+});
+
+test("an adviser rejects an application with a reason", async () => {
+  const user = await typeRejectionReason();
   await tap("Reject and tell the client");
 
   expect(api.call(user, insuranceEndpoints.listPolicies).items).toMatchObject([

@@ -24,6 +24,8 @@ test("products", async ({ app, server, captureScreen }) => {
   await captureScreen("insurance-products");
   await app.open("/insurance/travel");
   await captureScreen("insurance-category");
+  await app.tap(/Javorina Cesta Optimum/);
+  await captureScreen("insurance-plan");
   await app.open("/policies/elsewhere?category=car");
   await captureScreen("insurance-elsewhere");
   await app.page.route("**/api/plans", (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
@@ -83,6 +85,8 @@ test("expired and missing offers", async ({ app, server, captureScreen }) => {
   server.clock.moveTo(addDays(FIRST_DAY, 40));
   await app.openAs(client, `/offers/${offers[4].id}`);
   await captureScreen("insurance-offer-expired");
+  await app.open(`/quotes/${offers[0].quoteId}`);
+  await captureScreen("insurance-offers-expired");
   await app.open(`/quotes/${emptyQuote.id}`);
   await captureScreen("insurance-offers-empty");
 });
@@ -132,6 +136,9 @@ test("staff", async ({ app, anotherApp, server, selectLanguage, captureScreen })
   await app.tap(texts.staff.send);
   await app.tap(texts.staff.activate);
   await captureScreen("insurance-staff-activation");
+  await app.fill({ [texts.policy.contractNumber]: "7700123456" });
+  await app.page.keyboard.press("Escape");
+  await captureScreen("insurance-staff-discard");
 
   const desktop = await anotherApp({ viewport: { width: 1280, height: 800 } });
   await desktop.openAs(adviser, "/staff");

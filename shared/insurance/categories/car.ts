@@ -7,7 +7,7 @@ import type { Wording } from "@/shared/core/language";
 import { across } from "@/shared/core/problems";
 import { CAR_LIABILITY_CZK, COLLISION_ABOVE_CZK } from "@/shared/health";
 import type { CategoryDefinition, Need, QuestionStep } from "@/shared/insurance/definition";
-import { plateSchema } from "@/shared/insurance/plate";
+import { plateSchema, vinSchema } from "@/shared/insurance/vehicle-identifiers";
 import {
   assetChoiceSchema,
   CLAIM_COUNT_QUESTION,
@@ -59,6 +59,7 @@ const schema = z
     fuel: createChoiceSchema(FUELS),
     powerKw: wholeNumber({ min: 10, max: 900 }),
     engineCc: optional(wholeNumber({ min: 400, max: 9000 })),
+    vin: optional(vinSchema),
     usage: createChoiceSchema(USAGES),
     mileage: createChoiceSchema(MILEAGES),
     drivesAbroad: z.boolean().default(false),
@@ -113,10 +114,10 @@ const steps: QuestionStep[] = [
     },
   },
   {
-    title: { cs: "Jaký má motor?", en: "What is its engine?" },
+    title: { cs: "Jaký má motor?", en: "What engine does it have?" },
     text: {
-      cs: "Vše najdete v technickém průkazu, v řádcích P.1 až P.3.",
-      en: "It is all in lines P.1 to P.3 of the registration certificate.",
+      cs: "Údaje o motoru jsou v technickém průkazu, v řádcích P.1 až P.3.",
+      en: "See lines P.1 to P.3 of the registration certificate.",
     },
     questions: {
       fuel: { type: "choice", options: FUELS, label: { cs: "Palivo", en: "Fuel" } },
@@ -127,6 +128,17 @@ const steps: QuestionStep[] = [
         isOptional: true,
         label: { cs: "Objem motoru", en: "Engine size" },
         isAsked: ({ fuel }) => fuel !== "electric",
+      },
+      vin: {
+        type: "text",
+        keyboard: "capitals",
+        isOptional: true,
+        label: { cs: "VIN", en: "VIN" },
+        hint: {
+          cs: "Řádek E. Auto bez SPZ pozná pojišťovna podle něj.",
+          en: "Line E. Without a plate, it identifies the car to the insurer.",
+        },
+        isAsked: ({ plate }) => !plate,
       },
     },
   },
@@ -147,7 +159,7 @@ const steps: QuestionStep[] = [
     },
   },
   {
-    title: { cs: "Kdo ho provozuje?", en: "Who runs it?" },
+    title: { cs: "Kdo ho provozuje?", en: "Who drives it?" },
     text: {
       cs: "Roky bez nehod cenu výrazně snižují. Pojišťovna si je ověří.",
       en: "Years without a claim cut the price a lot. The insurer will verify them.",

@@ -106,7 +106,7 @@ export const liability: CategoryDefinition<LiabilityAnswers> = {
     {
       key: "electronics",
       lossCzk: 35_000,
-      title: { cs: "Polijete kamarádovi notebook", en: "You spill tea on a friend's laptop" },
+      title: { cs: "Polijete kamarádovi notebook", en: "You spill tea on a friend’s laptop" },
     },
     {
       key: "liability",

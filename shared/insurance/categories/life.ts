@@ -125,7 +125,7 @@ function explainDeathNeed(answers: LifeAnswers): Wording {
   const availableCzk = answers.savings + (answers.existingCoverCzk ?? 0);
   const { cs, en } = formats;
   return {
-    cs: `Dluhy ${cs.money(answers.debts)} a náhrada příjmu pro rodinu ${cs.money(incomeCzk)}, bez úspor a dosavadního krytí ${cs.money(availableCzk)}.`,
+    cs: `Dluhy ${cs.money(answers.debts)} a náhrada příjmu pro rodinu ${cs.money(incomeCzk)}. Odečetli jsme úspory a dosavadní krytí, celkem ${cs.money(availableCzk)}.`,
     en: `Debts of ${en.money(answers.debts)} plus ${en.money(incomeCzk)} of income for your family, less ${en.money(availableCzk)} of savings and existing cover.`,
   };
 }
@@ -146,7 +146,7 @@ function calculateNeeds(answers: LifeAnswers): Need[] {
 }
 
 const SUM_HINT: Wording = {
-  cs: "Necháte-li pole prázdné, použijeme doporučenou.",
+  cs: "Necháte-li pole prázdné, použijeme doporučenou částku.",
   en: "Leave it empty to use our recommendation.",
 };
 

@@ -34,7 +34,7 @@ const FLAT_PRICE_PER_M2: Record<Region, number> = {
   other: 65_000,
 };
 
-const KINDS = { flat: { cs: "Byt", en: "Flat" }, house: { cs: "Dům", en: "House" } };
+const KINDS = { flat: { cs: "Byt", en: "Flat" }, house: { cs: "Dům nebo chata", en: "House or cottage" } };
 const SCOPES = {
   both: { cs: "Stavbu i domácnost", en: "Building and contents" },
   building: { cs: "Jen stavbu", en: "Building only" },
@@ -129,7 +129,7 @@ const steps: QuestionStep[] = [
         label: { cs: "Hodnota stavby", en: "Value of the building" },
         hint: {
           cs: "U bytu tržní cena, u domu cena nové stavby.",
-          en: "A flat's market price, or the cost of rebuilding a house.",
+          en: "A flat’s market price, or the cost of rebuilding a house.",
         },
         isAsked: isBuildingInsured,
       },
@@ -173,7 +173,7 @@ function calculateNeeds(answers: PropertyAnswers): Need[] {
       reason: answers.valueCzk
         ? {
             cs: "Plná hodnota stavby. Při nižší částce může pojišťovna krátit i malé škody.",
-            en: "The building's full value. With a lower sum the insurer may cut even small claims.",
+            en: "The building’s full value. With a lower sum the insurer may cut even small claims.",
           }
         : explainEstimate(answers.floorArea, getBuildingPricePerM2(answers)),
     },

@@ -115,8 +115,8 @@ const steps: QuestionStep[] = [
   {
     title: { cs: "Kam a kdy jedete?", en: "Where and when?" },
     text: {
-      cs: "Jedete-li do více zemí, vyberte tu nejvzdálenější.",
-      en: "For several countries, choose the farthest one.",
+      cs: "Jedete-li do více zemí, vyberte tu nejvzdálenější. Přednost mají USA a Kanada.",
+      en: "For several countries, choose the USA or Canada if you go there, otherwise the farthest.",
     },
     questions: {
       destination: { type: "country", label: { cs: "Země", en: "Country" } },
@@ -128,7 +128,7 @@ const steps: QuestionStep[] = [
     title: { cs: "Kdo pojede?", en: "Who is going?" },
     text: { cs: "Děti platí méně, senioři více.", en: "Children pay less, and seniors more." },
     questions: {
-      travellers: { type: "travellers", label: { cs: "Věk cestujících", en: "Travellers' ages" } },
+      travellers: { type: "travellers", label: { cs: "Věk cestujících", en: "Travellers’ ages" } },
     },
   },
   {

@@ -4,6 +4,7 @@ import {
   ALL_CONSENTS,
   createSampleHolder,
   createSampleRequest,
+  orderOffer,
   renderSampleContract,
   SAMPLE_ACCOUNT,
 } from "@/dev/insurance/samples";
@@ -110,6 +111,21 @@ describe("an order", () => {
     expect((await getHealth()).assets.map(({ state }) => state).sort()).toEqual(["none", "pending"]);
   });
 
+  test("of a second offer for the same new car reuses its asset", async () => {
+    const { offers } = await actors.client.call(endpoints.createQuote, {
+      body: createSampleRequest("car", START_DATE, { assetId: "new" }),
+    });
+    const firstPolicy = await orderOffer(actors.client, offers[0].id);
+
+    expect((await orderOffer(actors.client, offers[1].id)).assetId).toBe(firstPolicy.assetId);
+  });
+
+  test("cannot name more travellers than were priced", async () => {
+    const order = await buildOrder("travel", { travellerNames: ["Jana Nováková", "Petr Novák"] });
+
+    await expect(submitOrder(order)).rejects.toMatchObject({ status: 422, code: "traveller_mismatch" });
+  });
+
   test("by a tenant has no asset", async () => {
     expect((await orderPolicy("property", { isOwner: false })).assetId).toBeNull();
   });
@@ -158,6 +174,18 @@ describe("an application", () => {
       "SPZ: 1AB 2345",
     );
   });
+
+  test.each([true, false])(
+    "includes the client's e-mail only if it is confirmed: %s",
+    async (isConfirmed) => {
+      if (isConfirmed) await server.confirmEmail(actors.client);
+      const policy = await orderPolicy();
+      await actors.adviser.call(endpoints.sendApplication, { params: await claimItem(policy.id) });
+      const { text } = await waitForMail(policy.providerEmail, /Žádost o pojištění/, policy.id);
+
+      expect(text.includes(actors.client.user.email)).toBe(isConfirmed);
+    },
+  );
 
   test("cannot be sent by an adviser who has not claimed it", async () => {
     const params = await claimItem((await orderPolicy()).id);

@@ -34,6 +34,13 @@ describe("cancellation", () => {
     expect(await listCashback()).toMatchObject([{ status }]);
   });
 
+  test("after two months records that cover runs to the end of the policy year", async () => {
+    const policy = await createActivePolicy();
+    server.clock.moveTo("2027-06-01");
+
+    expect((await cancelPolicy(policy)).coverEndsOn).toBe("2028-01-31");
+  });
+
   test("of an active policy is mailed to the insurer", async () => {
     const policy = await cancelPolicy(await createActivePolicy());
 

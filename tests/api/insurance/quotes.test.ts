@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createSampleRequest, orderOffer } from "@/dev/insurance/samples";
+import { contractEndpoints } from "@/shared/contracts";
 import { CATEGORIES, insuranceEndpoints as endpoints } from "@/shared/insurance";
 import { serverForFile } from "@/tests/api/server";
 import { LIABILITY_CARD, START_DATE } from "@/tests/support/insurance";
@@ -11,7 +12,7 @@ const server = serverForFile();
 let client;
 
 beforeEach(async () => {
-  await server.sql("update rate_cards set is_current = false");
+  await server.sql("update rate_cards set valid_until = valid_from - 1");
   client = await server.client();
 });
 
@@ -69,6 +70,21 @@ describe("rate card import", () => {
     await importDearerCard();
 
     expect((await createQuote()).offers).toMatchObject([{ yearlyPremium: 3000 }]);
+  });
+
+  test.each([
+    ["2027-01-19", 2400],
+    ["2027-01-20", 3000],
+  ])("with a successor valid from 20 January, a quote on %s costs %i", async (day, yearlyPremium) => {
+    await importCard();
+    await importCard({ validFrom: "2027-01-20", covers: { liability: { limit: 5_000_000, price: 3000 } } });
+    server.clock.moveTo(day);
+
+    expect((await createQuote()).offers).toMatchObject([{ yearlyPremium }]);
+  });
+
+  test("names the field that contains a NUL character", async () => {
+    await expect(importCard({ plan: "Standard\0" })).rejects.toThrow(/card\.json: plan: .*NUL/);
   });
 
   test("leaves the terms of a stored offer unchanged", async () => {
@@ -153,5 +169,46 @@ describe("an expired offer", () => {
     await importCard({ validUntil: "2027-01-31" });
 
     expect((await client.call(endpoints.repriceOffer, { params: { id: offer.id } })).offerId).toBeNull();
+  });
+});
+
+describe("retention of a quote from 7 January 2027", () => {
+  beforeEach(() => server.loadRateCards());
+
+  async function isQuoteStored({ id }) {
+    return (await server.sql("select from quotes where id = $1", [id])).length === 1;
+  }
+
+  test.each([
+    ["life", "2027-04-07", true],
+    ["life", "2027-04-08", false],
+    ["car", "2029-12-31", true],
+    ["car", "2030-01-01", false],
+  ])("an unordered %s quote is stored on %s: %s", async (category, day, expected) => {
+    const quote = await createQuote(category);
+    await server.moveTo(day);
+
+    expect(await isQuoteStored(quote)).toBe(expected);
+  });
+
+  test("an ordered quote is kept", async () => {
+    const quote = await createQuote("life");
+    await orderOffer(client, quote.offers[0].id);
+    await server.moveTo("2030-01-01");
+
+    expect(await isQuoteStored(quote)).toBe(true);
+  });
+
+  test("a quote that an inspection report references is kept", async () => {
+    const quote = await createQuote("life");
+    const contract = await client.call(contractEndpoints.create, { body: {} });
+    await server.sql(
+      `insert into inspection_reports (contract_id, findings, offers, savings_per_year, result_hash)
+       values ($1, '[]', $2, 0, '')`,
+      [contract.id, JSON.stringify([{ id: quote.offers[0].id, role: "cheaper" }])],
+    );
+    await server.moveTo("2030-01-01");
+
+    expect(await isQuoteStored(quote)).toBe(true);
   });
 });

@@ -14,7 +14,7 @@ import { assertStartDateIsValid, getAssetChoice, renewAnswers } from "@/shared/i
 import { describeAnswers } from "@/shared/insurance/describe-answers";
 import { assertOfferIsValid, calculateValidUntil, formatPlanName } from "@/shared/insurance/offer";
 import { assertCanActivate, assertCanLapse, assertTransition } from "@/shared/insurance/policy";
-import { buildActivation, buildPendingPolicy } from "@/shared/insurance/policy-changes";
+import { buildActivation, buildCancellation, buildPendingPolicy } from "@/shared/insurance/policy-changes";
 import { presentOfferDetail, presentPlan, presentQuote } from "@/shared/insurance/present-offer";
 import { rankCards } from "@/shared/insurance/rating";
 import { assertCanWithdraw } from "@/shared/insurance/termination";
@@ -152,7 +152,7 @@ export const routes = [
   fakeRoute(endpoints.listPolicies, (call) => wholeList(listPolicies(call).reverse())),
   fakeRoute(endpoints.orderPolicy, orderPolicy),
   fakeRoute(endpoints.cancelPolicy, (call) =>
-    terminatePolicy(call, getPolicy(call), { status: "cancelled", cancellationType: "notice" }),
+    terminatePolicy(call, getPolicy(call), buildCancellation(getPolicy(call), call.today)),
   ),
   fakeRoute(endpoints.withdrawFromPolicy, (call) => {
     assertCanWithdraw(getPolicy(call), call.today);

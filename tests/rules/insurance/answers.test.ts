@@ -75,6 +75,7 @@ describe("answers", () => {
 
   test.each([
     ["car", { plate: "1AO 2345" }, "plate", /zero/],
+    ["car", { vin: "TMBJJ7NE5KO123456" }, "vin", /no letter I, O or Q/],
     ["car", { year: 2028 }, "year", /registered before/],
     ["car", { insuredYears: 60 }, "insuredYears", /not months/],
     ["travel", { destination: "XX" }, "destination", /country/],

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Badge, Figure, Hero, Stats, Text } from "@/components/ui";
+import { useToday } from "@/hooks/use-connection";
+import { useFormat, useLanguage } from "@/hooks/use-language";
+import { formatLimit, getNextAnniversary, LIMIT_KEYS, LIMIT_LABELS, type Policy } from "@/shared/insurance";
+import { formatPlanName } from "@/shared/insurance/offer";
+import { useText } from "./text";
+
+/** The main limit and the nearest date that matters, where they are known. */
+function KeyFacts({
+  policy: { category, status, limits, startDate, endDate },
+}: {
+  policy: Policy;
+}): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const language = useLanguage();
+  const today = useToday();
+  const items: { label: string; value: string }[] = [];
+
+  const mainKey = LIMIT_KEYS[category].find((key) => limits[key]);
+  if (mainKey) {
+    items.push({
+      label: LIMIT_LABELS[mainKey][language],
+      value: formatLimit(mainKey, limits[mainKey], language),
+    });
+  }
+  if (startDate && (startDate > today || status === "pending")) {
+    items.push({ label: t("policy.coverStarts"), value: format.shortDay(startDate) });
+  } else if (endDate) {
+    items.push({ label: t("policy.end"), value: format.shortDay(endDate) });
+  } else if (startDate) {
+    items.push({
+      label: t("policy.anniversary"),
+      value: format.shortDay(getNextAnniversary(startDate, today)),
+    });
+  }
+
+  if (items.length === 0) return null;
+  return (
+    <View className="mt-1 border-t border-white/25 pt-3">
+      <Stats onHero items={items} />
+    </View>
+  );
+}
+
+export function PolicyHero({ policy }: { policy: Policy }): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const language = useLanguage();
+  return (
+    <Hero>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text strong color="on-hero" className="shrink">
+          {formatPlanName(policy)}
+        </Text>
+        <Badge
+          tone="on-hero"
+          icon={policy.status === "active" ? "verified-user" : "hourglass-top"}
+          label={t(`statuses.${policy.status}`)}
+        />
+      </View>
+      {policy.premium !== null && (
+        <Figure
+          color="on-hero"
+          value={format.money(policy.premium)}
+          unit={t(policy.endDate ? "perTrip" : "perYear")}
+        />
+      )}
+      <Text variant="detail" color="on-hero">
+        {policy.summary?.[language] ?? t("policy.uploaded")}
+      </Text>
+      <KeyFacts policy={policy} />
+    </Hero>
+  );
+}
