@@ -7,6 +7,7 @@ export const DEV_SETTINGS = {
   ARCHIVE_EMAIL: "archiv@opora.example",
   PORT: "0",
   LOG_LEVEL: "warn",
+  REQUESTS_PER_MINUTE: "100000000",
   SIGN_INS_PER_MINUTE: "100000",
   BROKER_NAME: "Opora makléřská s.r.o.",
   BROKER_ADDRESS: "Klenbová 12, 602 00 Brno",

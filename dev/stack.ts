@@ -1,7 +1,7 @@
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
-import { grantAdviser } from "@/server/accounts";
+import { setRole } from "@/server/accounts";
 import { connectServices } from "@/server/core/connect-services";
 import { createDocumentReader } from "@/server/core/documents/document-reader";
 import { runDueWork } from "@/server/core/job-runner";
@@ -80,7 +80,7 @@ export async function startStack({
       });
     },
     async makeAdviser({ user: { email } }) {
-      await inTransaction(services, (scope) => grantAdviser(scope, email));
+      await inTransaction(services, (scope) => setRole(scope, email, "adviser"));
       return actorOf(await call(accountEndpoints.login, { body: { email, password: PASSWORD } }));
     },
     loadRateCards: (directory = "dev/rate-cards") =>

@@ -5,6 +5,9 @@ import { readSettings, SettingsError } from "./core/settings";
 import { serveWebBuild } from "./core/web-build";
 import { startServer } from "./start";
 
+/** Below the 30 seconds after which process managers usually send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 async function main(): Promise<void> {
   const services = connectServices(
     readSettings(process.env),
@@ -12,12 +15,21 @@ async function main(): Promise<void> {
     createDocumentReader("dist/server/document-worker.mjs"),
   );
   const server = await startServer(services, serveWebBuild("dist/web"));
+  // The listeners stay registered, because npm forwards a signal that the terminal has already sent.
+  const signalReceived = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   services.log.info({ address: server.http.address() }, "listening");
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void server.stop());
+
+  await signalReceived;
+  services.log.info("shutting down");
+  setTimeout(() => {
+    services.log.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, "shutdown timed out");
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await server.stop();
 }
 
 main().catch((error: unknown) => {
-  console.error("Opora cannot start.");
+  console.error("Opora cannot run.");
   console.error(error instanceof SettingsError ? error.message : outlineError(error));
   process.exit(1);
 });

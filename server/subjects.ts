@@ -7,7 +7,7 @@ import { forgetOldAttempts } from "./core/rate-limit";
 import type { Subject } from "./core/subject";
 import { goals } from "./goals";
 import { health } from "./health";
-import { insurance } from "./insurance";
+import { insurance, rateCardActions, rateCardExpiry } from "./insurance";
 import { invest } from "./invest";
 import { learn } from "./learn";
 import { mortgage } from "./mortgage";
@@ -22,13 +22,14 @@ export const subjects: Subject[] = [
   { routes: [], dueWork: [forgetOldKeys, forgetOldAttempts] },
   accounts,
   notifications,
-  queue({ ...consultationActions, ...contractActions }),
+  queue({ ...consultationActions, ...contractActions, ...rateCardActions }),
   createPayoutsSubject(cashbackSource),
   cashback,
   health,
   consultations,
   learn,
   insurance,
+  rateCardExpiry,
   mortgage,
   negotiation,
   contracts,

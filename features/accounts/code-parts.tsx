@@ -9,16 +9,15 @@ import { useText } from "./text";
 interface AddressStepProps {
   title: string;
   text: string;
-  hint?: string;
   email?: string;
   sendCode: (email: string) => Promise<void>;
 }
 
 /** Asks where to send a code. */
-export function AddressStep({ title, text, hint, email = "", sendCode }: AddressStepProps): ReactNode {
+export function AddressStep({ title, text, email = "", sendCode }: AddressStepProps): ReactNode {
   const t = useText();
   const form = useForm({
-    schema: accountEndpoints.correctEmail.body,
+    schema: accountEndpoints.requestCode.body,
     initialValues: { email },
     onSubmit: (body) => sendCode(body.email),
     changesData: false,
@@ -26,7 +25,7 @@ export function AddressStep({ title, text, hint, email = "", sendCode }: Address
   return (
     <FormScreen brief form={form} submitLabel={t("code.send")}>
       <Intro title={title} text={text} />
-      <TextField name="email" label={t("email")} hint={hint} keyboard="email" />
+      <TextField name="email" label={t("email")} keyboard="email" />
     </FormScreen>
   );
 }

@@ -1,19 +1,48 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { FormScreen, useForm } from "@/components/forms";
-import { LoadedScreen, Notice } from "@/components/ui";
+import * as z from "zod";
+import { FormScreen, PasswordField, TextField, useForm } from "@/components/forms";
+import { Intro, LoadedScreen, Notice } from "@/components/ui";
 import { request } from "@/lib/api/request";
 import { goBack } from "@/lib/go-back";
 import { toast } from "@/lib/toast";
 import { accountEndpoints } from "@/shared/accounts";
-import { AddressStep, CodeEntry } from "./code-parts";
+import { CodeEntry } from "./code-parts";
 import { meQuery, rememberUser } from "./queries";
 import { useText } from "./text";
 
+function requestConfirmationCode(): Promise<void> {
+  return request(accountEndpoints.requestConfirmation);
+}
+
+/** Sends the code to `email`, or to a corrected address, which requires the password. */
+function AddressForm({ email, onCodeSent }: { email: string; onCodeSent: () => void }): ReactNode {
+  const t = useText();
+  const form = useForm({
+    schema: accountEndpoints.correctEmail.body.extend({ password: z.string() }),
+    initialValues: { email, password: "" },
+    async onSubmit(body) {
+      if (body.email !== email) rememberUser(await request(accountEndpoints.correctEmail, { body }));
+      await requestConfirmationCode();
+      onCodeSent();
+    },
+    changesData: false,
+  });
+  return (
+    <FormScreen brief form={form} submitLabel={t("code.send")}>
+      <Intro title={t("confirm.title")} text={t("confirm.why")} />
+      <TextField name="email" label={t("email")} hint={t("confirm.hint")} keyboard="email" />
+      {form.values.email !== email && (
+        <PasswordField name="password" label={t("password")} hint={t("reauthentication.hint")} />
+      )}
+    </FormScreen>
+  );
+}
+
 function ConfirmEmail({ email }: { email: string }): ReactNode {
   const t = useText();
-  const [sent, setSent] = useState(false);
+  const [isCodeSent, setIsCodeSent] = useState(false);
   const form = useForm({
     schema: accountEndpoints.confirmEmail.body,
     initialValues: { code: "" },
@@ -24,25 +53,10 @@ function ConfirmEmail({ email }: { email: string }): ReactNode {
     },
   });
 
-  async function sendCode(to: string): Promise<void> {
-    if (to !== email) rememberUser(await request(accountEndpoints.correctEmail, { body: { email: to } }));
-    await request(accountEndpoints.requestConfirmation);
-    setSent(true);
-  }
-
-  if (!sent)
-    return (
-      <AddressStep
-        title={t("confirm.title")}
-        text={t("confirm.why")}
-        hint={t("confirm.hint")}
-        email={email}
-        sendCode={sendCode}
-      />
-    );
+  if (!isCodeSent) return <AddressForm email={email} onCodeSent={() => setIsCodeSent(true)} />;
   return (
-    <FormScreen brief form={form} onBack={() => setSent(false)} submitLabel={t("confirm.submit")}>
-      <CodeEntry email={email} sendCode={sendCode} />
+    <FormScreen brief form={form} onBack={() => setIsCodeSent(false)} submitLabel={t("confirm.submit")}>
+      <CodeEntry email={email} sendCode={requestConfirmationCode} />
     </FormScreen>
   );
 }

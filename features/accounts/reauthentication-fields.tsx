@@ -11,7 +11,7 @@ import { meQuery } from "./queries";
 import { useText } from "./text";
 
 /** The `password` and `code` fields of `reauthenticationSchema`. Both initial values are "". */
-export function ReauthenticationFields(): ReactNode {
+export function ReauthenticationFields({ passwordLabel }: { passwordLabel?: string }): ReactNode {
   const t = useText();
   const { data: user } = useQuery(meQuery);
   const { setFieldValue } = useFormikContext();
@@ -36,7 +36,11 @@ export function ReauthenticationFields(): ReactNode {
   return (
     <>
       {hasPassword && !isCodeSent ? (
-        <PasswordField name="password" label={t("password")} hint={t("reauthentication.hint")} />
+        <PasswordField
+          name="password"
+          label={passwordLabel ?? t("password")}
+          hint={t("reauthentication.hint")}
+        />
       ) : (
         <TextField
           name="code"

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FormScreen, PasswordField, TextField, useForm } from "@/components/forms";
-import { Button, Intro } from "@/components/ui";
+import { Button, Intro, TextButton } from "@/components/ui";
 import { request } from "@/lib/api/request";
 import { accountEndpoints } from "@/shared/accounts";
 import { enter } from "./queries";
@@ -26,6 +26,11 @@ export function SignUpScreen(): ReactNode {
       <TextField name="fullName" label={t("fullName")} keyboard="name" />
       <TextField name="email" label={t("email")} keyboard="email" />
       <PasswordField name="password" label={t("password")} hint={t("passwordHint")} isNew />
+      <TextButton
+        label={t("signUp.privacy")}
+        className="self-start"
+        onPress={() => router.push("/privacy")}
+      />
     </FormScreen>
   );
 }

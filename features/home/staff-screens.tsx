@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ClientFinancesCard, consultationWork } from "@/features/consultations";
 import { contractWork } from "@/features/contracts";
-import { insuranceWork } from "@/features/insurance";
+import { insuranceWork, rateCardWork } from "@/features/insurance";
 import { investWork } from "@/features/invest";
 import { mortgageWork } from "@/features/mortgage";
 import { DeskScreen, ItemScreen, type WorkKinds } from "@/features/queue";
@@ -14,6 +14,7 @@ const KINDS: WorkKinds = {
   ...mortgageWork,
   ...contractWork,
   ...investWork,
+  ...rateCardWork,
 };
 
 export function StaffScreen(): ReactNode {

@@ -5,4 +5,5 @@ export { PolicyRow } from "./policy-row";
 export { insuranceWork } from "./policy-work";
 export { policiesQuery } from "./queries";
 export { QuoteWizard } from "./quote-wizard";
+export { rateCardWork } from "./rate-card-work";
 export { useAssetOptions } from "./use-asset-options";

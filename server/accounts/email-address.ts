@@ -6,6 +6,7 @@ import { emailTaken } from "@/shared/accounts/credentials";
 import type { Language } from "@/shared/core/language";
 import { conflict } from "@/shared/core/refusal";
 import { sendCode, withCode } from "./codes";
+import { reauthenticateUser } from "./reauthenticate";
 import { loadUser, lockUser, presentUser, saveUser } from "./users";
 
 /** Locked, so that one address cannot be confirmed while another takes its place. */
@@ -19,8 +20,15 @@ async function unconfirmedAddress(scope: Scope, userId: string): Promise<string>
   });
 }
 
-export async function correctEmail(scope: Scope, userId: string, email: string): Promise<User> {
+/** Requires `password`, because a code sent to the new address can replace the password afterwards. */
+export async function correctEmail(
+  scope: Scope,
+  userId: string,
+  email: string,
+  password: string,
+): Promise<User> {
   await unconfirmedAddress(scope, userId);
+  await reauthenticateUser(scope, userId, { password, code: null });
   return saveUser(scope, userId, { email }).then(presentUser, (error: unknown) => {
     throw isDuplicate(error) ? emailTaken() : error;
   });

@@ -1,6 +1,7 @@
 export { authenticator } from "./access-tokens";
+export { deleteUser } from "./delete-user";
 export { mailUser } from "./email-address";
 export { reauthenticateUser } from "./reauthenticate";
-export { grantAdviser } from "./roles";
+export { setRole } from "./roles";
 export { accounts } from "./routes";
 export { loadUser, lockUser, updateUser } from "./users";

@@ -11,15 +11,15 @@ const COMMON = new Set(dictionary["passwords-common"].filter((password) => passw
 const PREDICTABLE =
   /^(.{1,4})\1+.{0,3}$|^((moje|tajne)?heslo|password|opora|qwert[yz](uiop)?){0,2}(0?1(2(3(4(5(6(7(8(90?)?)?)?)?)?)?)?)?)?!?$/;
 
-/** The library's default is argon2id. Keyboards differ in how they compose accents, hence the normalising. */
-export function hashNewPassword(password: string): Promise<string> {
+/** Hashes with argon2id, or rejects a common password on `fieldName`. NFKC unifies composed accents. */
+export function hashNewPassword(password: string, fieldName = "password"): Promise<string> {
   const plain = fold(password);
   if (!COMMON.has(plain) && !PREDICTABLE.test(plain)) return hash(password.normalize("NFKC"));
   const wording = {
     cs: "Toto heslo je příliš běžné. Zkuste třeba několik nesouvisejících slov.",
     en: "This password is too common. Try a few unrelated words.",
   };
-  throw brokenRule("common_password", wording, "password");
+  throw brokenRule("common_password", wording, fieldName);
 }
 
 export async function passwordMatches(stored: string | null | undefined, password: string): Promise<boolean> {

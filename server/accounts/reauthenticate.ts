@@ -1,8 +1,8 @@
 import { countAttempt } from "@/server/core/rate-limit";
 import type { Scope } from "@/server/core/services";
 import type { Reauthentication } from "@/shared/accounts";
+import { createWrongPasswordError } from "@/shared/accounts/credentials";
 import type { Language } from "@/shared/core/language";
-import { brokenRule } from "@/shared/core/refusal";
 import { sendCode, withCode } from "./codes";
 import { PASSWORD_FAILURES, passwordMatches } from "./passwords";
 import { findByEmail, loadUser } from "./users";
@@ -19,9 +19,7 @@ export async function sendReauthenticationCode(
 async function verifyPassword(scope: Scope, email: string, password: string): Promise<void> {
   const refundAttempt = await countAttempt(scope.services, PASSWORD_FAILURES, email);
   const user = await findByEmail(scope, email);
-  if (!(await passwordMatches(user?.passwordHash, password))) {
-    throw brokenRule("wrong_password", { cs: "Heslo nesouhlasí.", en: "The password is wrong." }, "password");
-  }
+  if (!(await passwordMatches(user?.passwordHash, password))) throw createWrongPasswordError();
   await refundAttempt();
 }
 

@@ -2,10 +2,11 @@ import { countAttempt } from "@/server/core/rate-limit";
 import { type Route, route } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { accountEndpoints as endpoints } from "@/shared/accounts";
+import { changePassword } from "./change-password";
 import { forgetOldCodes, sendCode } from "./codes";
 import { confirmEmail, correctEmail, requestConfirmation } from "./email-address";
 import { sendReauthenticationCode } from "./reauthenticate";
-import { endSession, forgetOldSessions, refreshSession } from "./sessions";
+import { endAllSessions, endSession, forgetOldSessions, refreshSession } from "./sessions";
 import { resetPassword, signInByCode, signInByPassword, signUp } from "./sign-in";
 import { loadUser, updateUser } from "./users";
 
@@ -36,9 +37,13 @@ export const accounts: Subject = {
       transaction: false,
     }),
     route(endpoints.logout, (call) => endSession(call, call.user.sessionId)),
+    route(endpoints.logoutEverywhere, (call) => endAllSessions(call, call.user.id)),
+    route(endpoints.changePassword, changePassword),
     route(endpoints.me, (call) => loadUser(call, call.user.id)),
     route(endpoints.updateMe, (call) => updateUser(call, call.user.id, call.body)),
-    route(endpoints.correctEmail, (call) => correctEmail(call, call.user.id, call.body.email)),
+    route(endpoints.correctEmail, (call) =>
+      correctEmail(call, call.user.id, call.body.email, call.body.password),
+    ),
     route(endpoints.requestConfirmation, (call) => requestConfirmation(call, call.user.id, call.language)),
     route(endpoints.confirmEmail, (call) => confirmEmail(call, call.user.id, call.body.code)),
     route(endpoints.requestReauthenticationCode, (call) =>

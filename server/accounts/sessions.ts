@@ -1,6 +1,7 @@
 import { hash, randomBytes, randomUUID } from "node:crypto";
 import { and, eq, gt, isNull, lt, ne, or } from "drizzle-orm";
 import { refreshTokens, sessions, type UserRow, users } from "@/drizzle/schema/accounts";
+import type { Caller } from "@/server/core/route";
 import { inTransaction, type Scope, type Services } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import type { SignedIn } from "@/shared/accounts";
@@ -39,6 +40,10 @@ export async function endSession({ db }: Scope, sessionId: string): Promise<void
 
 export async function endAllSessions({ db }: Scope, userId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.userId, userId));
+}
+
+export async function endOtherSessions({ db }: Scope, { id, sessionId }: Caller): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.userId, id), ne(sessions.id, sessionId)));
 }
 
 async function rotate(scope: Scope, tokenHash: string): Promise<SignedIn | undefined> {

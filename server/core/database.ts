@@ -2,7 +2,7 @@ import { drizzle, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import { runMigrations } from "graphile-worker";
-import { Pool } from "pg";
+import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
 import { silentJobLog } from "./job-log";
 
@@ -14,8 +14,12 @@ export interface Database {
   pool: Pool;
   /** For counters that must outlive a rollback. Sharing the main pool could deadlock it. */
   sidePool: Pool;
+  /** Use this instead of `db.transaction`, which leaks its connection when BEGIN fails. */
+  runTransaction: <Result>(callback: (db: Db) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 }
+
+const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export function openPool(url: string, size: number, log: Logger): Pool {
   const pool = new Pool({ connectionString: url, max: size, connectionTimeoutMillis: 10_000 });
@@ -26,10 +30,18 @@ export function openPool(url: string, size: number, log: Logger): Pool {
 
 export function connectDatabase(url: string, log: Logger): Database {
   const [pool, sidePool] = [openPool(url, 10, log), openPool(url, 2, log)];
+  // A Drizzle instance caches column names, so each connection keeps its own.
+  const connectionDbs = new WeakMap<PoolClient, Db>();
   return {
-    db: drizzle(pool, { casing: "snake_case" }),
+    db: drizzle(pool, DRIZZLE_CONFIG),
     pool,
     sidePool,
+    async runTransaction(callback) {
+      const client = await pool.connect();
+      const db = connectionDbs.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+      connectionDbs.set(client, db);
+      return db.transaction(callback).finally(() => client.release());
+    },
     close: async () => void (await Promise.all([pool.end(), sidePool.end()])),
   };
 }

@@ -5,6 +5,7 @@ import helmet from "helmet";
 import { type Endpoint, TODAY_HEADER } from "@/shared/core/endpoint";
 import { languageOf } from "@/shared/core/language";
 import { notFound, Refusal } from "@/shared/core/refusal";
+import { createRequestLimiter } from "./rate-limit";
 import type { Authenticate, Route } from "./route";
 import { serveRoute } from "./serve-route";
 import type { Services } from "./services";
@@ -41,37 +42,44 @@ function answerErrors({ log }: Services): ErrorRequestHandler {
   };
 }
 
-function apiRouter(services: Services, routes: Route[], authenticate: Authenticate): Router {
+export function createApiRouter(services: Services, routes: Route[], authenticate: Authenticate): Router {
+  const { ALLOWED_ORIGINS, REQUESTS_PER_MINUTE } = services.settings;
   const api = Router();
-  const origins = services.settings.ALLOWED_ORIGINS;
-  api.use(helmet.xContentTypeOptions(), helmet.strictTransportSecurity());
-  if (origins.length > 0)
-    api.use(cors({ origin: origins, exposedHeaders: [TODAY_HEADER, "content-disposition"] }));
-  const readJson = json({ limit: "200kb" });
+  api.use(
+    helmet.xContentTypeOptions(),
+    helmet.strictTransportSecurity(),
+    helmet.contentSecurityPolicy({
+      useDefaults: false,
+      directives: { "default-src": ["'none'"], "frame-ancestors": ["'none'"] },
+    }),
+  );
+  if (ALLOWED_ORIGINS.length > 0)
+    api.use(cors({ origin: ALLOWED_ORIGINS, exposedHeaders: [TODAY_HEADER, "content-disposition"] }));
+  api.use(createRequestLimiter(REQUESTS_PER_MINUTE));
+  const parseJson = json({ limit: "200kb" });
   for (const route of routes) {
     const { method, path, body } = route.endpoint;
     const verb = method.toLowerCase() as Lowercase<Endpoint["method"]>;
-    api[verb](path, ...(body ? [readJson] : []), serveRoute(services, authenticate, route));
+    api[verb](path, ...(body ? [parseJson] : []), serveRoute(services, authenticate, route));
   }
   return api.use(() => {
     throw notFound();
   });
 }
 
-export function createApp(
-  services: Services,
-  routes: Route[],
-  authenticate: Authenticate,
-  web: RequestHandler,
-): Express {
+/** Without `handlers` the app serves only the probes. */
+export function createApp(services: Services, handlers?: { api: Router; web: RequestHandler }): Express {
   const app = express();
   app.disable("x-powered-by").disable("etag").set("trust proxy", services.settings.TRUSTED_PROXIES);
-  app.use(compression({ threshold: "4kb" }));
-  app.use("/api", apiRouter(services, routes, authenticate));
   app.get("/livez", (_request, response) => void response.sendStatus(200));
   app.get("/readyz", async (_request, response) => {
-    const reply = await services.database.pool.query("select 1").catch(() => undefined);
-    response.sendStatus(reply ? 200 : 503);
+    const result = await services.database.pool.query("select 1").catch(() => undefined);
+    response.sendStatus(result ? 200 : 503);
   });
-  return app.use(web, answerErrors(services));
+  if (handlers) {
+    app.use(compression({ threshold: "4kb" }));
+    app.use("/api", handlers.api);
+    app.use(handlers.web);
+  }
+  return app.use(answerErrors(services));
 }

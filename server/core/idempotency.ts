@@ -1,9 +1,10 @@
 import { createHash } from "node:crypto";
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, like, lt, sql } from "drizzle-orm";
 import { idempotencyKeys } from "@/drizzle/schema/core";
 import type { Endpoint } from "@/shared/core/endpoint";
 import { brokenRule, conflict, found } from "@/shared/core/refusal";
 import type { Call, Route } from "./route";
+import type { Scope } from "./services";
 import type { DueWork } from "./subject";
 
 /** Runs a route once per key, and gives a repeat the first answer. */
@@ -48,6 +49,16 @@ export async function handleOnce(
     cs: "Tento formulář jsme už přijali, ještě před vašimi posledními úpravami.",
     en: "We had already received this form before your latest changes.",
   });
+}
+
+/** Deletes the stored responses of the routes under `pathPrefix` whose `id` is one of `recordIds`. */
+export async function deleteStoredResponses(
+  { db }: Scope,
+  pathPrefix: string,
+  recordIds: string[],
+): Promise<void> {
+  const hasRecordId = sql`${idempotencyKeys.answer} ->> 'id' = any(${sql.param(recordIds)})`;
+  await db.delete(idempotencyKeys).where(and(like(idempotencyKeys.route, `${pathPrefix}%`), hasRecordId));
 }
 
 export const forgetOldKeys: DueWork = async ({ database }) => {

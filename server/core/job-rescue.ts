@@ -1,50 +1,35 @@
-import type { WorkerEvents } from "graphile-worker";
-import type { Pool, PoolClient } from "pg";
-import type { Logger } from "pino";
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Pool } from "pg";
 
-const EVERY_MS = 5000;
+const RESCUE_INTERVAL_MS = 5000;
 
-// The ten seconds let a new or reconnected worker take its lock first.
-const FREE_ORPHANS = `
+// The ten seconds let a new runner take its lock first.
+const UNLOCK_ORPHANED_JOBS = `
   select graphile_worker.force_unlock_workers(array_agg(locked_by))
   from (select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '10 seconds') held
   where locked_by <> $1 and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
   having count(*) > 0`;
 
 /**
- * graphile-worker leaves a killed worker's jobs locked for four hours. So each worker holds an advisory
- * lock while it lives, and frees the jobs of any whose lock is gone. Returns the function that stops this.
+ * graphile-worker leaves a killed runner's jobs locked for four hours. So each runner holds an advisory lock on
+ * its `workerPoolId`, and unlocks the jobs of any runner whose lock is gone.
+ * Resolves when `signal` aborts, and rejects when the connection that holds the lock is lost.
  */
-export function rescueOrphanedJobs(pool: Pool, events: WorkerEvents, log: Logger): () => Promise<void> {
-  let holder: PoolClient | undefined;
-  let timer: NodeJS.Timeout | undefined;
-  let round = Promise.resolve();
-
-  function letGo(): void {
-    holder?.release(true);
-    holder = undefined;
-  }
-
-  async function rescue(workerId: string): Promise<void> {
-    try {
-      if (holder) return void (await holder.query(FREE_ORPHANS, [workerId]));
-      holder = await pool.connect();
-      await holder.query("select pg_advisory_lock(hashtextextended($1, 0))", [workerId]);
-    } catch (error) {
-      log.warn({ error }, "could not look for orphaned jobs");
-      letGo();
+export async function rescueOrphanedJobs(
+  pool: Pool,
+  workerPoolId: string,
+  signal: AbortSignal,
+): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtextextended($1, 0))", [workerPoolId]);
+    for (;;) {
+      await sleep(RESCUE_INTERVAL_MS, undefined, { signal });
+      await client.query(UNLOCK_ORPHANED_JOBS, [workerPoolId]);
     }
+  } catch (error) {
+    if (!signal.aborted) throw error;
+  } finally {
+    client.release(true);
   }
-
-  events.once("pool:create", ({ workerPool }) => {
-    const next = (): void => void (round = round.then(() => rescue(workerPool.id)));
-    next();
-    timer = setInterval(next, EVERY_MS);
-  });
-
-  return async () => {
-    clearInterval(timer);
-    await round;
-    letGo();
-  };
 }

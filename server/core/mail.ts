@@ -35,7 +35,7 @@ export const sendMailJob: Job<{ thread: string }> = {
   name: "send_mail",
   async run(services, { thread }) {
     const sendOldest = (): Promise<boolean> =>
-      services.database.db.transaction(async (db) => {
+      services.database.runTransaction(async (db) => {
         const [row] = await db
           .select()
           .from(outbox)

@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import { lt } from "drizzle-orm";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import type { RequestHandler } from "express";
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { rateLimits } from "@/drizzle/schema/core";
 import { Refusal } from "@/shared/core/refusal";
 import type { Services } from "./services";
@@ -12,8 +13,8 @@ export interface Limit {
   minutes: number;
 }
 
-export function tooManyAttempts(waitMs: number): Refusal {
-  const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
+function createRateLimitError(retryAfterMs: number): Refusal {
+  const minutes = Math.max(1, Math.ceil(retryAfterMs / 60_000));
   return new Refusal(429, "too_many_attempts", {
     cs: `Příliš mnoho pokusů. Zkuste to znovu za ${minutes} min.`,
     en: `Too many attempts. Try again in ${minutes} min.`,
@@ -21,13 +22,13 @@ export function tooManyAttempts(waitMs: number): Refusal {
 }
 
 /**
- * Counts an attempt before it is made, so that parallel guesses cannot slip through, and refuses one
- * over the limit. Returns the function that takes the attempt back.
+ * Counts an attempt by `identifier` before it runs, so that concurrent attempts cannot exceed `limit`, and
+ * throws a 429 above it. Returns the function that refunds the attempt.
  */
 export async function countAttempt(
   services: Services,
   limit: Limit,
-  who: string,
+  identifier: string,
 ): Promise<() => Promise<unknown>> {
   const limiter = new RateLimiterPostgres({
     storeClient: services.database.sidePool,
@@ -39,11 +40,24 @@ export async function countAttempt(
     points: limit.attempts,
     duration: limit.minutes * 60,
   });
-  const key = hash("sha256", services.settings.AUTH_SECRET + who, "base64url");
-  await limiter.consume(key).catch((outcome: unknown) => {
-    throw outcome instanceof RateLimiterRes ? tooManyAttempts(outcome.msBeforeNext) : outcome;
+  const key = hash("sha256", services.settings.AUTH_SECRET + identifier, "base64url");
+  await limiter.consume(key).catch((error: unknown) => {
+    throw error instanceof RateLimiterRes ? createRateLimitError(error.msBeforeNext) : error;
   });
   return () => limiter.reward(key);
+}
+
+/** Limits the requests per client address. The counters are in memory, so a request costs no query. */
+export function createRequestLimiter(requestsPerMinute: number): RequestHandler {
+  const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
+  return (request, response, next) =>
+    limiter.consume(request.ip ?? "").then(
+      () => next(),
+      ({ msBeforeNext }: RateLimiterRes) => {
+        response.setHeader("retry-after", Math.ceil(msBeforeNext / 1000));
+        next(createRateLimitError(msBeforeNext));
+      },
+    );
 }
 
 export const forgetOldAttempts: DueWork = async ({ database }) => {

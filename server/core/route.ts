@@ -21,6 +21,15 @@ export type Call<E extends Endpoint> = Scope &
     ip: string;
   };
 
+/** A download that is produced while it is sent. */
+export interface FileStream {
+  name: string;
+  mediaType: string;
+  chunks: AsyncIterable<Uint8Array>;
+}
+
+type RouteResult<E extends Endpoint> = Answer<E> | (E["output"] extends "file" ? FileStream : never);
+
 export interface Route {
   endpoint: Endpoint;
   handle: (call: Call<Endpoint>) => unknown;
@@ -30,7 +39,7 @@ export interface Route {
 /** Anything but a GET runs in one transaction, which a thrown refusal rolls back. */
 export function route<E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
+  handle: (call: Call<E>) => RouteResult<E> | Promise<RouteResult<E>>,
   { transaction = endpoint.method !== "GET" }: { transaction?: boolean } = {},
 ): Route {
   return { endpoint, handle: handle as Route["handle"], transaction };

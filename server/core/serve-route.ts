@@ -1,3 +1,4 @@
+import { pipeline } from "node:stream/promises";
 import type { RequestHandler, Response } from "express";
 import { type Endpoint, type FileContent, TODAY_HEADER } from "@/shared/core/endpoint";
 import { languageOf } from "@/shared/core/language";
@@ -5,7 +6,7 @@ import { receive } from "@/shared/core/receive";
 import { brokenRule, wrongRole } from "@/shared/core/refusal";
 import { handleOnce } from "./idempotency";
 import { countAttempt, type Limit } from "./rate-limit";
-import type { Authenticate, Call, Route } from "./route";
+import type { Authenticate, Call, FileStream, Route } from "./route";
 import { scopeOf, type Services } from "./services";
 import { readUploads } from "./uploads";
 
@@ -27,14 +28,16 @@ function refuseUnstorable(value: unknown, path: string[] = []): void {
   }
 }
 
-function send(endpoint: Endpoint, response: Response, answer: unknown): void {
+async function sendResult(endpoint: Endpoint, response: Response, result: unknown): Promise<void> {
   if (!endpoint.output) return void response.status(204).end();
-  if (endpoint.output !== "file") return void response.status(endpoint.creates ? 201 : 200).json(answer);
-  const { name, mediaType, bytes } = answer as FileContent;
-  response.attachment(name).type(mediaType).send(bytes);
+  if (endpoint.output !== "file") return void response.status(endpoint.creates ? 201 : 200).json(result);
+  const file = result as FileContent | FileStream;
+  response.attachment(file.name).type(file.mediaType);
+  if ("bytes" in file) response.send(file.bytes);
+  else await pipeline(file.chunks, response);
 }
 
-/** Everything between Express and a handler: who calls, what they sent, the transaction and the answer. */
+/** Adapts `route` to Express: authentication, input validation, the transaction and the response. */
 export function serveRoute(services: Services, authenticate: Authenticate, route: Route): RequestHandler {
   const { endpoint } = route;
   return async (request, response) => {
@@ -51,13 +54,13 @@ export function serveRoute(services: Services, authenticate: Authenticate, route
     const ip = user ? "" : (request.ip ?? "");
     const call = { ...scopeOf(services), ...input, user, language, files, ip } as Call<Endpoint>;
     const key = endpoint.creates && user && request.get("idempotency-key");
-    const act = (scoped: Call<Endpoint>): unknown =>
+    const runHandler = (scoped: Call<Endpoint>): unknown =>
       key ? handleOnce(route, scoped, key) : route.handle(scoped);
-    const answer = await (route.transaction || key
-      ? call.db.transaction(async (db) => act({ ...call, db }))
-      : act(call));
+    const result = await (route.transaction || key
+      ? services.database.runTransaction(async (db) => runHandler({ ...call, db }))
+      : runHandler(call));
 
     response.setHeader(TODAY_HEADER, call.today).setHeader("cache-control", "no-store");
-    send(endpoint, response, answer);
+    await sendResult(endpoint, response, result);
   };
 }

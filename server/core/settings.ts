@@ -19,8 +19,12 @@ const environment = z.object({
   ARCHIVE_EMAIL: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default("127.0.0.1"),
+  /** "api" runs no jobs, and "jobs" serves only the probes. */
+  PROCESS_TYPE: z.enum(["all", "api", "jobs"]).default("all"),
   TRUSTED_PROXIES: commaList,
   ALLOWED_ORIGINS: commaList,
+  /** Per client address and instance. */
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(30_000),
   SIGN_INS_PER_MINUTE: z.coerce.number().int().positive().default(30),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   BROKER_NAME: z.string().default("Opora"),

@@ -1,6 +1,10 @@
 export { createQuote, priceAnswers } from "./create-quote";
+export { formatPolicyTitle } from "./describe-policy";
+export { cancelPolicy } from "./end-policy";
 export { importRateCards } from "./import-rate-cards";
 export { loadOffers } from "./offers";
+export { rateCardActions, rateCardExpiry, syncRateCardWork } from "./rate-card-expiry";
 export { listRateCards } from "./rate-cards";
 export { insurance } from "./routes";
 export { createUploadedPolicy, deleteUploadedPolicy, updateUploadedPolicy } from "./uploaded-policies";
+export { withdrawElectronicDelivery } from "./withdraw-consent";

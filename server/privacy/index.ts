@@ -1,3 +1,1 @@
-import type { Subject } from "@/server/core/subject";
-
-export const privacy: Subject = { routes: [] };
+export { privacy } from "./routes";

@@ -38,6 +38,10 @@ export function wrongLogin(): Refusal {
   return new Refusal(401, "wrong_login", wording, { password: wording });
 }
 
+export function createWrongPasswordError(): Refusal {
+  return brokenRule("wrong_password", { cs: "Heslo nesouhlasí.", en: "The password is wrong." }, "password");
+}
+
 export function wrongCode(): Refusal {
   return brokenRule(
     "wrong_code",

@@ -1,15 +1,16 @@
 import * as z from "zod";
-import { email } from "@/shared/core/contact-fields";
 import { endpoint } from "@/shared/core/endpoint";
 import {
   code,
   codeRequestSchema,
   codeSignInSchema,
   loginSchema,
+  newPassword,
   passwordResetSchema,
   signedInSchema,
   signUpSchema,
 } from "./credentials";
+import { reauthenticationSchema } from "./reauthentication";
 import { userChangesSchema, userSchema } from "./user";
 
 const signsIn = { method: "POST", access: "public", output: signedInSchema } as const;
@@ -50,6 +51,19 @@ export const accountEndpoints = {
     body: z.object({ refreshToken: z.string().max(200) }),
   }),
   logout: endpoint({ summary: "End this session", method: "POST", path: "/auth/logout", access: "user" }),
+  logoutEverywhere: endpoint({
+    summary: "End all of the user's sessions",
+    method: "POST",
+    path: "/auth/logout/all",
+    access: "user",
+  }),
+  changePassword: endpoint({
+    ...givesUser,
+    summary: "Set a new password and end the user's other sessions",
+    method: "PUT",
+    path: "/me/password",
+    body: reauthenticationSchema.safeExtend({ newPassword }),
+  }),
   me: endpoint({ ...givesUser, summary: "The signed-in user", method: "GET", path: "/me" }),
   updateMe: endpoint({
     ...givesUser,
@@ -63,7 +77,7 @@ export const accountEndpoints = {
     summary: "Correct an address that is not confirmed",
     method: "PUT",
     path: "/me/email",
-    body: z.object({ email }),
+    body: loginSchema,
   }),
   requestConfirmation: endpoint({
     summary: "Mail a code that confirms the address",

@@ -23,6 +23,7 @@ export {
   priceCards,
 } from "./offers";
 export { type MortgageCard, mortgageCardSchema } from "./rate-card";
-export { assessRefinancing, getRefinancePromptDay } from "./refinancing";
+export { assessRefinancing, evaluateMove, getRefinancePromptDay } from "./refinancing";
 export { calculateRepaymentFee, getFeeRegime } from "./repayment-fee";
 export { calculateBreakEvenRate, compareSwitch, LAND_REGISTRY_FEES_CZK } from "./switching";
+export { isAwaitingDecision } from "./transitions";

@@ -65,7 +65,7 @@ test("a user corrects a mistyped address and confirms it", async ({ app, server 
   await app.openAs(await server.client(), "/profile");
   await app.tap(/^Confirm your e-mail/);
 
-  await app.fill({ "E-mail": correctedEmail });
+  await app.fill({ "E-mail": correctedEmail, Password: PASSWORD });
   await app.tap("Send me a code");
   await app.fill({ Code: await server.mailbox.takeCode(correctedEmail) });
   await app.tap("Confirm");

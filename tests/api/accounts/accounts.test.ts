@@ -153,9 +153,17 @@ describe("an unconfirmed address", () => {
     const client = await signUp();
     const email = newEmail();
 
-    await client.call(endpoints.correctEmail, { body: { email } });
+    await client.call(endpoints.correctEmail, { body: { email, password: PASSWORD } });
 
     expect((await logIn(email)).user.id).toBe(client.user.id);
+  });
+
+  test("cannot be corrected with a wrong password", async () => {
+    const client = await signUp();
+
+    const response = client.call(endpoints.correctEmail, { body: { email: newEmail(), password: "wrong" } });
+
+    await expect(response).rejects.toMatchObject({ code: "wrong_password" });
   });
 
   test("requires the account's birth date for sign-in by code", async () => {
@@ -231,4 +239,114 @@ test("a user cannot change their own role", async () => {
   const user = await client.call(endpoints.updateMe, { body: { role: "adviser" } });
 
   expect(user.role).toBe("client");
+});
+
+test("signing out everywhere ends every session of the user", async () => {
+  const client = await signUp();
+  const otherDevice = server.actorOf(await logIn(client.user.email));
+
+  await client.call(endpoints.logoutEverywhere);
+
+  for (const device of [client, otherDevice]) {
+    await expect(device.call(endpoints.me)).rejects.toMatchObject({ status: 401 });
+    await expect(refreshSession(device)).rejects.toMatchObject({ status: 401 });
+  }
+});
+
+const NEW_PASSWORD = "zelena stodola 41";
+
+function changePassword(client, body: object = { password: PASSWORD }) {
+  return client.call(endpoints.changePassword, { body: { newPassword: NEW_PASSWORD, ...body } });
+}
+
+describe("a password change", () => {
+  test("replaces the old password", async () => {
+    const { email, id } = await changePassword(await signUp());
+
+    expect((await logIn(email, NEW_PASSWORD)).user.id).toBe(id);
+    await expect(logIn(email)).rejects.toMatchObject({ status: 401 });
+  });
+
+  test("ends every session except the current one", async () => {
+    const client = await signUp();
+    const otherDevice = server.actorOf(await logIn(client.user.email));
+
+    await changePassword(client);
+
+    await expect(otherDevice.call(endpoints.me)).rejects.toMatchObject({ status: 401 });
+    await expect(client.call(endpoints.me)).resolves.toMatchObject({ id: client.user.id });
+  });
+
+  test("rejects a common password on the newPassword field", async () => {
+    const response = changePassword(await signUp(), { password: PASSWORD, newPassword: "password123" });
+
+    await expect(response).rejects.toMatchObject({ fields: { newPassword: expect.any(String) } });
+  });
+
+  test("is reported to a confirmed address", async () => {
+    const client = await signUp();
+    await server.confirmEmail(client);
+
+    await changePassword(client);
+
+    expect((await server.mailbox.take(client.user.email)).subject).toBe("Your Opora password was changed");
+  });
+});
+
+describe("reauthentication", () => {
+  async function requestReauthenticationCode(client) {
+    await client.call(endpoints.requestReauthenticationCode);
+    return server.mailbox.takeCode(client.user.email);
+  }
+
+  test("requires a password or a code", async () => {
+    await expect(changePassword(await signUp(), { password: "", code: "" })).rejects.toMatchObject({
+      fields: { password: "Enter your password.", code: "Enter the code from the e-mail." },
+    });
+  });
+
+  test("rejects a wrong password on its field", async () => {
+    await expect(changePassword(await signUp(), { password: "wrong" })).rejects.toMatchObject({
+      status: 422,
+      fields: { password: "The password is wrong." },
+    });
+  });
+
+  test("keeps the surrounding spaces of a password", async () => {
+    const client = await signUp();
+    await changePassword(client, { password: PASSWORD, newPassword: ` ${NEW_PASSWORD} ` });
+
+    await expect(changePassword(client, { password: ` ${NEW_PASSWORD} ` })).resolves.toBeDefined();
+  });
+
+  test("accepts a code from a user without a password", async () => {
+    const email = newEmail();
+    const client = server.actorOf(await verifyCode(email, await requestCode(email)));
+
+    const user = await changePassword(client, { code: await requestReauthenticationCode(client) });
+
+    expect(user.hasPassword).toBe(true);
+  });
+
+  test("accepts a code only once", async () => {
+    const client = await signUp();
+    const code = await requestReauthenticationCode(client);
+    await changePassword(client, { code });
+
+    await expect(changePassword(client, { code })).rejects.toMatchObject({ code: "wrong_code" });
+  });
+
+  test("rejects a sign-in code", async () => {
+    const client = await signUp();
+    const code = await requestCode(client.user.email);
+
+    await expect(changePassword(client, { code })).rejects.toMatchObject({ code: "wrong_code" });
+  });
+
+  test("is blocked after ten wrong passwords", async () => {
+    const client = await signUp();
+    await Promise.allSettled(Array.from({ length: 10 }, () => changePassword(client, { password: "wrong" })));
+
+    await expect(changePassword(client)).rejects.toMatchObject({ status: 429 });
+  });
 });

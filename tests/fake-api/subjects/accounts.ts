@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { accountEndpoints as endpoints, type User } from "@/shared/accounts";
-import { emailTaken, wrongCode, wrongLogin } from "@/shared/accounts/credentials";
+import { createWrongPasswordError, emailTaken, wrongCode, wrongLogin } from "@/shared/accounts/credentials";
 import { signedOut } from "@/shared/core/refusal";
 import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
 
@@ -42,6 +42,17 @@ function proveAddress(api: FakeApi, { email, code, ...changes }) {
   });
 }
 
+export function revokeTokens({ api, user }) {
+  for (const tokens of [api.table("accessTokens"), api.table("refreshTokens")]) {
+    for (const [token, userId] of tokens) if (userId === user.id) tokens.delete(token);
+  }
+}
+
+export function reauthenticateUser({ api, user, body }) {
+  if (body.code && body.code !== api.table("codes").get(user.email)) throw wrongCode();
+  if (!body.code && body.password !== user.password) throw createWrongPasswordError();
+}
+
 export const routes = [
   fakeRoute(endpoints.signUp, ({ api, body }) => {
     if (byEmail(api, body.email)) throw emailTaken();
@@ -60,10 +71,12 @@ export const routes = [
     if (!api.table("refreshTokens").delete(body.refreshToken)) throw signedOut();
     return signIn(api, api.table<User>("users").get(userId));
   }),
-  fakeRoute(endpoints.logout, ({ api, user }) => {
-    for (const tokens of [api.table("accessTokens"), api.table("refreshTokens")]) {
-      for (const [token, userId] of tokens) if (userId === user.id) tokens.delete(token);
-    }
+  fakeRoute(endpoints.logout, revokeTokens),
+  fakeRoute(endpoints.logoutEverywhere, revokeTokens),
+  fakeRoute(endpoints.requestReauthenticationCode, ({ api, user }) => sendCode(api, user.email)),
+  fakeRoute(endpoints.changePassword, (call) => {
+    reauthenticateUser(call);
+    return Object.assign(call.user, { password: call.body.newPassword, hasPassword: true });
   }),
   fakeRoute(endpoints.me, ({ user }) => user),
   fakeRoute(endpoints.updateMe, ({ user, body }) => Object.assign(user, body)),

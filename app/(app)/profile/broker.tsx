@@ -1,0 +1,1 @@
+export { BrokerScreen as default } from "@/features/privacy/broker-screen";
