@@ -22,6 +22,7 @@ const SUBJECTS = [
 const PLUMBING = ["hooks", "lib", "locales", "shared", "assets", "theme.config"];
 const MAY_IMPORT = {
   app: ["features", "components", "global.css", ...PLUMBING],
+  web: ["features", "components", ...PLUMBING],
   features: ["features", "components", ...PLUMBING],
   components: ["components", ...PLUMBING],
   hooks: PLUMBING,

@@ -4,7 +4,7 @@ import { palettes } from "./theme.config";
 const colors = Object.keys(palettes.light).map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`]);
 
 export default {
-  content: ["./{app,features,components}/**/*.{ts,tsx}"],
+  content: ["./{app,features,components,web}/**/*.{ts,tsx}"],
   darkMode: "class",
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's types declare no module.
   presets: [require("nativewind/preset")],

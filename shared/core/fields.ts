@@ -120,3 +120,5 @@ export const id = z.uuid();
 
 /** A moment in an answer, as ISO text. */
 export const instant = z.iso.datetime();
+
+export const wordingSchema = z.object({ cs: z.string().min(1), en: z.string().min(1) });

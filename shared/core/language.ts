@@ -1,11 +1,8 @@
-import * as z from "zod";
-
 export const LANGUAGES = ["cs", "en"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** One piece of text in both languages. */
 export type Wording = Record<Language, string>;
-export const wordingSchema = z.object({ cs: z.string().min(1), en: z.string().min(1) });
 
 export const LANGUAGE_NAMES: Wording = { cs: "Čeština", en: "English" };
 

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { wordingSchema } from "@/shared/core/language";
+import { wordingSchema } from "@/shared/core/fields";
 import { sum } from "@/shared/core/money";
 import { conflict } from "@/shared/core/refusal";
 import { CATEGORIES, deductiblesSchema, limitsSchema } from "./cover";

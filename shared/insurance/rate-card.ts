@@ -1,8 +1,7 @@
 import * as z from "zod";
 import { MOST_CASHBACK_PCT } from "@/shared/cashback";
 import { phone } from "@/shared/core/contact-fields";
-import { MOST_CZK, text } from "@/shared/core/fields";
-import { wordingSchema } from "@/shared/core/language";
+import { MOST_CZK, text, wordingSchema } from "@/shared/core/fields";
 import { getDefinition, getQuestions } from "./answers";
 import { CATEGORIES, type Category, deductibleSchema, LIMIT_KEYS, limitKeySchema } from "./cover";
 import type { Question, Questions } from "./definition";

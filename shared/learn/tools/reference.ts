@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { wordingSchema } from "@/shared/core/language";
+import { wordingSchema } from "@/shared/core/fields";
 
 export const TOOL_IDS = [
   "inflation",
