@@ -101,6 +101,7 @@ export const inspectionReports = pgTable("inspection_reports", {
   findings: jsonb().$type<StoredFinding[]>().notNull(),
   offers: jsonb().$type<{ id: string; role: OfferRole }[]>().notNull(),
   savingsPerYear: integer().notNull(),
+  offerStartDate: date(),
   /** Identifies the inspector's result before any edit by an adviser. */
   resultHash: text().notNull(),
   publishedAt: moment(),

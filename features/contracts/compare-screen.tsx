@@ -36,17 +36,17 @@ function RatingWizard({ contract }: { contract: Contract }): ReactNode {
   const assetId = policies.data.items.find((policy) => policy.id === contract.policyId)?.assetId ?? null;
   const asset = findInsuredAsset({ assets, covers: policies.data.items }, category, assetId);
   const contractAnswers = getSameCoverAnswers(parseDetails(contract), today);
-  const questionNames = getDefinition(category).steps.flatMap(({ questions }) => Object.keys(questions));
+  const knownAnswers = { ...prefillAnswers(category, { profile, asset }), ...contractAnswers };
+  const questionNames = getDefinition(category)
+    .steps.map(({ questions }) => Object.keys(questions))
+    .filter((stepNames) => stepNames.some((name) => !(name in knownAnswers)))
+    .flat();
   return (
     <QuoteWizard
       category={category}
       title={t("comparison.title")}
       submitLabel={t("comparison.submit")}
-      initialAnswers={{
-        ...prefillAnswers(category, { profile, asset }),
-        ...contract.ratingAnswers,
-        ...contractAnswers,
-      }}
+      initialAnswers={knownAnswers}
       onlyQuestions={questionNames.filter((name) => !(name in contractAnswers))}
       onSubmit={async ({ answers }) => {
         cacheContract(

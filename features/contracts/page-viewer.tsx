@@ -4,6 +4,7 @@ import { IconButton, NotLoaded, Sheet, Text } from "@/components/ui";
 import { useWidth } from "@/hooks/use-width";
 import type { Contract } from "@/shared/contracts";
 import type { FieldSource } from "@/shared/contracts/field-source";
+import { palettes } from "@/theme.config";
 import { usePageImage } from "./queries";
 import { useText } from "./text";
 
@@ -16,8 +17,10 @@ export type PageLocation = Pick<FieldSource, "page"> & Partial<FieldSource>;
 function Highlight({ box, pageWidth }: { box: FieldSource["box"]; pageWidth: number }): ReactNode {
   return (
     <View
-      className="absolute rounded border-2 border-warning bg-warning/20"
+      className="absolute rounded border-2 bg-warning/20"
       style={{
+        // The page is white in both themes.
+        borderColor: palettes.light.warning,
         left: box.left * pageWidth - HIGHLIGHT_PADDING,
         top: box.top * pageWidth - HIGHLIGHT_PADDING,
         width: box.width * pageWidth + 2 * HIGHLIGHT_PADDING,

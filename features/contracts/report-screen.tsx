@@ -21,7 +21,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { apiQuery } from "@/lib/api/queries";
 import { type Contract, contractEndpoints } from "@/shared/contracts";
 import { GOOD_CONTRACT_RULE, type InspectionReport } from "@/shared/contracts/report";
-import { addDays, pragueDay } from "@/shared/core/days";
+import { pragueDay } from "@/shared/core/days";
 import { ContractLoader } from "./contract-loader";
 import { useContractTitle } from "./contract-row";
 import { FindingCard } from "./finding-card";
@@ -96,10 +96,10 @@ function PriceBars({ premiumCzk, savingCzk }: { premiumCzk: number; savingCzk: n
 /** An offer that only matches the present cover does not fit the client when an upgrade precedes it. */
 function BetterOffers({
   premium,
-  report: { offers, notice, savingsPerYear },
+  report: { offers, offerStartDate, savingsPerYear },
 }: Pick<Contract, "premium"> & { report: InspectionReport }): ReactNode {
   const t = useText();
-  if (offers.length === 0 || !notice) return null;
+  if (offers.length === 0 || !offerStartDate) return null;
   return (
     <Section title={t("report.offers")}>
       {premium !== null && savingsPerYear > 0 && (
@@ -116,7 +116,7 @@ function BetterOffers({
         </Fragment>
       ))}
       <Text variant="caption" color="muted">
-        {t("report.offersNote", { day: addDays(notice.coverEndsOn, 1) })}
+        {t("report.offersNote", { day: offerStartDate })}
       </Text>
     </Section>
   );

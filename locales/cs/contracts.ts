@@ -178,7 +178,7 @@ export const contracts = {
     marketPrice: "Stejné krytí jinde",
     roles: { upgrade: "S krytím, které potřebujete", cheaper: "Vaše dnešní krytí levněji" },
     offersNote:
-      "Nové pojištění by začalo {{day, day}}, den po konci starého. Úspora srovnává stejné krytí a nezahrnuje cashback.",
+      "Při včasné výpovědi začne nové pojištění {{day, day}}, den po konci starého. Úspora srovnává stejné krytí a nezahrnuje cashback.",
     seeOffer: "Zobrazit lepší nabídku",
     noticeTitle: "Výpověď doručte do {{day, day}}",
     noticeBadge: "Chcete-li odejít",

@@ -168,7 +168,7 @@ export const contracts = {
     marketPrice: "The same cover elsewhere",
     roles: { upgrade: "With the cover that you need", cheaper: "Your present cover for less" },
     offersNote:
-      "The new cover would start on {{day, day}}, the day after the old one ends. The saving compares equal cover and leaves out cashback.",
+      "With notice given in time, the new cover starts on {{day, day}}, the day after the old one ends. The saving compares equal cover and leaves out cashback.",
     seeOffer: "See the better offer",
     noticeTitle: "Give notice by {{day, day}}",
     noticeBadge: "If you want to leave",

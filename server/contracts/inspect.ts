@@ -7,7 +7,12 @@ import type { DueWork } from "@/server/core/subject";
 import { findFinances } from "@/server/health";
 import { dropReminders, notify } from "@/server/notifications";
 import { addWork, finishWork } from "@/server/queue";
-import { getNoticeTerms, getRecheckDay, getReminderDay } from "@/shared/contracts/deadlines";
+import {
+  getNoticeTerms,
+  getRecheckDay,
+  getReminderDay,
+  getReplacementStart,
+} from "@/shared/contracts/deadlines";
 import { getContractTitle } from "@/shared/contracts/details";
 import { GOOD_CONTRACT_RULE } from "@/shared/contracts/report";
 import { formats } from "@/shared/core/format";
@@ -51,13 +56,14 @@ async function draftReport(scope: Scope, contract: ContractRow): Promise<ReportD
   const savingCzk =
     marketPrice && shownOffers.length > 0 ? (contract.details.premium ?? 0) - marketPrice.premiumCzk : 0;
   const prices = shownOffers.map(({ provider, plan, yearlyPremium }) => [provider, plan, yearlyPremium]);
-  const replacementTerms = shownOffers.length > 0 && getNoticeTerms(contract.details, scope.today);
+  const offerStartDate = shownOffers.length > 0 ? getReplacementStart(contract.details, scope.today) : null;
   return {
     contractId: contract.id,
     findings,
     offers: shownOffers.map(({ id, role }) => ({ id, role })),
+    offerStartDate,
     savingsPerYear: Math.max(0, savingCzk),
-    resultHash: hash("sha256", JSON.stringify([findings, prices, replacementTerms]), "base64url"),
+    resultHash: hash("sha256", JSON.stringify([findings, prices, offerStartDate]), "base64url"),
     publishedAt: null,
   };
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { and, eq } from "drizzle-orm";
 import { contractFiles, contractPages, type ContractRow } from "@/drizzle/schema/contracts";
 import { loadFile } from "@/server/core/files";
@@ -129,12 +130,12 @@ async function finishReading(
     // A file that arrived after `files` was listed has queued its own job.
     if (contract.fileNames.length > files.length) return;
     if (countKeyFields(extraction) > 0 || contract.isConfirmed) {
+      const fields = mergeExtraction(contract, extraction);
+      // New values reach the policy only after the client has confirmed them too.
+      const isConfirmed = contract.isConfirmed && isDeepStrictEqual(fields.details, contract.details);
       return inspectContract(
         scope,
-        await updateContract(scope, contractId, {
-          ...mergeExtraction(contract, extraction),
-          attemptCount: 0,
-        }),
+        await updateContract(scope, contractId, { ...fields, isConfirmed, attemptCount: 0 }),
       );
     }
     const failureCause =

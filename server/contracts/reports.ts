@@ -36,14 +36,15 @@ async function presentReport(
   report: ReportRow,
   language: Language,
 ): Promise<InspectionReport> {
-  const storedOffers =
-    report.offers.length > 0
-      ? await loadOffers(
-          scope,
-          contract.userId,
-          report.offers.map(({ id }) => id),
-        )
-      : [];
+  // After `offerStartDate` the old contract has renewed, and an offer would duplicate its cover.
+  const hasOffers = report.offerStartDate !== null && report.offerStartDate >= scope.today;
+  const storedOffers = hasOffers
+    ? await loadOffers(
+        scope,
+        contract.userId,
+        report.offers.map(({ id }) => id),
+      )
+    : [];
   const offers = report.offers.flatMap(({ id, role }) =>
     storedOffers.filter((offer) => offer.id === id).map((offer) => ({ ...offer, role })),
   );
@@ -53,6 +54,7 @@ async function presentReport(
     findings: report.findings.map((finding) => localizeFinding(finding, language)),
     betterOfferIds: offers.map(({ id }) => id),
     offers,
+    offerStartDate: report.offerStartDate,
     savingsPerYear: report.savingsPerYear,
     notice: getNoticeTerms(contract.details, scope.today),
     publishedAt: report.publishedAt?.toISOString() ?? null,

@@ -1,14 +1,50 @@
-import { addDays, type Day } from "@/shared/core/days";
-import { LIMIT_KEYS, type Limits, type Offer } from "@/shared/insurance";
-import { getNoticeTerms } from "./deadlines";
+import type { Day } from "@/shared/core/days";
+import { getDefinition, LIMIT_KEYS, type Limits, type Offer } from "@/shared/insurance";
+import { getReplacementStart } from "./deadlines";
 import { type ContractDetails, DEDUCTIBLE_COVERS, type FieldName, getLimits } from "./details";
 
 export type RatingAnswers = Record<string, unknown>;
 
-/** The fields without which no offer can be called cheaper or as good. Null for a contract that is not compared. */
+function getCoverAnswers({
+  category,
+  collision,
+  building,
+  contents,
+  death,
+  disability,
+}: ContractDetails): RatingAnswers {
+  switch (category) {
+    case "car":
+      return collision ? { collision: "include", valueCzk: collision } : { collision: "exclude" };
+    case "property": {
+      const sums = { valueCzk: building || null, contentsCzk: contents || null };
+      return building
+        ? { ...sums, isOwner: true, scope: contents ? "both" : "building" }
+        : { ...sums, scope: "contents" };
+    }
+    case "life":
+      return { deathCzk: death, disabilityCzk: disability ?? 0 };
+    default:
+      return {};
+  }
+}
+
+/** The rating answers that reproduce the contract's cover, starting the day after it can end. */
+export function getSameCoverAnswers(details: ContractDetails, today: Day): RatingAnswers {
+  return { ...getCoverAnswers(details), startDate: getReplacementStart(details, today) };
+}
+
+/**
+ * The fields without which no offer can be called cheaper or as good. Null for a contract that is not
+ * compared: one that is not renewing insurance, or whose sums the rating engine does not accept.
+ */
 export function listFieldsMissingForComparison(details: ContractDetails): FieldName[] | null {
   const { category } = details;
   if (!category || category === "travel") return null;
+  const { shape } = getDefinition(category).schema;
+  if (Object.entries(getCoverAnswers(details)).some(([name, value]) => shape[name]?.safeParse(value).error))
+    return null;
+
   const mainLimits = {
     car: "liability",
     liability: "liability",
@@ -21,29 +57,6 @@ export function listFieldsMissingForComparison(details: ContractDetails): FieldN
     details.renewalDate ? "renewalDate" : "startDate",
   ];
   return requiredFields.filter((name) => !details[name]);
-}
-
-/** The rating answers that reproduce the contract's cover, starting the day after it can end. */
-export function getSameCoverAnswers(details: ContractDetails, today: Day): RatingAnswers {
-  const { category, collision, building, contents, death, disability } = details;
-  const terms = getNoticeTerms(details, today);
-  const startDate = terms && addDays(terms.coverEndsOn, 1);
-  switch (category) {
-    case "car":
-      return collision
-        ? { startDate, collision: "include", valueCzk: collision }
-        : { startDate, collision: "exclude" };
-    case "property": {
-      const sums = { startDate, valueCzk: building || null, contentsCzk: contents || null };
-      return building
-        ? { ...sums, isOwner: true, scope: contents ? "both" : "building" }
-        : { ...sums, scope: "contents" };
-    }
-    case "life":
-      return { startDate, deathCzk: death, disabilityCzk: disability ?? 0 };
-    default:
-      return { startDate };
-  }
 }
 
 /** True when no limit of `offer` is lower than the contract's and no deductible is higher. */

@@ -36,6 +36,11 @@ export function getNoticeTerms(details: ContractDetails, today: Day): NoticeTerm
   return terms.sort((left, right) => left.deadline.localeCompare(right.deadline))[0] ?? null;
 }
 
+export function getReplacementStart(details: ContractDetails, today: Day): Day | null {
+  const terms = getNoticeTerms(details, today);
+  return terms && addDays(terms.coverEndsOn, 1);
+}
+
 export function getReminderDay({ deadline }: NoticeTerms): Day {
   return addDays(deadline, -REMINDER_DAYS_BEFORE_DEADLINE);
 }

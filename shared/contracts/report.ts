@@ -45,6 +45,8 @@ export const reportSchema = z.object({
   findings: z.array(findingSchema),
   betterOfferIds: z.array(z.uuid()),
   offers: z.array(offerSchema.extend({ role: offerRoleSchema })),
+  /** The day after the old cover could end when the offers were priced. */
+  offerStartDate: z.iso.date().nullable(),
   savingsPerYear: z.int(),
   notice: noticeSchema.nullable(),
   publishedAt: instant.nullable(),

@@ -70,6 +70,16 @@ test("confirming a contract", async ({ app, server, selectLanguage, captureScree
   await captureScreen("contracts-detail");
   await app.tap(new RegExp(`^${t.comparison.title}`));
   await captureScreen("contracts-compare");
+
+  const common = selectLanguage({ cs: commonCs, en: commonEn });
+  for (const [index, value] of ["Lipová 14", "602 00", "62"].entries())
+    await app.page.getByRole("textbox").nth(index).fill(value);
+  await app.page.getByRole("radio").first().click();
+  await app.tap(common.continue);
+  for (const option of await app.page.getByRole("radio", { name: common.yes, exact: true }).all())
+    await option.click();
+  await app.tap(t.comparison.submit);
+  await app.text(t.comparison.saved).waitFor();
 });
 
 test("published reports and the list", async ({ app, server, captureScreen }) => {

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { constants, setPriority } from "node:os";
 import type { DocumentReader, TaskMessage } from "./types";
 
+const MAX_HEAP_MB = 256;
 const TASK_TIMEOUT_MS = 180_000;
 /** An idle process exits to release the memory of its WebAssembly modules. */
 const IDLE_TIMEOUT_MS = 30_000;
@@ -34,8 +35,10 @@ class WorkerProcess {
   private getChild(): ChildProcess {
     if (this.child?.connected) return this.child;
     // The process parses untrusted files, so `env` gives it none of the server's secrets.
-    const env = { NODE_ENV: process.env.NODE_ENV };
-    this.child = fork(this.entryPath, { execArgv: this.execArgv, serialization: "advanced", env });
+    // MALLOC_ARENA_MAX limits the heap fragmentation that sharp causes with glibc.
+    const env = { NODE_ENV: process.env.NODE_ENV, MALLOC_ARENA_MAX: "2" };
+    const execArgv = [...this.execArgv, `--max-old-space-size=${MAX_HEAP_MB}`];
+    this.child = fork(this.entryPath, { execArgv, serialization: "advanced", env });
     if (this.priority && this.child.pid) setPriority(this.child.pid, this.priority);
     return this.child;
   }

@@ -247,6 +247,13 @@ describe("better offers", () => {
     });
   });
 
+  test("none remain after the old contract has renewed", async () => {
+    const { client, report } = await createComparedCase();
+    server.clock.moveTo("2027-05-02");
+    const { offers } = await client.call(contractEndpoints.getReport, { params: { id: report.contractId } });
+    expect(offers).toEqual([]);
+  });
+
   test("an expired offer is priced again from the day after the old cover ends", async () => {
     const { client, report } = await createComparedCase();
     server.clock.moveTo("2027-03-01");

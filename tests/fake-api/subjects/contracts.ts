@@ -68,6 +68,7 @@ function buildReport(
     ),
     betterOfferIds: [],
     offers: [],
+    offerStartDate: null,
     savingsPerYear: 0,
     notice: getNoticeTerms(details, today),
     publishedAt: inspectorStatus === "ready" ? now : null,

@@ -1,5 +1,9 @@
 import { describe, expect, test } from "vitest";
-import { getSameCoverAnswers, hasEqualOrBetterCover } from "@/shared/contracts/comparison";
+import {
+  getSameCoverAnswers,
+  hasEqualOrBetterCover,
+  listFieldsMissingForComparison,
+} from "@/shared/contracts/comparison";
 import { applyCorrections, EMPTY_FIELD_STATE, mergeExtraction } from "@/shared/contracts/corrections";
 import { getNoticeTerms, getRecheckDay, getRenewalDate } from "@/shared/contracts/deadlines";
 import { contractDetailsSchema } from "@/shared/contracts/details";
@@ -80,10 +84,23 @@ describe("comparison", () => {
   ])("%s", (_title, building, minCzk, expected) => {
     const offer = {
       category: "property",
-      limits: { building },
+      limits: { building, flood: building },
       deductibles: { building: { minCzk, percent: 0 } },
     } as const;
     expect(hasEqualOrBetterCover(offer, FLAT)).toBe(expected);
+  });
+
+  test("an offer without flood cover qualifies only if the contract has none", () => {
+    const offer = {
+      category: "property",
+      limits: { building: 3_000_000, flood: 0 },
+      deductibles: {},
+    } as const;
+    expect([null, 0].map((flood) => hasEqualOrBetterCover(offer, { ...FLAT, flood }))).toEqual([false, true]);
+  });
+
+  test("a sum that the rating engine does not accept is not compared", () => {
+    expect(listFieldsMissingForComparison({ ...FLAT, building: 50_000 })).toBeNull();
   });
 
   test("a replacement starts the day after the old cover ends", () => {
