@@ -117,7 +117,7 @@ export async function runPayouts(adviser: Actor): Promise<FileContent[]> {
   const { id, files } = await adviser.call(payoutEndpoints.startRun, { body: {} });
   const contents: FileContent[] = [];
   for (const { number } of files)
-    contents.push(await adviser.call(payoutEndpoints.downloadFile, { params: { id, number } }));
+    contents.push(await adviser.call(payoutEndpoints.downloadFile, { params: { id, number }, body: {} }));
   await adviser.call(payoutEndpoints.confirmRun, { params: { id } });
   return contents;
 }

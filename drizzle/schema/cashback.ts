@@ -1,4 +1,15 @@
-import { bigint, date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { moment, primaryId } from "@/drizzle/columns";
 import type { CashbackEntry } from "@/shared/cashback";
 import type { Wording } from "@/shared/core/language";
@@ -18,12 +29,24 @@ export const cashbackEntries = pgTable(
     status: text().$type<CashbackEntry["status"]>().notNull().default("pending"),
     orderedOn: date().notNull(),
     paidOn: date(),
-    /** The latest payout that included this entry. It counts only while that payout is active. */
-    payoutSymbol: bigint({ mode: "number" }).references(() => payouts.symbol),
-    /** The latest payout that was reduced by this entry, after the entry was paid and then reversed. */
-    deductionSymbol: bigint({ mode: "number" }).references(() => payouts.symbol),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.userId), index().on(table.payoutSymbol)],
+  (table) => [index().on(table.userId)],
 );
 export type CashbackRow = typeof cashbackEntries.$inferSelect;
+
+/** The entries of each cashback payout. A failed payout keeps its items, since the bank may still execute it. */
+export const cashbackPayoutItems = pgTable(
+  "cashback_payout_items",
+  {
+    entryId: uuid()
+      .notNull()
+      .references(() => cashbackEntries.id, { onDelete: "cascade" }),
+    payoutSymbol: bigint({ mode: "number" })
+      .notNull()
+      .references(() => payouts.symbol),
+    /** The payout was reduced by the entry, which had been paid and then reversed. */
+    isDeduction: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.entryId, table.payoutSymbol] }), index().on(table.payoutSymbol)],
+);

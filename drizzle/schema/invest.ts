@@ -181,6 +181,7 @@ export const portfolioValuations = pgTable(
 /** The statement rows of one day. `rowCounts` is keyed by fingerprint. */
 export interface DayTally {
   netHaler: number;
+  totalRowCount: number;
   rowCounts: Record<string, number>;
 }
 

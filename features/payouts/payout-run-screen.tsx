@@ -2,13 +2,15 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import {
   Badge,
+  Bullet,
   Button,
+  Card,
   Figure,
   Hero,
   IconButton,
   ListCard,
   LoadedScreen,
-  Notice,
+  ProgressBar,
   Row,
   Screen,
   Section,
@@ -20,7 +22,6 @@ import { request } from "@/lib/api/request";
 import { shareFile } from "@/lib/device/share-file";
 import { ask } from "@/lib/dialog";
 import { toast } from "@/lib/toast";
-import { sum } from "@/shared/core/money";
 import { calculateTotal, payoutEndpoints } from "@/shared/payouts";
 import type { PayoutRun } from "@/shared/payouts/payout-run";
 import { openRunQuery } from "./queries";
@@ -39,7 +40,10 @@ function FileRow({ runId, file }: { runId: string; file: PayoutRun["files"][numb
     };
     if (file.isDownloaded && !(await ask(question))) return;
     await shareFile(
-      await request(payoutEndpoints.downloadFile, { params: { id: runId, number: file.number } }),
+      await request(payoutEndpoints.downloadFile, {
+        params: { id: runId, number: file.number },
+        body: { isRepeat: file.isDownloaded },
+      }),
     );
   });
   return (
@@ -71,23 +75,27 @@ function OpenRunScreen({ id, createdOn, files }: PayoutRun): ReactNode {
   const format = useFormat();
   const cancelRun = useAction(() => request(payoutEndpoints.cancelRun, { params: { id } }));
   const confirmRun = useAction(async () => {
-    if (
-      !(await ask({ title: t("run.confirmTitle"), message: t("run.confirmText"), confirm: t("run.confirm") }))
-    )
-      return;
+    const question = {
+      title: t("run.confirmTitle"),
+      message: t("run.confirmText"),
+      confirm: t("run.confirm"),
+    };
+    if (!(await ask(question))) return;
     await request(payoutEndpoints.confirmRun, { params: { id } });
     toast(t("run.confirmed"));
   });
+  const downloadedCount = files.filter((file) => file.isDownloaded).length;
+  const progressLabel = t("run.progress", { downloaded: downloadedCount, total: files.length });
   const footer = (
     <>
       <Button
         needsNetwork
         label={t("run.confirm")}
-        disabled={files.some((file) => !file.isDownloaded)}
+        disabled={downloadedCount < files.length}
         busy={confirmRun.busy}
         onPress={confirmRun.run}
       />
-      {!files.some((file) => file.isDownloaded) && (
+      {downloadedCount === 0 && (
         <Button
           needsNetwork
           variant="plain"
@@ -105,17 +113,30 @@ function OpenRunScreen({ id, createdOn, files }: PayoutRun): ReactNode {
           {t("run.open", { day: createdOn })}
         </Text>
         <Figure color="on-hero" value={format.haler(calculateTotal(files).amountHaler)} />
+        <ProgressBar
+          tone="on-hero"
+          label={progressLabel}
+          percent={(100 * downloadedCount) / Math.max(1, files.length)}
+        />
         <Text variant="detail" color="on-hero">
-          {t("paymentCount", { count: sum(files.map((file) => file.count)) })}
+          {progressLabel}
         </Text>
       </Hero>
-      <Notice text={t("run.instructions")} />
-      <Section title={t("run.files")}>
-        <ListCard>
-          {files.map((file) => (
-            <FileRow key={file.number} runId={id} file={file} />
-          ))}
-        </ListCard>
+      {files.length > 0 && (
+        <Section title={t("run.files")}>
+          <ListCard>
+            {files.map((file) => (
+              <FileRow key={file.number} runId={id} file={file} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <Section title={t("run.steps.title")}>
+        <Card>
+          <Bullet icon="download" tone="primary" text={t("run.steps.download")} />
+          <Bullet icon="account-balance" tone="primary" text={t("run.steps.send")} />
+          <Bullet icon="done-all" tone="primary" text={t("run.steps.confirm")} />
+        </Card>
       </Section>
     </Screen>
   );

@@ -39,8 +39,13 @@ export const payouts = {
     file: "Soubor {{number}}",
     download: "Stáhnout soubor {{number}}",
     downloaded: "Staženo",
-    instructions:
-      "Každý soubor stáhněte, jednou ho odešlete v internetovém bankovnictví a pak dávku potvrďte.",
+    progress: "Stažené soubory: {{downloaded}} / {{total}}",
+    steps: {
+      title: "Postup",
+      download: "Stáhněte všechny soubory. Pak už dávku nepůjde zrušit.",
+      send: "Každý ještě týž den odešlete v internetovém bankovnictví, a to jen jednou.",
+      confirm: "Odeslání tu potvrďte a my dáme vědět klientům.",
+    },
     againTitle: "Stáhnout soubor znovu?",
     againText: "Dostane-li ho banka dvakrát, každá platba v něm odejde dvakrát.",
     again: "Stáhnout znovu",

@@ -17,7 +17,7 @@ import {
   isAccountOpen,
   UNAVAILABLE_MESSAGES,
 } from "@/shared/invest/account";
-import { createWithdrawal, getFreeUnits } from "@/shared/invest/instructions";
+import { createWithdrawal } from "@/shared/invest/instructions";
 import { ASSET_CLASSES } from "@/shared/invest/models";
 import { assertModelIsSuitable } from "@/shared/invest/suitability";
 import { addInstructions } from "./ledger";
@@ -105,11 +105,8 @@ export async function changeModel(call: Call<typeof endpoints.changeModel>): Pro
 export async function requestWithdrawal(call: Call<typeof endpoints.withdraw>): Promise<InvestmentAccount> {
   const { id } = await lockOpenAccount(call, call.user.id);
   await assertHasPayoutAccount(call, call.user.id);
-  const { units, prices, pendingInstructions } = found(await findPortfolioState(call, call.user.id));
-  const instruction = createWithdrawal(
-    { units: getFreeUnits(units, pendingInstructions), prices },
-    call.body.amountCzk,
-  );
+  const state = found(await findPortfolioState(call, call.user.id));
+  const instruction = createWithdrawal(state, call.body.amountCzk);
   await addInstructions(call, [{ accountId: id, instruction }]);
   return found(await findPortfolio(call, call.user.id));
 }

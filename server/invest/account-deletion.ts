@@ -17,7 +17,8 @@ function isMovementOfUser(userId: string): SQL {
 }
 
 /**
- * Whether the user's money is invested, waits for a trade or an adviser, or is in an unconfirmed payout.
+ * Whether the user's money is invested, waits for a trade or an adviser, is owed as a dividend, or is in an
+ * unconfirmed payout.
  * The answer holds until the transaction ends. Call it before locking any row.
  */
 export async function hasMoneyWithOperator(scope: Scope, userId: string): Promise<boolean> {
@@ -25,6 +26,11 @@ export async function hasMoneyWithOperator(scope: Scope, userId: string): Promis
   const { rowCount } = await scope.db.execute(sql`
     select from investment_accounts where user_id = ${userId} and (
       cash_haler > 0 or exists (select from holdings where account_id = investment_accounts.id and units > 0))
+    union all
+    select from fund_dividends where not is_booked and 0 < (
+      select sum(units) from invest_transactions
+      where asset_class = fund_dividends.asset_class and date <= record_on
+        and account_id in (select id from investment_accounts where user_id = ${userId}))
     union all
     select from payouts where user_id = ${userId} and status in ('waiting', 'ordered')
     union all

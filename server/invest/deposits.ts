@@ -10,10 +10,11 @@ import {
 import { isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
 import { type Notice, notify, notifyAll } from "@/server/notifications";
-import { cancelUnsentPayout } from "@/server/payouts";
+import { cancelUnsentPayouts } from "@/server/payouts";
 import { finishWork } from "@/server/queue";
 import type { Day } from "@/shared/core/days";
 import { formats } from "@/shared/core/format";
+import { isRedemption } from "@/shared/invest/instructions";
 import { mapAssetClasses } from "@/shared/invest/models";
 import { PAYMENT_WORK_KIND } from "@/shared/invest/operations";
 import { addInstructions, appendTransactions } from "./ledger";
@@ -70,6 +71,15 @@ export async function bookDeposits(scope: Scope, deposits: Deposit[]): Promise<v
   await notifyAll(scope, deposits.flatMap(createDepositNotices));
 }
 
+async function findPendingRedemptionDay({ db }: Scope, accountId: string): Promise<Day | undefined> {
+  const rows = await db
+    .select()
+    .from(investInstructions)
+    .where(and(eq(investInstructions.accountId, accountId), isNull(investInstructions.executedOn)))
+    .orderBy(investInstructions.position);
+  return rows.find((row) => isRedemption(row.instruction))?.instructedOn;
+}
+
 /** A deposit that is not invested yet is taken straight out of the cash. */
 async function reverseDeposit(
   scope: Scope,
@@ -91,7 +101,11 @@ async function reverseDeposit(
   const boughtUnits = mapAssetClasses(
     (assetClass) => buys.find((buy) => buy.assetClass === assetClass)?.units ?? "0",
   );
-  return addInstructions(scope, [{ accountId, instruction: { kind: "reverse", amountHaler, boughtUnits } }]);
+  // Sharing a pending redemption's day makes the reversal trade before that redemption pays the units out.
+  const instructedOn = await findPendingRedemptionDay(scope, accountId);
+  return addInstructions(scope, [
+    { accountId, instructedOn, instruction: { kind: "reverse", amountHaler, boughtUnits } },
+  ]);
 }
 
 async function notifyOfReversal(
@@ -143,11 +157,22 @@ async function reverseCredit(scope: Scope, reversal: BankMovementRow): Promise<v
     .set({ isReversed: true })
     .where(inArray(id, [credit.id, reversal.id]));
   if (credit.kind === "unmatched") await finishWork(scope, PAYMENT_WORK_KIND, credit.id);
-  if (credit.kind === "refunded") await cancelUnsentPayout(scope, credit.id);
   if (credit.kind === "deposit" && credit.accountId) {
     await reverseDeposit(scope, credit.accountId, credit, reversal.bookedOn);
     await notifyOfReversal(scope, credit.accountId, credit);
   }
+}
+
+/** Covers every reversed credit, since a refund that was already sent can come back and wait again. */
+async function cancelReversedRefunds(scope: Scope): Promise<void> {
+  const credits = await scope.db
+    .select({ id: bankMovements.id })
+    .from(bankMovements)
+    .where(and(eq(bankMovements.kind, "refunded"), eq(bankMovements.isReversed, true)));
+  await cancelUnsentPayouts(
+    scope,
+    credits.map((credit) => credit.id),
+  );
 }
 
 /** Also retries earlier reversals, since a credit can be imported after its reversal when a gap is filled. */
@@ -158,4 +183,5 @@ export async function applyReversals(scope: Scope): Promise<void> {
     .where(and(eq(bankMovements.kind, "reversal"), eq(bankMovements.isReversed, false)))
     .orderBy(bankMovements.bookedOn);
   for (const reversal of reversals) await reverseCredit(scope, reversal);
+  await cancelReversedRefunds(scope);
 }

@@ -4,7 +4,7 @@ import { isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
 import { addPayouts } from "@/server/payouts";
 import type { Day } from "@/shared/core/days";
-import { executeInstruction, getFreeUnits } from "@/shared/invest/instructions";
+import { executeInstruction, isRedemption } from "@/shared/invest/instructions";
 import { appendTransactions, type NewTransaction } from "./ledger";
 import { heldUnits, loadPrices, pendingInstructions } from "./positions";
 import { getWeekIndex, saveValuations } from "./valuation";
@@ -23,12 +23,18 @@ async function executeBatch(scope: Scope, accountIds: string[], date: Day): Prom
   const transactions: NewTransaction[] = [];
   const closedAccountIds: string[] = [];
   for (const account of accounts) {
-    const freeUnits = getFreeUnits(
-      account.units,
-      account.pending.map((row) => row.instruction),
-    );
-    let position = { cashHaler: account.cashHaler, freeUnits };
-    for (const row of account.pending.filter(({ instructedOn }) => instructedOn < date)) {
+    let position = {
+      cashHaler: account.cashHaler,
+      units: account.units,
+      pendingInstructions: account.pending.map((row) => row.instruction),
+    };
+    // Redemptions run last, so they never pay out a deposit that the bank has reversed.
+    const dueRows = account.pending
+      .filter(({ instructedOn }) => instructedOn < date)
+      .sort(
+        (left, right) => Number(isRedemption(left.instruction)) - Number(isRedemption(right.instruction)),
+      );
+    for (const row of dueRows) {
       const result = executeInstruction(position, row.instruction, prices);
       position = result.position;
       transactions.push(

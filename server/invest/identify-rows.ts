@@ -64,6 +64,9 @@ async function loadPrecedingTallies(
         eq(bankStatements.closingOn, firstDay),
         eq(bankStatements.closingHaler, statement.openingHaler),
         sql`closing_day_tally ->> 'netHaler' <> '0'`,
+        sql`closing_haler is distinct from (
+          select closing_haler from bank_statements where closing_on < ${firstDay}
+          order by closing_on desc, id desc limit 1)`,
       ),
     )
     .orderBy(desc(bankStatements.id))
@@ -79,9 +82,10 @@ export async function registerStatement(scope: Scope, statement: Statement): Pro
 
   const rows = statement.rows.map((row) => {
     const fingerprint = createFingerprint(row);
-    const tally = tallies.get(row.bookedOn) ?? { netHaler: 0, rowCounts: {} };
+    const tally = tallies.get(row.bookedOn) ?? { netHaler: 0, totalRowCount: 0, rowCounts: {} };
     const occurrence = (tally.rowCounts[fingerprint] ?? 0) + 1;
     tally.rowCounts[fingerprint] = occurrence;
+    tally.totalRowCount += 1;
     tally.netHaler += row.amountHaler;
     tallies.set(row.bookedOn, tally);
     return { ...row, id: randomUUID(), statementId, fingerprint, occurrence };

@@ -1,6 +1,6 @@
-import { sql } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 import { fundDividends, fundPrices, funds } from "@/drizzle/schema/invest";
-import { buildInsert } from "@/server/core/bulk";
+import { buildInsert, insertRows } from "@/server/core/bulk";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { acquireExclusiveMoneyLock } from "@/server/payouts";
@@ -73,8 +73,13 @@ async function planDividendImport(scope: Scope, fileRows: DividendRow[]): Promis
     })),
     outliers,
     async saveChanges() {
-      await scope.db.execute(sql`${buildInsert(fundDividends, changes)} on conflict (asset_class, record_on)
-        do update set pay_on = excluded.pay_on, amount_per_unit = excluded.amount_per_unit`);
+      const { assetClass, recordOn, payOn } = fundDividends;
+      for (const row of changes) {
+        await scope.db
+          .delete(fundDividends)
+          .where(and(eq(assetClass, row.assetClass), or(eq(recordOn, row.recordOn), eq(payOn, row.payOn))));
+      }
+      await insertRows(scope.db, fundDividends, changes);
       await bookDueDividends(scope);
     },
   };

@@ -9,6 +9,7 @@ import {
   getOperatorIban,
   reconcilePayouts,
   releasePayouts,
+  settleLatePayouts,
 } from "@/server/payouts";
 import { addWorkItems } from "@/server/queue";
 import { formats } from "@/shared/core/format";
@@ -106,11 +107,13 @@ async function bookStatement(scope: Scope, statement: Statement): Promise<Moveme
 async function bookStatements(scope: Scope, statements: Statement[]): Promise<StatementReport> {
   let movements: Movement[] = [];
   for (const statement of statements) movements = movements.concat(await bookStatement(scope, statement));
-  await applyReversals(scope);
 
   const periods = await listCoveredPeriods(scope);
   const unpaidPayouts = await listUnpaidPayouts(scope, periods);
   await releasePayouts(scope, cashbackSource, unpaidPayouts, "unpaid");
+  // These two cancel retries, so they follow every release.
+  await settleLatePayouts(scope, cashbackSource);
+  await applyReversals(scope);
 
   const { openingOn, openingHaler } = found(statements[0]);
   const { closingOn, closingHaler } = found(statements.at(-1));

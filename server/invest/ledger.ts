@@ -2,9 +2,13 @@ import { sql } from "drizzle-orm";
 import { investInstructions, investTransactions } from "@/drizzle/schema/invest";
 import { buildInsert, insertRows } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
+import type { Day } from "@/shared/core/days";
 
 export type NewTransaction = typeof investTransactions.$inferInsert;
-type NewInstruction = Pick<typeof investInstructions.$inferInsert, "id" | "accountId" | "instruction">;
+type NewInstruction = Pick<typeof investInstructions.$inferInsert, "id" | "accountId" | "instruction"> & {
+  /** Defaults to today. */
+  instructedOn?: Day;
+};
 
 /** The only writer of the ledger, of holdings and of balances. One statement keeps them equal. */
 export async function appendTransactions({ db }: Scope, transactions: NewTransaction[]): Promise<void> {
@@ -34,6 +38,6 @@ export function addInstructions({ db, today }: Scope, instructions: NewInstructi
   return insertRows(
     db,
     investInstructions,
-    instructions.map((row) => ({ ...row, instructedOn: today })),
+    instructions.map((row) => ({ ...row, instructedOn: row.instructedOn ?? today })),
   );
 }

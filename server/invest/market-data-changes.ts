@@ -148,22 +148,27 @@ export async function listPriceChanges(
   return { changes, outliers: moves.filter(({ percent }) => Math.abs(percent) > MAX_PLAUSIBLE_PERCENT) };
 }
 
-function getDividendKey({ recordOn, assetClass }: { recordOn: Day; assetClass: string }): string {
-  return `${recordOn} ${assetClass}`;
-}
-
+/** Either of its dates identifies a fund's dividend, so correcting the other one does not add a second dividend. */
 export async function listDividendChanges(
   scope: Scope,
   fileRows: DividendRow[],
 ): Promise<{ changes: (DividendRow & Fund)[]; outliers: Outliers }> {
-  const dividendsByKey = new Map(
-    (await scope.db.select().from(fundDividends)).map((row) => [getDividendKey(row), row]),
+  const storedRows = await scope.db.select().from(fundDividends);
+  const joinedRows = joinFunds(fileRows, await loadAllFunds(scope));
+  const rows = deduplicateRows(
+    deduplicateRows(joinedRows, (row) => `${row.recordOn} ${row.assetClass}`),
+    (row) => `${row.payOn} ${row.assetClass}`,
   );
-  const rows = deduplicateRows(joinFunds(fileRows, await loadAllFunds(scope)), getDividendKey);
   const changes = rows.filter((row) => {
-    const stored = dividendsByKey.get(getDividendKey(row));
-    const isChanged = stored?.amountPerUnit !== row.amountPerUnit || stored.payOn !== row.payOn;
-    if (isChanged && stored?.isBooked) {
+    const matches = storedRows.filter(
+      ({ assetClass, recordOn, payOn }) =>
+        assetClass === row.assetClass && (recordOn === row.recordOn || payOn === row.payOn),
+    );
+    const isChanged = !matches.some(
+      ({ recordOn, payOn, amountPerUnit }) =>
+        recordOn === row.recordOn && payOn === row.payOn && amountPerUnit === row.amountPerUnit,
+    );
+    if (isChanged && matches.some((match) => match.isBooked)) {
       throw createLineError(row.lineNumber, {
         cs: "tato dividenda už je připsaná klientům a nelze ji změnit.",
         en: "this dividend has been credited to clients and cannot change.",

@@ -5,13 +5,24 @@ import type { Scope } from "@/server/core/services";
 import type { FileContent } from "@/shared/core/endpoint";
 import { found } from "@/shared/core/refusal";
 import type { operationsEndpoints, OperationsOverview } from "@/shared/invest/operations";
-import { listCoveredPeriods, listGaps } from "./statement-coverage";
+import { listCoveredPeriods, listGaps, UNPAID_AFTER_DAYS } from "./statement-coverage";
 import { latestPriceDate } from "./valuation";
 
 /** Trade days are listed this far back from the last one. */
 const TRADE_HISTORY_DAYS = 14;
 
 type Counters = Omit<OperationsOverview, "hasBankAccount" | "lastStatement" | "gaps">;
+
+const discrepanciesHaler = sql`json_build_object(
+  'duplicatePayout', (
+    select coalesce(sum(amount_haler * (debit_count - (status = 'paid')::integer)), 0)
+    from payouts where debit_count > 0),
+  'undebitedPayout', (
+    select coalesce(sum(amount_haler), 0) from payouts
+    where status = 'paid' and debit_count = 0
+      and due_on + ${UNPAID_AFTER_DAYS}::integer <= (select max(closing_on) from bank_statements)),
+  'unpairedReversal', (
+    select coalesce(-sum(amount_haler), 0) from bank_movements where kind = 'reversal' and not is_reversed))`;
 
 export async function getOperationsOverview(scope: Scope): Promise<OperationsOverview> {
   const periods = await listCoveredPeriods(scope);
@@ -21,6 +32,7 @@ export async function getOperationsOverview(scope: Scope): Promise<OperationsOve
       (select count(*)::integer from bank_movements where kind = 'unmatched' and not is_reversed) as "unmatchedCount",
       (select count(*)::integer from invest_instructions where executed_on is null) as "pendingInstructionCount",
       (select coalesce(sum(cash_haler), 0)::float8 from invest_transactions where type = 'shortfall') as "shortfallHaler",
+      ${discrepanciesHaler} as "discrepanciesHaler",
       (select coalesce(json_agg(trade_day order by date desc), '[]') from (
         select date, -sum(cash_haler) as "netHaler" from invest_transactions
         where price is not null

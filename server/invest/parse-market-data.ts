@@ -10,7 +10,14 @@ import type { Fund } from "@/shared/invest/endpoints";
 import { ASSET_CLASS_NAMES, ASSET_CLASSES } from "@/shared/invest/models";
 import { MAX_PRICE_CZK } from "@/shared/invest/trading";
 import { createFileError } from "./file-error";
-import { type CsvTable, decodeLines, normalizeLabel, readTable, validateRows } from "./read-csv";
+import {
+  type CsvTable,
+  decodeLines,
+  ENCODING_ADVICE,
+  normalizeLabel,
+  readTable,
+  validateRows,
+} from "./read-csv";
 
 const MIN_PRICE_CZK = 0.0001;
 const PRICE_DECIMALS = 8;
@@ -177,7 +184,7 @@ export function parseMarketData(bytes: Uint8Array): MarketData {
   const priceTable = readTable(lines, PRICE_HEADERS);
   if (priceTable) return { kind: "prices", rows: validatePrices(priceTable) };
   throw createFileError({
-    cs: "Nenašli jsme záhlaví. Ceny mají sloupce Symbol, Datum a Cena; dividendy Symbol, Rozhodný den, Den výplaty a Dividenda; fondy Symbol, ISIN, Název, Třída aktiv a Roční náklady. Soubor uložte jako CSV ve Windows-1250 nebo v UTF-8 s BOM, jak to dělá Excel.",
-    en: "We found no header. Prices have the columns Symbol, Date and Price; dividends Symbol, Record date, Pay date and Dividend; funds Symbol, ISIN, Name, Asset class and Yearly cost. Save the file as CSV in Windows-1250 or UTF-8 with a BOM, as Excel does.",
+    cs: `Nenašli jsme záhlaví. ${ENCODING_ADVICE.cs} Ceny mají sloupce Symbol, Datum a Cena; dividendy Symbol, Rozhodný den, Den výplaty a Dividenda; fondy Symbol, ISIN, Název, Třída aktiv a Roční náklady.`,
+    en: `We found no header. ${ENCODING_ADVICE.en} Prices have the columns Symbol, Date and Price; dividends Symbol, Record date, Pay date and Dividend; funds Symbol, ISIN, Name, Asset class and Yearly cost.`,
   });
 }

@@ -18,7 +18,8 @@ const MAX_LINE_COUNT = 100_000;
 const MAX_STATEMENT_COUNT = 400;
 
 const HEADER_PATTERN = /^074\d{16}.{20}\d{20}[-+]\d{14}[-+].{33}\d{6}/;
-const ROW_PATTERN = /^075\d{32}.{13}\d{49}.{25}\d{6}/;
+/** Digits past the last field mean that a multi-byte encoding has shifted the date. */
+const ROW_PATTERN = /^075\d{32}.{13}\d{49}.{25}\d{6}(?!\d+$)/;
 /** Blank lines, the DOS end-of-file mark, and the records that only add text to a row. */
 const IGNORED_PATTERN = /^(07[689]|[\s\x1a]*$)/;
 

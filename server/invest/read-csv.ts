@@ -1,9 +1,9 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { CsvError, type Options, parse } from "csv-parse/sync";
 import type * as z from "zod";
-import { fold } from "@/shared/core/language";
+import { fold, type Wording } from "@/shared/core/language";
 import { check } from "@/shared/core/problems";
-import { found } from "@/shared/core/refusal";
+import { found, type Refusal } from "@/shared/core/refusal";
 import { createFileError, createLineError } from "./file-error";
 
 const DELIMITERS = [";", ",", "\t"];
@@ -12,17 +12,29 @@ const MAX_FILE_KILOBYTES = 500;
 /** Title rows may precede the header. */
 const MAX_HEADER_LINE = 20;
 const MAX_QUOTED_LENGTH = 40;
+/** Printable ASCII, Czech and German letters, and common signs. A garbled accent falls outside these. */
+const CELL_PATTERN = /^[\s!-~áčďéěíňóřšťúůýžÁČĎÉĚÍŇÓŘŠŤÚŮÝŽäöüÖÜß–—„“”’€®™]*$/;
+
+export const ENCODING_ADVICE: Wording = {
+  cs: "Diakritiku nepřečteme ze souboru v UTF-8 bez BOM, jak ho ukládají Tabulky Google nebo LibreOffice. Uložte ho v kódování Windows-1250, nebo v Excelu jako CSV UTF-8.",
+  en: "We cannot read accents in UTF-8 without a BOM, which Google Sheets and LibreOffice save. Save the file in Windows-1250, or as CSV UTF-8 in Excel.",
+};
 
 /** The accepted headers of each column, in the form that `normalizeLabel` returns. */
 type ColumnHeaders = Record<string, string[]>;
 
 type ColumnIndexes = [column: string, index: number][];
 
+interface CsvRow {
+  lineNumber: number;
+  cells: Record<string, string>;
+}
+
 export interface CsvTable {
   delimiter: string;
   /** Each column's header as the file spells it. */
   headers: Record<string, string>;
-  rows: { lineNumber: number; cells: Record<string, string> }[];
+  rows: CsvRow[];
 }
 
 /** Drops case, accents, punctuation and a unit in brackets: "Roční náklady (%)" becomes "rocninaklady". */
@@ -40,9 +52,9 @@ export function decodeLines(bytes: Uint8Array): string[] {
   });
 }
 
-/** PostgreSQL cannot store a NUL, so control characters become spaces. */
+/** PostgreSQL cannot store a NUL, so ASCII control characters become spaces. */
 function cleanCell(value: string): string {
-  return value.replace(/\p{Cc}/gu, " ").trim();
+  return value.replace(/[\x00-\x1f]/g, " ").trim();
 }
 
 function parseRecords(lines: string[], options: Options): { lineNumber: number; values: string[] }[] {
@@ -116,19 +128,39 @@ export function readTable(lines: string[], columns: ColumnHeaders): CsvTable | u
   return undefined;
 }
 
+function createCellError(
+  { headers }: CsvTable,
+  { lineNumber, cells }: CsvRow,
+  column: string,
+  problem: Wording,
+): Refusal {
+  const value = cells[column]?.slice(0, MAX_QUOTED_LENGTH);
+  return createLineError(lineNumber, {
+    cs: value ? `${headers[column]} „${value}“. ${problem.cs}` : `sloupec ${headers[column]} je prázdný.`,
+    en: value ? `${headers[column]} “${value}”. ${problem.en}` : `the column ${headers[column]} is empty.`,
+  });
+}
+
+function assertHasSupportedCharacters(table: CsvTable, row: CsvRow): void {
+  for (const [column, value] of Object.entries(row.cells)) {
+    if (CELL_PATTERN.test(value)) continue;
+    throw createCellError(table, row, column, {
+      cs: `Obsahuje nepodporovaný znak. ${ENCODING_ADVICE.cs}`,
+      en: `It has an unsupported character. ${ENCODING_ADVICE.en}`,
+    });
+  }
+}
+
 /** Throws for the first invalid cell, naming its line, column and value. */
 export function validateRows<Schema extends z.ZodType<object>>(
-  { headers, rows }: CsvTable,
+  table: CsvTable,
   schema: Schema,
 ): (z.output<Schema> & { lineNumber: number })[] {
-  return rows.map(({ lineNumber, cells }) => {
-    const result = check(schema, cells);
-    if (!result.problems) return { ...result.value, lineNumber };
+  return table.rows.map((row) => {
+    assertHasSupportedCharacters(table, row);
+    const result = check(schema, row.cells);
+    if (!result.problems) return { ...result.value, lineNumber: row.lineNumber };
     const [column, problem] = found(Object.entries(result.problems)[0]);
-    const value = cells[column]?.slice(0, MAX_QUOTED_LENGTH);
-    throw createLineError(lineNumber, {
-      cs: value ? `${headers[column]} „${value}“. ${problem.cs}` : `sloupec ${headers[column]} je prázdný.`,
-      en: value ? `${headers[column]} “${value}”. ${problem.en}` : `the column ${headers[column]} is empty.`,
-    });
+    throw createCellError(table, row, column, problem);
   });
 }

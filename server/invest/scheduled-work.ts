@@ -7,7 +7,7 @@ import { acquireExclusiveMoneyLock } from "@/server/payouts";
 import { addDays, type Day } from "@/shared/core/days";
 import { formats } from "@/shared/core/format";
 import { MODELS } from "@/shared/invest";
-import { getFreeUnits } from "@/shared/invest/instructions";
+import { getFreeHoldings } from "@/shared/invest/instructions";
 import { hasExcessiveDrift } from "@/shared/invest/trading";
 import { bookDueDividends } from "./dividends";
 import { addInstructions } from "./ledger";
@@ -32,8 +32,8 @@ async function scheduleRebalances(scope: Scope): Promise<void> {
   const driftedAccounts = accounts.filter((account) => {
     const instructions = account.pending.map((row) => row.instruction);
     if (instructions.some((instruction) => instruction.kind === "rebalance")) return false;
-    const units = getFreeUnits(account.units, instructions);
-    return hasExcessiveDrift({ units, prices }, MODELS[account.modelId].targetWeights);
+    const holdings = getFreeHoldings({ units: account.units, prices, pendingInstructions: instructions });
+    return hasExcessiveDrift(holdings, MODELS[account.modelId].targetWeights);
   });
   await addInstructions(
     scope,

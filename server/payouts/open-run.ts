@@ -1,4 +1,4 @@
-import { and, count, eq, type SQL, sql, sum } from "drizzle-orm";
+import { and, count, eq, isNotNull, type SQL, sql, sum } from "drizzle-orm";
 import { type PayoutRow, payoutRuns, payouts } from "@/drizzle/schema/payouts";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
@@ -46,10 +46,18 @@ async function lockOpenRun(scope: Scope, runId: string): Promise<typeof payoutRu
 export async function downloadFile(call: Call<typeof payoutEndpoints.downloadFile>): Promise<FileContent> {
   const { id, number: fileNumber } = call.params;
   const { createdOn } = await lockOpenRun(call, id);
+  const isInFile = and(isOrderedIn(id), eq(payouts.fileNumber, fileNumber));
+  const isDownloaded = (await call.db.$count(payouts, and(isInFile, isNotNull(payouts.dueOn)))) > 0;
+  if (isDownloaded && !call.body.isRepeat) {
+    throw conflict("file_downloaded", {
+      cs: "Tento soubor už někdo stáhl. Než ho stáhnete znovu, ověřte, že neodešel do banky.",
+      en: "Someone has already downloaded this file. Before you download it again, check that it has not gone to the bank.",
+    });
+  }
   const rows = await call.db
     .update(payouts)
     .set({ dueOn: sql`coalesce(${payouts.dueOn}, ${workingDayFrom(call.today)})` })
-    .where(and(isOrderedIn(id), eq(payouts.fileNumber, fileNumber)))
+    .where(isInFile)
     .returning();
   const bytes = encodePaymentFile({
     payerIban: getOperatorIban(call),

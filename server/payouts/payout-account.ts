@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { eq } from "drizzle-orm";
-import { payoutAccounts } from "@/drizzle/schema/payouts";
+import { and, eq, isNull } from "drizzle-orm";
+import { payoutAccounts, payouts } from "@/drizzle/schema/payouts";
 import { loadUser, lockUser, reauthenticateUser } from "@/server/accounts";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
@@ -14,6 +14,9 @@ import {
   replacePayoutAccount,
   type StoredPayoutAccount,
 } from "@/shared/payouts/payout-account";
+import type { CashbackSource } from "./cashback-source";
+import { acquireSharedMoneyLock } from "./money-lock";
+import { releasePayouts } from "./payout-status";
 
 async function findStoredAccount({ db }: Scope, userId: string): Promise<StoredPayoutAccount | undefined> {
   const [account] = await db.select().from(payoutAccounts).where(eq(payoutAccounts.userId, userId));
@@ -36,10 +39,21 @@ function describeAccountChange({ maskedNumber, heldUntil }: PayoutAccount): Word
   };
 }
 
+/** The open run holds a copy of the old account number, so the user's items leave it unless they are downloaded. */
+async function removeFromOpenRun(scope: Scope, cashback: CashbackSource, userId: string): Promise<void> {
+  const rows = await scope.db
+    .select()
+    .from(payouts)
+    .where(and(eq(payouts.userId, userId), eq(payouts.status, "ordered"), isNull(payouts.dueOn)));
+  await releasePayouts(scope, cashback, rows, "cancelled");
+}
+
 export async function setPayoutAccount(
   call: Call<typeof payoutEndpoints.setAccount>,
+  cashback: CashbackSource,
 ): Promise<PayoutAccount> {
   const { db, user, body, now } = call;
+  await acquireSharedMoneyLock(call);
   assertCanSetPayoutAccount(await loadUser(call, user.id));
   await reauthenticateUser(call, user.id, body);
   await lockUser(call, user.id);
@@ -51,6 +65,7 @@ export async function setPayoutAccount(
     .onConflictDoUpdate({ target: payoutAccounts.userId, set: stored });
 
   const account = presentPayoutAccount(stored, now);
+  if (account.heldUntil) await removeFromOpenRun(call, cashback, user.id);
   await notify(
     call,
     {

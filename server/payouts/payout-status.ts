@@ -1,3 +1,4 @@
+import { and, isNull } from "drizzle-orm";
 import { type PayoutRow, payouts } from "@/drizzle/schema/payouts";
 import { insertRows, isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
@@ -13,7 +14,16 @@ export function addPayouts({ db }: Scope, newPayouts: NewPayout[]): Promise<void
   return insertRows(db, payouts, newPayouts);
 }
 
-async function setStatus(
+/** Cancels the payouts of `sourceIds` for good, except those whose file has been downloaded. */
+export async function cancelUnsentPayouts({ db }: Scope, sourceIds: string[]): Promise<void> {
+  if (sourceIds.length === 0) return;
+  await db
+    .update(payouts)
+    .set({ status: "cancelled" })
+    .where(and(isAnyOf(payouts.sourceId, sourceIds), isNull(payouts.dueOn)));
+}
+
+export async function setPayoutStatus(
   scope: Scope,
   cashback: CashbackSource,
   rows: PayoutRow[],
@@ -72,7 +82,7 @@ export async function markPayoutsPaid(
   cashback: CashbackSource,
   rows: PayoutRow[],
 ): Promise<void> {
-  await setStatus(scope, cashback, rows, "paid");
+  await setPayoutStatus(scope, cashback, rows, "paid");
   await notifyPayees(scope, rows, createPaidNotice);
 }
 
@@ -83,7 +93,7 @@ export async function releasePayouts(
   rows: PayoutRow[],
   status: FailedPayoutStatus,
 ): Promise<void> {
-  await setStatus(scope, cashback, rows, status);
+  await setPayoutStatus(scope, cashback, rows, status);
   const retries = rows
     .filter((row) => row.kind !== "cashback")
     .map(({ kind, sourceId, userId, amountHaler, iban }) => ({

@@ -1,10 +1,10 @@
-import { and, eq, gt, inArray, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, isNotNull } from "drizzle-orm";
 import { type PayoutRow, payouts } from "@/drizzle/schema/payouts";
 import { isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
 import { groupBy } from "@/shared/core/group-by";
-import { ACTIVE_PAYOUT_STATUSES } from "@/shared/payouts/payout-run";
 import type { CashbackSource } from "./cashback-source";
+import { listRetries } from "./late-payouts";
 import { markPayoutsPaid, releasePayouts } from "./payout-status";
 
 interface Movement {
@@ -16,33 +16,10 @@ interface Movement {
 
 type PayoutMatch = "payout" | "returnedPayout" | "duplicatePayout";
 
-/** Cancels the payout of `sourceId` unless its file has been downloaded. */
-export async function cancelUnsentPayout({ db }: Scope, sourceId: string): Promise<void> {
-  await db
-    .update(payouts)
-    .set({ status: "cancelled" })
-    .where(
-      and(
-        eq(payouts.sourceId, sourceId),
-        inArray(payouts.status, ACTIVE_PAYOUT_STATUSES),
-        isNull(payouts.dueOn),
-      ),
-    );
-}
-
-/** For a payout that the bank executed after it was released as unpaid. Returns false if the retry is already sent. */
-async function cancelRetry(scope: Scope, { symbol, sourceId, userId }: PayoutRow): Promise<boolean> {
-  if (sourceId) await cancelUnsentPayout(scope, sourceId);
-  // Any later cashback payout has taken over the entries, whatever its status.
-  const isRetry = sourceId
-    ? and(eq(payouts.sourceId, sourceId), inArray(payouts.status, ACTIVE_PAYOUT_STATUSES))
-    : and(eq(payouts.kind, "cashback"), sql`${payouts.userId} = ${userId}`, gt(payouts.symbol, symbol));
-  return (await scope.db.$count(payouts, isRetry)) === 0;
-}
-
 /** Updates `payout.debitCount` and `payout.status` in place. Returns undefined if the movement is not the payout's. */
 async function applyMovement(
   scope: Scope,
+  cashback: CashbackSource,
   payout: PayoutRow,
   amountHaler: number,
 ): Promise<PayoutMatch | undefined> {
@@ -51,9 +28,10 @@ async function applyMovement(
     payout.debitCount += 1;
     // Statements were imported out of order, and the return is already booked.
     if (payout.debitCount === 0) return "payout";
-    if (payout.debitCount > 1 || !(isSent || (await cancelRetry(scope, payout)))) return "duplicatePayout";
-    payout.status = "paid";
-    return "payout";
+    if (payout.debitCount > 1) return "duplicatePayout";
+    if (isSent) payout.status = "paid";
+    const retries = isSent ? [] : await listRetries(scope, cashback, payout);
+    return retries.some((retry) => retry.dueOn) ? "duplicatePayout" : "payout";
   }
   if (amountHaler !== payout.amountHaler || !(isSent || payout.debitCount > 0)) return undefined;
   payout.debitCount -= 1;
@@ -79,7 +57,7 @@ export async function reconcilePayouts(
   const matches = new Map<string, PayoutMatch>();
   for (const { id, variableSymbol, amountHaler } of movements) {
     const payout = payoutsBySymbol.get(Number(variableSymbol));
-    const match = payout && (await applyMovement(scope, payout, amountHaler));
+    const match = payout && (await applyMovement(scope, cashback, payout, amountHaler));
     if (match) matches.set(id, match);
   }
 

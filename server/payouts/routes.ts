@@ -10,7 +10,7 @@ export function createPayoutsSubject(cashback: CashbackSource): Subject {
   return {
     routes: [
       route(endpoints.getAccount, (call) => findPayoutAccount(call, call.user.id)),
-      route(endpoints.setAccount, setPayoutAccount),
+      route(endpoints.setAccount, (call) => setPayoutAccount(call, cashback)),
       route(endpoints.previewRun, (call) => previewRun(call, cashback, call.query)),
       route(endpoints.getOpenRun, findOpenRun),
       route(endpoints.startRun, (call) => startRun(call, cashback)),

@@ -7,6 +7,7 @@ import { type AssetClass, type ModelId, MODELS } from "./models";
 import {
   applyTrades,
   calculateTotalValueHaler,
+  capUnits,
   createTrades,
   NO_UNITS,
   planLiquidation,
@@ -40,23 +41,43 @@ interface LedgerEntry {
 
 interface Position {
   cashHaler: number;
-  /** The units that no withdrawal has reserved. */
-  freeUnits: Units;
+  units: Units;
+  pendingInstructions: Instruction[];
 }
 
-export function getFreeUnits(heldUnits: Units, pendingInstructions: Instruction[]): Units {
-  return pendingInstructions
-    .flatMap((instruction) => (instruction.kind === "withdraw" ? instruction.reservedUnits : []))
-    .reduce(subtractUnits, heldUnits);
+type PricedPosition = PricedHoldings & Pick<Position, "pendingInstructions">;
+type Reversal = Extract<Instruction, { kind: "reverse" }>;
+
+/** Whether the proceeds of `instruction` are paid to the client. */
+export function isRedemption({ kind }: Instruction): boolean {
+  return kind === "withdraw" || kind === "close";
 }
 
-export function calculateWithdrawableCzk(freeHoldings: PricedHoldings): number {
-  return Math.floor(calculateTotalValueHaler(freeHoldings) / HALER_PER_CZK);
+/** The holdings without the units that pending withdrawals have reserved. */
+export function getFreeHoldings({ units, prices, pendingInstructions }: PricedPosition): PricedHoldings {
+  const freeUnits = pendingInstructions
+    .filter((instruction) => instruction.kind === "withdraw")
+    .reduce((rest, { reservedUnits }) => subtractUnits(rest, capUnits(reservedUnits, rest)), units);
+  return { units: freeUnits, prices };
+}
+
+/** At most what `boughtUnits` are worth now, so a market loss never falls on the client's other money. */
+function calculateClaimHaler({ amountHaler, boughtUnits }: Reversal, prices: Prices): number {
+  return Math.min(amountHaler, calculateTotalValueHaler({ units: boughtUnits, prices }));
+}
+
+/** Excludes reserved units, and reversed deposits that are not sold back yet. */
+export function calculateWithdrawableCzk(position: PricedPosition): number {
+  const claimsHaler = position.pendingInstructions
+    .filter((instruction) => instruction.kind === "reverse")
+    .map((reversal) => calculateClaimHaler(reversal, position.prices));
+  const availableHaler = calculateTotalValueHaler(getFreeHoldings(position)) - sum(claimsHaler);
+  return Math.max(0, Math.floor(availableHaler / HALER_PER_CZK));
 }
 
 /** Reserves units that are worth `amountCzk` at the latest prices. The proceeds depend on the next prices. */
-export function createWithdrawal(freeHoldings: PricedHoldings, amountCzk: number): Instruction {
-  const maxCzk = calculateWithdrawableCzk(freeHoldings);
+export function createWithdrawal(position: PricedPosition, amountCzk: number): Instruction {
+  const maxCzk = calculateWithdrawableCzk(position);
   if (amountCzk > maxCzk) {
     const wording = {
       cs: `Vybrat teď můžete nejvýše ${formats.cs.money(maxCzk)}.`,
@@ -65,7 +86,7 @@ export function createWithdrawal(freeHoldings: PricedHoldings, amountCzk: number
     throw brokenRule("insufficient_value", wording, "amountCzk");
   }
   const amountHaler = convertToHaler(amountCzk);
-  const unitChanges = applyTrades(NO_UNITS, planSale(freeHoldings, amountHaler));
+  const unitChanges = applyTrades(NO_UNITS, planSale(getFreeHoldings(position), amountHaler));
   return { kind: "withdraw", amountHaler, reservedUnits: subtractUnits(NO_UNITS, unitChanges) };
 }
 
@@ -87,40 +108,43 @@ function sellAndWithdraw(holdings: PricedHoldings, cashHaler: number): LedgerEnt
   return [...sales, ...createCashEntries("withdrawal", -(cashHaler + sumCash(sales)))];
 }
 
-/** Sells at most what `boughtUnits` are worth now, so a market loss never falls on the client's other money. */
-function reverseDeposit(holdings: PricedHoldings, amountHaler: number, boughtUnits: Units): LedgerEntry[] {
+function reverseDeposit(holdings: PricedHoldings, reversal: Reversal): LedgerEntry[] {
   const recoveredHaler = Math.min(
-    amountHaler,
-    calculateTotalValueHaler({ units: boughtUnits, prices: holdings.prices }),
+    calculateClaimHaler(reversal, holdings.prices),
     calculateTotalValueHaler(holdings),
   );
   return [
     ...createEntries("sell", planSale(holdings, recoveredHaler)),
-    ...createCashEntries("shortfall", amountHaler - recoveredHaler),
-    ...createCashEntries("reversal", -amountHaler),
+    ...createCashEntries("shortfall", reversal.amountHaler - recoveredHaler),
+    ...createCashEntries("reversal", -reversal.amountHaler),
   ];
 }
 
 function planEntries(position: Position, instruction: Instruction, prices: Prices): LedgerEntry[] {
-  const holdings = { units: position.freeUnits, prices };
+  const { units, cashHaler } = position;
+  const freeHoldings = getFreeHoldings({ ...position, prices });
   switch (instruction.kind) {
     case "buy": {
       const { targetWeights } = MODELS[instruction.modelId];
-      return createEntries("buy", planPurchase(holdings, targetWeights, instruction.amountHaler));
+      return createEntries("buy", planPurchase(freeHoldings, targetWeights, instruction.amountHaler));
     }
     case "reinvest":
       return createEntries(
         "buy",
-        createTrades(holdings, { [instruction.assetClass]: instruction.amountHaler }),
+        createTrades(freeHoldings, { [instruction.assetClass]: instruction.amountHaler }),
       );
     case "rebalance":
-      return createEntries("rebalance", planRebalance(holdings, MODELS[instruction.modelId].targetWeights));
-    case "withdraw":
-      return sellAndWithdraw({ units: instruction.reservedUnits, prices }, 0);
+      return createEntries(
+        "rebalance",
+        planRebalance(freeHoldings, MODELS[instruction.modelId].targetWeights),
+      );
     case "reverse":
-      return reverseDeposit(holdings, instruction.amountHaler, instruction.boughtUnits);
+      return reverseDeposit({ units, prices }, instruction);
+    case "withdraw":
+      // A reversal may have sold some of the reserved units.
+      return sellAndWithdraw({ units: capUnits(instruction.reservedUnits, units), prices }, 0);
     case "close":
-      return sellAndWithdraw(holdings, position.cashHaler);
+      return sellAndWithdraw({ units, prices }, cashHaler);
   }
 }
 
@@ -137,9 +161,8 @@ export function executeInstruction(
     entries,
     position: {
       cashHaler: position.cashHaler + sumCash(entries),
-      // A withdrawal sells reserved units, which `freeUnits` already excludes.
-      freeUnits:
-        instruction.kind === "withdraw" ? position.freeUnits : applyTrades(position.freeUnits, trades),
+      units: applyTrades(position.units, trades),
+      pendingInstructions: position.pendingInstructions.filter((pending) => pending !== instruction),
     },
   };
 }

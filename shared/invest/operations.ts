@@ -57,6 +57,9 @@ const marketDataReportSchema = z.object({
 });
 export type MarketDataReport = z.infer<typeof marketDataReportSchema>;
 
+/** What staff must take up with the bank: a second debit, a missing one, and a reversal of no known credit. */
+export const DISCREPANCY_KINDS = ["duplicatePayout", "undebitedPayout", "unpairedReversal"] as const;
+
 const operationsOverviewSchema = z.object({
   hasBankAccount: z.boolean(),
   lastStatement: statementPeriodSchema.nullable(),
@@ -67,6 +70,7 @@ const operationsOverviewSchema = z.object({
   pendingInstructionCount: z.int(),
   /** The total that the operator has covered for reversed deposits. */
   shortfallHaler: z.int(),
+  discrepanciesHaler: z.record(z.enum(DISCREPANCY_KINDS), z.int()),
   /** The latest days with trades. A positive `netHaler` is owed to the custodian. */
   tradeDays: z.array(z.object({ date: z.iso.date(), netHaler: z.int() })),
 });

@@ -2,7 +2,7 @@ import { addYears, type Day } from "@/shared/core/days";
 import { sum } from "@/shared/core/money";
 import { roundToCzk } from "@/shared/payouts";
 import type { InvestmentAccount } from "./account";
-import { calculateWithdrawableCzk, getFreeUnits, type Instruction } from "./instructions";
+import { calculateWithdrawableCzk, type Instruction } from "./instructions";
 import { ASSET_CLASSES, type ByAssetClass, MODELS } from "./models";
 import { calculateTotalValueHaler, calculateValueHaler, type PricedHoldings } from "./trading";
 import { calculateXirr, type CashFlow } from "./xirr";
@@ -71,7 +71,7 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
     gainCzk: valueCzk + withdrawnCzk - contributionsCzk,
     gainPercent: calculatePercent(valueHaler + withdrawnHaler - depositedHaler, depositedHaler),
     yearlyReturnPercent: calculateYearlyReturnPercent(cashFlows, valueHaler, today),
-    withdrawableCzk: calculateWithdrawableCzk({ units: getFreeUnits(units, pendingInstructions), prices }),
+    withdrawableCzk: calculateWithdrawableCzk(state),
     sellingCzk: roundToCzk(sum(withdrawals.map((withdrawal) => withdrawal.amountHaler))),
     history: [
       ...account.history.filter((point) => point.date < today),

@@ -48,6 +48,10 @@ export function subtractUnits(left: Units, right: Units): Units {
   return mapAssetClasses((assetClass) => ExactDecimal.sub(left[assetClass], right[assetClass]).toFixed());
 }
 
+export function capUnits(units: Units, maxUnits: Units): Units {
+  return mapAssetClasses((assetClass) => ExactDecimal.min(units[assetClass], maxUnits[assetClass]).toFixed());
+}
+
 export function applyTrades(units: Units, trades: Pick<Trade, "assetClass" | "units">[]): Units {
   const result = { ...units };
   for (const trade of trades) {

@@ -58,6 +58,10 @@ export const payoutEndpoints = {
     path: "/adviser/payout-runs/:id/files/:number",
     access: "adviser",
     params: byId.extend({ number: wholeNumber({ min: 1 }) }),
+    body: z.object({
+      /** The adviser knows that the file has been downloaded before. */
+      isRepeat: z.boolean().default(false),
+    }),
     output: "file",
   }),
   confirmRun: endpoint({

@@ -28,8 +28,11 @@ export function getOperator(server: TestServer) {
 
 /** Prices and statements only move forward, so this moves a reset clock past those of earlier tests. */
 export async function syncClock(server: TestServer) {
-  const { pricesOn, lastStatement } = await (await getOperator(server)).call(operationsEndpoints.getOverview);
-  server.clock.moveTo([server.clock.today(), pricesOn ?? "", lastStatement?.closingOn ?? ""].sort().at(-1));
+  const [{ day }] = await server.sql(
+    "select greatest($1, (select max(date) from fund_prices), (select max(closing_on) from bank_statements))::text as day",
+    [server.clock.today()],
+  );
+  server.clock.moveTo(day);
 }
 
 export function advanceDays(server: TestServer, dayCount: number) {
@@ -63,6 +66,7 @@ export async function setPayoutAccount(server: TestServer, client: Actor, iban =
 /** Opens an account if `client` has none, books the deposit and invests it on the next working day. */
 export async function investDeposit(server: TestServer, client: Actor, amountCzk: number) {
   await syncClock(server);
+  await getOperator(server);
   const { variableSymbol } =
     (await client.call(investEndpoints.getAccount)) ?? (await openInvestmentAccount(client, "conservative"));
   await importBankRows(server, [
@@ -76,6 +80,7 @@ export async function createInvestor(
   { depositCzk = 0, modelId = "balanced" as ModelId, hasPayoutAccount = false } = {},
 ) {
   await syncClock(server);
+  await getOperator(server);
   const client = await server.client();
   const { id: accountId, variableSymbol } = await openInvestmentAccount(client, modelId);
   if (hasPayoutAccount) await setPayoutAccount(server, client);

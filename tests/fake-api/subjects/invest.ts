@@ -16,7 +16,7 @@ import {
   createNoPayoutAccountError,
   createVariableSymbol,
 } from "@/shared/invest/account";
-import { createWithdrawal, getFreeUnits } from "@/shared/invest/instructions";
+import { createWithdrawal } from "@/shared/invest/instructions";
 import { mapAssetClasses } from "@/shared/invest/models";
 import { type PortfolioState, summarizePortfolio } from "@/shared/invest/portfolio";
 import { assertModelIsSuitable, type Assessment, assessSuitability } from "@/shared/invest/suitability";
@@ -107,11 +107,10 @@ export const routes = [
     return updateAccount(call, () => call.body);
   }),
   fakeRoute(endpoints.withdraw, (call) =>
-    updateAccount(call, ({ units, prices, pendingInstructions }) => {
+    updateAccount(call, (state) => {
       if (!findPayoutAccount(call.api, call.user.id)) throw createNoPayoutAccountError();
-      const freeHoldings = { units: getFreeUnits(units, pendingInstructions), prices };
       return {
-        pendingInstructions: [...pendingInstructions, createWithdrawal(freeHoldings, call.body.amountCzk)],
+        pendingInstructions: [...state.pendingInstructions, createWithdrawal(state, call.body.amountCzk)],
       };
     }),
   ),
@@ -128,6 +127,7 @@ export const routes = [
     pricesOn: today,
     pendingInstructionCount: 0,
     shortfallHaler: 0,
+    discrepanciesHaler: { duplicatePayout: 0, undebitedPayout: 0, unpairedReversal: 0 },
     tradeDays: [],
   })),
 ];

@@ -41,6 +41,28 @@ test.each([
   ]);
 });
 
+test.each([
+  ["a header", "Symbol;Rozhodný den;Den výplaty;Dividenda\nSVET;7.1.2027;20.1.2027;1"],
+  ["a price", "Symbol;Datum;Cena\nSVET;7.1.2027;2\u00a0480,50 Kč"],
+  ["an asset class", "Symbol;ISIN;Name;Asset class;TER\nSVET;XX0000000011;World;Světové akcie;0,2"],
+])("names the encoding for accents in %s in UTF-8 without a BOM", (_variant, content) => {
+  expect(() => parseRows(content, "utf-8")).toThrow("UTF-8 without a BOM");
+});
+
+test("rejects every accent in a fund's name in UTF-8 without a BOM", () => {
+  for (const character of "áčďéěíňóřšťúůýžÁČĎÉĚÍŇÓŘŠŤÚŮÝŽäöüß–®€") {
+    const content = `Symbol;ISIN;Name;Asset class;TER\nSVET;XX0000000011;A${character};World shares;0,2`;
+
+    expect(() => parseRows(content, "utf-8"), character).toThrow("UTF-8 without a BOM");
+  }
+});
+
+test("reads UTF-8 without a BOM whose accents are only in the title and in unused columns", () => {
+  const content = "Ceny fondů\nSymbol,Datum,Cena (Kč),Poznámka\nSVET,7.1.2027,2480.5,závěr";
+
+  expect(parseRows(content, "utf-8")).toEqual([{ symbol: "SVET", date: "2027-01-07", price: "2480.5" }]);
+});
+
 test("drops a NUL from a fund's name", () => {
   const [fund] = parseRows("Symbol;ISIN;Name;Asset class;TER\nSVET;XX0000000011;World\0;World shares;0,2");
 

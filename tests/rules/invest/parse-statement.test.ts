@@ -141,6 +141,14 @@ test("names the line of a truncated row", () => {
   expect(() => parseContent(createContent([DEPOSIT]).slice(0, -10))).toThrow("Line 2");
 });
 
+test("rejects a row whose date is shifted by a name in UTF-8", () => {
+  const content = createContent([{ ...DEPOSIT, name: "Dvorak" }])
+    .replace(/(?<=^074\d{16}).{20}/, "Opora".padEnd(20))
+    .replace("Dvorak", Buffer.from("Dvořák").toString("latin1"));
+
+  expect(() => parseContent(content)).toThrow(/Line 2: .* Windows-1250/);
+});
+
 test("rejects a file with no statement of the operator's account", () => {
   expect(() => parseContent(createContent([]), DEPOSIT.iban)).toThrow(
     "no statement of account 19-2000145399/0800",

@@ -2,12 +2,7 @@ import { Decimal } from "decimal.js";
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { sum } from "@/shared/core/money";
-import {
-  calculateWithdrawableCzk,
-  createWithdrawal,
-  executeInstruction,
-  getFreeUnits,
-} from "@/shared/invest/instructions";
+import { calculateWithdrawableCzk, createWithdrawal, executeInstruction } from "@/shared/invest/instructions";
 import { ASSET_CLASSES, mapAssetClasses, MODEL_IDS, MODELS } from "@/shared/invest/models";
 import {
   allocateAmount,
@@ -87,7 +82,7 @@ describe("reversing a deposit of 1,000 CZK that bought 10 units", () => {
       boughtUnits: createHoldings([10, 0, 0, 0]).units,
     } as const;
     return summarizeEntries(
-      executeInstruction({ cashHaler: 0, freeUnits: units }, instruction, prices).entries,
+      executeInstruction({ cashHaler: 0, units, pendingInstructions: [] }, instruction, prices).entries,
     );
   }
 
@@ -130,25 +125,25 @@ describe("any sequence of instructions at any prices", () => {
   });
   const steps = fc.array(step, { maxLength: 12, size: "max" });
 
-  function calculateExactHaler({ cashHaler, freeUnits }, prices) {
+  function calculateExactHaler({ cashHaler, units }, prices) {
     return ExactDecimal.sum(
       cashHaler,
-      ...ASSET_CLASSES.map((key) => ExactDecimal.mul(freeUnits[key], prices[key]).times(100)),
+      ...ASSET_CLASSES.map((key) => ExactDecimal.mul(units[key], prices[key]).times(100)),
     );
   }
 
   function* executeSteps(sequence) {
-    let position = { cashHaler: 0, freeUnits: NO_UNITS };
+    let position = { cashHaler: 0, units: NO_UNITS, pendingInstructions: [] };
     for (const { prices, ...order } of sequence) {
       const addedHaler = order.kind === "buy" || order.kind === "reinvest" ? order.amountHaler : 0;
       const before = { ...position, cashHaler: position.cashHaler + addedHaler };
-      const holdings = { units: before.freeUnits, prices };
+      const holdings = { ...before, prices };
       const instruction =
         order.kind === "withdraw"
           ? createWithdrawal(holdings, order.amountHaler % (calculateWithdrawableCzk(holdings) + 1))
           : order;
       const result = executeInstruction(
-        { ...before, freeUnits: getFreeUnits(before.freeUnits, [instruction]) },
+        { ...before, pendingInstructions: [instruction] },
         instruction,
         prices,
       );
@@ -169,7 +164,7 @@ describe("any sequence of instructions at any prices", () => {
     fc.assert(
       fc.property(steps, (sequence) =>
         [...executeSteps(sequence)].every(({ after }) =>
-          Object.values(after.freeUnits).every((units) => Number(units) >= 0),
+          Object.values(after.units).every((units) => Number(units) >= 0),
         ),
       ),
     );

@@ -2,24 +2,24 @@ import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { runPayouts, simulateBankDay } from "@/dev/invest/bank";
 import { openInvestmentAccount } from "@/dev/invest/clients";
-import { createDividendFile, importMarketFile } from "@/dev/invest/market";
-import { inTransaction } from "@/server/core/services";
-import { anonymiseMoneyRecords, hasMoneyWithOperator } from "@/server/invest";
-import { runScheduledWork } from "@/server/invest/scheduled-work";
+import { createDividendFile, createPricesFile, importMarketFile } from "@/dev/invest/market";
 import { investEndpoints, MODEL_IDS, operationsEndpoints } from "@/shared/invest";
 import { ASSET_CLASSES } from "@/shared/invest/models";
-import { grantCashback } from "@/tests/support/cashback";
+import {
+  deleteMoneyRecords,
+  importStatement,
+  operator,
+  runScheduledWorkOn,
+  server,
+} from "@/tests/api/money-server";
 import {
   advanceDays,
   CLIENT_IBAN,
   createInvestor,
-  getOperator,
   importBankRows,
+  investDeposit,
   tradeNextDay,
 } from "@/tests/support/invest";
-import { createMoneyServer, deleteMoneyRecords } from "./money-server";
-
-const server = createMoneyServer();
 
 describe("random deposits, prices, dividends, rebalances, reversals and withdrawals", () => {
   const price = fc.integer({ min: 500_000, max: 2_000_000 }).map((value) => value / 10_000);
@@ -63,7 +63,7 @@ describe("random deposits, prices, dividends, rebalances, reversals and withdraw
       },
       nextMonth() {
         advanceDays(server, 31);
-        return Promise.all([runScheduledWork(server.services), runScheduledWork(server.services)]);
+        return runScheduledWorkOn(server.clock.today());
       },
     };
   }
@@ -78,10 +78,9 @@ describe("random deposits, prices, dividends, rebalances, reversals and withdraw
   }
 
   test("the bank balance ends where it began, less the operator's shortfalls, once the account is paid out", async () => {
-    const operator = await getOperator(server);
     const investor = await createInvestor(server, { hasPayoutAccount: true });
     const property = fc.asyncProperty(fc.array(step, { minLength: 12, maxLength: 20 }), async (steps) => {
-      await deleteMoneyRecords(server);
+      await deleteMoneyRecords();
       const { variableSymbol } = await openInvestmentAccount(investor, "balanced");
       const actions = createActions(operator, investor, variableSymbol);
       const { openingHaler } = await actions.deposit(100_000_000);
@@ -107,73 +106,84 @@ describe("random deposits, prices, dividends, rebalances, reversals and withdraw
   });
 });
 
-describe("account deletion", () => {
-  function hasMoney({ user }) {
-    return inTransaction(server.services, (scope) => hasMoneyWithOperator(scope, user.id));
+describe("reversed deposits", () => {
+  function importReversal({ variableSymbol }, amountHaler: number) {
+    return importBankRows(server, [
+      { variableSymbol, amountHaler: -amountHaler, iban: CLIENT_IBAN, isReversal: true },
+    ]);
   }
 
-  async function deleteUser({ user }) {
-    await inTransaction(server.services, (scope) => anonymiseMoneyRecords(scope, user.id));
-    await server.sql("delete from users where id = $1", [user.id]);
-  }
-
-  async function createFormerInvestor() {
-    const investor = await createInvestor(server, { depositCzk: 1000, hasPayoutAccount: true });
-    await grantCashback(server, investor, 240);
-    await investor.call(investEndpoints.closeAccount);
-    await tradeNextDay(server);
-    await runPayouts(await getOperator(server));
-    await simulateBankDay(server, await getOperator(server));
-    return investor;
-  }
-
-  test("invested money counts until its payout is confirmed", async () => {
-    const investor = await createInvestor(server, { depositCzk: 1000, hasPayoutAccount: true });
-    expect(await hasMoney(investor)).toBe(true);
-    await investor.call(investEndpoints.closeAccount);
-    await tradeNextDay(server);
-    expect(await hasMoney(investor)).toBe(true);
-
-    await runPayouts(await getOperator(server));
-
-    expect(await hasMoney(investor)).toBe(false);
-  });
-
-  test("a payment that waits for an adviser counts as the client's money", async () => {
+  test("an uninvested deposit is removed without a trade", async () => {
     const investor = await createInvestor(server);
-
-    await importBankRows(server, [{ variableSymbol: investor.variableSymbol, amountHaler: 40_000 }]);
-
-    expect(await hasMoney(investor)).toBe(true);
-  });
-
-  test("no name or account number remains", async () => {
-    await deleteUser(await createFormerInvestor());
-
-    const rows = await server.sql(
-      "select to_json(bank_movements) from bank_movements union all select to_json(payouts) from payouts",
-    );
-    expect(JSON.stringify(rows)).not.toMatch(new RegExp(`Nováková|${CLIENT_IBAN}`));
-  });
-
-  test("the totals of the ledger, payouts and paid cashback remain", async () => {
-    await deleteUser(await createFormerInvestor());
-
-    const [totals] = await server.sql(`select
-      (select sum(cash_haler) from invest_transactions where type = 'deposit') as deposits,
-      (select sum(amount_haler) from payouts where status = 'paid') as payouts,
-      (select sum(amount_czk) from cashback_entries) as cashback`);
-    expect(totals).toEqual({ deposits: "100000", payouts: "124000", cashback: "240" });
-  });
-
-  test("a later payment to the deleted client's symbol goes to the queue", async () => {
-    const investor = await createInvestor(server);
-    await deleteUser(investor);
-
-    const report = await importBankRows(server, [
-      { variableSymbol: investor.variableSymbol, amountHaler: 100_000 },
+    await importBankRows(server, [
+      { variableSymbol: investor.variableSymbol, amountHaler: 100_000, iban: CLIENT_IBAN },
     ]);
 
-    expect(report.kinds).toMatchObject([{ kind: "unmatched" }]);
+    await importReversal(investor, 100_000);
+    await tradeNextDay(server);
+
+    const { items } = await investor.call(investEndpoints.listTransactions, { query: {} });
+    expect(items.map((item) => item.type)).toEqual(["reversal", "deposit"]);
+  });
+
+  test("the loss on an invested deposit is the operator's", async () => {
+    const investor = await createInvestor(server, { depositCzk: 10_000 });
+    await investDeposit(server, investor, 5000);
+
+    await importReversal(investor, 500_000);
+    await tradeNextDay(server, { worldShares: 90 });
+
+    expect(await investor.getAccount()).toMatchObject({ valueCzk: 9600, contributionsCzk: 10_000 });
+    expect((await operator.call(operationsEndpoints.getOverview)).shortfallHaler).toBe(20_000);
+  });
+
+  test("a deposit that is imported after its reversal is reversed", async () => {
+    const investor = await createInvestor(server);
+    const { variableSymbol } = investor;
+    await importStatement("2027-01-06", "2027-01-06", 100_000, [
+      { variableSymbol, amountHaler: -100_000, isReversal: true },
+    ]);
+
+    await importStatement("2027-01-05", "2027-01-05", 0, [{ variableSymbol, amountHaler: 100_000 }]);
+
+    expect((await investor.getAccount()).valueCzk).toBe(0);
+  });
+
+  test("a reversed deposit cannot be withdrawn before it is sold back", async () => {
+    const investor = await createInvestor(server, { depositCzk: 10_000, hasPayoutAccount: true });
+
+    await importReversal(investor, 1_000_000);
+
+    await expect(investor.call(investEndpoints.withdraw, { body: { amountCzk: 1 } })).rejects.toMatchObject({
+      code: "insufficient_value",
+    });
+  });
+
+  test.each([
+    ["withdrawal", (investor) => investor.call(investEndpoints.withdraw, { body: { amountCzk: 15_000 } })],
+    ["closing", (investor) => investor.call(investEndpoints.closeAccount)],
+  ])(
+    "a pending %s does not pay out a deposit that is reversed a day later",
+    async (_variant, redeemUnits) => {
+      const investor = await createInvestor(server, { depositCzk: 10_000, hasPayoutAccount: true });
+      await investDeposit(server, investor, 5000);
+      await redeemUnits(investor);
+      advanceDays(server, 1);
+
+      await importReversal(investor, 500_000);
+      await importMarketFile(
+        operator,
+        createPricesFile([server.clock.today()], () => 100),
+      );
+
+      expect(await investor.getAccount()).toMatchObject({ valueCzk: 0, payingHaler: 1_000_000 });
+    },
+  );
+
+  test("a reversal of no known credit is reported to staff", async () => {
+    await importReversal({ variableSymbol: "777" }, 100_000);
+
+    const { discrepanciesHaler } = await operator.call(operationsEndpoints.getOverview);
+    expect(discrepanciesHaler.unpairedReversal).toBe(100_000);
   });
 });

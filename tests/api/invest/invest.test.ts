@@ -1,0 +1,6 @@
+import "./account.suite";
+import "./ledger.suite";
+import "./market-data.suite";
+import "./statements.suite";
+import "./trades.suite";
+import "./unmatched-payments.suite";
