@@ -44,7 +44,7 @@ function distortPage({ data, width, height }: Bitmap, defects: Defects, random: 
       );
       const light = 1 - defects.shadow * ((x / width + y / height) / 2) ** 2;
       output[y * width + x] =
-        (25 + 0.82 * brightness) * light + random.between(-defects.noise, defects.noise);
+        (25 + 0.82 * brightness) * light + random.getNumber(-defects.noise, defects.noise);
     }
   }
   return { data: new Uint8Array(output.buffer), width, height, channels: 1 };
@@ -73,10 +73,10 @@ export async function photographDocument(pdf: FileContent, seed: number): Promis
   const random = createRandom(seed);
   const defects = {
     size: 3000,
-    skewDegrees: random.between(-4, 4),
-    keystone: random.between(0, 0.08),
+    skewDegrees: random.getNumber(-4, 4),
+    keystone: random.getNumber(0, 0.08),
     distance: 1.08,
-    shadow: random.between(0.3, 0.6),
+    shadow: random.getNumber(0.3, 0.6),
     noise: 12,
   };
   const images = await capturePages(pdf, defects, random);
@@ -88,7 +88,7 @@ export async function scanDocument(pdf: FileContent, seed: number): Promise<File
   const random = createRandom(seed);
   const defects = {
     size: 1754,
-    skewDegrees: random.between(-1.5, 1.5),
+    skewDegrees: random.getNumber(-1.5, 1.5),
     keystone: 0,
     distance: 1,
     shadow: 0.05,

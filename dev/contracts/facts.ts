@@ -60,18 +60,18 @@ const BANKS: ProviderName[] = [
 
 export function createFacts(seed: number, overrides: Partial<Facts> = {}): Facts {
   const random = createRandom(seed);
-  const startDate = overrides.startDate ?? addDays("2018-01-01", random.integer(0, 3100));
+  const startDate = overrides.startDate ?? addDays("2018-01-01", random.getInteger(0, 3100));
   return {
     random,
     startDate,
-    insurer: random.pick(INSURERS),
-    bank: random.pick(BANKS),
-    holder: random.pick(["Jana Nováková", "Ondřej Šťastný", "Růžena Křížová", "Tomáš Beneš"]),
-    contractNumber: String(random.integer(1e9, 9e9)),
-    replacedNumber: String(random.integer(1e9, 9e9)),
-    signedOn: addDays(startDate, -random.integer(2, 20)),
-    premium: random.integer(2400, 18_000, 12),
-    paymentFrequency: random.pick(["yearly", "halfYearly", "quarterly", "monthly"] as const),
+    insurer: random.pickItem(INSURERS),
+    bank: random.pickItem(BANKS),
+    holder: random.pickItem(["Jana Nováková", "Ondřej Šťastný", "Růžena Křížová", "Tomáš Beneš"]),
+    contractNumber: String(random.getInteger(1e9, 9e9)),
+    replacedNumber: String(random.getInteger(1e9, 9e9)),
+    signedOn: addDays(startDate, -random.getInteger(2, 20)),
+    premium: random.getInteger(2400, 18_000, 12),
+    paymentFrequency: random.pickItem(["yearly", "halfYearly", "quarterly", "monthly"] as const),
     ...overrides,
   };
 }

@@ -18,7 +18,10 @@ export function createMortgageArticles({
   contractNumber,
   startDate,
 }: Facts): GeneratedContract {
-  const [loanAmount, interestRate] = [random.integer(15e5, 6e6, 1e4), random.integer(189, 619, 10) / 100];
+  const [loanAmount, interestRate] = [
+    random.getInteger(15e5, 6e6, 1e4),
+    random.getInteger(189, 619, 10) / 100,
+  ];
   const instalment = calculateInstalment({ amount: loanAmount, ratePct: interestRate, months: 360 });
   const fixationEnd = addDays(addYears(startDate, 5), 20);
   return {
@@ -73,7 +76,10 @@ export function createLoanTable({
   contractNumber,
   startDate,
 }: Facts): GeneratedContract {
-  const [loanAmount, interestRate] = [random.integer(4e4, 4e5, 5000), random.integer(109, 229, 10) / 10];
+  const [loanAmount, interestRate] = [
+    random.getInteger(4e4, 4e5, 5000),
+    random.getInteger(109, 229, 10) / 10,
+  ];
   const instalment = calculateInstalment({ amount: loanAmount, ratePct: interestRate, months: 72 });
   const formatHalers = (amountCzk: number): string => formatCzk(amountCzk).replace(" Kč", ",00 Kč");
   return {
@@ -120,10 +126,10 @@ const PENSION_COMPANIES: ProviderName[] = [
 /** A form of boxes whose amounts have no currency. */
 export function createPensionForm(
   facts: Facts,
-  company = facts.random.pick(PENSION_COMPANIES),
+  company = facts.random.pickItem(PENSION_COMPANIES),
 ): GeneratedContract {
   const { random, holder, contractNumber, startDate } = facts;
-  const contribution = random.pick([300, 1000, 1700]);
+  const contribution = random.pickItem([300, 1000, 1700]);
   return {
     expected: {
       type: "pension",

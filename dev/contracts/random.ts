@@ -1,8 +1,8 @@
 export interface Random {
-  between: (min: number, max: number) => number;
+  getNumber: (min: number, max: number) => number;
   /** A multiple of `step` from `min` to `max`. */
-  integer: (min: number, max: number, step?: number) => number;
-  pick: <Item>(items: readonly Item[]) => Item;
+  getInteger: (min: number, max: number, step?: number) => number;
+  pickItem: <Item>(items: readonly Item[]) => Item;
 }
 
 /** A linear congruential generator, so that one `seed` always gives the same documents. */
@@ -15,8 +15,8 @@ export function createRandom(seed: number): Random {
   }
 
   return {
-    between: (min, max) => min + getFraction() * (max - min),
-    integer: (min, max, step = 1) => min + step * Math.floor(getFraction() * ((max - min) / step + 1)),
-    pick: (items) => items[Math.floor(getFraction() * items.length)] as never,
+    getNumber: (min, max) => min + getFraction() * (max - min),
+    getInteger: (min, max, step = 1) => min + step * Math.floor(getFraction() * ((max - min) / step + 1)),
+    pickItem: (items) => items[Math.floor(getFraction() * items.length)] as never,
   };
 }

@@ -2,7 +2,8 @@ import { addDays, addYears, type Day } from "@/shared/core/days";
 import type { FileContent } from "@/shared/core/endpoint";
 import { createFacts, type Facts, type Layout } from "./facts";
 import { createLoanTable, createMortgageArticles, createPensionForm } from "./finance-layouts";
-import { createHouseholdTable, createLifeProse, createMotorSections } from "./insurance-layouts";
+import { createHouseholdTable, createLifeProse } from "./insurance-layouts";
+import { createMotorSections } from "./motor-layouts";
 import { renderDocument } from "./render-document";
 
 interface Sample {

@@ -11,7 +11,7 @@ export interface PickedFile {
 }
 
 const HEIC_TYPES = ["image/heic", "image/heif"];
-export const DOCUMENT_TYPES = ["application/pdf", "image/jpeg", "image/png", ...HEIC_TYPES];
+const DOCUMENT_TYPES = ["application/pdf", "image/jpeg", "image/png", ...HEIC_TYPES];
 
 async function toPickedFile({
   name,

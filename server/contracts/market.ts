@@ -32,7 +32,7 @@ const REFERENCE_MORTGAGE = {
   isRefinancing: true,
 } as const;
 
-export interface MarketComparison {
+interface MarketComparison {
   marketPrice?: MarketPrice;
   offers: (Offer & { role: OfferRole })[];
 }

@@ -9,7 +9,7 @@ const RECHECK_DAYS_BEFORE_DEADLINE = 30;
 const MIN_DAYS_BETWEEN_CHECKS = 14;
 
 export const noticeSchema = z.object({ deadline: z.iso.date(), coverEndsOn: z.iso.date() });
-export type NoticeTerms = z.infer<typeof noticeSchema>;
+type NoticeTerms = z.infer<typeof noticeSchema>;
 
 /**
  * Days whose anniversaries begin an insurance period: one for a yearly period, four for a quarterly one.

@@ -99,7 +99,7 @@ export const EMPTY_DETAILS = contractDetailsSchema.parse({});
 type ContractKind = Pick<ContractDetails, "type" | "category">;
 
 export const FIELD_GROUPS = ["identity", "payments", "cover", "dates"] as const;
-export type FieldGroups = Record<(typeof FIELD_GROUPS)[number], FieldName[]>;
+type FieldGroups = Record<(typeof FIELD_GROUPS)[number], FieldName[]>;
 
 /** The fields that a contract of this `type` and `category` has, in display order. */
 export function getFieldGroups({ type, category }: ContractKind): FieldGroups {

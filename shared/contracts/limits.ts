@@ -6,7 +6,7 @@ export const MAX_STORAGE_MB = 500;
 const MAX_CONTRACT_COUNT = 200;
 
 /** Each total includes the files that are being uploaded. */
-export interface UploadTotals {
+interface UploadTotals {
   pageCount: number;
   /** Of the largest image. */
   pixelCount: number;

@@ -4,7 +4,7 @@ import type { Contract } from "./contract";
 import type { ContractType } from "./details";
 import { isSameContract } from "./matching";
 
-export interface Deadline {
+interface Deadline {
   kind: "notice" | "fixation";
   day: Day;
 }

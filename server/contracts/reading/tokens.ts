@@ -114,7 +114,7 @@ export function findTokens<Value>(
 const globalPatterns = new Map<RegExp, RegExp>();
 
 /** The offset at which the last match of `pattern` ends, or -1. */
-export function findLastMatchEnd(text: string, pattern: RegExp): number {
+function findLastMatchEnd(text: string, pattern: RegExp): number {
   const globalPattern = globalPatterns.get(pattern) ?? new RegExp(pattern, "g");
   globalPatterns.set(pattern, globalPattern);
   const match = [...text.matchAll(globalPattern)].at(-1);

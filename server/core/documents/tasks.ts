@@ -18,7 +18,7 @@ function isPdf({ mediaType }: FileContent): boolean {
   return mediaType === "application/pdf";
 }
 
-async function withPdf<Result>(
+async function runWithPdf<Result>(
   { bytes }: FileContent,
   callback: (document: PDFiumDocument) => Result | Promise<Result>,
 ): Promise<Result> {
@@ -37,7 +37,7 @@ export async function renderPage(file: FileContent, pageIndex: number, size: num
     const image = sharp(file.bytes, { autoOrient: true, failOn: "error" });
     return toBitmap(image.resize(size, size, { fit: "inside" }).flatten({ background: "white" }));
   }
-  return withPdf(file, async (document) => {
+  return runWithPdf(file, async (document) => {
     const page = document.getPage(pageIndex);
     const { originalWidth, originalHeight } = page.getOriginalSize();
     const scale = size / Math.max(originalWidth, originalHeight);
@@ -59,7 +59,7 @@ async function createPage(bitmap: Bitmap, words: Word[]): Promise<DocumentPage> 
 
 export async function measureDocument(file: FileContent): Promise<DocumentSize> {
   if (isPdf(file))
-    return { pageCount: await withPdf(file, (document) => document.getPageCount()), pixelCount: 0 };
+    return { pageCount: await runWithPdf(file, (document) => document.getPageCount()), pixelCount: 0 };
   // `metadata` reads only the header, so an oversized image is never decoded.
   const { width, height } = await sharp(file.bytes, { limitInputPixels: false }).metadata();
   return { pageCount: 1, pixelCount: width * height };

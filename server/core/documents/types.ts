@@ -17,7 +17,7 @@ export interface DocumentSize {
 }
 
 /** The cause when the file itself cannot be opened, so a retry would fail again. */
-export type OpenFailure = "locked" | "broken";
+type OpenFailure = "locked" | "broken";
 export type ReadResult<Value> = { value: Value; failure?: undefined } | { failure: OpenFailure };
 
 /** A task rejects only on a crash or a timeout of its process, which a retry may resolve. */
@@ -29,7 +29,7 @@ export interface DocumentTasks {
   recognizePage: (file: FileContent, pageIndex: number) => Promise<ReadResult<DocumentPage>>;
 }
 
-export interface WorkerTasks extends DocumentTasks {
+interface WorkerTasks extends DocumentTasks {
   /** The worker's entry point supplies this task, and its caller knows the type of the result. */
   extractFields: (pages: Word[][]) => Promise<unknown>;
 }
