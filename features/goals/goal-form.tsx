@@ -78,6 +78,7 @@ export function GoalForm({
         max={addYears(today, MAX_HORIZON_YEARS)}
       />
       <MoneyField
+        optional
         name="savedCzk"
         label={t("form.saved")}
         hint={list.account ? t("form.savedHint") : undefined}

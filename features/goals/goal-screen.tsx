@@ -36,7 +36,8 @@ function AccountLink({ goal, hasAccount }: { goal: GoalDetail; hasAccount: boole
 function GoalContent({ goal, account }: { goal: Goal; account: GoalList["account"] }): ReactNode {
   const detailQuery = useQuery(getGoalQuery(goal.id));
   return (
-    <Screen title={goal.name} footer={<PrimaryAction goal={goal} />}>
+    // The key resets the scroll position on a status change, which brings the celebration into view.
+    <Screen key={goal.status} title={goal.name} footer={<PrimaryAction goal={goal} />}>
       <GoalHero goal={goal} />
       {goal.status === "active" && <NextStep goal={goal} />}
       <SecondaryActions goal={goal} />
@@ -47,6 +48,7 @@ function GoalContent({ goal, account }: { goal: Goal; account: GoalList["account
             {detail.strategy && (
               <StrategySection
                 strategy={detail.strategy}
+                targetCzk={detail.targetCzk}
                 linkedModelId={detail.accountId ? account?.modelId : undefined}
               />
             )}

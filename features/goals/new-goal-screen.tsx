@@ -21,7 +21,7 @@ const EMPTY_VALUES: GoalFormValues = {
   idea: null,
   targetCzk: "",
   targetDate: "",
-  savedCzk: 0,
+  savedCzk: "",
   accountSharePercent: 0,
 };
 
@@ -33,7 +33,7 @@ async function createGoal(body: GoalInput, idempotencyKey: string): Promise<void
 
 function IdeaChips({ getValues }: { getValues: (idea: GoalIdea | null) => GoalFormValues }): ReactNode {
   const t = useText();
-  const { values, setValues } = useFormikContext<GoalFormValues>();
+  const { values, initialValues, setValues } = useFormikContext<GoalFormValues>();
 
   /** Replaces the previous idea's suggestions and keeps the fields that the user has changed. */
   function selectIdea(idea: GoalIdea | null): void {
@@ -44,14 +44,12 @@ function IdeaChips({ getValues }: { getValues: (idea: GoalIdea | null) => GoalFo
     void setValues({ ...getValues(idea), ...Object.fromEntries(changedEntries) });
   }
 
-  const ideaOptions = GOAL_IDEAS.map((value) => ({ value, label: t(`ideas.${value}.label`) }));
-  return (
-    <Chips
-      options={[{ value: null, label: t("form.custom") }, ...ideaOptions]}
-      value={values.idea}
-      onChange={selectIdea}
-    />
-  );
+  // The initial idea comes first, so that its chip is visible without scrolling.
+  const options = [...new Set([initialValues.idea, null, ...GOAL_IDEAS])].map((value) => ({
+    value,
+    label: value ? t(`ideas.${value}.label`) : t("form.custom"),
+  }));
+  return <Chips options={options} value={values.idea} onChange={selectIdea} />;
 }
 
 function NewGoalForm({ list, profile }: { list: GoalList; profile: FinancialProfile }): ReactNode {

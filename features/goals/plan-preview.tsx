@@ -64,6 +64,7 @@ export function PlanPreview(props: PlanPreviewProps): ReactNode {
       <BudgetCheck {...props} />
       <StrategySection
         strategy={strategy}
+        targetCzk={terms.targetCzk}
         linkedModelId={terms.accountSharePercent > 0 ? list.account?.modelId : undefined}
       />
     </>

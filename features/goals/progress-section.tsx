@@ -50,7 +50,6 @@ export function ProgressSection({ goal }: { goal: GoalDetail }): ReactNode {
             <Divider />
             <Stats
               items={[
-                { label: t("list.monthlyPlan"), value: format.money(goal.monthlyPlanCzk) },
                 { label: t("detail.plannedToday"), value: format.money(plannedCzk) },
                 { label: t("detail.remaining"), value: format.money(goal.targetCzk - savedCzk) },
               ]}

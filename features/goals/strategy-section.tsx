@@ -4,22 +4,37 @@ import { View } from "react-native";
 import { Bars } from "@/components/charts";
 import { Card, Divider, Figure, Notice, Row, Section, Text } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
+import { usePalette } from "@/hooks/use-palette";
 import type { Strategy } from "@/shared/goals/goal";
 import { getSaferModel, type ModelId, MODELS } from "@/shared/invest";
 import { useText } from "./text";
 
 interface StrategySectionProps {
   strategy: Strategy;
+  targetCzk: number;
   /** The model of the investment account, if the goal is linked to it. */
   linkedModelId?: ModelId;
 }
 
-export function StrategySection({ strategy, linkedModelId }: StrategySectionProps): ReactNode {
+export function StrategySection({ strategy, targetCzk, linkedModelId }: StrategySectionProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const language = useLanguage();
+  const palette = usePalette();
   const { modelId, reason } = strategy;
   const isAccountRiskier = linkedModelId && getSaferModel(linkedModelId, modelId) !== linkedModelId;
+  const targetBar = {
+    label: t("strategy.target"),
+    size: targetCzk,
+    value: format.money(targetCzk),
+    color: palette.muted,
+  };
+  const outcomeBars = strategy.outcomes.map(({ scenario, returnPercent, valueCzk }) => ({
+    label: t(`strategy.scenarios.${scenario}`, { returnPercent }),
+    size: valueCzk,
+    value: format.money(valueCzk),
+    color: valueCzk < targetCzk ? palette.warning : palette.primary,
+  }));
   return (
     <Section title={t("strategy.title")}>
       <Card>
@@ -44,13 +59,7 @@ export function StrategySection({ strategy, linkedModelId }: StrategySectionProp
         <Text variant="detail" strong>
           {t("strategy.outcomes")}
         </Text>
-        <Bars
-          bars={strategy.outcomes.map(({ scenario, returnPercent, valueCzk }) => ({
-            label: t(`strategy.scenarios.${scenario}`, { returnPercent }),
-            size: valueCzk,
-            value: format.money(valueCzk),
-          }))}
-        />
+        <Bars bars={[targetBar, ...outcomeBars]} />
         <Text variant="caption" color="muted">
           {t(modelId ? "strategy.portfolioNote" : "strategy.savingNote")}
         </Text>

@@ -23,7 +23,7 @@ export const goals = {
     reserve: { label: "Rezerva", name: "Finanční rezerva", hint: "Navrhujeme vaše výdaje za tři měsíce." },
     home: { label: "Bydlení", name: "Základ na bydlení", hint: "Navrhujeme váš příjem za 18 měsíců." },
     car: { label: "Auto", name: "Nové auto", hint: "Navrhujeme váš příjem za šest měsíců." },
-    children: { label: "Děti", name: "Dětem do začátku", hint: "Navrhujeme 300 000 Kč na každé dítě." },
+    children: { label: "Děti", name: "Dětem do začátku", hint: "Navrhujeme 300 000 Kč na každé dítě." },
     retirement: {
       label: "Penze",
       name: "Klidná penze",
@@ -32,7 +32,7 @@ export const goals = {
     travel: {
       label: "Cestování",
       name: "Vysněná cesta",
-      hint: "Navrhujeme 25 000 Kč na každého člena domácnosti.",
+      hint: "Navrhujeme 25 000 Kč na každého člena domácnosti.",
     },
   },
   pace: {
@@ -57,7 +57,7 @@ export const goals = {
     target: "Cílová částka",
     date: "Termín",
     saved: "Už máte našetřeno",
-    savedHint: "Nepočítejte peníze na investičním účtu v Opoře.",
+    savedHint: "Nepočítejte peníze na investičním účtu v Opoře.",
     share: "Podíl z investic",
     shareHint: "Z investičního účtu se do cíle započítá {{amount, money}}.",
     shareTaken: "Celý investiční účet už máte rozdělený mezi ostatní cíle.",
@@ -91,6 +91,7 @@ export const goals = {
       risk: "Času máte dost, ale váš investiční dotazník velí k opatrnosti.",
       riskUnknown: "Opatrná volba, dokud nám neřeknete, jaké riziko unesete.",
     },
+    target: "Váš cíl",
     outcomes: "Kolik můžete mít v termínu",
     scenarios: {
       poor: "Slabý · {{returnPercent, percent}} ročně",

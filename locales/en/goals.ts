@@ -94,6 +94,7 @@ export const goals = {
       risk: "There is time for more risk, but your investor answers call for care.",
       riskUnknown: "The careful choice until you tell us what risk you can bear.",
     },
+    target: "Your target",
     outcomes: "What you could have by then",
     scenarios: {
       poor: "Poor · {{returnPercent, percent}} a year",

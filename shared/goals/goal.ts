@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { listOf } from "@/shared/core/endpoint";
-import { czk, day, text, wholeNumber } from "@/shared/core/fields";
+import { czk, day, optional, text, wholeNumber } from "@/shared/core/fields";
 import { MODEL_IDS, SCENARIOS } from "@/shared/invest";
 
 export const GOAL_IDEAS = ["reserve", "home", "car", "children", "retirement", "travel"] as const;
@@ -12,7 +12,7 @@ export const goalInputSchema = z.object({
   targetCzk: czk({ min: 1 }),
   targetDate: day,
   /** Excludes the share of the investment account. It is stored as `recordedCzk`. */
-  savedCzk: czk().default(0),
+  savedCzk: optional(czk()).transform((amountCzk) => amountCzk ?? 0),
   accountSharePercent: wholeNumber({ max: 100 }).default(0),
 });
 export type GoalInput = z.infer<typeof goalInputSchema>;

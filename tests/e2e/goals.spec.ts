@@ -1,4 +1,5 @@
 import { createGoal, createGoals, GOAL_FORM_VALUES } from "@/tests/support/goals";
+import { createInvestor } from "@/tests/support/invest";
 import { expect, test } from "./fixtures";
 
 async function submitNewGoal(app, client) {
@@ -21,7 +22,7 @@ test("acceptance check 8: 120,000 CZK in 12 months is 10,000 CZK a month", async
   await submitNewGoal(app, await server.client());
 
   await expect(app.text("Plan and progress")).toBeVisible();
-  await expect(app.text(/^Monthly plan\s*10,000\sCZK$/)).toBeVisible();
+  await expect(app.text(/^10,000\sCZK\s*a month$/)).toBeVisible();
 });
 
 test("a goal past its date gets a new plan from a new date", async ({ app, server }) => {
@@ -35,4 +36,15 @@ test("a goal past its date gets a new plan from a new date", async ({ app, serve
   await app.tap("Save goal");
 
   await expect(app.text(/^Add 20,000\sCZK by 8\sFeb\s2028$/)).toBeVisible();
+});
+
+test("a linked goal opens the investment account", async ({ app, server }) => {
+  const client = await createInvestor(server);
+  await createGoal(client, { targetDate: "2040-01-07", accountSharePercent: 50 });
+  await app.openAs(client, "/goals");
+  await app.tap(/^Kitchen/);
+
+  await app.tap(/^Investment account/);
+
+  await expect(app.page).toHaveURL(/\/invest$/);
 });
