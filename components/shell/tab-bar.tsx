@@ -6,13 +6,19 @@ import { usePalette } from "@/hooks/use-palette";
 import { refreshStale } from "@/lib/cache";
 import { lightTap } from "@/lib/device/haptics";
 
+const REFETCH_DELAY_MS = 150;
+
+/** Tabs stay mounted, so a focus refetches their stale data. The delay lets the focused tab paint first. */
+function scheduleRefetch(): void {
+  setTimeout(refreshStale, REFETCH_DELAY_MS);
+}
+
 export function TabBar({ tabs }: { tabs: { route: string; title: string; icon: IconName }[] }): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
-      // Tabs stay mounted, so coming back to one is what reloads old data.
-      screenListeners={{ tabPress: lightTap, focus: refreshStale }}
+      screenListeners={{ tabPress: lightTap, focus: scheduleRefetch }}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.primary,

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { useCommonText } from "@/hooks/use-language";
+import { useProgressiveItems } from "@/hooks/use-progressive-items";
 import { Button } from "./button";
 
 const PAGE_SIZE = 15;
+const FIRST_FRAME_ITEM_COUNT = 4;
 
 interface PagedItemsProps<Item> {
   items: Item[];
@@ -13,9 +15,10 @@ interface PagedItemsProps<Item> {
 export function PagedItems<Item>({ items, children }: PagedItemsProps<Item>): ReactNode {
   const common = useCommonText();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleItems = useProgressiveItems(items.slice(0, visibleCount), FIRST_FRAME_ITEM_COUNT);
   return (
     <>
-      {children(items.slice(0, visibleCount))}
+      {children(visibleItems)}
       {visibleCount < items.length && (
         <Button
           variant="plain"

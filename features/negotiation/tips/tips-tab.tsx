@@ -4,6 +4,7 @@ import { Chips, EmptyState, NotLoaded, SearchBox, Section, Text } from "@/compon
 import { useMarks } from "@/features/negotiation/marks";
 import { getTipsQuery } from "@/features/negotiation/queries";
 import { useText } from "@/features/negotiation/text";
+import { useProgressiveItems } from "@/hooks/use-progressive-items";
 import { searchTips, type Tip, TIP_GROUPS, type TipGroup } from "@/shared/negotiation/tips";
 import { TipList } from "./tip-list";
 
@@ -13,7 +14,6 @@ type Filter = (typeof MARK_FILTERS)[number] | TipGroup;
 function TipSection({ title, tips, caseId }: { title: string; tips: Tip[]; caseId?: string }): ReactNode {
   const t = useText();
   const doneIds = useMarks("done").markedIds;
-  if (tips.length === 0) return null;
   const progress = t("tips.progress", {
     done: tips.filter((tip) => doneIds.has(tip.id)).length,
     total: tips.length,
@@ -35,28 +35,16 @@ function TipSection({ title, tips, caseId }: { title: string; tips: Tip[]; caseI
 function TipSections({ tips, caseId }: { tips: Tip[]; caseId?: string }): ReactNode {
   const t = useText();
   const generalTips = tips.filter((tip) => tip.worthCzk === null && tip.isApplicable !== false);
-  return (
-    <>
-      <TipSection
-        title={t("tips.mostValuable")}
-        tips={tips.filter((tip) => tip.worthCzk !== null)}
-        caseId={caseId}
-      />
-      {TIP_GROUPS.map((group) => (
-        <TipSection
-          key={group}
-          title={t(`tips.groups.${group}`)}
-          tips={generalTips.filter((tip) => tip.group === group)}
-          caseId={caseId}
-        />
-      ))}
-      <TipSection
-        title={t("tips.otherSituations")}
-        tips={tips.filter((tip) => tip.isApplicable === false)}
-        caseId={caseId}
-      />
-    </>
-  );
+  const sections = [
+    { title: t("tips.mostValuable"), tips: tips.filter((tip) => tip.worthCzk !== null) },
+    ...TIP_GROUPS.map((group) => ({
+      title: t(`tips.groups.${group}`),
+      tips: generalTips.filter((tip) => tip.group === group),
+    })),
+    { title: t("tips.otherSituations"), tips: tips.filter((tip) => tip.isApplicable === false) },
+  ].filter((section) => section.tips.length > 0);
+  const visibleSections = useProgressiveItems(sections, 1);
+  return visibleSections.map((section) => <TipSection key={section.title} {...section} caseId={caseId} />);
 }
 
 export function TipsTab({ caseId }: { caseId?: string }): ReactNode {
