@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import type { Page } from "@playwright/test";
+import { expect, type Page, type Request } from "@playwright/test";
 import type { Actor } from "@/dev/actor";
 
 /** The app in one browser page. Screens under the top one stay in the page, so it looks only at what is visible. */
@@ -11,6 +11,15 @@ export function appOn(page: Page, origin: string) {
     if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
       errors.push(message.text());
   });
+
+  // Playwright's "networkidle" fires once per page load, so it misses requests that start after a long task.
+  const pendingRequests = new Set<Request>();
+  page.on("request", (request) => {
+    if (request.isNavigationRequest()) pendingRequests.clear();
+    pendingRequests.add(request);
+  });
+  page.on("requestfinished", (request) => pendingRequests.delete(request));
+  page.on("requestfailed", (request) => pendingRequests.delete(request));
 
   const named = (name: string | RegExp) => ({ name, exact: true });
   const button = (name: string | RegExp) => page.getByRole("button", named(name)).last();
@@ -31,9 +40,9 @@ export function appOn(page: Page, origin: string) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },
     open: (path = "/") => page.goto(origin + path),
-    /** Disconnects once the requests of the current page load have finished. */
+    /** Disconnects once every pending request has finished. */
     async goOffline() {
-      await page.waitForLoadState("networkidle");
+      await expect.poll(() => [...pendingRequests].map((request) => request.url())).toEqual([]);
       await page.context().setOffline(true);
     },
     /** Opens a screen with this person already signed in. */
