@@ -81,8 +81,8 @@ export function ExistingForm({
           label: t("existing.nextFixation"),
           hint: t("existing.nextFixationHint"),
           options: [
-            { value: "", label: t("existing.sameFixation") },
             ...FIXATION_YEARS.map((count) => ({ value: count, label: t("years", { count }) })),
+            { value: "", label: t("existing.sameFixation") },
           ],
         },
       ],

@@ -2,59 +2,17 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import {
-  Badge,
-  Button,
-  Figure,
-  Hero,
-  ListCard,
-  Loaded,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  Stats,
-  Text,
-} from "@/components/ui";
+import { Badge, Button, ListCard, Loaded, Row, Screen, Section } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat, useLanguage } from "@/hooks/use-language";
-import { CZK_PER_MILLION } from "@/shared/cashback";
-import { getCaseTitle, getLoanRequest, type MortgageCard, type MortgageCase } from "@/shared/mortgage";
+import { getCaseTitle, getLoanRequest, type MortgageCase } from "@/shared/mortgage";
 import { STEPS } from "@/shared/mortgage/mortgage-case";
-import { getLowestRate } from "@/shared/mortgage/rate-card";
 import { isInPromptPeriod } from "@/shared/mortgage/refinancing";
 import { StatusBadge } from "./case-parts";
+import { MarketHero } from "./market-hero";
 import { mortgageCardsQuery, mortgageCasesQuery } from "./queries";
 import { MortgageAdviserActions, StepMarker } from "./step-parts";
 import { useText } from "./text";
-
-function MarketHero({ cards }: { cards: MortgageCard[] }): ReactNode {
-  const t = useText();
-  const format = useFormat();
-  if (cards.length === 0) return <Notice title={t("list.noCards")} text={t("list.noCardsText")} />;
-  return (
-    <Hero className="gap-1">
-      <Text variant="detail" color="on-hero">
-        {t("list.ratesFrom")}
-      </Text>
-      <Figure color="on-hero" value={format.rate(Math.min(...cards.map(getLowestRate)))} />
-      <Text variant="detail" color="on-hero">
-        {t("list.ratesDetail")}
-      </Text>
-      <View className="my-2 h-px bg-white/25" />
-      <Stats
-        onHero
-        items={[
-          {
-            label: t("list.banks"),
-            value: format.number(new Set(cards.map(({ provider }) => provider)).size),
-          },
-          { label: t("list.cashback"), value: format.money(CZK_PER_MILLION) },
-        ]}
-      />
-    </Hero>
-  );
-}
 
 function CaseBadge({ mortgageCase }: { mortgageCase: MortgageCase }): ReactNode {
   const t = useText();

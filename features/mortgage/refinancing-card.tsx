@@ -36,7 +36,7 @@ export function RefinancingCard({ assessment, currentRatePct }: RefinancingCardP
             </Text>
             <Figure color="success" value={money(netSavingCzk)} />
             <Text variant="detail" color="muted">
-              {t("running.saving", { ...offerValues, current: currentRatePct })}
+              {t(`running.saving.${verdict}`, { ...offerValues, current: currentRatePct })}
             </Text>
             <Badge
               icon="schedule"
@@ -45,12 +45,14 @@ export function RefinancingCard({ assessment, currentRatePct }: RefinancingCardP
             />
           </View>
         )}
-        <Fact
-          label={t(interestSavingCzk < 0 ? "running.extraInterest" : "running.interestSaving", {
-            count: months,
-          })}
-          value={money(interestSavingCzk)}
-        />
+        {months > 0 && (
+          <Fact
+            label={t(interestSavingCzk < 0 ? "running.extraInterest" : "running.interestSaving", {
+              count: months,
+            })}
+            value={money(interestSavingCzk)}
+          />
+        )}
         <Fact label={t(fee.isUpperBound ? "running.feeAtMost" : "running.fee")} value={money(-fee.feeCzk)} />
         <Fact label={t("running.landRegistry")} value={money(-LAND_REGISTRY_FEES_CZK)} />
         <Fact
@@ -65,6 +67,7 @@ export function RefinancingCard({ assessment, currentRatePct }: RefinancingCardP
         />
       </ListCard>
       {fee.isUpperBound && <Notice tone="muted" text={t(`running.feeNote.${fee.regime}`)} />}
+      {atFixationEnd && fee.feeCzk > 0 && <Notice tone="success" text={t("running.feeFreePeriod")} />}
       {atFixationEnd && (
         <Notice
           icon="event"

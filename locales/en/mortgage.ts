@@ -15,10 +15,9 @@ export const mortgage = {
     closed: "Closed",
   },
   list: {
-    ratesFrom: "Today’s rates from",
-    ratesDetail: "With every discount. Yours depends on your deposit and fixation.",
-    banks: "Banks compared",
-    cashback: "Cashback per million",
+    cheapestOffer: "Today’s cheapest offer for {{amount, money}}",
+    example: "An example: over 30 years, fixed for 5, with a 20% deposit.",
+    cashback: "Cashback",
     noCards: "We have no bank offers at the moment",
     noCardsText: "You can still prepare an application, and an adviser will collect offers for you.",
     yours: "Your mortgages",
@@ -114,7 +113,8 @@ export const mortgage = {
   offers: {
     count_one: "{{count}} offer",
     count_other: "{{count}} offers",
-    order: "Ordered by interest, fees and required products over the fixation.",
+    order:
+      "Ordered by interest, fees and required products over the fixation. The APR is the yearly rate with all of these counted.",
     cheapest: "Cheapest overall",
     extraCost: "{{amount, money}} more",
     cashback: "{{amount, money}} back",
@@ -256,7 +256,11 @@ export const mortgage = {
       moveAtFixationEnd: "Refinancing when the fixation ends saves",
       stay: "Staying is better for now",
     },
-    saving: "After all costs, with {{provider}} at {{rate, rate}} against your {{current, rate}}.",
+    saving: {
+      moveNow: "After all costs, with {{provider}} at {{rate, rate}} against your {{current, rate}}.",
+      moveAtFixationEnd:
+        "After all costs, with {{provider}} at {{rate, rate}}, if your bank offers {{current, rate}} again.",
+    },
     loss: "Moving today to {{provider}} at {{rate, rate}} would cost you {{amount, money}} more.",
     breakEven: "Pays for itself in month {{month}}",
     interestSaving_one: "Interest saved in {{count}} month",
@@ -272,6 +276,7 @@ export const mortgage = {
       new: "The fee shown is the legal maximum. The exact one depends on a national bank rate that we do not have, so ask your bank for the pay-off figure.",
       old: "Your fixation began before September 2024, so the bank may charge only its justified costs. We count the usual maximum; ask your bank for the exact figure.",
     },
+    feeFreePeriod: "For three months after the bank announces your next rate, leaving carries no fee.",
     outlook: "Expect about {{amount, money}} a month",
     outlookText: "That is the instalment after the fixation at today’s cheapest offer, {{rate, rate}}.",
     refinance: "Start refinancing",

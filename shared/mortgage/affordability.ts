@@ -45,7 +45,11 @@ function calculateSubsistence({ householdSize, dependants }: Household): number 
   );
 }
 
-export function assessAffordability(loan: Loan, budget: MonthlyBudget, household: Household): Affordability {
+export function assessAffordability(
+  loan: Loan & { isRefinancing: boolean },
+  budget: MonthlyBudget,
+  household: Household,
+): Affordability {
   const incomeCzk = budget.monthlyIncome + budget.coApplicantIncome;
   const instalmentCzk = calculateInstalment(loan);
   const stressedInstalmentCzk = calculateInstalment({ ...loan, ratePct: loan.ratePct + STRESS_POINTS });
@@ -58,9 +62,11 @@ export function assessAffordability(loan: Loan, budget: MonthlyBudget, household
   const maxInstalment =
     Math.min(Math.floor((incomeCzk * maxIncomeSharePct) / 100), incomeCzk - subsistenceCzk) -
     budget.otherInstalments;
+  // A refinancing repays the current mortgage, whereas a new loan is added to it.
+  const remainingDebt = loan.isRefinancing ? otherDebt(household) : household.debts;
   const maxAmount = Math.min(
     calculatePrincipal(maxInstalment, loan.ratePct, loan.months),
-    MAX_DEBT_TO_INCOME * 12 * incomeCzk - otherDebt(household),
+    MAX_DEBT_TO_INCOME * 12 * incomeCzk - remainingDebt,
   );
   const passingVerdict = stressedInstalmentCzk > maxInstalment ? "tight" : "comfortable";
 

@@ -8,7 +8,7 @@ export const MIN_LOAN_CZK = 100_000;
 export const MAX_LOAN_CZK = 100_000_000;
 export const MAX_TERM_YEARS = 40;
 
-export const FIXATION_YEARS = [1, 3, 5, 7, 10] as const;
+export const FIXATION_YEARS = [1, 2, 3, 5, 7, 10] as const;
 export type FixationYears = (typeof FIXATION_YEARS)[number];
 export const DEFAULT_FIXATION_YEARS: FixationYears = 5;
 
@@ -48,10 +48,7 @@ function hasNoDuplicates(values: unknown[]): boolean {
 }
 
 /** The card's lowest list rate less all of its discounts. */
-export function getLowestRate(card: {
-  bands: z.infer<typeof bandSchema>[];
-  discounts: CardDiscount[];
-}): number {
+function getLowestRate(card: { bands: z.infer<typeof bandSchema>[]; discounts: CardDiscount[] }): number {
   const listRates = card.bands.flatMap((band) => Object.values(band.ratePctByFixation));
   return roundRate(Math.min(...listRates) - sum(card.discounts.map(({ points }) => points)));
 }

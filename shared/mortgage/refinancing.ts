@@ -32,7 +32,8 @@ export function isInPromptPeriod(fixationEnd: Day, today: Day): boolean {
   return today >= getRefinancePromptDay(fixationEnd) && today <= fixationEnd;
 }
 
-function evaluateMove(
+/** Moving to the cheapest other bank on `repaidOn`. Null if a figure is missing or no card covers the loan. */
+export function evaluateMove(
   mortgageCase: MortgageCase,
   cards: readonly MortgageCard[],
   repaidOn: Day,

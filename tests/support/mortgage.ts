@@ -34,7 +34,7 @@ export function createCard(overrides = {}) {
     maxAmountCzk: 20_000_000,
     maxTermYears: 30,
     bands: [
-      { maxLtvPct: 80, ratePctByFixation: { 3: 5, 5: 5 } },
+      { maxLtvPct: 80, ratePctByFixation: { 2: 5, 3: 5, 5: 5 } },
       { maxLtvPct: 90, ratePctByFixation: { 3: 5.4, 5: 5.4 } },
     ],
     fees: {},

@@ -118,9 +118,9 @@ describe("pricing a card", () => {
 });
 
 describe("affordability", () => {
-  function assessBudget(budget = {}, profile = {}) {
+  function assessBudget(budget = {}, profile = {}, isRefinancing = false) {
     return assessAffordability(
-      { amount: 3_000_000, ratePct: 5, months: 360 },
+      { amount: 3_000_000, ratePct: 5, months: 360, isRefinancing },
       { monthlyIncome: 50_000, coApplicantIncome: 0, otherInstalments: 0, ...budget },
       { ...PROFILE, ...profile },
     );
@@ -143,6 +143,14 @@ describe("affordability", () => {
     ["eight yearly incomes less other debts", { debts: 500_000 }, 4_300_000],
   ])("the maximum loan is limited by %s", (_name, profile, expected) => {
     expect(assessBudget({}, profile).maxLoanCzk).toBe(expected);
+  });
+
+  test.each([
+    ["counts towards the debt limit of a new loan", false, 2_800_000],
+    ["does not count towards the debt limit of its refinancing", true, 4_650_000],
+  ])("a running mortgage %s", (_name, isRefinancing, expected) => {
+    const profile = { debts: 2_000_000, mortgageDebt: 2_000_000 };
+    expect(assessBudget({}, profile, isRefinancing).maxLoanCzk).toBe(expected);
   });
 
   test("the maximum loan leaves the household its subsistence minimum", () => {

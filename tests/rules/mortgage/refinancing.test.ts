@@ -80,6 +80,10 @@ test.each([
   expect(createExistingCase({ fixationYears }).fixationYears).toBe(expected);
 });
 
+test("a two-year fixation is compared with two-year offers", () => {
+  expect(createExistingCase({ fixationStart: "2026-01-07" }).fixationYears).toBe(2);
+});
+
 describe("figures from a contract", () => {
   test("the term is derived from the amount, rate and instalment", () => {
     const figures = { amount: 2_500_000, ratePct: 4.99, instalmentCzk: 13_405, startDate: "2025-03-01" };
