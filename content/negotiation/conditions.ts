@@ -20,3 +20,16 @@ export function isMidFixation({ situation }: CaseFacts): boolean {
 export function isNegotiating({ shouldStay }: CaseFacts): boolean {
   return !shouldStay;
 }
+
+export function isOwnOfferLowest({ marketSource, alternativeRate }: CaseFacts): boolean {
+  return marketSource === "ownOffer" && alternativeRate !== undefined;
+}
+
+/** False if staying is already the cheaper choice, so that threatening to leave would be a bluff. */
+export function canThreatenToLeave(facts: CaseFacts): boolean {
+  return facts.moveLossCzk === undefined && !isOwnOfferLowest(facts);
+}
+
+export function hasRateNotice({ hasOwnBankOffer, hasNoticeDayPassed }: CaseFacts): boolean {
+  return hasOwnBankOffer || hasNoticeDayPassed;
+}

@@ -1,10 +1,35 @@
 import type { FactorEntry } from "@/shared/negotiation/plan-content";
-import { isMidFixation, isNegotiating } from "./conditions";
+import { isExistingLoan, isMidFixation, isNegotiating, isNewLoan, isOwnOfferLowest } from "./conditions";
 
 /** Below this amount, the fixed costs of changing banks take a large part of any saving. */
 const SMALL_LOAN_CZK = 1_000_000;
 
 const opportunities: FactorEntry[] = [
+  {
+    id: "early-move",
+    effect: "opportunity",
+    cs: {
+      title: "Přechod už teď ušetří {earlyMoveSavingCzk}",
+      text: "Do konce fixace, po všech nákladech. Chtějte proto, aby nová sazba platila hned.",
+    },
+    en: {
+      title: "Moving now would save {earlyMoveSavingCzk}",
+      text: "That is by the fixation’s end, after all costs. So ask for the new rate to start at once.",
+    },
+  },
+  {
+    id: "near-miss",
+    effect: "opportunity",
+    isApplicable: (facts) => isNegotiating(facts) && isExistingLoan(facts),
+    cs: {
+      title: "Splaťte {bandGapCzk} navíc",
+      text: "Budete v pásmu do {bandLtv}, což za {period} ušetří {bandSavingCzk}.",
+    },
+    en: {
+      title: "Repay an extra {bandGapCzk}",
+      text: "You are then in the {bandLtv} band, which saves {bandSavingCzk} over {period}.",
+    },
+  },
   {
     id: "near-miss",
     effect: "opportunity",
@@ -45,6 +70,19 @@ const strengths: FactorEntry[] = [
     en: {
       title: "Nothing beats your rate today",
       text: "With fees counted it is the cheapest, and it holds for another {timeLeft}.",
+    },
+  },
+  {
+    id: "rival",
+    effect: "strong",
+    isApplicable: (facts) => isNegotiating(facts) && isOwnOfferLowest(facts),
+    cs: {
+      title: "Vaše banka má nejnižší sazbu",
+      text: "O nižší sazbě než {ownOfferRate} nevíme. Zkontrolujte ještě poplatky.",
+    },
+    en: {
+      title: "Your bank is already the lowest",
+      text: "We know of no rate below its {ownOfferRate}. Just check the fees.",
     },
   },
   {
@@ -107,6 +145,19 @@ const strengths: FactorEntry[] = [
   {
     id: "time",
     effect: "strong",
+    isApplicable: ({ isTimeShort }) => !isTimeShort,
+    cs: {
+      title: "Máte ještě {timeLeft}",
+      text: "Stihnete dvě kola nabídek. Odchodem už dnes byste podle ceníků prodělali až {earlyMoveLossCzk}.",
+    },
+    en: {
+      title: "You have {timeLeft} left",
+      text: "Enough for two rounds of offers. At list rates, leaving today would lose up to {earlyMoveLossCzk}.",
+    },
+  },
+  {
+    id: "time",
+    effect: "strong",
     isApplicable: (facts) => !isMidFixation(facts) && !facts.isTimeShort,
     cs: { title: "Máte ještě {timeLeft}", text: "Stihnete dvě kola nabídek i schválení v jiné bance." },
     en: {
@@ -141,12 +192,12 @@ const weaknesses: FactorEntry[] = [
     effect: "weak",
     isApplicable: (facts) => isNegotiating(facts) && facts.hasRivalOffer,
     cs: {
-      title: "Konkurence zatím není levnější",
-      text: "Žádná z vašich nabídek nejde pod {ownOfferRate} od vaší banky.",
+      title: "Nabídka odjinud je příliš drahá",
+      text: "Banku by ke slevě nepřiměla. Neukazujte ji a sežeňte levnější.",
     },
     en: {
-      title: "No rival is cheaper yet",
-      text: "None of your offers undercuts your own bank's {ownOfferRate}.",
+      title: "Your rival offer is too high",
+      text: "It would not move a bank. Keep it to yourself and get a cheaper one.",
     },
   },
   {
@@ -162,6 +213,7 @@ const weaknesses: FactorEntry[] = [
   {
     id: "ltv",
     effect: "weak",
+    isApplicable: (facts) => isNewLoan(facts) && !facts.isUnder36,
     cs: {
       title: "Úvěr je {ltv} hodnoty",
       text: "Nad 80 % bývá přirážka a půjčuje se hlavně lidem do 36 let.",
@@ -170,6 +222,12 @@ const weaknesses: FactorEntry[] = [
       title: "You borrow {ltv} of the value",
       text: "Above 80% banks usually add a surcharge, and lend mainly to people under 36.",
     },
+  },
+  {
+    id: "ltv",
+    effect: "weak",
+    cs: { title: "Úvěr je {ltv} hodnoty", text: "Nad 80 % si většina bank účtuje přirážku." },
+    en: { title: "You borrow {ltv} of the value", text: "Above 80% most banks add a surcharge." },
   },
   {
     id: "income",
@@ -212,11 +270,24 @@ const weaknesses: FactorEntry[] = [
     isApplicable: isNegotiating,
     cs: {
       title: "Fixace běží ještě {timeLeft}",
-      text: "Odchod teď stojí nejvýše {repaymentFeeCzk}. Je to horní mez, přesnou částku zná banka.",
+      text: "Odchod teď stojí nejvýše {feeCapCzk}. Je to horní mez, přesnou částku zná banka.",
     },
     en: {
       title: "The fixation runs for another {timeLeft}",
-      text: "Leaving now costs at most {repaymentFeeCzk}. That is an upper bound; the bank knows the exact fee.",
+      text: "Leaving now costs at most {feeCapCzk}. That is an upper bound; the bank knows the exact fee.",
+    },
+  },
+  {
+    id: "time",
+    effect: "weak",
+    isApplicable: isNegotiating,
+    cs: {
+      title: "Fixace běží ještě {timeLeft}",
+      text: "Za odchod smí banka chtít jen účelné náklady, obvykle do {usualFeeCzk}. Přesnou částku zná ona.",
+    },
+    en: {
+      title: "The fixation runs for another {timeLeft}",
+      text: "If you leave, the bank may charge only justified costs, usually up to {usualFeeCzk}. It knows the exact fee.",
     },
   },
   {

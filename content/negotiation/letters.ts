@@ -1,5 +1,5 @@
 import type { LetterEntry } from "@/shared/negotiation/plan-content";
-import { isExistingLoan, isNegotiating, isNewLoan } from "./conditions";
+import { isExistingLoan, isNegotiating, isNewLoan, isRefixing } from "./conditions";
 
 const GREETING = ["Dobrý den,"];
 const SIGNATURE = ["S pozdravem\n{fullName}", "S pozdravem"];
@@ -31,18 +31,48 @@ export const letters: LetterEntry[] = [
   },
   {
     ...BETTER_RATE,
-    isApplicable: isNegotiating,
-    subject: "Žádost o výhodnější úrokovou sazbu hypotéky",
+    isApplicable: (facts) => isNegotiating(facts) && facts.marketSource === "ownOffer",
+    subject: "Odpověď na nabídku úrokové sazby hypotéky",
+    paragraphs: [
+      GREETING,
+      ["děkuji za nabídku sazby {ownOfferRate} s fixací na {fixation}."],
+      [
+        "Chci u Vás zůstat. Než se rozhodnu, prosím o nové posouzení a o sazbu {openRate} bez placených doplňkových služeb.",
+      ],
+      REPLY_REQUEST,
+      SIGNATURE,
+    ],
+  },
+  {
+    ...BETTER_RATE,
+    isApplicable: isRefixing,
+    subject: "Žádost o výhodnější úrokovou sazbu pro další fixaci",
     paragraphs: [
       GREETING,
       [
-        "splácím u Vás hypotéku se sazbou {currentRate}, jejíž fixace končí {fixationEnd}.",
-        "splácím u Vás hypotéku a porovnávám její podmínky s trhem.",
+        "splácím u Vás hypotéku, jejíž fixace končí {fixationEnd}.",
+        "splácím u Vás hypotéku a vybírám její další fixaci.",
       ],
       [
-        "Srovnatelný úvěr lze dnes získat se sazbou {aimRate}. Chci u Vás zůstat, a žádám proto o sazbu {openRate} s fixací na {fixation}, bez placených doplňkových služeb.",
-        "Chci u Vás zůstat, a žádám proto o Vaši nejlepší sazbu s fixací na {fixation}, bez placených doplňkových služeb.",
+        "Srovnatelný úvěr lze dnes získat se sazbou {aimRate}. Chci u Vás zůstat, a pro navazující fixaci na {fixation} proto žádám o sazbu {openRate} bez placených doplňkových služeb.",
+        "Chci u Vás zůstat, a pro navazující fixaci na {fixation} proto žádám o Vaši nejlepší sazbu bez placených doplňkových služeb.",
       ],
+      REPLY_REQUEST,
+      SIGNATURE,
+    ],
+  },
+  {
+    ...BETTER_RATE,
+    isApplicable: isNegotiating,
+    subject: "Žádost o snížení úrokové sazby hypotéky",
+    paragraphs: [
+      GREETING,
+      ["splácím u Vás hypotéku se sazbou {currentRate}, jejíž fixace končí {fixationEnd}."],
+      [
+        "Srovnatelný úvěr lze dnes získat se sazbou {aimRate}. Chci u Vás zůstat, a žádám proto o snížení sazby dodatkem na {openRate}, bez placených doplňkových služeb.",
+        "Prosím o sdělení, zda mi sazbu můžete dodatkem snížit, a to bez placených doplňkových služeb.",
+      ],
+      ["Pokud by dodatek měnil konec fixace, uveďte prosím nové datum."],
       REPLY_REQUEST,
       SIGNATURE,
     ],
@@ -51,7 +81,7 @@ export const letters: LetterEntry[] = [
     id: "match-offer",
     isApplicable: isNegotiating,
     cs: { title: "Žádost o dorovnání nabídky", text: "Přiložte k ní nabídku druhé banky" },
-    en: { title: "Ask to match an offer", text: "Attach the other bank's offer" },
+    en: { title: "Ask to match an offer", text: "Attach the other bank’s offer" },
     subject: "Žádost o dorovnání konkurenční nabídky hypotéky",
     paragraphs: [
       GREETING,
@@ -87,7 +117,7 @@ export const letters: LetterEntry[] = [
     id: "announce-repayment",
     isApplicable: isExistingLoan,
     cs: { title: "Oznámení o splacení na konci fixace", text: "Pošlete, až budete mít peníze jisté" },
-    en: { title: "Announce repayment at the fixation's end", text: "Send it once the money is certain" },
+    en: { title: "Announce repayment at the fixation’s end", text: "Send it once the money is certain" },
     subject: "Oznámení o splacení hypotéky ke konci fixace",
     paragraphs: [
       GREETING,

@@ -28,6 +28,19 @@ export const headlines: HeadlineEntry[] = [
     en: { title: "Keep your {currentRate}. Moving would cost", text: "more over {period}, fees included" },
   },
   {
+    id: "reprice",
+    amount: "rateGapCzk",
+    isApplicable: ({ moveLossCzk }) => moveLossCzk !== undefined,
+    cs: {
+      title: "Přechod se nevyplatí. Sazba {targetRate} místo {startRate} u vaší banky ušetří",
+      text: "na úrocích za {period}, pokud banka kývne",
+    },
+    en: {
+      title: "Moving does not pay. A cut from {startRate} to {targetRate} at your own bank saves",
+      text: "in interest over {period}, if the bank agrees",
+    },
+  },
+  {
     id: "from-median",
     amount: "rateGapCzk",
     isApplicable: ({ startSource }) => startSource === "median",
@@ -56,11 +69,11 @@ export const headlines: HeadlineEntry[] = [
     id: "no-rates",
     cs: {
       title: "Zatím nemáme s čím srovnávat",
-      text: "Pro tento úvěr nemáme žádný ceník ani vaši platnou srovnatelnou nabídku s fixací na {fixation}. Sazbu si vymýšlet nebudeme: zadejte první nabídku a spočítáme, o kolik si říct.",
+      text: "Pro tento úvěr nemáme žádný ceník ani vaši platnou srovnatelnou nabídku s fixací na {fixation}. Sazbu si vymýšlet nebudeme: zadejte takovou nabídku se sazbou bez pojištění a spočítáme, o kolik si říct.",
     },
     en: {
       title: "Nothing to compare with yet",
-      text: "We have no price list for this loan, and no valid comparable offer of yours fixed for {fixation}. We will not make up a rate: enter your first offer and we will work out what to ask for.",
+      text: "We have no price list for this loan, and no valid comparable offer of yours fixed for {fixation}. We will not make up a rate: enter such an offer, with its rate without insurance, and we will work out what to ask for.",
     },
   },
 ];
@@ -69,10 +82,10 @@ export const missingInputs: PlanEntry[] = [
   {
     id: "fixation-end",
     isApplicable: (facts) => facts.isEditable && isExistingLoan(facts) && facts.fixationEnd === undefined,
-    cs: { title: "Kdy vám končí fixace?", text: "Doplňte aktuální datum a sestavíme časový plán." },
+    cs: { title: "Kdy vám končí fixace?", text: "Doplňte ten den a sestavíme časový plán." },
     en: {
       title: "When does your fixation end?",
-      text: "Add the current date and we will draw up a timeline.",
+      text: "Add that day and we will draw up a timeline.",
     },
   },
   {
@@ -137,7 +150,7 @@ export const rates: RateEntry[] = [
   {
     id: "aim",
     rate: "aimRate",
-    isApplicable: ({ marketSource }) => marketSource === "offer",
+    isApplicable: ({ marketSource }) => marketSource !== "card",
     cs: {
       title: "Miřte na",
       text: "Nejnižší srovnatelná sazba: {marketBank} vám ji nabízí s fixací na {fixation}. Slevy, které stojí víc, než ušetří, nepočítáme.",

@@ -27,7 +27,7 @@ export const timeline: TimelineEntry[] = [
     cs: { title: "Mějte návrh smlouvy", text: "Banka ho 14 dní nesmí změnit. Přečtěte si ho v klidu." },
     en: {
       title: "Have the draft contract",
-      text: "The bank cannot change it for 14 days. Read it in peace.",
+      text: "The bank cannot change it for 14 days. Take your time reading it.",
     },
   },
   {
@@ -48,7 +48,7 @@ export const timeline: TimelineEntry[] = [
     },
     en: {
       title: "First extra payment",
-      text: "Up to a quarter of the loan. The contract's anniversary sets the exact days.",
+      text: "Up to a quarter of the loan. The contract’s anniversary sets the exact days.",
     },
   },
   {

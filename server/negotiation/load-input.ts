@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, ne, or, sql } from "drizzle-orm";
 import { users } from "@/drizzle/schema/accounts";
 import { financialProfiles } from "@/drizzle/schema/health";
 import { mortgageCases } from "@/drizzle/schema/mortgage";
@@ -17,6 +17,12 @@ const offerJsonFields = sql.join(
   sql`, `,
 );
 
+/** Until a refinancing is signed, its plan also includes the offers collected for the loan that it replaces. */
+const offerCondition = or(
+  eq(negotiationOffers.caseId, mortgageCases.id),
+  and(eq(negotiationOffers.caseId, mortgageCases.refinancesId), ne(mortgageCases.status, "signed")),
+);
+
 const getInputQuery = prepared((db) =>
   db
     .select({
@@ -25,7 +31,7 @@ const getInputQuery = prepared((db) =>
       fullName: users.fullName,
       offers: sql<BankOffer[]>`(
         select coalesce(json_agg(json_build_object(${offerJsonFields}) order by ${negotiationOffers.sequenceNumber}), '[]')
-        from ${negotiationOffers} where ${negotiationOffers.caseId} = ${mortgageCases.id})`,
+        from ${negotiationOffers} where ${offerCondition})`,
     })
     .from(mortgageCases)
     .innerJoin(users, eq(users.id, mortgageCases.userId))

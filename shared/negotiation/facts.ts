@@ -12,6 +12,8 @@ import {
   assessAffordability,
   calculateLtvExcess,
   calculateLtvPct,
+  evaluateMove,
+  getFeeRegime,
   isEnergyEfficient,
   LTV_BANDS,
   type MortgageCard,
@@ -22,7 +24,6 @@ import {
 import {
   buildLoanContext,
   calculateRateSaving,
-  createLoan,
   type LoanContext,
   RATE_STEP_POINTS,
   type Situation,
@@ -70,6 +71,8 @@ export interface CaseFacts extends RateFacts, OfferFacts {
   isEnergyEfficient: boolean;
   isIncomeTight: boolean;
   isTimeShort: boolean;
+  /** The last day for the bank to announce the next rate has passed. */
+  hasNoticeDayPassed: boolean;
 }
 
 export interface CaseAnalysis {
@@ -101,20 +104,36 @@ function getNearMissFigures(
   return bandSavingCzk > 0 ? { bandLtv, bandGapCzk, bandSavingCzk } : {};
 }
 
+/** What leaving before the fixation ends costs or saves. */
+function getEarlyExitFigures({ mortgageCase, cards }: NegotiationInput, context: LoanContext): Figures {
+  const { situation, today, fixationEnd, repaymentFeeCzk } = context;
+  if (situation === "move") {
+    // The old regime has no statutory cap, so its figure must not be quoted to a bank as one.
+    const hasCap = getFeeRegime(mortgageCase.fixationStart) === "new";
+    return hasCap ? { feeCapCzk: repaymentFeeCzk } : { usualFeeCzk: repaymentFeeCzk };
+  }
+  const earlyMove = fixationEnd === null ? null : evaluateMove(mortgageCase, cards, today);
+  if (!earlyMove) return {};
+  const { netSavingCzk } = earlyMove;
+  return netSavingCzk >= 0 ? { earlyMoveSavingCzk: netSavingCzk } : { earlyMoveLossCzk: -netSavingCzk };
+}
+
 function getDateFacts(
   mortgageCase: MortgageCase,
   context: LoanContext,
-): Figures & Pick<CaseFacts, "isTimeShort"> {
+): Figures & Pick<CaseFacts, "isTimeShort" | "hasNoticeDayPassed"> {
   const { purchaseDate, signedOn } = mortgageCase;
   const { situation, today } = context;
   const fixationEnd = context.fixationEnd ?? undefined;
   const purchaseDay =
     situation === "new" && purchaseDate !== null && purchaseDate >= today ? purchaseDate : undefined;
   const deadline = fixationEnd ?? purchaseDay;
+  const noticeDay = fixationEnd && addMonths(fixationEnd, -RATE_NOTICE_MONTHS);
   return {
     fixationEnd,
     purchaseDay,
-    noticeDay: fixationEnd && addMonths(fixationEnd, -RATE_NOTICE_MONTHS),
+    noticeDay,
+    hasNoticeDayPassed: noticeDay !== undefined && noticeDay < today,
     payoffDay: situation === "move" ? addDays(today, MIN_LEAD_DAYS) : fixationEnd,
     anniversaryDay: signedOn ? addYears(signedOn, yearsBetween(signedOn, today) + 1) : undefined,
     timeLeft: deadline ? monthsBetween(today, deadline) : undefined,
@@ -133,7 +152,7 @@ function getIncomeFacts(
     coApplicantIncome: 0,
     otherInstalments: 0,
   };
-  const { verdict, incomeSharePct } = assessAffordability(createLoan(context, ratePct), budget, borrower);
+  const { verdict, incomeSharePct } = assessAffordability({ ...context, ratePct }, budget, borrower);
   return { incomeShare: incomeSharePct ?? undefined, isIncomeTight: verdict !== "comfortable" };
 }
 
@@ -146,10 +165,10 @@ export function analyzeCase(input: NegotiationInput): CaseAnalysis {
   const { mortgageCase, cards, borrower } = input;
   const context = buildLoanContext(mortgageCase, input.today);
   const offers = rankOffers(input.offers, context);
-  const offerQuotes = listOfferQuotes(offers);
   const cardQuotes = listCardQuotes(cards, context);
   const currentRate = mortgageCase.ratePct ?? undefined;
-  const rateFacts = getRateFacts({ context, currentRate, offerQuotes, cardQuotes });
+  const rateInput = { context, currentRate, offerQuotes: listOfferQuotes(offers), cardQuotes };
+  const rateFacts = getRateFacts(rateInput);
   const baseRatePct = rateFacts.startRate ?? currentRate ?? null;
   const ltv =
     context.propertyValue === null ? undefined : calculateLtvPct(context.amount, context.propertyValue);
@@ -162,7 +181,6 @@ export function analyzeCase(input: NegotiationInput): CaseAnalysis {
     fixation: context.fixationYears * 12,
     period: context.periodMonths,
     currentRate,
-    repaymentFeeCzk: context.situation === "move" ? context.repaymentFeeCzk : undefined,
     ltv,
     energyClass: context.energyClass ?? undefined,
     isEditable: mortgageCase.status === "draft" || mortgageCase.status === "signed",
@@ -171,7 +189,8 @@ export function analyzeCase(input: NegotiationInput): CaseAnalysis {
     isLargeLoan: context.amount >= LARGE_LOAN_CZK,
     isEnergyEfficient: isEnergyEfficient(context.energyClass),
     ...rateFacts,
-    ...getOfferFacts(offers, offerQuotes, context),
+    ...getOfferFacts(offers, rateInput),
+    ...getEarlyExitFigures(input, context),
     ...getNearMissFigures(context, cards, cardQuotes[0]),
     ...getDateFacts(mortgageCase, context),
     ...getIncomeFacts(input, context, baseRatePct),

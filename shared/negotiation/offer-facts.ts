@@ -1,6 +1,7 @@
 import type { LoanContext } from "./loan-context";
 import type { RankedOffer } from "./offer-ranking";
-import type { Quote } from "./quotes";
+import { getMedianRate, type Quote } from "./quotes";
+import type { RateInput } from "./rate-facts";
 import type { Figures } from "./templates";
 
 export interface OfferFacts extends Figures {
@@ -30,23 +31,35 @@ function getFeeFigures(offers: RankedOffer[], { periodMonths }: LoanContext): Fi
   };
 }
 
+/** Quoting a rate above the one that the bank would give anyway weakens the user's position. */
+function isWorthQuoting(rivalQuote: Quote, input: RateInput): boolean {
+  const { context, currentRate = Infinity, offerQuotes, cardQuotes } = input;
+  const ownRate = offerQuotes.find((quote) => quote.isOwnBank)?.ratePct;
+  if (context.situation === "move") return rivalQuote.ratePct < Math.min(currentRate, ownRate ?? Infinity);
+  if (ownRate !== undefined) return rivalQuote.ratePct < ownRate;
+  return rivalQuote.ratePct <= (getMedianRate(cardQuotes) ?? Infinity);
+}
+
+function getRivalFigures(rivalQuote: Quote | undefined, input: RateInput): Figures {
+  if (!rivalQuote || !isWorthQuoting(rivalQuote, input)) return {};
+  return {
+    rivalBank: rivalQuote.bank,
+    rivalRate: rivalQuote.ratePct,
+    rivalValidUntil: rivalQuote.validUntil,
+    lowerCardRate: input.cardQuotes.find((quote) => quote.ratePct < rivalQuote.ratePct)?.ratePct,
+  };
+}
+
 /** `offers` are sorted by cost, so each fee or premium is that of the cheapest offer that charges one. */
-export function getOfferFacts(offers: RankedOffer[], offerQuotes: Quote[], context: LoanContext): OfferFacts {
+export function getOfferFacts(offers: RankedOffer[], input: RateInput): OfferFacts {
   const validOffers = offers.filter((offer) => !offer.isExpired);
-  const ownQuote = offerQuotes.find((quote) => quote.isOwnBank);
-  const rivalQuote = offerQuotes.find((quote) => !quote.isOwnBank);
-  // A rival offer is worth quoting only if it undercuts the offer of the user's own bank.
-  const isRivalLower = rivalQuote !== undefined && rivalQuote.ratePct < (ownQuote?.ratePct ?? Infinity);
+  const rivalQuote = input.offerQuotes.find((quote) => !quote.isOwnBank);
   return {
     hasOwnBankOffer: validOffers.some((offer) => offer.isOwnBank),
     hasRivalOffer: rivalQuote !== undefined,
-    ownOfferRate: ownQuote?.ratePct,
-    ...(isRivalLower && {
-      rivalBank: rivalQuote.bank,
-      rivalRate: rivalQuote.ratePct,
-      rivalValidUntil: rivalQuote.validUntil,
-    }),
-    ...getFeeFigures(validOffers, context),
+    ownOfferRate: input.offerQuotes.find((quote) => quote.isOwnBank)?.ratePct,
+    ...getRivalFigures(rivalQuote, input),
+    ...getFeeFigures(validOffers, input.context),
     ...getInsuranceFigures(validOffers),
   };
 }

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { addMonths } from "@/shared/core/days";
 import { fold } from "@/shared/core/language";
 import {
   calculateApr,
@@ -15,6 +16,9 @@ import {
   type LoanContext,
 } from "./loan-context";
 import { type BankOffer, bankOfferSchema, MIN_RATE_PCT } from "./offers";
+
+/** An offer without `validUntil` expires this long after it is entered. */
+const DEFAULT_VALIDITY_MONTHS = 6;
 
 const insuranceSchema = z.object({
   costCzk: z.int(),
@@ -109,7 +113,7 @@ function priceOffer({ first, latest, rounds }: RoundGroup, context: LoanContext)
     costCzk: offerCostCzk + exitCostCzk,
     exitCostCzk,
     isLikeForLike: latest.fixationYears === context.fixationYears,
-    isExpired: latest.validUntil !== null && latest.validUntil < context.today,
+    isExpired: (latest.validUntil ?? addMonths(latest.enteredOn, DEFAULT_VALIDITY_MONTHS)) < context.today,
     insurance: evaluateInsurance(latest, context),
     rounds,
     negotiatedSavingCzk: calculateOfferCost(first, context) - offerCostCzk,

@@ -28,6 +28,11 @@ export function listCardQuotes(cards: readonly MortgageCard[], context: LoanCont
   );
 }
 
+/** `quotes` must be sorted by rate. For an even count, the higher of the two middle rates. */
+export function getMedianRate(quotes: readonly Quote[]): number | undefined {
+  return quotes[Math.floor(quotes.length / 2)]?.ratePct;
+}
+
 /** As with rate cards, an insurance discount counts only if it saves at least what it costs. */
 function convertToQuote(offer: RankedOffer): Quote | null {
   const { bank, isOwnBank, ratePct, uninsuredRatePct, insurance } = offer;

@@ -2,22 +2,22 @@ import { calculateBreakEvenRate, calculateCost, compareSwitch, roundRate } from 
 import { calculateRateSaving, createLoan, findHighestRate, type LoanContext } from "./loan-context";
 import { calculateExitCost } from "./offer-ranking";
 import { MIN_RATE_PCT } from "./offers";
-import { findCheapestAlternative, type Quote, sortByRate } from "./quotes";
+import { findCheapestAlternative, getMedianRate, type Quote, sortByRate } from "./quotes";
 import type { Figures } from "./templates";
 
 /** How far below the aim the user opens, in percentage points. */
 const OPENING_MARGIN_POINTS = 0.2;
 
 export interface RateFacts extends Figures {
-  /** Moving during the fixation would cost at least as much as it saves. */
+  /** The fixation is running and no known rate is below the current one. */
   shouldStay: boolean;
   /** Where `marketRate` comes from. */
-  marketSource?: "offer" | "card";
+  marketSource?: "ownOffer" | "rivalOffer" | "card";
   /** Where `startRate` comes from. With "aim", `targetRate` is the opening rate instead of the aim. */
   startSource?: "current" | "offer" | "median" | "aim";
 }
 
-interface RateInput {
+export interface RateInput {
   context: LoanContext;
   currentRate: number | undefined;
   /** Both lists are sorted by rate. */
@@ -51,12 +51,9 @@ function getSwitchFigures({ context, currentRate }: RateInput, alternative: Quot
   return { ...figures, ...outcome, switchRate };
 }
 
-/** Only the current bank has quoted. During a fixation, accepting its quote may still be a loss. */
-function getRepricingFigures({ context, currentRate }: RateInput, ownQuote: Quote): Figures {
-  if (context.situation !== "move" || currentRate === undefined || ownQuote.ratePct < currentRate) return {};
-  return {
-    moveLossCzk: calculateRateSaving(context, ownQuote.ratePct, currentRate).periodCzk + ownQuote.upfrontCzk,
-  };
+/** The extra cost of replacing `currentRate` with the current bank's higher `quote`. */
+function calculateRepricingLoss(context: LoanContext, currentRate: number, quote: Quote): number {
+  return calculateRateSaving(context, quote.ratePct, currentRate).periodCzk + quote.upfrontCzk;
 }
 
 /** The rate that the user would pay without negotiating. */
@@ -65,7 +62,7 @@ function findStartRate(input: RateInput): Pick<RateFacts, "startRate" | "startSo
   if (context.situation === "move") return { startRate: currentRate, startSource: "current" };
   const offer = offerQuotes.find((quote) => context.situation === "new" || quote.isOwnBank);
   if (offer) return { startRate: offer.ratePct, startSource: "offer" };
-  return { startRate: cardQuotes[Math.floor(cardQuotes.length / 2)]?.ratePct, startSource: "median" };
+  return { startRate: getMedianRate(cardQuotes), startSource: "median" };
 }
 
 function getTargetFacts(input: RateInput, aimRate: number): Omit<RateFacts, "shouldStay"> {
@@ -81,22 +78,23 @@ function getTargetFacts(input: RateInput, aimRate: number): Omit<RateFacts, "sho
 
 /** With no quote there is no rate: none is ever assumed. */
 export function getRateFacts(input: RateInput): RateFacts {
+  const { context, currentRate, offerQuotes, cardQuotes } = input;
   // Offers come first, so that a written offer wins a tie with a rate card.
-  const quotes = [...input.offerQuotes, ...input.cardQuotes];
+  const quotes = [...offerQuotes, ...cardQuotes];
   const [market] = sortByRate(quotes);
   if (!market) return { shouldStay: false };
 
-  const alternative = findCheapestAlternative(quotes, input.context);
-  const switchFigures = alternative
-    ? getSwitchFigures(input, alternative)
-    : getRepricingFigures(input, market);
-  const shouldStay = switchFigures.moveLossCzk !== undefined;
+  const alternative = findCheapestAlternative(quotes, context);
+  const shouldStay =
+    context.situation === "move" && currentRate !== undefined && currentRate <= market.ratePct;
+  const offerSource = market.isOwnBank ? "ownOffer" : "rivalOffer";
   return {
     shouldStay,
     marketRate: market.ratePct,
     marketBank: market.bank,
-    marketSource: input.offerQuotes.includes(market) ? "offer" : "card",
-    ...switchFigures,
+    marketSource: offerQuotes.includes(market) ? offerSource : "card",
+    ...(alternative && getSwitchFigures(input, alternative)),
+    ...(shouldStay && !alternative && { moveLossCzk: calculateRepricingLoss(context, currentRate, market) }),
     // Without these figures, no text asks the bank for a rate that is worse than the current one.
     ...(!shouldStay && getTargetFacts(input, market.ratePct)),
   };

@@ -16,9 +16,12 @@ export const FIGURE_FORMATS = {
   insuranceSavingCzk: "money",
   insuranceLossCzk: "money",
   switchCostCzk: "money",
-  repaymentFeeCzk: "money",
+  feeCapCzk: "money",
+  usualFeeCzk: "money",
   moveSavingCzk: "money",
   moveLossCzk: "money",
+  earlyMoveSavingCzk: "money",
+  earlyMoveLossCzk: "money",
   openRate: "rate",
   aimRate: "rate",
   switchRate: "rate",
@@ -28,6 +31,7 @@ export const FIGURE_FORMATS = {
   currentRate: "rate",
   ownOfferRate: "rate",
   rivalRate: "rate",
+  lowerCardRate: "rate",
   alternativeRate: "rate",
   insuredRate: "rate",
   ltv: "percent",
@@ -78,6 +82,11 @@ export function formatDuration(months: number, language: Language): string {
   return `${count}\u00a0${units[language]}`;
 }
 
+/** Prevents a line break inside "5 000 Kč", "80 %" or "§ 117". */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replace(/([\d§]) (?=\d|%|Kč|CZK)/g, "$1\u00a0");
+}
+
 function formatFigure(format: FigureFormat, value: string | number, language: Language): string {
   if (format === "text") return String(value);
   if (format === "day") return formats[language].day(String(value));
@@ -88,7 +97,7 @@ function formatFigure(format: FigureFormat, value: string | number, language: La
 /** Returns null if a placeholder of `template` has no value in `figures`. */
 export function fillTemplate(template: string, figures: Figures, language: Language): string | null {
   let isComplete = true;
-  const text = template.replace(PLACEHOLDER_PATTERN, (placeholder, name: FigureName) => {
+  const text = insertNoBreakSpaces(template).replace(PLACEHOLDER_PATTERN, (placeholder, name: FigureName) => {
     const value = figures[name];
     if (value !== undefined) return formatFigure(FIGURE_FORMATS[name], value, language);
     isComplete = false;

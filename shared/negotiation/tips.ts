@@ -1,7 +1,13 @@
 import * as z from "zod";
 import { fold, type Language } from "@/shared/core/language";
 import type { CaseFacts } from "./facts";
-import { type FigureName, type Figures, fillFirstVariant, fillTemplate } from "./templates";
+import {
+  type FigureName,
+  type Figures,
+  fillFirstVariant,
+  fillTemplate,
+  insertNoBreakSpaces,
+} from "./templates";
 
 export const TIP_GROUPS = [
   "prepare",
@@ -110,14 +116,14 @@ export function listTips(catalog: TipCatalog, facts: CaseFacts | null, language:
     const figures = facts && summary.isApplicable ? facts : {};
     return {
       ...summary,
-      action,
-      why,
+      action: insertNoBreakSpaces(action),
+      why: insertNoBreakSpaces(why),
       say: buildPhrase({ cs: cs.say, en: en.say }, figures, language),
       objection,
       reply: buildPhrase({ cs: [cs.reply], en: [en.reply] }, figures, language),
       evidence,
-      basis,
-      when,
+      basis: insertNoBreakSpaces(basis),
+      when: insertNoBreakSpaces(when),
       inYourCase: inYourCase ? fillTemplate(inYourCase, figures, language) : null,
     };
   });

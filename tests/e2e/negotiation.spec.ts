@@ -30,6 +30,22 @@ test("a client goes from Products to a PDF brief with their figures", async ({ a
   expect(text).toMatch(/Borrow 320,000\sCZK less/);
 });
 
+test("the plan of a refixing is recalculated after its loan is edited", async ({ app, server }) => {
+  await app.openAs(await server.client(), "/negotiation");
+  await app.tap(/^My fixation is ending/);
+  await app.fill({ "Left to repay": "3 000 000", "Interest rate": "4,2" });
+  await app.tap("Continue");
+  await app.fill({ "Fixation began": "7. 6. 2025", "Fixation ends": "7. 6. 2027" });
+  await app.tap("Continue");
+  await app.tap("Show my plan");
+  await app.tap(/refixing for 2\syears/);
+  await app.tap("Continue");
+  await app.choose("5 years");
+  await app.tap("Continue");
+  await app.tap("Save");
+  await expect(app.button(/refixing for 5\syears/)).toBeVisible();
+});
+
 test("a second round from the same bank shows what negotiating won", async ({ app, server }) => {
   await openOffers(app, server);
   await app.tap("Add an offer");

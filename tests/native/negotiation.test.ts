@@ -68,6 +68,12 @@ test("a letter opens in the mail composer with the case's figures", async () => 
   });
 });
 
+test("the plan links to its mortgage", async () => {
+  await openPlan();
+  await tap(/Open this mortgage/);
+  await sees("Start refinancing");
+});
+
 test("a phone without a mail app gets an explanation", async () => {
   jest.mocked(isAvailableAsync).mockResolvedValueOnce(false);
   await openPlan();

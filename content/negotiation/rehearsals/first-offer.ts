@@ -17,7 +17,7 @@ export const firstOffer: RehearsalScript = {
     title: "The first offer",
     summary: "The banker opens with the list price and wants a quick signature.",
     setting:
-      "You are at a branch, asking for {amountCzk}. Imagine that your bag holds another bank's written offer of {aimRate}.",
+      "You are at a branch, asking for {amountCzk}. Imagine that you have brought another bank’s written offer of {aimRate}.",
   },
   steps: [
     {
@@ -54,7 +54,7 @@ export const firstOffer: RehearsalScript = {
             feedback: "Obyčejná otázka vrátila řeč k ceně a ukázala, že první číslo nebylo poslední.",
           },
           en: {
-            text: "Let us leave my budget aside. Is that the list rate, or already discounted?",
+            text: "Let’s leave my budget aside. Is that the list rate, or already discounted?",
             reaction: "The list rate. I can take a little off right away.",
             feedback:
               "A plain question brought the talk back to price, and showed that the first figure was not the last.",
@@ -97,7 +97,7 @@ export const firstOffer: RehearsalScript = {
           },
           en: {
             text: "Then get me someone who knows the job.",
-            reaction: "My manager will tell you the same. Let us at least finish the calculation.",
+            reaction: "My manager will tell you the same. Let’s at least finish the calculation.",
             feedback:
               "This is the very person who writes the request for an exception. Now they have no reason to.",
           },
@@ -195,7 +195,7 @@ export const firstOffer: RehearsalScript = {
             text: "Thank you, I will take that. And who can approve a lower rate?",
             reaction: "Head office. I can try calling them.",
             feedback:
-              "You took the gift without trading the rate for it. The banker's limit is not the bank's.",
+              "You took the gift without trading the rate for it. The banker’s limit is not the bank’s.",
           },
         },
         {

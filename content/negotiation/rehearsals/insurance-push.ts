@@ -14,7 +14,7 @@ export const insurancePush: RehearsalScript = {
   },
   en: {
     title: "The insurance push",
-    summary: "The lowest rate on the market has a costly attachment.",
+    summary: "The lowest rate on the market comes with a costly extra.",
     setting:
       "You are discussing a loan of {amountCzk}. Imagine that you have {aimRate} elsewhere, with no insurance. The banker claims to do better.",
   },
@@ -97,7 +97,7 @@ export const insurancePush: RehearsalScript = {
             text: "I take that seriously. Give me the terms and exclusions, and I will compare them with a separate policy.",
             reaction: "Here they are. The waiting periods are on page six.",
             feedback:
-              "You acknowledged the risk and separated it from the loan's price. You may need cover, but not necessarily this one.",
+              "You acknowledged the risk and separated it from the loan’s price. You may need cover, but not necessarily this one.",
           },
         },
         {
@@ -195,7 +195,7 @@ export const insurancePush: RehearsalScript = {
           },
           en: {
             text: "Sure, the rate is what matters.",
-            reaction: "Exactly. Let us move on.",
+            reaction: "Exactly. Let’s move on.",
             feedback:
               "The APR is precisely what reveals the cost of the insurance. This was the last chance to notice.",
           },

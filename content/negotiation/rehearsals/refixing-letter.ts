@@ -17,7 +17,7 @@ export const refixingLetter: RehearsalScript = {
     title: "The refixing letter",
     summary: "The bank is counting on you not bothering.",
     setting:
-      "Your fixation is ending and you owe {amountCzk}. Imagine that the bank's letter offers {startRate}, and you have {aimRate} in writing elsewhere. You ring your banker.",
+      "Your fixation is ending and you owe {amountCzk}. Imagine that the bank’s letter offers {startRate}, and you have {aimRate} in writing elsewhere. You ring your banker.",
   },
   steps: [
     {
@@ -297,7 +297,7 @@ export const refixingLetter: RehearsalScript = {
             text: "Yes, thank you. I am relying on you.",
             reaction: "You are welcome. Have a nice day.",
             feedback:
-              "You pay a needless fee and hold nothing in your hand. Without an amendment, the letter's rate applies.",
+              "You pay a needless fee and hold nothing in your hand. Without an amendment, the letter’s rate applies.",
           },
         },
         {

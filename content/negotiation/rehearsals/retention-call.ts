@@ -10,7 +10,7 @@ export const retentionCall: RehearsalScript = {
     title: "Banka volá, ať zůstanete",
     summary: "Požádali jste o vyčíslení a telefon zvoní.",
     setting:
-      "Představte si, že uprostřed fixace platíte {startRate} z {amountCzk} a jinde máte nabídku na {aimRate}. Včera jste požádali o vyčíslení dluhu.",
+      "Představte si, že uprostřed fixace platíte {startRate} z částky {amountCzk} a jinde máte nabídku na {aimRate}. Včera jste požádali o vyčíslení dluhu.",
   },
   en: {
     title: "The retention call",
@@ -38,7 +38,7 @@ export const retentionCall: RehearsalScript = {
           en: {
             text: "That is none of your business. Just send it.",
             reaction: "Of course, it will go out by post.",
-            feedback: "You brushed off the person who may be allowed to give the bank's biggest discount.",
+            feedback: "You brushed off the person who may be allowed to give the bank’s biggest discount.",
           },
         },
         {
@@ -109,7 +109,7 @@ export const retentionCall: RehearsalScript = {
           },
           en: {
             text: "Actually, yes. A rate close to the {aimRate} that I have elsewhere.",
-            reaction: "Then let us try. I am entering a first discount now.",
+            reaction: "Then let’s try. I am entering a first discount now.",
             feedback: "You took the second chance and named a number.",
           },
         },
@@ -128,14 +128,16 @@ export const retentionCall: RehearsalScript = {
           nextStepId: "limit",
           concessionPct: 20,
           cs: {
-            text: "Zákonný strop je jedno procento a s tím počítám. Pošlete mi prosím přesný výpočet.",
+            text: "Zákon ten poplatek omezuje a počítám s ním. Pošlete mi prosím přesný výpočet.",
             reaction: "Pošlu. Vidím, že to máte promyšlené, tak pojďme níž.",
-            feedback: "Znalost stropu proměnila strašáka v obyčejnou položku výpočtu.",
+            feedback:
+              "Ze strašáka je obyčejná položka výpočtu: nejvýše procento, u fixací z doby před zářím 2024 jen účelné náklady.",
           },
           en: {
-            text: "The legal cap is one per cent, and I have allowed for it. Please send me the exact calculation.",
-            reaction: "I will. I see that you have thought it through, so let us go lower.",
-            feedback: "Knowing the cap turned a scare into an ordinary line in the sum.",
+            text: "The law limits that fee, and I have allowed for it. Please send me the exact calculation.",
+            reaction: "I will. I see that you have thought it through, so let’s go lower.",
+            feedback:
+              "The scare became an ordinary line in the sum: one per cent at most, or only justified costs for a fixation begun before September 2024.",
           },
         },
         {
@@ -262,7 +264,7 @@ export const retentionCall: RehearsalScript = {
             feedback: "Zdvořilé ne udrželo srovnání čisté a ukázalo, že rezerva ještě byla.",
           },
           en: {
-            text: "The other offer has no insurance, so let us compare like with like.",
+            text: "The other offer has no insurance, so let’s compare like with like.",
             reaction: "Very well. Without it I have one last bit to give.",
             feedback: "A polite no kept the comparison clean, and showed that there was still room.",
           },
@@ -304,10 +306,10 @@ export const retentionCall: RehearsalScript = {
               "I sazba trochu nad konkurencí může vyhrát, protože odpadnou náklady přechodu. Rozhodnete se nad papírem.",
           },
           en: {
-            text: "Send it to me without the fee, and with the fixation's end date. I will compare it with moving and answer tomorrow.",
+            text: "Send it to me without the fee, and with the fixation’s end date. I will compare it with moving and answer tomorrow.",
             reaction: "I will hold it until tomorrow, and with no fee.",
             feedback:
-              "A rate slightly above the rival's can still win, since you avoid the costs of moving. You will decide with the paper in front of you.",
+              "A rate slightly above the rival’s can still win, since you avoid the costs of moving. You will decide with the paper in front of you.",
           },
         },
         {

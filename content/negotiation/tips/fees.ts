@@ -1,4 +1,9 @@
-import { isExistingLoan, isNegotiating, isNewLoan } from "@/content/negotiation/conditions";
+import {
+  canThreatenToLeave,
+  isExistingLoan,
+  isNegotiating,
+  isNewLoan,
+} from "@/content/negotiation/conditions";
 import type { TipDefinition } from "@/shared/negotiation/tips";
 
 export const feeTips: TipDefinition[] = [
@@ -61,7 +66,7 @@ export const feeTips: TipDefinition[] = [
       title: "Pay for one valuation at most",
       action:
         "Order the valuation only at the bank that you have chosen, and ask for it free. If you do pay, ask for the result together with its reasoning.",
-      why: "Banks mostly do not accept each other's valuations, so three applications can mean three invoices. Yet they can often value an ordinary flat from their desk at almost no cost.",
+      why: "Banks mostly do not accept each other’s valuations, so three applications can mean three invoices. Yet they can often value an ordinary flat from their desk at almost no cost.",
       say: ["Can you value the property online for free? If a valuer has to visit, will you cover the cost?"],
       objection: "The valuer is external, so you have to pay.",
       reply:
@@ -131,21 +136,21 @@ export const feeTips: TipDefinition[] = [
       title: "Ask what drawing the money costs",
       action:
         "Tell the bank when you will need the money, and in how many parts. Get a price for each drawdown, for drawing before the lien is registered, for a delay and for leaving part undrawn.",
-      why: "These items are in no advertisement, and appear only after signing, when you have nothing left to bargain with. With a building project or a developer's flat, dates slip all the time.",
+      why: "These items are in no advertisement, and appear only after signing, when you have nothing left to bargain with. With a building project or a developer’s flat, dates slip all the time.",
       say: [
         "What do I pay if I draw in parts, six months later, or a tenth less? I want those changes free of charge in the contract.",
       ],
       objection: "We deal with that if and when it happens.",
-      reply: "By then I will no longer be choosing a bank. Please let us settle it now.",
+      reply: "By then I will no longer be choosing a bank. Let’s settle it now.",
       basis:
-        "An older overview gives about 500 CZK for each further drawdown and 1,500 CZK for drawing before registration. Check today's prices in the tariff.",
+        "An older overview gives about 500 CZK for each further drawdown and 1,500 CZK for drawing before registration. Check today’s prices in the tariff.",
       when: "For a new mortgage, above all when building, renovating or buying from a developer.",
     },
   },
   {
     id: "switching-contribution",
     evidence: "priceLists",
-    isApplicable: (facts) => isExistingLoan(facts) && isNegotiating(facts),
+    isApplicable: (facts) => isExistingLoan(facts) && canThreatenToLeave(facts),
     worth: "switchCostCzk",
     cs: {
       title: "Ať přechod zaplatí nová banka",
@@ -167,7 +172,7 @@ export const feeTips: TipDefinition[] = [
       title: "Let the new bank pay for the move",
       action:
         "Add up the land registry, the valuation, the arrangement and any early repayment fee. Show the total to the new bank, and ask it to pay that or offset it with a lower rate.",
-      why: "A client with years of punctual payments is valuable to it. And the cheaper your move is, the smaller the premium that your present bank can get away with.",
+      why: "A client with years of punctual payments is valuable to it. And the cheaper your move is, the smaller the premium that your current bank can get away with.",
       say: [
         "Moving to you will cost me up to {switchCostCzk}. How much of that will you cover?",
         "Moving to you will cost me the land registry and valuation fees. How much of that will you cover?",

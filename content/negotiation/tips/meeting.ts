@@ -1,4 +1,4 @@
-import { isNegotiating } from "@/content/negotiation/conditions";
+import { canThreatenToLeave, isNegotiating } from "@/content/negotiation/conditions";
 import type { TipDefinition } from "@/shared/negotiation/tips";
 
 export const meetingTips: TipDefinition[] = [
@@ -28,7 +28,7 @@ export const meetingTips: TipDefinition[] = [
         "I believe that this is your limit. Who can approve more, and what do you need from me to get it through?",
       ],
       objection: "Head office hardly grants exceptions these days.",
-      reply: "Let us try anyway. At worst they say no. May I call you on Thursday?",
+      reply: "Let’s try anyway. At worst they say no. May I call you on Thursday?",
       basis: "Practical experience. Banks do not publish who may approve what, and each is different.",
       when: "After the first refusal, before you start to talk about leaving.",
     },
@@ -58,7 +58,7 @@ export const meetingTips: TipDefinition[] = [
       say: ["We will come to the fees. First I would like to settle the rate. How far can you go?"],
       objection: "I cannot move the rate, but I can give you a free valuation.",
       reply:
-        "Thank you, I am noting that. But it is a one-off, and I pay interest every month. Let us return to that.",
+        "Thank you, I am noting that. But it is a one-off, and I pay interest every month. Let’s return to that.",
       basis:
         "General negotiating experience, not measured for mortgages. The order follows what each item usually costs.",
       when: "Throughout the meeting, above all when the bank offers a gift instead of a discount.",
@@ -67,7 +67,8 @@ export const meetingTips: TipDefinition[] = [
   {
     id: "never-bluff",
     evidence: "experience",
-    isApplicable: (facts) => isNegotiating(facts) && !facts.hasRivalOffer,
+    isApplicable: (facts) =>
+      isNegotiating(facts) && !facts.hasRivalOffer && facts.marketSource !== "ownOffer",
     cs: {
       title: "Neblafujte",
       action:
@@ -121,7 +122,7 @@ export const meetingTips: TipDefinition[] = [
       title: "Leave with it on paper",
       action:
         "At the end, sum up aloud the rate, fixation, fees, discount conditions and how long the offer holds. Ask for the same by e-mail. After a call, send the summary yourself and have it confirmed.",
-      why: "A spoken promise survives neither a new price list nor the banker's holiday. Above all, you cannot show it at the next bank, so it is worthless for a second round.",
+      why: "A spoken promise survives neither a new price list nor the banker’s holiday. Above all, you cannot show it at the next bank, so it is worthless for a second round.",
       say: [
         "Please e-mail me the rate, the fixation, every fee and the discount conditions today. And add how long the offer is valid.",
       ],
@@ -135,7 +136,7 @@ export const meetingTips: TipDefinition[] = [
   {
     id: "know-when-to-leave",
     evidence: "calculation",
-    isApplicable: isNegotiating,
+    isApplicable: canThreatenToLeave,
     cs: {
       title: "Určete si předem, kdy odejdete",
       action:
@@ -155,7 +156,7 @@ export const meetingTips: TipDefinition[] = [
     en: {
       title: "Decide beforehand when to leave",
       action:
-        "While still at home, write down the rate above which another bank is cheaper after all fees. If the bank stays above it, say thank you and go. If it gets below, you can accept with a clear mind.",
+        "While still at home, write down the rate above which another bank is cheaper after all fees. If the bank stays above it, say thank you and go. If it gets below, you can accept with confidence.",
       why: "It is hard to refuse after an hour of pleasant talk. A limit worked out in advance protects you from fatigue, and from the opposite mistake: leaving over hundredths that do not pay for the move.",
       say: [
         "Thank you for your time. Above {switchRate} another bank is cheaper for me, fees included. If anything changes by Friday, please let me know.",

@@ -1,11 +1,12 @@
-import { isNegotiating, isNewLoan } from "@/content/negotiation/conditions";
+import { isNegotiating, isNewLoan, isOwnOfferLowest } from "@/content/negotiation/conditions";
 import type { TipDefinition } from "@/shared/negotiation/tips";
 
 export const prepareTips: TipDefinition[] = [
   {
     id: "collect-offers",
     evidence: "experience",
-    isApplicable: (facts) => isNegotiating(facts) && !facts.hasRivalOffer,
+    isApplicable: (facts) =>
+      isNegotiating(facts) && facts.rivalRate === undefined && !isOwnOfferLowest(facts),
     worth: "rateGapCzk",
     cs: {
       title: "Nejdřív sežeňte tři nabídky",
@@ -21,7 +22,7 @@ export const prepareTips: TipDefinition[] = [
         "Přinesu. Do druhého kola ale beru jen dvě nejlevnější banky, takže vaše číslo potřebuji už teď.",
       basis:
         "Americký úřad CFPB naměřil u podobných klientů rozdíl mezi bankami kolem půl procentního bodu. Českou studii jsme nenašli.",
-      when: "Dokud nemáte platnou písemnou nabídku jiné banky se stejnou fixací.",
+      when: "Dokud nemáte od jiné banky dobrou písemnou nabídku se stejnou fixací.",
       inYourCase:
         "Mezi sazbami {startRate} a {targetRate} je u vašeho úvěru rozdíl {rateGapCzk} za {period}.",
     },
@@ -29,7 +30,7 @@ export const prepareTips: TipDefinition[] = [
       title: "Get three offers first",
       action:
         "Approach three banks within one week and give each the same amount, term and fixation. Leave the bank you would like to end up with until last.",
-      why: "A banker has to justify a discount to someone, and your wish is not enough. Another bank's offer is. Price lists also move, so only figures from the same week can be compared.",
+      why: "A banker has to justify a discount to someone, and your wish is not enough. Another bank’s offer is. Price lists also move, so only figures from the same week can be compared.",
       say: [
         "I am looking for {amountCzk}, fixed for {fixation}. I am asking three banks this week. What is the best rate you will put in writing?",
         "I am asking three banks about the same loan this week. What is the best rate you will put in writing?",
@@ -37,8 +38,8 @@ export const prepareTips: TipDefinition[] = [
       objection: "Bring us what you get elsewhere and we will take a look.",
       reply: "I will. But only the two cheapest banks go into my second round, so I need your figure now.",
       basis:
-        "The US regulator CFPB found that similar borrowers' costs differ by about half a point between lenders. We found no Czech study.",
-      when: "Until you hold a valid written offer from another bank for the same fixation.",
+        "The US regulator CFPB found that similar borrowers’ costs differ by about half a point between lenders. We found no Czech study.",
+      when: "Until you hold a good written offer from another bank for the same fixation.",
       inYourCase: "On your loan the gap between {startRate} and {targetRate} is {rateGapCzk} over {period}.",
     },
   },
@@ -67,10 +68,10 @@ export const prepareTips: TipDefinition[] = [
     en: {
       title: "Slip into a cheaper band",
       action:
-        "Work out what share of the property's value you borrow. If you are just above a band's limit, add some of your own money or push the price down. Leave your emergency reserve alone.",
+        "Work out what share of the property’s value you borrow. If you are just above a band’s limit, add some of your own money or push the price down. Leave your emergency reserve alone.",
       why: "Banks price risk in steps, most often at 70% and 80%. The surcharge then falls on the whole loan, not only on the part above the limit.",
       say: [
-        "If I borrow {bandGapCzk} less, I am at {bandLtv} of the property's value. Please price both versions for me.",
+        "If I borrow {bandGapCzk} less, I am at {bandLtv} of the property’s value. Please price both versions for me.",
         "Where do your loan-to-value bands end? Please also price the loan one band lower.",
       ],
       objection: "Our own valuation decides that, not the purchase price.",
@@ -106,7 +107,7 @@ export const prepareTips: TipDefinition[] = [
       title: "Under 36, you need no favour",
       action:
         "If you are buying your own home and are not yet 36, say so at the start. Then ask each bank what it adds for lending above 80% of the value.",
-      why: "A bank may lend younger buyers up to 90% without using its small allowance of exceptions. It is doing you no favour, so you can shop around. For a married couple, one spouse's age is enough.",
+      why: "A bank may lend younger buyers up to 90% without using its small allowance of exceptions. It is doing you no favour, so you can shop around. For a married couple, one spouse’s age is enough.",
       say: [
         "I am under 36 and buying my own home, so {ltv} of the value is within the normal limit. What is your surcharge above 80%, and how far can you cut it?",
         "I am under 36 and buying my own home. What is your surcharge above 80% of the value, and how far can you cut it?",
@@ -115,7 +116,7 @@ export const prepareTips: TipDefinition[] = [
       reply:
         "But not by the same amount. And will you lower my rate once my repayments take me under eighty?",
       basis:
-        "The Czech National Bank's limit under section 45b of its Act, as of June 2026. It is a ceiling for the bank, not a right to a loan.",
+        "The Czech National Bank’s limit under section 45b of its Act, as of June 2026. It is a ceiling for the bank, not a right to a loan.",
       when: "A new mortgage on your own home above 80% of its value, granted before your 36th birthday.",
     },
   },
@@ -123,7 +124,6 @@ export const prepareTips: TipDefinition[] = [
     id: "know-your-tenth",
     evidence: "calculation",
     isApplicable: isNegotiating,
-    worth: "tenthCzk",
     cs: {
       title: "Spočítejte si cenu desetiny",
       action:
@@ -146,8 +146,8 @@ export const prepareTips: TipDefinition[] = [
         "Before the meeting, turn a tenth of a point into koruna over the whole fixation and write the figure down. Measure every concession and gift against it.",
       why: "A tenth sounds trivial, and in a monthly instalment it looks trivial too. Once you know its price over several years, you will not trade it for a voucher or a year of free banking.",
       say: [
-        "Each tenth of a point means {tenthCzk} to me over {period}. So I would like to stay on the rate a little longer.",
-        "Each tenth of a point means thousands of koruna to me over the fixation. So I would like to stay on the rate a little longer.",
+        "Each tenth of a point means {tenthCzk} to me over {period}. So I would like to talk about the rate some more.",
+        "Each tenth of a point means thousands of koruna to me over the fixation. So I would like to talk about the rate some more.",
       ],
       objection: "But that is only a few koruna a day.",
       reply: "If it is such a small thing, it should be no trouble to give it to me.",
@@ -218,7 +218,7 @@ export const prepareTips: TipDefinition[] = [
       title: "Arrive with a complete file",
       action:
         "Bring proof of income or tax returns, account statements and the title deed. If you already have a mortgage, add its contract and the latest loan statement.",
-      why: "Without documents you get a rough figure from a calculator. With them you are a deal that can close this month, and it is worth the banker's time to request a discount for you.",
+      why: "Without documents you get a rough figure from a calculator. With them you are a deal that can close this month, and it is worth the banker’s time to request a discount for you.",
       say: [
         "I have all the documents with me. If we agree on terms, we can apply right away. What else do you need to give me a final rate?",
       ],

@@ -13,6 +13,7 @@ export const rateTips: TipDefinition[] = [
         "Přineste nejlepší nabídku vytištěnou, s datem, fixací a podmínkami. Řekněte, že se chcete dohodnout tady, a požádejte banku, aby ji překonala. Kopii bankéři nechte.",
       why: "Papír může bankéř přiložit k žádosti o výjimku. Banka se pak nerozhoduje mezi vyšším a nižším ziskem, ale mezi nižším ziskem a žádným.",
       say: [
+        "{rivalBank} mi písemně nabízí {rivalRate} s fixací na {fixation} a v cenících vidím i {lowerCardRate}. Raději se ale dohodnu s vámi. Dáte mi {openRate}?",
         "{rivalBank} mi písemně nabízí {rivalRate} s fixací na {fixation}. Raději se ale dohodnu s vámi. Dáte mi {openRate}?",
         "Tady je písemná nabídka jiné banky na stejný úvěr. Raději se ale dohodnu s vámi. Dokážete ji překonat?",
       ],
@@ -20,8 +21,8 @@ export const rateTips: TipDefinition[] = [
       reply: "Projděme ji spolu řádek po řádku. Když žádný nenajdeme, pošlete ji dnes ke schválení?",
       basis:
         "České blogy o hypotékách uvádějí obvyklý zisk 0,1 až 0,3 procentního bodu. Nezávisle to nikdo neměřil.",
-      when: "Jakmile máte platnou nabídku jiné banky se stejnou fixací.",
-      inYourCase: "Sazba {targetRate} místo {startRate} vám ušetří {rateGapCzk} za {period}.",
+      when: "Jakmile máte výhodnější nabídku jiné banky se stejnou fixací.",
+      inYourCase: "Sazba {targetRate} místo {startRate} by vám ušetřila {rateGapCzk} za {period}.",
     },
     en: {
       title: "Put a rival offer on the table",
@@ -29,15 +30,16 @@ export const rateTips: TipDefinition[] = [
         "Bring your best offer in print, with its date, fixation and conditions. Say that you would like to agree here, and ask the bank to beat it. Leave the banker a copy.",
       why: "A banker can attach that paper to a request for an exception. The bank then no longer chooses between a higher and a lower profit, but between a lower profit and none.",
       say: [
+        "{rivalBank} offers me {rivalRate} in writing, fixed for {fixation}, and price lists go down to {lowerCardRate}. I would rather agree with you. Can you do {openRate}?",
         "{rivalBank} offers me {rivalRate} in writing, fixed for {fixation}. I would rather agree with you. Can you do {openRate}?",
-        "Here is another bank's written offer for the same loan. I would rather agree with you. Can you beat it?",
+        "Here is another bank’s written offer for the same loan. I would rather agree with you. Can you beat it?",
       ],
       objection: "There is bound to be a catch in that rate.",
-      reply: "Let us go through it line by line. If we find none, will you send it for approval today?",
+      reply: "Let’s go through it line by line. If we find none, will you send it for approval today?",
       basis:
         "Czech mortgage blogs report a usual gain of 0.1 to 0.3 points. Nobody has measured it independently.",
-      when: "As soon as you hold another bank's valid offer for the same fixation.",
-      inYourCase: "Going from {startRate} to {targetRate} saves you {rateGapCzk} over {period}.",
+      when: "As soon as you hold another bank’s better offer for the same fixation.",
+      inYourCase: "Going from {startRate} to {targetRate} would save you {rateGapCzk} over {period}.",
     },
   },
   {
@@ -72,7 +74,7 @@ export const rateTips: TipDefinition[] = [
       reply: "How close can you get? Tell me your lowest figure.",
       basis:
         "General negotiating experience. Two tenths is our estimate of reasonable room, not something measured in Czech banks.",
-      when: "Right after the bank's first offer, provided that you know the market's rates.",
+      when: "Right after the bank’s first offer, provided that you know the market’s rates.",
     },
   },
   {
@@ -131,7 +133,7 @@ export const rateTips: TipDefinition[] = [
     en: {
       title: "Get paid for an efficient home",
       action:
-        "Ask the seller or the building's manager for the energy performance certificate. If it shows class A or B, bring it out only once the basic rate is agreed.",
+        "Ask the seller or the building’s manager for the energy performance certificate. If it shows class A or B, bring it out only once the basic rate is agreed.",
       why: "Some banks have a separate discount for efficient homes, but apply it only with the certificate. Asked for on its own, it is harder to fold into a discount that you would have had anyway.",
       say: [
         "The property is energy efficient, and here is the certificate. What will you take off the rate that we have just agreed?",
@@ -212,7 +214,7 @@ export const rateTips: TipDefinition[] = [
       objection: "I am afraid that special rates are for new clients only.",
       reply: "At every other bank I will be a new client. Do you really want to send me there?",
       basis:
-        "One bank's price list showed a loyalty discount of 0.1 points in August 2026. Elsewhere it is purely a matter of agreement.",
+        "One bank’s price list showed a loyalty discount of 0.1 points in August 2026. Elsewhere it is purely a matter of agreement.",
       when: "At the end of a fixation, if you have never been late with a payment.",
       inYourCase: "A tenth for loyalty would mean {tenthCzk} over {period}.",
     },
@@ -227,7 +229,7 @@ export const rateTips: TipDefinition[] = [
         "Zjistěte, s jakou hodnotou nemovitosti banka počítá. Pokud od té doby ceny stouply nebo jste rekonstruovali, přineste několik srovnatelných prodejů a požádejte o nové ocenění.",
       why: "Dluh splácením klesá a zástava mohla zdražit. Možná tak už patříte do levnějšího pásma, zatímco banka vás stále vede podle odhadu z doby podpisu.",
       say: [
-        "Dnes dlužím jen {ltv} hodnoty nemovitosti. S jakým poměrem počítá vaše nabídka?",
+        "Dnes dlužím {ltv} hodnoty nemovitosti. S jakým poměrem počítá vaše nabídka?",
         "Z jaké hodnoty nemovitosti vaše nabídka vychází? Prosím o přepočet podle dnešních cen.",
       ],
       objection: "Nový odhad by šel na vaše náklady.",
@@ -242,15 +244,15 @@ export const rateTips: TipDefinition[] = [
         "Find out what property value the bank works with. If prices have risen since, or you have renovated, bring a few comparable sales and ask for a new valuation.",
       why: "Your debt falls as you repay, and the property may have gained value. You may already belong in a cheaper band while the bank still files you under the valuation from the day you signed.",
       say: [
-        "Today I owe only {ltv} of the property's value. What ratio does your offer assume?",
-        "What property value is your offer based on? Please recalculate it at today's prices.",
+        "Today I owe {ltv} of the property’s value. What ratio does your offer assume?",
+        "What property value is your offer based on? Please recalculate it at today’s prices.",
       ],
       objection: "You would have to pay for a new valuation.",
       reply:
         "First tell me how far the rate would fall. And would a desktop valuation from your price map do?",
       basis:
         "In price lists from August 2026, neighbouring bands differed by between nothing and half a point. A bank does not have to revalue on request.",
-      when: "For an older mortgage whose valuation no longer matches today's price.",
+      when: "For an older mortgage whose valuation no longer matches today’s price.",
     },
   },
 ];

@@ -1,11 +1,18 @@
-import { isExistingLoan, isNegotiating, isRefixing } from "@/content/negotiation/conditions";
+import {
+  canThreatenToLeave,
+  hasRateNotice,
+  isExistingLoan,
+  isMidFixation,
+  isOwnOfferLowest,
+  isRefixing,
+} from "@/content/negotiation/conditions";
 import type { TipDefinition } from "@/shared/negotiation/tips";
 
 export const refixingTips: TipDefinition[] = [
   {
     id: "ask-own-bank-early",
     evidence: "law",
-    isApplicable: (facts) => isRefixing(facts) && !facts.hasOwnBankOffer,
+    isApplicable: (facts) => isRefixing(facts) && !hasRateNotice(facts),
     worth: "rateGapCzk",
     cs: {
       title: "Nečekejte na dopis z banky",
@@ -25,7 +32,7 @@ export const refixingTips: TipDefinition[] = [
         "Vaše banka musí sazbu oznámit do {noticeDay}. Mezi {startRate} a {targetRate} je rozdíl {rateGapCzk} za {period}.",
     },
     en: {
-      title: "Do not wait for the bank's letter",
+      title: "Do not wait for the bank’s letter",
       action:
         "Ask your own bank for its new rate six months before the fixation ends. Give it two weeks to answer, and visit its competitors in the meantime.",
       why: "The bank may hold its notice until three months before the end, while comparing, valuing and approval elsewhere take weeks. By moving first you gain time for two rounds, and show that you watch the rate.",
@@ -46,7 +53,7 @@ export const refixingTips: TipDefinition[] = [
   {
     id: "answer-the-letter",
     evidence: "experience",
-    isApplicable: (facts) => isRefixing(facts) && facts.hasOwnBankOffer,
+    isApplicable: (facts) => isRefixing(facts) && hasRateNotice(facts) && !isOwnOfferLowest(facts),
     worth: "rateGapCzk",
     cs: {
       title: "Na dopis s novou sazbou odpovězte",
@@ -84,7 +91,7 @@ export const refixingTips: TipDefinition[] = [
   {
     id: "request-payoff-figure",
     evidence: "law",
-    isApplicable: (facts) => isExistingLoan(facts) && isNegotiating(facts),
+    isApplicable: (facts) => isExistingLoan(facts) && canThreatenToLeave(facts),
     cs: {
       title: "Požádejte o vyčíslení dluhu",
       action:
@@ -120,7 +127,8 @@ export const refixingTips: TipDefinition[] = [
   {
     id: "keep-cheap-loan",
     evidence: "calculation",
-    isApplicable: ({ shouldStay }) => shouldStay,
+    isApplicable: ({ fixationEnd, currentRate = Infinity, marketRate = 0 }) =>
+      fixationEnd !== undefined && currentRate <= marketRate,
     worth: "moveLossCzk",
     worthKind: "avoidedCost",
     cs: {
@@ -135,33 +143,33 @@ export const refixingTips: TipDefinition[] = [
       objection: "Když přefixujete hned, ochráníte se před dalším růstem.",
       reply: "Spočítejte mi, kolik do původního konce fixace zaplatím navíc. To je cena té ochrany.",
       basis: "Výpočet z úroků a nákladů přechodu. Jaké sazby budou na konci vaší fixace, nikdo neví.",
-      when: "Uprostřed fixace, když by přechod stál víc, než ušetří.",
+      when: "Až do konce fixace, pokud platíte méně, než banky dnes nabízejí.",
       inYourCase:
         "Platíte {currentRate}, nejlepší srovnatelná sazba je dnes {marketRate}. Přechod by vás za {period} stál o {moveLossCzk} víc.",
     },
     en: {
       title: "Let a cheap mortgage run",
       action:
-        "If your rate works out better than today's offers, do not refinance, and sign no amendment that ends the fixation early. Put aside the difference from a present-day instalment instead.",
+        "If your rate works out better than today’s offers, do not refinance, and sign no amendment that ends the fixation early. Put aside the difference from a present-day instalment instead.",
       why: "The bank cannot raise your rate until the fixation ends. Every month of the old rate is your gain, which is why it may offer you “certainty for years ahead” now. Your savings can cut the debt once that is free.",
       say: [
-        "I am keeping my {currentRate} until {fixationEnd}. Let us discuss a new rate only if it starts after that.",
-        "I am keeping my present rate until the fixation ends. Let us discuss a new one only if it starts after that.",
+        "I am keeping my {currentRate} until {fixationEnd}. Let’s discuss a new rate only if it starts after that.",
+        "I am keeping my current rate until the fixation ends. Let’s discuss a new one only if it starts after that.",
       ],
       objection: "If you refix now, you are protected from further rises.",
       reply:
         "Work out how much more I would pay until the original end date. That is the price of the protection.",
       basis:
         "Calculated from interest and the costs of moving. Nobody knows what rates will be when your fixation ends.",
-      when: "In the middle of a fixation, when moving would cost more than it saves.",
+      when: "Right up to the end of a fixation, if you pay less than banks offer today.",
       inYourCase:
-        "You pay {currentRate}, and today's best comparable rate is {marketRate}. Moving would cost you {moveLossCzk} more over {period}.",
+        "You pay {currentRate}, and today’s best comparable rate is {marketRate}. Moving would cost you {moveLossCzk} more over {period}.",
     },
   },
   {
     id: "reprice-mid-fixation",
     evidence: "experience",
-    isApplicable: ({ moveSavingCzk }) => moveSavingCzk !== undefined,
+    isApplicable: (facts) => isMidFixation(facts) && facts.aimRate !== undefined,
     worth: "rateGapCzk",
     cs: {
       title: "O slevu si řekněte i během fixace",
@@ -170,6 +178,7 @@ export const refixingTips: TipDefinition[] = [
       why: "Náhrada za předčasné splacení má zákonný strop a ušlé úroky bance většinou nepokryje. Slevit je pro ni lepší než o vás přijít a vy si ušetříte katastr, odhad i nové schvalování.",
       say: [
         "Platím {currentRate} a přechod jinam mi i po poplatcích ušetří {moveSavingCzk}. Raději zůstanu. Snížíte mi sazbu dodatkem na {openRate}?",
+        "Platím {currentRate} a dnes se půjčuje za {aimRate}. Chci u vás zůstat. Snížíte mi sazbu dodatkem na {openRate}?",
         "Moje sazba je výrazně nad trhem a zvažuji přechod jinam. Raději ale zůstanu. O kolik mi ji snížíte dodatkem?",
       ],
       objection: "Fixace platí pro obě strany, měnit ji nelze.",
@@ -178,8 +187,7 @@ export const refixingTips: TipDefinition[] = [
       basis:
         "Podle tisku banky někdy vyhoví, nárok na to ale není. Právo splatit úvěr kdykoli dává § 117 zákona č. 257/2016 Sb.",
       when: "Když do konce fixace zbývá víc než rok a platíte znatelně víc, než je dnes běžné.",
-      inYourCase:
-        "Sazba {targetRate} místo {currentRate} ušetří {rateGapCzk} za {period}. Přechod jinam po nákladech {moveSavingCzk}.",
+      inYourCase: "Sazba {targetRate} místo {currentRate} by za {period} ušetřila {rateGapCzk}.",
     },
     en: {
       title: "Ask for a cut during the fixation",
@@ -188,6 +196,7 @@ export const refixingTips: TipDefinition[] = [
       why: "The early repayment fee is capped by law and seldom covers the interest that the bank loses. A discount is better for it than losing you, and you are spared the land registry, a valuation and a new approval.",
       say: [
         "I pay {currentRate}, and moving saves me {moveSavingCzk} even after fees. I would rather stay. Will you amend my rate to {openRate}?",
+        "I pay {currentRate}, and loans go for {aimRate} today. I want to stay with you. Will you amend my rate to {openRate}?",
         "My rate is well above the market, and I am considering a move. I would rather stay. How far will you lower it by an amendment?",
       ],
       objection: "A fixation binds both sides. It cannot be changed.",
@@ -196,8 +205,7 @@ export const refixingTips: TipDefinition[] = [
       basis:
         "The press reports that banks sometimes agree, but you have no right to it. Section 117 of Act 257/2016 lets you repay at any time.",
       when: "When over a year of the fixation is left and you pay clearly more than is usual today.",
-      inYourCase:
-        "A cut from {currentRate} to {targetRate} saves {rateGapCzk} over {period}. Moving saves {moveSavingCzk} after costs.",
+      inYourCase: "A cut from {currentRate} to {targetRate} would save {rateGapCzk} over {period}.",
     },
   },
   {
@@ -222,8 +230,8 @@ export const refixingTips: TipDefinition[] = [
     en: {
       title: "Use the three months when leaving is free",
       action:
-        "From the notice of the new rate you have three months to repay part or all of the loan with no fee. Get the repayment day confirmed, and align the new bank's drawdown with it.",
-      why: "Your position will never be stronger. But the period runs from the notice, not from the fixation's end: an early letter can mean an early close. Your own money may also take you into a cheaper band.",
+        "From the notice of the new rate you have three months to repay part or all of the loan with no fee. Get the repayment day confirmed, and align the new bank’s drawdown with it.",
+      why: "Your position will never be stronger. But the period runs from the notice, not from the fixation’s end: if the letter comes early, the period ends early too. Your own money may also take you into a cheaper band.",
       say: [
         "Please confirm in writing that I can repay all or part of the loan on {fixationEnd} with no fee, and by when I must tell you.",
         "Please confirm in writing between which days I can repay all or part of the loan with no fee, and how I should tell you.",

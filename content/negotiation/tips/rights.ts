@@ -91,7 +91,7 @@ export const rightsTips: TipDefinition[] = [
         "Note the anniversary of your contract. In the month before it you may repay up to 25% of the total loan with no fee. Say beforehand whether you want a lower instalment or a shorter term.",
       why: "The quarter is counted from the agreed amount, not from the balance. Repaying early only pays, though, if the mortgage costs more than your savings earn after tax, and if you keep a reserve.",
       say: [
-        "In the month before the contract's anniversary I want to make a free extra payment. Please confirm the exact days, the highest amount and the account number.",
+        "In the month before the contract’s anniversary I want to make a free extra payment. Please confirm the exact days, the highest amount and the account number.",
       ],
       objection: "An extra payment during the fixation carries a fee.",
       reply: "Not in that month, up to a quarter of the total loan. You may only charge for what exceeds it.",
@@ -110,32 +110,34 @@ export const rightsTips: TipDefinition[] = [
         "Nenechte se odradit slovem „sankce“. Zjistěte, kdy začala vaše současná fixace, a chtějte náhradu nákladů vyčíslit písemně i s postupem výpočtu.",
       why: "U fixací od září 2024 smí banka chtít nejvýše 0,25 % splácené částky za každý započatý rok do konce fixace, celkem nejvýše 1 %, a jen pokud jí vznikla ztráta. U starších pouze účelné náklady, v praxi asi do tisíce korun.",
       say: [
-        "Podle mého výpočtu smí náhrada činit nejvýše {repaymentFeeCzk}. Pokud vám vychází víc, ukažte mi prosím výpočet.",
+        "Podle mého výpočtu smí náhrada činit nejvýše {feeCapCzk}. Pokud vám vychází víc, ukažte mi prosím výpočet.",
+        "Moje fixace začala před zářím 2024, takže smíte účtovat jen účelně vynaložené náklady. Ty bývají do {usualFeeCzk}. Pokud vám vychází víc, rozepište mi je prosím.",
         "Kolik přesně činí náhrada za předčasné splacení a podle kterého znění zákona ji počítáte? Prosím o výpočet písemně.",
       ],
       objection: "Museli bychom vám doúčtovat úroky do konce fixace.",
-      reply: "Ty jsou jen jedním ze stropů a platí ten nejnižší. Pošlete mi prosím své stanovisko písemně.",
+      reply: "Na všechny ušlé úroky vám zákon nárok nedává. Pošlete mi prosím své stanovisko písemně.",
       basis:
         "§ 117 a 117a zákona č. 257/2016 Sb. a přechodné ustanovení zákona č. 462/2023 Sb. Praxe u starších fixací vychází z výkladu ČNB.",
       when: "Když zvažujete odchod nebo velkou splátku uprostřed fixace.",
-      inYourCase: "Za splacení dnes zaplatíte nejvýše {repaymentFeeCzk}. Přesnou částku zná jen vaše banka.",
+      inYourCase: "Za splacení dnes zaplatíte nejvýše {feeCapCzk}. Přesnou částku zná jen vaše banka.",
     },
     en: {
       title: "The fee for leaving has a cap",
       action:
-        "Do not be put off by the word “penalty”. Find out when your present fixation began, and ask for the fee in writing, with the calculation.",
+        "Do not be put off by the word “penalty”. Find out when your current fixation began, and ask for the fee in writing, with the calculation.",
       why: "For fixations since September 2024 a bank may ask at most 0.25% of the sum for each started year left, 1% in all, and only as far as it has a loss. For older ones it gets justified costs only, in practice up to about a thousand koruna.",
       say: [
-        "By my calculation the fee can be at most {repaymentFeeCzk}. If you arrive at more, please show me how.",
+        "By my calculation the fee can be at most {feeCapCzk}. If you arrive at more, please show me how.",
+        "My fixation began before September 2024, so you may charge only your justified costs. They are usually up to {usualFeeCzk}. If you arrive at more, please itemise them.",
         "What exactly is the early repayment fee, and under which wording of the law do you calculate it? Please put the calculation in writing.",
       ],
       objection: "We would have to charge you the interest to the end of the fixation.",
-      reply: "That is only one of the caps, and the lowest applies. Please send me your position in writing.",
+      reply:
+        "The law does not entitle you to all the lost interest. Please send me your position in writing.",
       basis:
-        "Sections 117 and 117a of Act 257/2016, and the transitional rule of Act 462/2023. Practice for older fixations follows the Czech National Bank's reading.",
+        "Sections 117 and 117a of Act 257/2016, and the transitional rule of Act 462/2023. Practice for older fixations follows the Czech National Bank’s reading.",
       when: "When you consider leaving, or a large payment, in the middle of a fixation.",
-      inYourCase:
-        "Repaying today costs you at most {repaymentFeeCzk}. Only your bank knows the exact amount.",
+      inYourCase: "Repaying today costs you at most {feeCapCzk}. Only your bank knows the exact amount.",
     },
   },
   {
@@ -192,7 +194,7 @@ export const rightsTips: TipDefinition[] = [
     en: {
       title: "Ask the broker about commission",
       action:
-        "If you go through a broker, ask which banks they work with and what each one pays them. That goes for Opora's advisers too.",
+        "If you go through a broker, ask which banks they work with and what each one pays them. That goes for Opora’s advisers too.",
       why: "A good broker saves time and knows who is discounting right now. But the bank usually pays them, and it pays for a new contract. Advising you to stay where you are may earn them nothing.",
       say: [
         "Which banks did you approach for me, and which not? And what commission would each of them pay you for my loan?",
@@ -201,8 +203,8 @@ export const rightsTips: TipDefinition[] = [
       reply:
         "That is exactly why I ask. Please send me the commissions together with the comparison of offers.",
       basis:
-        "A broker must disclose their pay, and on request each bank's commission (section 93 of Act 257/2016). They may not be paid by both you and the bank.",
-      when: "Before you follow any broker's recommendation.",
+        "A broker must disclose their pay, and on request each bank’s commission (section 93 of Act 257/2016). They may not be paid by both you and the bank.",
+      when: "Before you follow any broker’s recommendation.",
     },
   },
   {

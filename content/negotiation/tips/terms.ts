@@ -62,7 +62,7 @@ export const termTips: TipDefinition[] = [
         "When asked what you want to pay each month, answer with a rate. Check that every new calculation keeps the same term, and compare what you still owe at the end of the fixation.",
       why: "Almost any instalment can be reached by stretching the loan. The debt then falls more slowly and the bank earns more. A longer term can ease a tight budget, but it is no concession.",
       say: [
-        "Let us keep the term at {term}. I care about the rate, and about the interest and fees over the fixation.",
+        "Let’s keep the term at {term}. I care about the rate, and about the interest and fees over the fixation.",
         "Please leave the term as it is. I care about the rate, and about the interest and fees over the fixation.",
       ],
       objection: "But this way you pay less each month than at the other bank.",
@@ -95,7 +95,7 @@ export const termTips: TipDefinition[] = [
       title: "Lock a good rate in",
       action:
         "Ask how long the bank guarantees the rate, whether that costs anything, and when the fixation starts to run. Also ask to be repriced if rates fall before the drawdown.",
-      why: "Weeks or months pass between an offer and the drawdown. A guarantee protects you from a rise and gives you calm for further talks. A signed loan contract, though, binds you as well.",
+      why: "Weeks or months pass between an offer and the drawdown. A guarantee protects you from a rise and lets you negotiate without haste. A signed loan contract, though, binds you as well.",
       say: [
         "My fixation ends on {fixationEnd}. Will you hold this rate until then for free? And will you lower it if your prices fall meanwhile?",
         "How long will you hold this rate for free? And will you lower it if your prices fall before the drawdown?",
@@ -103,7 +103,7 @@ export const termTips: TipDefinition[] = [
       objection: "Only a signed contract guarantees the rate.",
       reply: "In that case, what would it cost me if I never drew the loan? I want to know before I sign.",
       basis:
-        "An older article, from 2015, says that a rate can be agreed up to a year ahead. Check today's periods and prices with each bank.",
+        "An older article, from 2015, says that a rate can be agreed up to a year ahead. Check today’s periods and prices with each bank.",
       when: "When you will not need the money for some months.",
     },
   },

@@ -37,7 +37,7 @@ export const tiedProductTips: TipDefinition[] = [
       reply:
         "I have that in mind. Give me the policy terms with the exclusions, and I will compare them with a separate policy.",
       basis:
-        "Calculated from an August 2026 price list: on 2.5 million, three years of premiums cost about 53,000 CZK and the discount saved 15,000 CZK. The cover's value is not counted.",
+        "Calculated from an August 2026 price list: on 2.5 million, three years of premiums cost about 53,000 CZK and the discount saved 15,000 CZK. The cover’s value is not counted.",
       when: "Whenever a rate depends on paid insurance.",
       inYourCase:
         "The insurance in the offer from {insuranceBank} costs {insuranceLossCzk} more over {period} than its discount saves.",
@@ -114,7 +114,7 @@ export const tiedProductTips: TipDefinition[] = [
   },
   {
     id: "discount-exit-terms",
-    evidence: "experience",
+    evidence: "law",
     isApplicable: isNegotiating,
     cs: {
       title: "Zjistěte, jak se o slevu přichází",
@@ -127,7 +127,7 @@ export const tiedProductTips: TipDefinition[] = [
       objection: "V praxi to nikdo tak přísně nekontroluje.",
       reply: "Výborně, pak jistě nebude vadit, když to tak do smlouvy napíšeme.",
       basis:
-        "Rozhoduje znění vaší smlouvy a banky se v něm liší. Ústní ujištění se později prokazuje jen těžko.",
+        "Co se stane, když doplňkovou službu ukončíte, vám banka musí před podpisem vysvětlit (§ 94 odst. 2 zákona č. 257/2016 Sb., znění z května 2024). Pak už rozhoduje jen smlouva.",
       when: "Před podpisem smlouvy nebo dodatku s jakoukoli podmíněnou slevou.",
     },
     en: {
@@ -141,7 +141,7 @@ export const tiedProductTips: TipDefinition[] = [
       objection: "In practice nobody checks that so strictly.",
       reply: "Good, then you will not mind if we write it into the contract that way.",
       basis:
-        "The wording of your contract decides, and banks differ. A spoken assurance is hard to prove later.",
+        "Before you sign, the bank must explain what happens if you end an add-on (section 94(2) of Act 257/2016, as worded in May 2024). After that only the contract counts.",
       when: "Before signing a contract or an amendment with any conditional discount.",
     },
   },

@@ -22,6 +22,7 @@ function OfferBadges({ offer }: { offer: RankedOffer }): ReactNode {
       )}
       {offer.isOwnBank && <Badge label={t("offers.ownBank")} />}
       {offer.requiresAccount && <Badge tone="muted" label={t("offers.requiresAccount")} />}
+      {isExpired && validUntil === null && <Badge tone="error" label={t("offers.outdated")} />}
       {validUntil !== null && (
         <Badge
           tone={isExpired ? "error" : "muted"}

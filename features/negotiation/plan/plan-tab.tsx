@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Button, Notice, QuickActions, Section, Text, TextButton } from "@/components/ui";
+import { ListCard, QuickActions, Row, Section, TextButton } from "@/components/ui";
 import { openLoanForm } from "@/features/negotiation/navigation";
 import { PhraseCard } from "@/features/negotiation/speech";
 import { useText } from "@/features/negotiation/text";
@@ -37,6 +37,25 @@ function TakeAlongActions({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
+function LoanLinks({ plan }: { plan: Plan }): ReactNode {
+  const t = useText();
+  const editLoan = plan.isEditable ? () => openLoanForm(plan.caseId) : undefined;
+  return (
+    <ListCard>
+      <Row icon="home" title={t("plan.loan")} detail={plan.summary} onPress={editLoan} />
+      {plan.missingInputs.map(({ id, title, text }) => (
+        <Row key={id} icon="edit-note" tone="warning" title={title} detail={text} onPress={editLoan} />
+      ))}
+      <Row
+        icon="account-balance"
+        title={t("plan.openCase.title")}
+        detail={t(plan.situation === "new" ? "plan.openCase.application" : "plan.openCase.refinancing")}
+        onPress={() => router.navigate(`/mortgage/${plan.caseId}`)}
+      />
+    </ListCard>
+  );
+}
+
 export function PlanTab({ plan, onShowTips }: { plan: Plan; onShowTips: () => void }): ReactNode {
   const t = useText();
   const { caseId, rates, baseRatePct, timeline } = plan;
@@ -55,7 +74,7 @@ export function PlanTab({ plan, onShowTips }: { plan: Plan; onShowTips: () => vo
       </Section>
       {rates.length > 0 && (
         <Section title={t("plan.rates")}>
-          <RateList rates={rates} />
+          <RateList rates={rates} basis={plan.basis} />
         </Section>
       )}
       {baseRatePct !== null && (
@@ -68,20 +87,9 @@ export function PlanTab({ plan, onShowTips }: { plan: Plan; onShowTips: () => vo
           <Timeline events={timeline} />
         </Section>
       )}
-      {plan.missingInputs.map(({ id, title, text }) => (
-        <Notice key={id} icon="edit-note" title={title} text={text} onPress={() => openLoanForm(caseId)} />
-      ))}
-      <Text variant="detail" color="muted" className="text-center">
-        {plan.summary}
-      </Text>
-      {plan.isEditable && (
-        <Button
-          variant="plain"
-          label={t("plan.editLoan")}
-          onPress={() => openLoanForm(caseId)}
-          className="-mt-3"
-        />
-      )}
+      <Section title={t("plan.basis")}>
+        <LoanLinks plan={plan} />
+      </Section>
     </>
   );
 }

@@ -1,36 +1,37 @@
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, Divider, Text } from "@/components/ui";
+import { type IconName, ListCard, Row, Text, type Tone } from "@/components/ui";
+import { useText } from "@/features/negotiation/text";
 import { useFormat } from "@/hooks/use-language";
+import { calculateInstalment } from "@/shared/mortgage";
+import { createLoan } from "@/shared/negotiation/loan-context";
 import type { Plan } from "@/shared/negotiation/plan";
 
-export function RateList({ rates }: Pick<Plan, "rates">): ReactNode {
+const RATE_STYLES: Record<string, { icon: IconName; tone: Tone }> = {
+  current: { icon: "lock", tone: "success" },
+  market: { icon: "storefront", tone: "primary" },
+  open: { icon: "record-voice-over", tone: "primary" },
+  aim: { icon: "flag", tone: "success" },
+  switch: { icon: "logout", tone: "warning" },
+};
+
+export function RateList({ rates, basis }: Pick<Plan, "rates" | "basis">): ReactNode {
+  const t = useText();
   const format = useFormat();
   return (
-    <Card>
-      {rates.map(({ id, title, text, ratePct }, index) => (
-        <Fragment key={id}>
-          {index > 0 && <Divider />}
-          <View className="gap-1">
-            <View className="flex-row items-baseline justify-between gap-3">
-              <Text strong className="shrink">
-                {title}
-              </Text>
-              <Text
-                strong
-                tabular
-                color={id === "switch" ? "warning" : "primary"}
-                className="text-[19px] leading-[26px]"
-              >
-                {format.rate(ratePct)}
-              </Text>
-            </View>
-            <Text variant="detail" color="muted">
-              {text}
-            </Text>
-          </View>
-        </Fragment>
+    <ListCard>
+      {rates.map(({ id, title, text, ratePct }) => (
+        <View key={id} className="pb-3">
+          <Row
+            {...RATE_STYLES[id]}
+            title={`${title} ${format.rate(ratePct)}`}
+            detail={t("plan.instalment", { amount: calculateInstalment(createLoan(basis, ratePct)) })}
+          />
+          <Text variant="detail" className="-mt-1">
+            {text}
+          </Text>
+        </View>
       ))}
-    </Card>
+    </ListCard>
   );
 }

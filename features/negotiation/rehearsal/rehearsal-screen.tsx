@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { type ScrollView, View } from "react-native";
 import { MissingScreen } from "@/components/shell/fallback-screens";
-import { Badge, Button, EmptyState, LoadedScreen, Notice, Screen, StepDashes } from "@/components/ui";
+import { Badge, Button, LoadedScreen, Screen, StepDashes } from "@/components/ui";
 import { getRehearsalsQuery } from "@/features/negotiation/queries";
 import { BankerBubble } from "@/features/negotiation/speech";
 import { useText } from "@/features/negotiation/text";
@@ -17,23 +17,8 @@ import {
   type Turn,
 } from "@/shared/negotiation/rehearsal";
 import { CurrentOffer, ReplyOptions, ReplyOutcome } from "./conversation";
+import { IntroScreen } from "./intro-screen";
 import { ResultScreen } from "./result-screen";
-
-function IntroScreen({ rehearsal, onStart }: { rehearsal: Rehearsal; onStart: () => void }): ReactNode {
-  const t = useText();
-  return (
-    <Screen
-      kind="close"
-      title={t("rehearsal.practice")}
-      refreshable={false}
-      footer={<Button label={t("rehearsal.start")} onPress={onStart} />}
-    >
-      <EmptyState icon="forum" title={rehearsal.title} text={rehearsal.setting} />
-      <Notice icon="theater-comedy" text={t("rehearsal.disclaimer")} />
-      {rehearsal.isExample && <Notice tone="muted" text={t("rehearsal.example")} />}
-    </Screen>
-  );
-}
 
 interface StepScreenProps {
   rehearsal: Rehearsal;

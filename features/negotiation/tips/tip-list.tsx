@@ -23,7 +23,7 @@ export function TipList({ tips, caseId }: { tips: readonly TipSummary[]; caseId?
             tone={doneIds.has(id) ? "success" : "primary"}
             trailing={
               savedIds.has(id) && (
-                <View role="img" aria-label={t("tips.filters.saved")}>
+                <View accessible role="img" aria-label={t("tips.filters.saved")}>
                   <Icon name="bookmark" size={18} color="primary" />
                 </View>
               )

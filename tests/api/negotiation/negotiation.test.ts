@@ -6,6 +6,7 @@ import { mortgageEndpoints } from "@/shared/mortgage";
 import { negotiationEndpoints as endpoints } from "@/shared/negotiation";
 import { MAX_OFFER_COUNT } from "@/shared/negotiation/offers";
 import { serverForFile } from "@/tests/api/server";
+import { LOAN } from "@/tests/support/mortgage";
 import { FIRST_FLAT, INSURED_OFFER, REFIXING_LOAN, RIVAL_OFFER } from "@/tests/support/negotiation";
 import { newEmail } from "@/tests/support/test-server";
 
@@ -125,6 +126,15 @@ describe("offers", () => {
       status: 422,
       fields: { ratePct: "Enter a number." },
     });
+  });
+
+  test("a refinancing's plan includes the offers collected for the loan that it replaces", async () => {
+    const { client, params, createOffer } = await createRefixingCase();
+    await createOffer(RIVAL_OFFER);
+    const { id } = await client.call(mortgageEndpoints.create, {
+      body: { ...LOAN, refinancesId: params.id },
+    });
+    expect((await client.call(endpoints.getPlan, { params: { id } })).offers).toMatchObject([RIVAL_OFFER]);
   });
 
   test("deleting a case deletes its offers", async () => {

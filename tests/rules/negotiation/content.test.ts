@@ -119,6 +119,16 @@ describe("tips for a case", () => {
     });
   });
 
+  test("a tenth of a point is valued for the user's loan", () => {
+    const { inYourCase } = tips.find(({ id }) => id === "know-your-tenth");
+    expect(normalizeSpaces(inYourCase)).toContain("your interest by 17,570 CZK over 5 years");
+  });
+
+  test("figures written in a tip contain no breakable space", () => {
+    const { basis } = listTips(planContent.tips, null, "cs").find(({ id }) => id === "free-valuation");
+    expect(basis).toContain("6\u00a0500\u00a0Kč");
+  });
+
   test("search ignores case, diacritics and word order", () => {
     const czechTips = listTips(planContent.tips, null, "cs");
     expect(searchTips(czechTips, " PRUKAZ  energeticke").map(({ id }) => id)).toEqual(["energy-discount"]);

@@ -42,7 +42,7 @@ describe("a first flat at 88 % loan-to-value at age 29", () => {
     expect(listTopTips(plan)).toEqual([
       ["lower-ltv-band", 63_716],
       ["collect-offers", 35_128],
-      ["know-your-tenth", 17_570],
+      ["under-36", null],
     ]);
   });
 
