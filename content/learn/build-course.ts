@@ -57,10 +57,11 @@ function buildLesson(source: LessonSource, language: Language): Omit<Lesson, "or
   };
 }
 
-/** The term links to the first card of `lessons` that uses it. */
+/** The term links to the first card of `lessons` that uses it. A lesson with the same id takes precedence. */
 function buildTerm(source: TermSource, lessons: LessonSource[], language: Language): Term {
   const content = termContentSchema.parse(localizeContent(source, language));
-  for (const { id: lessonId, cards } of lessons) {
+  const candidates = [...lessons.filter(({ id }) => id === source.id), ...lessons];
+  for (const { id: lessonId, cards } of candidates) {
     const stepIndex = cards.findIndex((card) => JSON.stringify(card).includes(`](${source.id})`));
     if (stepIndex >= 0) return { ...content, lessonId, stepIndex, sourceIds: listFigureSources(source) };
   }

@@ -124,3 +124,12 @@ test.each(["inflation", "shares"])("the next step of the lesson %s opens its rou
   await tap(new RegExp(nextStep.label));
   expect(screen).toHavePathname(nextStep.href);
 });
+
+test("a next step that links to another lesson opens its first card", async () => {
+  const { stepCount, nextStep } = getLesson("dividends");
+  await openAs(newClient(), `/learn/lesson/dividends?step=${stepCount - 1}`);
+  await tap("I don’t know");
+  await tap("Continue");
+  await tap(new RegExp(nextStep.label));
+  await sees(getLesson("tax").cards[0].title);
+});

@@ -23,8 +23,8 @@ export const goldAndCrypto: LessonSource = {
       icon: "cake",
       title: { cs: "Spor nad dortem", en: "An argument over the cake" },
       text: {
-        cs: "Na rodinné oslavě sedí Lenka mezi dědou a bratrancem. Dědovi rodiče přišli o úspory při měnové reformě, a tak věří jen zlatým mincím ve skříni. Bratranec Kuba má všechno v bitcoinu a zlato považuje za přežitek.\n\nHádají se celé odpoledne, přestože říkají skoro totéž: státním penězům se nedá věřit a jejich poklad se na rozdíl od nich nedá dotisknout. Lenka má investováno 400 000 Kč a cestou domů přemýšlí, jestli jí něco neutíká.",
-        en: "At a family party Lenka sits between her grandfather and her cousin. Grandpa’s parents lost their savings in a currency reform, so he trusts only the gold coins in his wardrobe. Cousin Kuba has everything in bitcoin and thinks that gold is a relic.\n\nThey argue all afternoon, although they are saying almost the same thing: state money cannot be trusted, and nobody can print more of their favourite. Lenka has 400,000 CZK invested, and on the way home she wonders whether she is missing out.",
+        cs: "Na rodinné oslavě sedí Lenka mezi dědou a bratrancem. Dědovi rodiče přišli o úspory při měnové reformě, a tak věří jen zlatým mincím ve skříni. Bratranec Kuba má všechno v bitcoinu a zlato považuje za přežitek.\n\nHádají se celé odpoledne, přestože říkají skoro totéž: státní peníze se dají kdykoli dotisknout, a tak má cenu jen to, čeho je málo. Lenka má investováno 400 000 Kč a cestou domů přemýšlí, jestli jí něco neutíká.",
+        en: "At a family party Lenka sits between her grandfather and her cousin. Grandpa’s parents lost their savings in a currency reform, so he trusts only the gold coins in his wardrobe. Cousin Kuba has everything in bitcoin and thinks that gold is a relic.\n\nThey argue all afternoon, although they are saying almost the same thing: the state can always print more money, so only scarce things keep their value. Lenka has 400,000 CZK invested, and on the way home she wonders whether she is missing out.",
       },
     },
     {
