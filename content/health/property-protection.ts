@@ -10,7 +10,10 @@ const YOURS: Record<AssetKind, Wording> = {
   car: { cs: "vaše auto", en: "your car" },
 };
 
-function forEach(
+/** Recording the known policy again would count its limit twice, so these offer no "I have this elsewhere". */
+const KNOWN_POLICY_RULE_IDS = ["home-underinsured", "car-low-limit"];
+
+function createAssetRule(
   category: "car" | "property",
   id: string,
   advise: (asset: ProtectedAsset, yours: Wording) => AdviceText | false,
@@ -18,7 +21,7 @@ function forEach(
   return {
     id,
     target: ["product", category],
-    mayHaveElsewhere: true,
+    mayHaveElsewhere: !KNOWN_POLICY_RULE_IDS.includes(id),
     advise: ({ assets }) =>
       assets
         .filter(({ kind }) => categoryFor(kind) === category)
@@ -31,7 +34,7 @@ function forEach(
 }
 
 export const propertyAdvice: AdviceRule[] = [
-  forEach(
+  createAssetRule(
     "car",
     "car-none",
     ({ state }, yours) =>
@@ -46,7 +49,7 @@ export const propertyAdvice: AdviceRule[] = [
         ],
       },
   ),
-  forEach(
+  createAssetRule(
     "property",
     "home-none",
     ({ state }, yours) =>
@@ -61,7 +64,7 @@ export const propertyAdvice: AdviceRule[] = [
         ],
       },
   ),
-  forEach(
+  createAssetRule(
     "property",
     "home-underinsured",
     ({ gapCzk, score }, yours) =>
@@ -76,7 +79,7 @@ export const propertyAdvice: AdviceRule[] = [
         ],
       },
   ),
-  forEach(
+  createAssetRule(
     "car",
     "car-low-limit",
     ({ gapCzk, coverCzk }, yours) =>
@@ -91,7 +94,7 @@ export const propertyAdvice: AdviceRule[] = [
         ],
       },
   ),
-  forEach(
+  createAssetRule(
     "car",
     "car-collision",
     ({ lacksCollision, valueCzk }, yours) =>
@@ -106,7 +109,7 @@ export const propertyAdvice: AdviceRule[] = [
         ],
       },
   ),
-  forEach(
+  createAssetRule(
     "property",
     "home-contents",
     ({ lacksContents }, yours) =>

@@ -5,17 +5,17 @@ import { Button, Card, Text } from "@/components/ui";
 import type { Advice } from "@/shared/health/advice";
 import { useText } from "./text";
 
-function targetOf({ targetType, targetRef, assetId }: Advice): string {
+function getTargetPath({ targetType, targetRef, assetId }: Advice): string {
   if (targetType === "lesson") return `/learn/lesson/${targetRef}`;
   if (targetType === "goal") return `/goals/new?idea=${targetRef}`;
   if (targetRef === "mortgage") return "/mortgage";
   return assetId ? `/insurance/${targetRef}/quote?assetId=${assetId}` : `/insurance/${targetRef}`;
 }
 
-export function AdviceCard({ advice, leads }: { advice: Advice; leads: boolean }): ReactNode {
+export function AdviceCard({ advice, isPrimary }: { advice: Advice; isPrimary: boolean }): ReactNode {
   const t = useText();
   const { title, body, targetType, targetRef: category, assetId } = advice;
-  const elsewhere = `/policies/elsewhere?category=${category}${assetId ? `&assetId=${assetId}` : ""}`;
+  const uploadedPolicyPath = `/policies/elsewhere?category=${category}${assetId ? `&assetId=${assetId}` : ""}`;
   return (
     <Card>
       <View className="gap-1">
@@ -28,10 +28,10 @@ export function AdviceCard({ advice, leads }: { advice: Advice; leads: boolean }
       </View>
       {targetType && (
         <Button
-          variant={leads ? "primary" : "soft"}
+          variant={isPrimary ? "primary" : "soft"}
           label={t(`advice.${targetType}`)}
           className="min-h-11"
-          onPress={() => router.push(targetOf(advice) as Href)}
+          onPress={() => router.push(getTargetPath(advice) as Href)}
         />
       )}
       {advice.mayHaveElsewhere && (
@@ -39,7 +39,7 @@ export function AdviceCard({ advice, leads }: { advice: Advice; leads: boolean }
           variant="plain"
           label={t("advice.elsewhere")}
           className="-my-2"
-          onPress={() => router.push(elsewhere as Href)}
+          onPress={() => router.push(uploadedPolicyPath as Href)}
         />
       )}
     </Card>

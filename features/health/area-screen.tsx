@@ -3,16 +3,28 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { MissingScreen } from "@/components/shell/fallback-screens";
-import { Badge, Figure, Loaded, Notice, ProgressBar, Screen, Section, Text } from "@/components/ui";
+import {
+  Badge,
+  Card,
+  Figure,
+  IconTile,
+  Loaded,
+  Notice,
+  ProgressBar,
+  Screen,
+  Section,
+  Text,
+} from "@/components/ui";
 import { type Area, AREAS, type HealthReport } from "@/shared/health";
 import { WEIGHTS } from "@/shared/health/areas";
 import { AdviceCard } from "./advice-card";
 import { AreaSum } from "./area-sum";
 import { AssetList } from "./asset-list";
+import { AREA_ICONS } from "./icons";
 import { healthQuery } from "./queries";
 import { useText } from "./text";
 
-const GOOD_FROM = 80;
+const MIN_GOOD_SCORE = 80;
 
 const VERDICTS = {
   risk: { tone: "error", icon: "warning-amber", label: "atRisk" },
@@ -24,21 +36,27 @@ function AreaDetail({ area, report }: { area: Area; report: HealthReport }): Rea
   const t = useText();
   const score = report.areas[area];
   const atRisk = report.risks.includes(area);
-  const verdict = VERDICTS[atRisk ? "risk" : score < GOOD_FROM ? "fair" : "good"];
+  const tone = atRisk ? "error" : "primary";
+  const verdict = VERDICTS[atRisk ? "risk" : score < MIN_GOOD_SCORE ? "fair" : "good"];
   const advice = report.advice.filter((item) => item.area === area);
   return (
     <>
-      <View className="gap-2">
-        <Text color="muted">{t(`about.${area}`)}</Text>
+      <Card className="gap-2">
+        <View className="flex-row items-center gap-3">
+          <IconTile name={AREA_ICONS[area]} tone={tone} />
+          <Text strong className="flex-1 text-[15px] leading-[21px]">
+            {t(`about.${area}`)}
+          </Text>
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Figure value={String(score)} unit={t("outOf")} color={atRisk ? "error" : "foreground"} />
           <Badge {...verdict} label={t(verdict.label)} />
         </View>
-        <ProgressBar percent={score} tone={atRisk ? "error" : "primary"} label={t(`areas.${area}`)} />
+        <ProgressBar percent={score} tone={tone} label={t(`areas.${area}`)} />
         <Text variant="caption" color="muted">
           {t("weight", { weight: WEIGHTS[area] })}
         </Text>
-      </View>
+      </Card>
       {area === "propertyProtection" && <AssetList assets={report.assets} />}
       <Section title={t("advice.title")}>
         {advice.length === 0 && (
@@ -47,8 +65,8 @@ function AreaDetail({ area, report }: { area: Area; report: HealthReport }): Rea
             text={t(score === 100 ? "advice.none" : "advice.wait")}
           />
         )}
-        {advice.map((item, place) => (
-          <AdviceCard key={item.id} advice={item} leads={place === 0} />
+        {advice.map((item, index) => (
+          <AdviceCard key={item.id} advice={item} isPrimary={index === 0} />
         ))}
       </Section>
       <AreaSum area={area} report={report} />

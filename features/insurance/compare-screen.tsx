@@ -46,7 +46,7 @@ function TableRow({ label, isDifferent, cells }: ComparisonRow): ReactNode {
   const t = useText();
   return (
     <View className="gap-1 py-2.5">
-      <Text variant="caption" color="muted" className="px-2">
+      <Text variant="caption" color="muted" className="px-2.5">
         {label}
       </Text>
       <View className="flex-row gap-0.5">

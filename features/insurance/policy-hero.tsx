@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge, Figure, Hero, Stats, Text } from "@/components/ui";
+import { Badge, Divider, Figure, Hero, Stats, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { formatLimit, getNextAnniversary, LIMIT_KEYS, LIMIT_LABELS, type Policy } from "@/shared/insurance";
@@ -39,9 +39,10 @@ function KeyFacts({
 
   if (items.length === 0) return null;
   return (
-    <View className="mt-1 border-t border-white/25 pt-3">
+    <>
+      <Divider className="mt-1 bg-white/20" />
       <Stats onHero items={items} />
-    </View>
+    </>
   );
 }
 

@@ -101,13 +101,13 @@ function UploadedPolicyForm({
         name="premium"
         label={t(category === "travel" ? "elsewhere.tripPremium" : "elsewhere.premium")}
       />
-      {ASKED_LIMIT_KEYS[category].map((key, index) => (
+      {ASKED_LIMIT_KEYS[category].map((key) => (
         <MoneyField
           optional
           key={key}
           name={`limits.${key}`}
           label={t("elsewhere.limit", { cover: LIMIT_LABELS[key][language].toLowerCase() })}
-          hint={index > 0 ? t("elsewhere.limitHint") : undefined}
+          hint={ASKED_LIMIT_KEYS[category].length > 1 ? t("elsewhere.limitHint") : undefined}
         />
       ))}
       <DayField optional name="startDate" label={t("elsewhere.startDate")} />

@@ -19,7 +19,7 @@ export const health = {
     reserve: "Could you live from your savings for three months?",
     incomeProtection: "Would those who depend on you manage without your income?",
     propertyProtection: "Is what you own insured for enough?",
-    debt: "How heavy are your debts beside your income?",
+    debt: "How large are your debts for your income?",
     savings: "How much of your income is left each month?",
   },
   verdict: { good: "In good shape", fair: "Could be better" },
@@ -73,11 +73,11 @@ export const health = {
     noYears: "Income to replace",
     lessSavings: "Less your savings",
     need: "Life cover needed",
-    cover: "Active life cover that we know of",
+    cover: "Active cover we know of",
     incomeRule:
       "The score is your cover as a share of the need. We count two years of income plus one for each dependant, five at most, and none without dependants or from age 65.",
     yearlyIncome: "Yearly income",
-    mortgage: "Mortgage (scores {{score}})",
+    mortgage: "Mortgage (score {{score}})",
     otherDebt: "Other debts (score {{score}})",
     debtRule:
       "The lower of the two counts. A mortgage scores 100 up to three yearly incomes and 0 at nine. Other debts score 0 at one yearly income.",

@@ -134,6 +134,14 @@ test("a life policy with an unknown sum is not reported as missing", () => {
   expect(advice).toMatchObject([{ id: "life-unknown-sum" }]);
 });
 
+test("advice on an underinsured home does not offer to record its policy again", () => {
+  const assessment = assessProfile({}, [FLAT], [createCover("property", "flat", { building: 3_000_000 })]);
+
+  expect(adviceFor(assessment, adviceRules, "en")).toContainEqual(
+    expect.objectContaining({ id: "home-underinsured:flat", mayHaveElsewhere: false }),
+  );
+});
+
 test.each(AREAS)("%s has at least three advice rules", (area) => {
   expect(adviceRules[area].length).toBeGreaterThanOrEqual(3);
 });
