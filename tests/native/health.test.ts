@@ -2,6 +2,12 @@ import { expect, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { choose, fill, newClient, open, openAs, sees, settle, tap } from "./app";
 
+/** Queries by label, because a tab's role is "button" on iOS and "tab" on Android. */
+async function selectTab(label: string) {
+  fireEvent.press(screen.getByLabelText(label));
+  await settle();
+}
+
 test("acceptance check 1: sign-up and onboarding lead to a score and no contracts, policies or goals", async () => {
   await open();
   await tap("Create an account");
@@ -21,9 +27,9 @@ test("acceptance check 1: sign-up and onboarding lead to a score and no contract
   // The reserve scores 40 and weighs 25 %; every other area scores 100.
   await sees(/^85/);
   // The Contracts tab also lists policies.
-  await tap("Contracts");
+  await selectTab("Contracts");
   await sees("No contracts yet");
-  await tap("Goals");
+  await selectTab("Goals");
   await sees("No goals yet");
 });
 
