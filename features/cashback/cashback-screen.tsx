@@ -17,7 +17,7 @@ import {
   Text,
 } from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
-import { type CashbackOverview, MOST_CASHBACK_PCT, REVERSAL_DAYS } from "@/shared/cashback";
+import { type CashbackOverview, CZK_PER_MILLION, MOST_CASHBACK_PCT, REVERSAL_DAYS } from "@/shared/cashback";
 import { EntryRow } from "./entry-row";
 import { PayoutConditions } from "./payout-conditions";
 import { cashbackQuery } from "./queries";
@@ -76,6 +76,7 @@ export function CashbackScreen(): ReactNode {
       <Section title={t("how.title")}>
         <Card>
           <Bullet icon="payments" text={t("how.earn", { percent: MOST_CASHBACK_PCT })} />
+          <Bullet icon="home" text={t("how.mortgage", { amount: CZK_PER_MILLION })} />
           <Bullet text={t("how.confirm")} />
           <Bullet icon="undo" tone="muted" text={t("how.reverse", { days: REVERSAL_DAYS })} />
         </Card>

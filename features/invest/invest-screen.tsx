@@ -95,6 +95,18 @@ function StartButton(): ReactNode {
   );
 }
 
+function FirstDepositButton(): ReactNode {
+  const t = useText();
+  return (
+    <Button
+      needsNetwork
+      icon="qr-code-2"
+      label={t("portfolio.firstDeposit")}
+      onPress={() => router.push("/invest/deposit")}
+    />
+  );
+}
+
 export function InvestScreen(): ReactNode {
   const t = useText();
   const language = useLanguage();
@@ -105,7 +117,13 @@ export function InvestScreen(): ReactNode {
       kind="tab"
       title={t("title")}
       actions={currentAccount && <Badge label={MODELS[currentAccount.modelId].name[language]} />}
-      footer={currentAccount === null && <StartButton />}
+      footer={
+        currentAccount === null ? (
+          <StartButton />
+        ) : (
+          currentAccount?.status === "opening" && <FirstDepositButton />
+        )
+      }
     >
       <Loaded query={query}>
         {(account) =>

@@ -22,7 +22,7 @@ import { apiQuery } from "@/lib/api/queries";
 import { request } from "@/lib/api/request";
 import { shareFile } from "@/lib/device/share-file";
 import { ASSET_CLASSES } from "@/shared/invest/models";
-import { operationsEndpoints, type OperationsOverview } from "@/shared/invest/operations";
+import { DISCREPANCY_KINDS, operationsEndpoints, type OperationsOverview } from "@/shared/invest/operations";
 import { GapNotices } from "./gap-notices";
 import { useOperationsText } from "./text";
 
@@ -48,7 +48,7 @@ function SummaryHero({ unmatchedCount, pendingInstructionCount }: OperationsOver
   );
 }
 
-function DailyRoutine({ lastStatement, fundCount, pricesOn }: OperationsOverview): ReactNode {
+function DailyRoutine({ lastStatement, unmatchedCount, fundCount, pricesOn }: OperationsOverview): ReactNode {
   const t = useOperationsText();
   const { data: openRun } = useQuery(openRunQuery);
   const noPricesText = t(fundCount < ASSET_CLASSES.length ? "market.noFunds" : "market.noPrices");
@@ -63,6 +63,15 @@ function DailyRoutine({ lastStatement, fundCount, pricesOn }: OperationsOverview
           }
           onPress={() => router.push("/staff/operations/statement")}
         />
+        {unmatchedCount > 0 && (
+          <Row
+            icon="help-outline"
+            tone="warning"
+            title={t("unmatched")}
+            detail={t("unmatchedHint")}
+            onPress={() => router.dismissTo("/staff")}
+          />
+        )}
         <Row
           icon="show-chart"
           title={t("market.title")}
@@ -79,6 +88,18 @@ function DailyRoutine({ lastStatement, fundCount, pricesOn }: OperationsOverview
       </ListCard>
     </Section>
   );
+}
+
+function DiscrepancyNotices({ discrepanciesHaler }: OperationsOverview): ReactNode {
+  const t = useOperationsText();
+  return DISCREPANCY_KINDS.filter((kind) => discrepanciesHaler[kind] > 0).map((kind) => (
+    <Notice
+      key={kind}
+      tone="warning"
+      title={t("discrepancies.title", { amount: discrepanciesHaler[kind] })}
+      text={t(`discrepancies.${kind}`)}
+    />
+  ));
 }
 
 function OrdersRow({ date, netHaler }: OperationsOverview["tradeDays"][number]): ReactNode {
@@ -117,6 +138,7 @@ export function OperationsScreen(): ReactNode {
             <SummaryHero {...overview} />
             {!overview.hasBankAccount && <Notice tone="error" text={t("noBankAccount")} />}
             <GapNotices gaps={overview.gaps} />
+            <DiscrepancyNotices {...overview} />
             <DailyRoutine {...overview} />
             <Section title={t("orders.title")}>
               {overview.tradeDays.length === 0 ? (

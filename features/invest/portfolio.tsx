@@ -1,10 +1,22 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Figure, Hero, ListCard, QuickActions, Row, Section, Text, TextButton } from "@/components/ui";
+import {
+  Divider,
+  Figure,
+  Hero,
+  ListCard,
+  QuickActions,
+  Row,
+  Section,
+  Stats,
+  Text,
+  TextButton,
+} from "@/components/ui";
 import { LearnCard } from "@/features/learn";
 import { useOnline } from "@/hooks/use-connection";
 import { useFormat, useLanguage } from "@/hooks/use-language";
+import { formatAccountNumber } from "@/shared/core/bank-account";
 import { type InvestmentAccount, MIN_DEPOSIT_CZK, MODELS } from "@/shared/invest";
 import { AccountNotices } from "./account-notices";
 import { AllocationSection } from "./allocation-section";
@@ -39,7 +51,7 @@ function ValueSummary({
   );
 }
 
-function FirstDepositHero(): ReactNode {
+function FirstDepositHero({ depositIban, variableSymbol }: InvestmentAccount): ReactNode {
   const t = useText();
   return (
     <Hero>
@@ -52,6 +64,18 @@ function FirstDepositHero(): ReactNode {
       <Text variant="detail" color="on-hero">
         {t("portfolio.openingText", { amount: MIN_DEPOSIT_CZK })}
       </Text>
+      {depositIban && (
+        <>
+          <Divider className="my-1 bg-white/25" />
+          <Stats
+            onHero
+            items={[
+              { label: t("payment.accountNumber"), value: formatAccountNumber(depositIban) },
+              { label: t("payment.variableSymbol"), value: variableSymbol },
+            ]}
+          />
+        </>
+      )}
     </Hero>
   );
 }
@@ -63,7 +87,7 @@ export function Portfolio({ account }: { account: InvestmentAccount }): ReactNod
   const isActive = account.status === "active";
   return (
     <>
-      {isActive ? <ValueSummary {...account} /> : <FirstDepositHero />}
+      {isActive ? <ValueSummary {...account} /> : <FirstDepositHero {...account} />}
       <QuickActions
         actions={[
           {

@@ -19,7 +19,7 @@ export const cashback = {
   },
   payout: {
     title: "Příští výplata",
-    ready: "Nic nechybí. S příští výplatou vám pošleme {{amount, money}}.",
+    ready: "Nic nechybí. V nejbližším výplatním termínu vám pošleme {{amount, money}}.",
     noAccount: "K výplatě potřebujeme číslo vašeho bankovního účtu.",
     minimum: "Vyplácíme od {{amount, money}}",
     missing: "Chybí vám ještě {{amount, money}} potvrzeného cashbacku.",
@@ -32,7 +32,8 @@ export const cashback = {
   how: {
     title: "Jak to funguje",
     earn: "Dostanete až {{percent, percent}} z pojistného za první rok. Jde to z naší provize a cenu vám to nezvýší.",
-    confirm: "Potvrdíme ho, jakmile je pojištění aktivní.",
+    mortgage: "U hypotéky dostanete {{amount, money}} za každý celý milion.",
+    confirm: "Cashback potvrdíme, jakmile je pojištění aktivní nebo hypotéka podepsaná.",
     reverse: "Zrušíte-li pojištění do {{days}} dnů od objednávky, cashback zaniká.",
   },
 };

@@ -14,8 +14,8 @@ export const invest = {
     answer: { title: "Řeknete nám o sobě", text: "Zabere to tři minuty a k ničemu se nezavazujete." },
     pay: { title: "Zaplatíte QR kódem", text: "Jednorázově, nebo každý měsíc trvalým příkazem." },
     relax: { title: "Zbytek je na nás", text: "Nakoupíme fondy, reinvestujeme dividendy a hlídáme složení." },
-    start: "Najít moje portfolio",
-    resume: "Zobrazit můj návrh",
+    start: "Najít vhodné portfolio",
+    resume: "Zobrazit návrh",
   },
   questionnaire,
   proposal: {
@@ -139,8 +139,13 @@ export const invest = {
   withdraw: {
     title: "Vybrat peníze",
     available: "Vybrat můžete až",
+    remaining: "V portfoliu zůstane",
+    fee: "Poplatek",
+    all: "Vše",
+    emptyTitle: "Teď není co vybrat",
+    emptyText: "Vklad můžete vybrat, jakmile ho zainvestujeme.",
     amount: "Částka výběru",
-    how: "Prodáváme za nejbližší ceny, částka se proto může trochu lišit. Odejde s příští výplatou, bez poplatku.",
+    how: "Prodáváme za nejbližší ceny, částka se proto může trochu lišit. Odešleme ji v nejbližším výplatním termínu.",
     tax: "Budete platit daň?",
     taxText: "Záleží na tom, jak dlouho fondy držíte a kolik prodáte.",
     confirmTitle: "Vybrat {{amount, money}}?",
@@ -148,7 +153,8 @@ export const invest = {
     requested: "Prodáme za nejbližší ceny",
   },
   close: {
-    title: "Vybrat vše a zrušit účet",
+    title: "Zrušit investiční účet",
+    detail: "Vše prodáme a vyplatíme",
     confirm: "Zrušit účet",
     confirmTitle: "Zrušit investiční účet?",
     confirmText:
@@ -164,7 +170,7 @@ export const invest = {
     openingText: "Účet se rozběhne, jakmile dorazí alespoň {{amount, money}}.",
     cash: "Částku {{amount, money}} zainvestujeme za nejbližší ceny.",
     selling: "Za nejbližší ceny prodáme podíly asi za {{amount, money}}.",
-    paying: "Částka {{amount, haler}} odejde na váš bankovní účet s příští výplatou.",
+    paying: "Částku {{amount, haler}} vám odešleme v nejbližším výplatním termínu.",
     closing: "Účet rušíme. Vše prodáme za nejbližší ceny.",
     closed: "Investiční účet je zrušený",
     closedText: "Zobrazit jeho pohyby",
@@ -178,7 +184,7 @@ export const invest = {
     chart: "Portfolio má hodnotu {{value, money}}, vloženo je {{paidIn, money}}.",
     allocation: "Složení",
     pricesOn:
-      "Ceny ze dne {{day, day}}. Odchýlí-li se některá část od cíle o více než {{points}} bodů, jednou měsíčně portfolio vyvážíme.",
+      "Ceny ze dne {{day, day}}. Odchýlí-li se některá část od cíle o více než {{points}} procentních bodů, jednou měsíčně portfolio vyvážíme.",
     holding: "{{valueCzk, money}} · cíl {{targetWeight, percent}}",
     firstDeposit: "Poslat vklad",
     activity: "Pohyby",

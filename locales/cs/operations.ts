@@ -7,6 +7,13 @@ export const operations = {
   unmatched: "Nespárované platby",
   waitingOrders: "Čekající pokyny",
   shortfall: "Za stornované vklady jsme dosud doplatili {{amount, haler}}",
+  unmatchedHint: "Čekají ve frontě na přiřazení",
+  discrepancies: {
+    title: "Prověřte s bankou {{amount, haler}}",
+    duplicatePayout: "Tyto výplaty odešly z účtu dvakrát.",
+    undebitedPayout: "Symboly těchto výplat ve výpisech chybějí, ale mohly odejít v jiné platbě.",
+    unpairedReversal: "K těmto stornům není v nahraných výpisech žádná platba.",
+  },
   payoutRun: "Výplatní dávka",
   runOpen: "Dávka čeká na vaše potvrzení",
   runHint: "Cashback, výběry a vratky",
@@ -26,7 +33,7 @@ export const operations = {
   },
   gap: {
     title: "Chybí výpis",
-    text: "Žádný výpis nepokrývá dobu mezi {{after, day}} a {{before, day}}, kdy se zůstatek změnil o {{differenceHaler, haler}}.",
+    text: "Žádný výpis nepokrývá dobu mezi {{after, day}} a {{before, day}}, kdy se zůstatek změnil o {{differenceHaler, haler}}. Nahrajte výpis za celé tyto dny.",
   },
   statement: {
     title: "Bankovní výpis",

@@ -32,7 +32,8 @@ export const cashback = {
   how: {
     title: "How it works",
     earn: "You get up to {{percent, percent}} of the first year’s premium. It comes from our commission and does not raise your price.",
-    confirm: "It is confirmed once the policy is active.",
+    mortgage: "A mortgage earns {{amount, money}} for each whole million.",
+    confirm: "Cashback is confirmed once the policy is active or the mortgage is signed.",
     reverse: "Cancelling within {{days}} days of the order reverses it.",
   },
 };

@@ -144,8 +144,13 @@ export const invest = {
   withdraw: {
     title: "Withdraw",
     available: "You can withdraw up to",
+    remaining: "Stays invested",
+    fee: "Fee",
+    all: "All",
+    emptyTitle: "Nothing to withdraw now",
+    emptyText: "You can withdraw a deposit as soon as we have invested it.",
     amount: "Amount to withdraw",
-    how: "We sell at the next prices, so the amount can differ a little. It leaves with the next payout, free of charge.",
+    how: "We sell at the next prices, so the amount can differ a little. It leaves with the next payout.",
     tax: "Will you pay tax?",
     taxText: "It depends on how long you held and how much you sell.",
     confirmTitle: "Withdraw {{amount, money}}?",
@@ -153,7 +158,8 @@ export const invest = {
     requested: "We will sell at the next prices",
   },
   close: {
-    title: "Withdraw all and close the account",
+    title: "Close the investment account",
+    detail: "We sell and pay out everything",
     confirm: "Close account",
     confirmTitle: "Close your investment account?",
     confirmText:

@@ -7,6 +7,13 @@ export const operations = {
   unmatched: "Unmatched payments",
   waitingOrders: "Orders to trade",
   shortfall: "Covered for reversed deposits so far: {{amount, haler}}",
+  unmatchedHint: "Assign or refund them in the queue",
+  discrepancies: {
+    title: "Ask the bank about {{amount, haler}}",
+    duplicatePayout: "These payouts were debited twice.",
+    undebitedPayout: "No debit has the symbols of these payouts, but another debit could contain them.",
+    unpairedReversal: "These reversals match no payment in the imported statements.",
+  },
   payoutRun: "Payout run",
   runOpen: "A run waits for your confirmation",
   runHint: "Cashback, withdrawals and refunds",
@@ -26,7 +33,7 @@ export const operations = {
   },
   gap: {
     title: "A statement is missing",
-    text: "Nothing covers the time between {{after, day}} and {{before, day}}, when the balance moved by {{differenceHaler, haler}}.",
+    text: "Nothing covers the time between {{after, day}} and {{before, day}}, when the balance moved by {{differenceHaler, haler}}. Import a statement of these whole days.",
   },
   statement: {
     title: "Bank statement",

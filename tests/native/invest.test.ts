@@ -1,5 +1,5 @@
 import { expect, jest, test } from "@jest/globals";
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { DYNAMIC_ANSWERS } from "@/dev/invest/sample-answers";
 import { investEndpoints } from "@/shared/invest";
@@ -68,11 +68,19 @@ test("a confirmed portfolio change returns to the Invest tab with the new model"
   await sees("Dynamic");
 });
 
+test("a share chip fills in the withdrawal amount", async () => {
+  await openAsInvestor("/invest/withdraw");
+
+  await userEvent.press(await screen.findByRole("radio", { name: "25%" }));
+
+  await sees(/7,500\sCZK/);
+});
+
 test("a confirmed closing is shown on the Invest tab", async () => {
   await openAsInvestor("/invest");
   await tap(/^Withdraw or close/);
 
-  await tap("Withdraw all and close the account");
+  await tap(/^Close the investment account/);
   await tap("Close account");
 
   await sees(/Your account is closing/);

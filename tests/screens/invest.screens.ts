@@ -49,6 +49,8 @@ test("an account without a deposit", async ({ app, server, selectLanguage, captu
   await captureScreen("invest-recurring-form");
   await app.open("/invest/transactions");
   await captureScreen("invest-transactions-empty");
+  await app.open("/invest/withdraw");
+  await captureScreen("invest-withdraw-empty");
 });
 
 test("two years of history", async ({ app, seed, captureScreen }) => {

@@ -5,7 +5,7 @@ import { createFundsFile, createPricesFile, importMarketFile } from "@/dev/inves
 import { accountEndpoints } from "@/shared/accounts";
 import { addDays } from "@/shared/core/days";
 import { nextWorkingDay } from "@/shared/core/working-days";
-import { investEndpoints, type ModelId, operationsEndpoints } from "@/shared/invest";
+import { investEndpoints, type ModelId } from "@/shared/invest";
 import type { ByAssetClass } from "@/shared/invest/models";
 import { convertToHaler } from "@/shared/payouts";
 import type { TestServer } from "./test-server";
