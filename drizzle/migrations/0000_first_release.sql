@@ -44,10 +44,15 @@ CREATE TABLE "cashback_entries" (
 	"status" text DEFAULT 'pending' NOT NULL,
 	"ordered_on" date NOT NULL,
 	"paid_on" date,
-	"payout_symbol" bigint,
-	"deduction_symbol" bigint,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "cashback_entries_sourceId_unique" UNIQUE("source_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cashback_payout_items" (
+	"entry_id" uuid NOT NULL,
+	"payout_symbol" bigint NOT NULL,
+	"is_deduction" boolean NOT NULL,
+	CONSTRAINT "cashback_payout_items_entry_id_payout_symbol_pk" PRIMARY KEY("entry_id","payout_symbol")
 );
 --> statement-breakpoint
 CREATE TABLE "consultation_messages" (
@@ -125,6 +130,7 @@ CREATE TABLE "inspection_reports" (
 	"findings" jsonb NOT NULL,
 	"offers" jsonb NOT NULL,
 	"savings_per_year" integer NOT NULL,
+	"offer_start_date" date,
 	"result_hash" text NOT NULL,
 	"published_at" timestamp (3) with time zone,
 	CONSTRAINT "inspection_reports_contractId_unique" UNIQUE("contract_id")
@@ -278,6 +284,7 @@ CREATE TABLE "policies" (
 	"sent_on" date,
 	"concluded_on" date,
 	"withdrawal_deadline" date,
+	"cover_ends_on" date,
 	"cancellation_type" text,
 	"status_reason" text,
 	CONSTRAINT "policies_offerId_unique" UNIQUE("offer_id")
@@ -290,6 +297,7 @@ CREATE TABLE "policy_consents" (
 	"version" integer NOT NULL,
 	"is_granted" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn_at" timestamp (3) with time zone,
 	CONSTRAINT "policy_consents_policy_id_kind_pk" PRIMARY KEY("policy_id","kind")
 );
 --> statement-breakpoint
@@ -594,8 +602,8 @@ CREATE TABLE "work_notes" (
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cashback_entries" ADD CONSTRAINT "cashback_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "cashback_entries" ADD CONSTRAINT "cashback_entries_payout_symbol_payouts_symbol_fk" FOREIGN KEY ("payout_symbol") REFERENCES "public"."payouts"("symbol") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "cashback_entries" ADD CONSTRAINT "cashback_entries_deduction_symbol_payouts_symbol_fk" FOREIGN KEY ("deduction_symbol") REFERENCES "public"."payouts"("symbol") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cashback_payout_items" ADD CONSTRAINT "cashback_payout_items_entry_id_cashback_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."cashback_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cashback_payout_items" ADD CONSTRAINT "cashback_payout_items_payout_symbol_payouts_symbol_fk" FOREIGN KEY ("payout_symbol") REFERENCES "public"."payouts"("symbol") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultation_messages" ADD CONSTRAINT "consultation_messages_consultation_id_consultations_id_fk" FOREIGN KEY ("consultation_id") REFERENCES "public"."consultations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultation_messages" ADD CONSTRAINT "consultation_messages_adviser_id_users_id_fk" FOREIGN KEY ("adviser_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultations" ADD CONSTRAINT "consultations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -657,7 +665,7 @@ ALTER TABLE "work_notes" ADD CONSTRAINT "work_notes_adviser_id_users_id_fk" FORE
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cashback_entries_user_id_index" ON "cashback_entries" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "cashback_entries_payout_symbol_index" ON "cashback_entries" USING btree ("payout_symbol");--> statement-breakpoint
+CREATE INDEX "cashback_payout_items_payout_symbol_index" ON "cashback_payout_items" USING btree ("payout_symbol");--> statement-breakpoint
 CREATE INDEX "consultation_messages_adviser_id_index" ON "consultation_messages" USING btree ("adviser_id");--> statement-breakpoint
 CREATE INDEX "consultations_user_id_updated_at_index" ON "consultations" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "contracts_user_id_index" ON "contracts" USING btree ("user_id");--> statement-breakpoint
@@ -678,7 +686,9 @@ CREATE INDEX "policies_asset_id_index" ON "policies" USING btree ("asset_id");--
 CREATE INDEX "policies_end_date_index" ON "policies" USING btree ("end_date") WHERE status in ('pending', 'active');--> statement-breakpoint
 CREATE INDEX "policy_consents_user_id_index" ON "policy_consents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quotes_user_id_position_index" ON "quotes" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "quotes_category_created_at_index" ON "quotes" USING btree ("category","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "rate_cards_category_provider_plan_index" ON "rate_cards" USING btree ("category","provider","plan") WHERE is_current;--> statement-breakpoint
+CREATE INDEX "rate_cards_valid_until_index" ON "rate_cards" USING btree ("valid_until");--> statement-breakpoint
 CREATE INDEX "bank_movements_variable_symbol_index" ON "bank_movements" USING btree ("variable_symbol");--> statement-breakpoint
 CREATE INDEX "bank_movements_kind_booked_on_index" ON "bank_movements" USING btree ("kind","booked_on");--> statement-breakpoint
 CREATE INDEX "invest_instructions_account_id_index" ON "invest_instructions" USING btree ("account_id") WHERE executed_on is null;--> statement-breakpoint

@@ -46,9 +46,12 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** Whole calendar months: 31 January to 28 February is one. */
 export function monthsBetween(from: Day, to: Day): number {
-  const [start, end] = [dayjs.utc(from), dayjs.utc(to)];
-  const months = (end.year() - start.year()) * 12 + end.month() - start.month();
-  return addMonths(from, months) > to ? months - 1 : months;
+  // Native dates, because list endpoints call this for every row and dayjs is much slower.
+  const [start, end] = [new Date(from), new Date(to)];
+  const monthCount =
+    (end.getUTCFullYear() - start.getUTCFullYear()) * 12 + end.getUTCMonth() - start.getUTCMonth();
+  const lastDayOfMonth = new Date(Date.UTC(end.getUTCFullYear(), end.getUTCMonth() + 1, 0)).getUTCDate();
+  return end.getUTCDate() < Math.min(start.getUTCDate(), lastDayOfMonth) ? monthCount - 1 : monthCount;
 }
 
 /** Whole years, as an age is counted. */
