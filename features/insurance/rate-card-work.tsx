@@ -23,7 +23,7 @@ function ExpiringCards({ cards }: { cards: ExpiringCard[] }): ReactNode {
   const today = useToday();
   if (!cards[0]) return <Notice tone="success" title={t("replaced.title")} text={t("replaced.text")} />;
 
-  const { validUntil, providerEmail } = cards[0];
+  const { validUntil, provider, providerEmail } = cards[0];
   const dayCount = daysBetween(today, validUntil);
   const endLabel = t(dayCount === 0 ? "today" : "expired");
   return (
@@ -43,10 +43,14 @@ function ExpiringCards({ cards }: { cards: ExpiringCard[] }): ReactNode {
         </Text>
       </Hero>
       <ListCard>
-        {cards.map(({ id, provider, plan, categoryName }) => (
-          <Row key={id} leading={<Monogram name={provider} />} title={plan} detail={categoryName} />
+        <Row leading={<Monogram name={provider} />} title={provider}>
+          <Text selectable variant="detail" color="muted">
+            {providerEmail}
+          </Text>
+        </Row>
+        {cards.map(({ id, plan, categoryName }) => (
+          <Fact key={id} label={categoryName} value={plan} />
         ))}
-        <Fact label={t("contact")} value={providerEmail} copies={providerEmail} />
       </ListCard>
       <Notice title={t("nextStep.title")} text={t("nextStep.text")} />
     </>

@@ -84,7 +84,7 @@ function ConsentItem({ consent }: { consent: Consent }): ReactNode {
     );
   return (
     <View>
-      <Bullet text={title} />
+      <Bullet text={title} detail={canWithdraw ? t("consents.optional") : undefined} />
       {canWithdraw && isOptionalKind(kind) && <WithdrawButton kind={kind} recordId={recordId} />}
     </View>
   );

@@ -28,6 +28,7 @@ const SECTIONS = [
     name: "retention",
     items: [
       { key: "retention.account", icon: "person-outline" },
+      { key: "retention.quotes", icon: "auto-delete" },
       { key: "retention.archive", icon: "inventory-2" },
       { key: "retention.device", icon: "smartphone" },
     ],

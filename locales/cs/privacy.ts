@@ -5,6 +5,7 @@ export const privacy = {
     intro: "Každý souhlas patří k jednomu produktu. Žádný nepoužíváme k reklamě.",
     givenOn: "Uděleno {{day, day}}",
     withdrawnOn: "Odvoláno {{day, day}}",
+    optional: "Tento souhlas můžete odvolat",
     withdraw: "Odvolat souhlas",
     question: "Odvolat tento souhlas?",
     withdrawn: "Souhlas je odvolaný.",
@@ -144,6 +145,10 @@ export const privacy = {
       account: {
         title: "Dokud účet nesmažete",
         text: "Pak zůstanou jen anonymizované transakce a záznam o přístupech poradců. V zálohách je kopie, dokud nevyprší.",
+      },
+      quotes: {
+        title: "Neobjednané kalkulace kratší dobu",
+        text: "Kalkulace životního pojištění i s údaji o zdraví mažeme po 90 dnech, ostatní nejpozději do tří let.",
       },
       archive: {
         title: "Záznamy o sjednání deset let",

@@ -6,7 +6,6 @@ export const rateCards = {
   daysLeft_few: "Zbývají {{count}} dny",
   daysLeft_other: "Zbývá {{count}} dní",
   consequence: "Po tomto dni už klientům tyto produkty nenabídneme.",
-  contact: "E-mail poskytovatele",
   nextStep: {
     title: "Vyžádejte si nové sazby",
     text: "Jakmile je provozovatel nahraje, úkol se vyřídí sám. Pokud mají produkty skončit, vyřiďte ho ručně.",

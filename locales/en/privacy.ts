@@ -5,6 +5,7 @@ export const privacy = {
     intro: "Each consent belongs to one product. We use none of them for advertising.",
     givenOn: "Given on {{day, day}}",
     withdrawnOn: "Withdrawn on {{day, day}}",
+    optional: "You can withdraw this one",
     withdraw: "Withdraw consent",
     question: "Withdraw this consent?",
     withdrawn: "Your consent is withdrawn.",
@@ -141,6 +142,10 @@ export const privacy = {
       account: {
         title: "Until you delete your account",
         text: "Then only anonymised transactions and the log of advisers’ access remain. Backups keep a copy until they expire.",
+      },
+      quotes: {
+        title: "Less for quotes that you did not order",
+        text: "We delete life insurance quotes, with their health answers, after 90 days, and the others within three years.",
       },
       archive: {
         title: "Ten years for records of sales",

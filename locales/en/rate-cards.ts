@@ -5,7 +5,6 @@ export const rateCards = {
   daysLeft_one: "{{count}} day left",
   daysLeft_other: "{{count}} days left",
   consequence: "After this day clients get no offers from these plans.",
-  contact: "Provider’s e-mail",
   nextStep: {
     title: "Ask for new rates",
     text: "This item finishes by itself once the operator imports them. If the plans are meant to end, finish it yourself.",

@@ -33,8 +33,11 @@ async function sendResult(endpoint: Endpoint, response: Response, result: unknow
   if (endpoint.output !== "file") return void response.status(endpoint.creates ? 201 : 200).json(result);
   const file = result as FileContent | FileStream;
   response.attachment(file.name).type(file.mediaType);
-  if ("bytes" in file) response.send(file.bytes);
-  else await pipeline(file.chunks, response);
+  if ("bytes" in file) return void response.send(file.bytes);
+  await pipeline(file.chunks, response).catch((error: NodeJS.ErrnoException) => {
+    // A download that the client aborts is not a server error.
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  });
 }
 
 /** Adapts `route` to Express: authentication, input validation, the transaction and the response. */

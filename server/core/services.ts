@@ -37,5 +37,5 @@ export function inTransaction<Result>(
   services: Services,
   act: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {
-  return services.database.db.transaction((transaction) => act(scopeOf(services, transaction)));
+  return services.database.runTransaction((transaction) => act(scopeOf(services, transaction)));
 }

@@ -3,6 +3,9 @@ import { requestContract } from "@/dev/contracts/actions";
 import { activatePolicy, findWorkItemId } from "@/dev/insurance/samples";
 import { openInvestmentAccount } from "@/dev/invest/clients";
 import { submitApplication } from "@/dev/mortgage/applications";
+import { PASSWORD } from "@/dev/settings";
+import { storeFile } from "@/server/core/files";
+import { scopeOf } from "@/server/core/services";
 import { accountEndpoints } from "@/shared/accounts";
 import { addDays } from "@/shared/core/days";
 import { insuranceEndpoints } from "@/shared/insurance";
@@ -135,6 +138,24 @@ describe("the export", () => {
     expect(await listReportPaths()).toEqual([]);
     await publishReport(server, id);
     expect(await listReportPaths()).toEqual(["records/inspection_reports.json", "records/offers.json"]);
+  });
+
+  test("can be repeated after an aborted download", async () => {
+    const client = await server.client();
+    // The files exceed the socket buffers, so the server is still streaming at the abort.
+    const file = { name: "scan.pdf", mediaType: "application/pdf", bytes: new Uint8Array(4_000_000) };
+    for (let index = 0; index < 4; index++) await storeFile(scopeOf(server.services), client.user.id, file);
+    const response = await fetch(`${server.origin}/api/me/export`, {
+      method: "POST",
+      headers: { authorization: `Bearer ${client.accessToken}`, "content-type": "application/json" },
+      body: JSON.stringify({ password: PASSWORD }),
+    });
+
+    await response.body.cancel();
+
+    expect(
+      Object.keys(await downloadExport(client)).filter((path) => path.endsWith("scan.pdf")),
+    ).toHaveLength(4);
   });
 
   test("replaces path separators in a file name", async () => {
