@@ -5,7 +5,6 @@ import {
   formatPaddedDay,
   FREQUENCY_NAMES,
   type GeneratedContract,
-  getInstalment,
   getInsuranceDetails,
 } from "./facts";
 

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useLeaveGuard } from "@/components/forms";
 import {
@@ -114,13 +114,20 @@ export function AddContractScreen(): ReactNode {
   const [files, setFiles] = useState<PickedFile[]>([]);
   const [lastSource, setLastSource] = useState<Source>("files");
   const [isCameraDenied, setCameraDenied] = useState(false);
+  const [uploadedId, setUploadedId] = useState<string>();
 
   const upload = useUpload(contractId, (contract) => {
     cacheContract(contract);
-    if (contractId) goBack();
-    else router.replace(`/contracts/${contract.id}`);
+    setUploadedId(contract.id);
   });
-  useLeaveGuard(files.length > 0 && !upload.busy);
+  useLeaveGuard(files.length > 0 && !uploadedId);
+
+  // Navigating from an effect lets the leave guard switch off first.
+  useEffect(() => {
+    if (!uploadedId) return;
+    if (contractId) goBack();
+    else router.replace(`/contracts/${uploadedId}`);
+  }, [uploadedId, contractId]);
 
   async function getFiles(source: Source): Promise<PickedFile[]> {
     if (source === "files") return pickDocuments();

@@ -257,12 +257,10 @@ describe("better offers", () => {
   test("an expired offer is priced again from the day after the old cover ends", async () => {
     const { client, report } = await createComparedCase();
     server.clock.moveTo("2027-03-01");
-    const { id } = await client.call(insuranceEndpoints.repriceOffer, {
+    const { quote } = await client.call(insuranceEndpoints.repriceOffer, {
       params: { id: report.betterOfferIds[0] },
     });
-    expect(await client.call(insuranceEndpoints.getOffer, { params: { id } })).toMatchObject({
-      startDate: "2027-05-01",
-    });
+    expect(quote.startDate).toBe("2027-05-01");
   });
 });
 
