@@ -20,33 +20,54 @@ export interface Extras {
   idempotencyKey?: string;
 }
 
-/** A large file on a slow line takes long, so an upload times out only when it stalls. */
-async function upload(
+/** A large transfer on a slow connection takes long, so it times out only after `TIMEOUT_MS` without progress. */
+function requestWithStallTimeout(
   config: AxiosRequestConfig,
-  { body, files = [], onProgress }: AnyInput & Extras,
+  onProgress?: Extras["onProgress"],
 ): Promise<AxiosResponse> {
-  const data = new FormData();
-  for (const [name, value] of Object.entries(body ?? {})) if (value != null) data.append(name, String(value));
-  for (const { blob, uri, name, mediaType } of files) {
-    // A phone streams the file from its address.
-    data.append("file", blob ?? ({ uri, name, type: mediaType } as unknown as Blob), name);
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
   }
-  const stalled = new AbortController();
-  let timer = setTimeout(() => stalled.abort(), TIMEOUT_MS);
+
+  restartTimer();
   return http
     .request({
       ...config,
-      data,
-      headers: { ...config.headers, "content-type": "multipart/form-data" },
       timeout: 0,
-      signal: stalled.signal,
+      signal: controller.signal,
+      onDownloadProgress: restartTimer,
       onUploadProgress({ progress = 0 }) {
-        clearTimeout(timer);
-        timer = setTimeout(() => stalled.abort(), TIMEOUT_MS);
+        restartTimer();
         onProgress?.(progress);
       },
     })
     .finally(() => clearTimeout(timer));
+}
+
+function createFormData({ body, files = [] }: AnyInput & Extras): FormData {
+  const data = new FormData();
+  for (const [name, value] of Object.entries(body ?? {})) if (value != null) data.append(name, String(value));
+  for (const { blob, uri, name, mediaType } of files) {
+    // React Native streams the file from `uri`.
+    data.append("file", blob ?? ({ uri, name, type: mediaType } as unknown as Blob), name);
+  }
+  return data;
+}
+
+function sendRequest(
+  endpoint: Endpoint,
+  config: AxiosRequestConfig,
+  input: AnyInput & Extras,
+): Promise<AxiosResponse> {
+  if (endpoint.files) {
+    const headers = { ...config.headers, "content-type": "multipart/form-data" };
+    return requestWithStallTimeout({ ...config, headers, data: createFormData(input) }, input.onProgress);
+  }
+  return endpoint.output === "file" ? requestWithStallTimeout(config) : http.request(config);
 }
 
 function convertAxiosError(error: unknown): unknown {
@@ -80,7 +101,7 @@ export async function transmit(
     },
   };
   try {
-    const response = await (endpoint.files ? upload(config, input) : http.request(config));
+    const response = await sendRequest(endpoint, config, input);
     const daysAhead = daysBetween(pragueDay(new Date()), String(response.headers[TODAY_HEADER])) || 0;
     useConnection.setState({ daysAhead });
     if (endpoint.output === "file") return downloadedFile((name) => response.headers[name], response.data);
