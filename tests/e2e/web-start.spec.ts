@@ -1,7 +1,5 @@
-import { getScriptSizes, MAX_INITIAL_SCRIPT_KB } from "@/tests/support/web-build";
+import { getScriptSizes, MAX_INITIAL_SCRIPT_KB, ROUTER_CHUNK_URL } from "@/tests/support/web-build";
 import { expect, test } from "./fixtures";
-
-const ROUTER_CHUNK_URL = /router-root/;
 
 test("the scripts of index.html fit the first-load budget", () => {
   expect(getScriptSizes().initialKb).toBeLessThanOrEqual(MAX_INITIAL_SCRIPT_KB);
@@ -25,6 +23,14 @@ test("the browser's Back returns from the first route to Welcome", async ({ app,
   await expect(app.field("Full name")).toBeVisible();
   await page.goBack();
   await expect(app.button("Čeština")).toBeVisible();
+});
+
+test("the Back button returns from the first route to Welcome", async ({ app, page }) => {
+  await app.open();
+  await app.tap("Sign in");
+  await app.tap("Back");
+  await expect(app.button("Čeština")).toBeVisible();
+  await expect(page).toHaveURL(/\/welcome$/);
 });
 
 test("a route opens offline once Welcome has loaded", async ({ app, page }) => {

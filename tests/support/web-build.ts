@@ -6,6 +6,7 @@ import { sum } from "@/shared/core/money";
 const SCRIPT_DIRECTORY = "dist/web/_expo/static/js/web";
 
 export const MAX_INITIAL_SCRIPT_KB = 600;
+export const ROUTER_CHUNK_URL = /router-root/;
 
 function getGzippedKb(fileNames: string[]): number {
   return sum(fileNames.map((name) => gzipSync(readFileSync(join(SCRIPT_DIRECTORY, name))).length)) / 1000;
