@@ -17,6 +17,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/tests/native/**/*.test.ts?(x)"],
+    testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test\\."] : [],
     setupFilesAfterEnv: ["<rootDir>/tests/native/setup.ts"],
     moduleNameMapper: { "\\.css$": "<rootDir>/tests/native/no-styles.js", "^@/(.*)$": "<rootDir>/$1" },
     transformIgnorePatterns: [
