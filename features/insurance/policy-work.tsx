@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { Bullet, Button, Card, Fact, ListCard, Loaded, Notice, Section } from "@/components/ui";
 import type { WorkKinds, WorkPanelProps } from "@/features/queue";
 import { useAction } from "@/hooks/use-action";
-import { useLanguage } from "@/hooks/use-language";
 import { apiQuery } from "@/lib/api/queries";
 import { request } from "@/lib/api/request";
 import { insuranceEndpoints, type Policy } from "@/shared/insurance";
@@ -77,7 +76,6 @@ function FactSection({ title, rows }: { title: string; rows: LabelledValue[] }):
 
 function PolicyPanel({ item, held }: WorkPanelProps): ReactNode {
   const t = useText();
-  const language = useLanguage();
   const params = { id: item.id };
   return (
     <Loaded query={useQuery(apiQuery(insuranceEndpoints.getApplication, { params }))}>
