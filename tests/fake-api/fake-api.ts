@@ -3,9 +3,9 @@ import type { User } from "@/shared/accounts";
 import { type Answer, type Endpoint, type Received, type Sent, TODAY_HEADER } from "@/shared/core/endpoint";
 import { type Language, languageOf } from "@/shared/core/language";
 import { receive } from "@/shared/core/receive";
-import { Refusal, signedOut, wrongRole } from "@/shared/core/refusal";
+import { found, Refusal, signedOut, wrongRole } from "@/shared/core/refusal";
 
-export type FakeCall<E extends Endpoint = Endpoint> = Received<E> & {
+type FakeCall<E extends Endpoint = Endpoint> = Received<E> & {
   api: FakeApi;
   user: User;
   today: string;
@@ -15,6 +15,11 @@ export type FakeCall<E extends Endpoint = Endpoint> = Received<E> & {
 
 export function fakeRoute<E extends Endpoint>(endpoint: E, handle: (call: FakeCall<E>) => Answer<E>) {
   return { endpoint, handle, pattern: new RegExp(`^${endpoint.path.replace(/:(\w+)/g, "(?<$1>[^/]+)")}$`) };
+}
+
+/** Returns the caller's row `params.id` of `tableName`, or throws a 404 error. */
+export function getOwnRow<Row>({ api, user, params }, tableName: string): Row {
+  return found(api.rowsOf(tableName, user.id).find(({ id }) => id === params.id));
 }
 
 /** The API's routes over Maps. It calls the rules in shared/ and repeats none. */

@@ -2,16 +2,11 @@ import { randomUUID } from "node:crypto";
 import { consultationEndpoints as endpoints } from "@/shared/consultations";
 import { CONSULTATION_KIND, getWorkTitle } from "@/shared/consultations/consultation";
 import { PAGE_SIZE, wholeList } from "@/shared/core/endpoint";
-import { found } from "@/shared/core/refusal";
 import { assess } from "@/shared/health";
 import { queueEndpoints } from "@/shared/queue";
-import { fakeRoute } from "@/tests/fake-api/fake-api";
+import { fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 import { financesOf } from "./health";
 import { addWork, holdWork, readWork } from "./queue";
-
-function getOwnConsultation({ api, user, params }) {
-  return found(api.rowsOf("consultations", user.id).find(({ id }) => id === params.id));
-}
 
 function appendMessage({ api, user, body }, { messages }) {
   const adviserName = user.role === "adviser" ? user.fullName : null;
@@ -71,14 +66,16 @@ export const routes = [
     if (body.text) appendMessage(call, row);
     return serializeConsultation(row);
   }),
-  fakeRoute(endpoints.get, (call) => serializeConsultation(getOwnConsultation(call), call.query.before)),
+  fakeRoute(endpoints.get, (call) =>
+    serializeConsultation(getOwnRow(call, "consultations"), call.query.before),
+  ),
   fakeRoute(endpoints.sendMessage, (call) => {
-    const row = getOwnConsultation(call);
+    const row = getOwnRow(call, "consultations");
     appendMessage(call, row);
     return serializeConsultation(row);
   }),
   fakeRoute(endpoints.markRead, (call) => {
-    getOwnConsultation(call).readSequence = call.body.sequence;
+    getOwnRow(call, "consultations").readSequence = call.body.sequence;
   }),
   fakeRoute(endpoints.getForAdviser, (call) =>
     serializeConsultation(call.api.table("consultations").get(readWork(call).recordId), call.query.before),

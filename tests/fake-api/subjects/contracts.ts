@@ -10,7 +10,7 @@ import type { RetrievalRequest } from "@/shared/contracts/retrieval";
 import { wholeList } from "@/shared/core/endpoint";
 import { found } from "@/shared/core/refusal";
 import { queueEndpoints } from "@/shared/queue";
-import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
+import { type FakeApi, fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 import { addWork, finishWork, holdWork, readWork } from "./queue";
 
 type FakeContract = StoredContract & { userId: string };
@@ -36,12 +36,8 @@ const STUB_EXTRACTION: Extraction = {
   },
 };
 
-function getOwnContract({ api, user, params }): FakeContract {
-  return found(api.rowsOf("contracts", user.id).find(({ id }) => id === params.id));
-}
-
 function updateOwnContract(call, changes: Partial<FakeContract>) {
-  return presentContract(Object.assign(getOwnContract(call), changes), call.today);
+  return presentContract(Object.assign(getOwnRow(call, "contracts"), changes), call.today);
 }
 
 function queueReview(call, changes: Partial<FakeContract>) {
@@ -102,9 +98,9 @@ export const routes = [
     api.table("contracts").set(contract.id, contract);
     return presentContract(contract, today);
   }),
-  fakeRoute(contractEndpoints.get, (call) => presentContract(getOwnContract(call), call.today)),
+  fakeRoute(contractEndpoints.get, (call) => presentContract(getOwnRow(call, "contracts"), call.today)),
   fakeRoute(contractEndpoints.upload, (call) => {
-    const contract = getOwnContract(call);
+    const contract = getOwnRow(call, "contracts");
     const pageCount = contract.pageCount + 1;
     return queueReview(call, {
       ...mergeExtraction(contract, STUB_EXTRACTION),
@@ -113,18 +109,18 @@ export const routes = [
     });
   }),
   fakeRoute(contractEndpoints.confirm, (call) =>
-    queueReview(call, { ...applyCorrections(getOwnContract(call), call.body), isConfirmed: true }),
+    queueReview(call, { ...applyCorrections(getOwnRow(call, "contracts"), call.body), isConfirmed: true }),
   ),
   fakeRoute(contractEndpoints.saveRatingAnswers, (call) =>
     queueReview(call, { ratingAnswers: call.body.answers }),
   ),
   fakeRoute(
     contractEndpoints.remove,
-    (call) => void call.api.table("contracts").delete(getOwnContract(call).id),
+    (call) => void call.api.table("contracts").delete(getOwnRow(call, "contracts").id),
   ),
   fakeRoute(contractEndpoints.getPage, () => ({ dataUri: "data:image/jpeg;base64,", aspectRatio: 0.7 })),
   fakeRoute(contractEndpoints.getReport, (call) => {
-    const report = buildReport(call.api, getOwnContract(call), call.language);
+    const report = buildReport(call.api, getOwnRow(call, "contracts"), call.language);
     return found(report.publishedAt ? report : undefined);
   }),
 

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { adviceRules } from "@/content/health";
-import { found } from "@/shared/core/refusal";
 import {
   assess,
   type Asset,
@@ -11,7 +10,7 @@ import {
 } from "@/shared/health";
 import { ownership } from "@/shared/health/assets";
 import { reportHealth } from "@/shared/health/report";
-import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
+import { type FakeApi, fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 
 export function financesOf(api: FakeApi, userId: string) {
   const answers = api.table<object>("profiles").get(userId);
@@ -40,9 +39,6 @@ export function addAsset(api: FakeApi, userId: string, details: Partial<Asset>):
   return asset;
 }
 
-const ownAsset = ({ api, user, params }) =>
-  found(api.rowsOf("assets", user.id).find(({ id }) => id === params.id));
-
 export const routes = [
   fakeRoute(endpoints.profile, ({ api, user }) =>
     api.table("profiles").has(user.id) ? financesOf(api, user.id).profile : null,
@@ -64,6 +60,9 @@ export const routes = [
   }),
   fakeRoute(endpoints.report, (call) => reportHealth(financesOf(call.api, call.user.id), adviceRules, call)),
   fakeRoute(endpoints.addAsset, ({ api, user, body }) => addAsset(api, user.id, body)),
-  fakeRoute(endpoints.updateAsset, (call) => Object.assign(ownAsset(call), call.body)),
-  fakeRoute(endpoints.removeAsset, (call) => void call.api.table("assets").delete(ownAsset(call).id)),
+  fakeRoute(endpoints.updateAsset, (call) => Object.assign(getOwnRow(call, "assets"), call.body)),
+  fakeRoute(
+    endpoints.removeAsset,
+    (call) => void call.api.table("assets").delete(getOwnRow(call, "assets").id),
+  ),
 ];

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { planContent, rehearsalScripts } from "@/content/negotiation";
 import { wholeList } from "@/shared/core/endpoint";
-import { found } from "@/shared/core/refusal";
 import { negotiationEndpoints as endpoints } from "@/shared/negotiation";
 import { analyzeCase } from "@/shared/negotiation/facts";
 import { applyMarkChanges, filterKnownMarks } from "@/shared/negotiation/marks";
@@ -9,7 +8,7 @@ import { assertOfferLimit } from "@/shared/negotiation/offers";
 import { buildPlan } from "@/shared/negotiation/plan";
 import { buildRehearsal } from "@/shared/negotiation/rehearsal-script";
 import { listTips } from "@/shared/negotiation/tips";
-import { fakeRoute } from "@/tests/fake-api/fake-api";
+import { fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 import { getMortgageCase, MORTGAGE_CARDS } from "./mortgage";
 
 function loadInput({ api, user, today }, caseId: string) {
@@ -25,10 +24,6 @@ function loadInput({ api, user, today }, caseId: string) {
 
 function loadAnalysis(call) {
   return call.query.caseId ? analyzeCase(loadInput(call, call.query.caseId)) : null;
-}
-
-function getOwnOffer({ api, user, params }) {
-  return found(api.rowsOf("negotiationOffers", user.id).find(({ id }) => id === params.id));
 }
 
 function listMarks({ api, user }) {
@@ -52,10 +47,10 @@ export const routes = [
     api.table("negotiationOffers").set(offer.id, offer);
     return offer;
   }),
-  fakeRoute(endpoints.updateOffer, (call) => Object.assign(getOwnOffer(call), call.body)),
+  fakeRoute(endpoints.updateOffer, (call) => Object.assign(getOwnRow(call, "negotiationOffers"), call.body)),
   fakeRoute(
     endpoints.deleteOffer,
-    (call) => void call.api.table("negotiationOffers").delete(getOwnOffer(call).id),
+    (call) => void call.api.table("negotiationOffers").delete(getOwnRow(call, "negotiationOffers").id),
   ),
   fakeRoute(endpoints.listMarks, (call) => wholeList(listMarks(call))),
   fakeRoute(endpoints.changeMarks, (call) => {
