@@ -6,10 +6,11 @@ import { PagedItems } from "@/components/ui/paged-items";
 import { policiesQuery, PolicyRow } from "@/features/insurance";
 import { useToday } from "@/hooks/use-connection";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
+import type { Contract } from "@/shared/contracts";
 import { CONTRACT_TYPES, getContractTitle, TYPE_NAMES } from "@/shared/contracts/details";
 import { buildOverview, type OverviewEntry } from "@/shared/contracts/overview";
 import { fold, type Language } from "@/shared/core/language";
-import { CATEGORIES } from "@/shared/insurance";
+import { CATEGORIES, type Policy } from "@/shared/insurance";
 import { ContractRow } from "./contract-row";
 import { NextDeadline, TotalHero } from "./overview-summary";
 import { useContracts } from "./queries";
@@ -88,8 +89,9 @@ function EntryList({ entries }: { entries: OverviewEntry[] }): ReactNode {
   );
 }
 
-function Overview({ entries }: { entries: OverviewEntry[] }): ReactNode {
+function Overview({ contracts, policies }: { contracts: Contract[]; policies: Policy[] }): ReactNode {
   const t = useText();
+  const entries = buildOverview(contracts, policies, useToday());
   if (entries.length === 0)
     return <EmptyState icon="description" title={t("list.emptyTitle")} text={t("list.emptyText")} />;
   return (
@@ -103,7 +105,6 @@ function Overview({ entries }: { entries: OverviewEntry[] }): ReactNode {
 
 export function ContractsScreen(): ReactNode {
   const t = useText();
-  const today = useToday();
   const contracts = useContracts();
   const policies = useQuery(policiesQuery);
   return (
@@ -120,7 +121,7 @@ export function ContractsScreen(): ReactNode {
       }
     >
       {contracts.data && policies.data ? (
-        <Overview entries={buildOverview(contracts.data.items, policies.data.items, today)} />
+        <Overview contracts={contracts.data.items} policies={policies.data.items} />
       ) : (
         <NotLoaded query={contracts.data ? policies : contracts} />
       )}

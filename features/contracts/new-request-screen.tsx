@@ -31,7 +31,7 @@ function ConsentText({ provider }: { provider: string }): ReactNode {
 function RequestWizard({ user, insurerOptions }: { user: User; insurerOptions: Choice[] }): ReactNode {
   const t = useText();
   const form = useForm({
-    schema: retrievalInputSchema.extend({ insurer: retrievalInputSchema.shape.provider }),
+    schema: retrievalInputSchema.safeExtend({ insurer: retrievalInputSchema.shape.provider }),
     initialValues: {
       insurer: "",
       provider: "",
@@ -39,6 +39,7 @@ function RequestWizard({ user, insurerOptions }: { user: User; insurerOptions: C
       fullName: user.fullName,
       birthDate: user.birthDate ?? "",
       signature: [],
+      typedSignature: "",
     },
     async onSubmit(body, idempotencyKey) {
       const retrieval = await request(retrievalEndpoints.create, { body, idempotencyKey });
@@ -88,6 +89,7 @@ function RequestWizard({ user, insurerOptions }: { user: User; insurerOptions: C
       fields: [
         { type: "custom", name: "consent", content: <ConsentText provider={form.values.provider} /> },
         { type: "custom", name: "signature", content: <SignatureField name="signature" /> },
+        { type: "text", name: "typedSignature", autoComplete: "off", label: t("retrieval.typedSignature") },
       ],
     },
   ];

@@ -202,6 +202,7 @@ export const contracts = {
     consentText: "Pojišťovně ji pošleme jako PDF. Za kopii vám může účtovat své náklady.",
     signature: "Podpis",
     sign: "Klepněte a podepište se",
+    typedSignature: "Nejde to prstem? Podepište se napsáním celého jména",
     signAgain: "Podepsat znovu",
     signHint: "Podepište se prstem do rámečku.",
     pad: "Plocha pro podpis",

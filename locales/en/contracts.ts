@@ -193,6 +193,7 @@ export const contracts = {
       "We send it to the insurer in Czech, as a PDF. The insurer may charge you the cost of the copy.",
     signature: "Signature",
     sign: "Tap to sign",
+    typedSignature: "Cannot draw? Sign by typing your full name",
     signAgain: "Sign again",
     signHint: "Sign with your finger inside the frame.",
     pad: "Signature area",

@@ -94,7 +94,9 @@ export function renderConsent(
       },
       { bullets: getConsentClauses(input.provider).map(({ cs }) => cs) },
       { heading: "Podpis zmocnitele" },
-      { draw: (page) => drawSignature(page, input.signature) },
+      input.typedSignature
+        ? { paragraph: `${input.typedSignature} (podepsáno napsáním jména)` }
+        : { draw: (page) => drawSignature(page, input.signature) },
       { note: `Podepsáno elektronicky v aplikaci Opora ${formats.cs.instant(now)}.` },
     ],
   });

@@ -61,7 +61,7 @@ export async function sendRequest(call: WorkCall, email: string): Promise<Retrie
     attachments: [await loadFile(call, consentFileId)],
   };
   await queueMail(call, mail, { thread: id, userId });
-  await markWorkAnswered(call, RETRIEVAL_WORK_KIND, id, call.user.id);
+  await markWorkAnswered(call, RETRIEVAL_WORK_KIND, id, { adviserId: call.user.id });
   return updateRequest(call, id, { status: "sent", sentOn: call.today });
 }
 

@@ -1,9 +1,9 @@
 import * as z from "zod";
 import { addMonths, type Day, pragueDay } from "@/shared/core/days";
 import { day, instant, optional, text } from "@/shared/core/fields";
-import type { Wording } from "@/shared/core/language";
+import { fold, type Wording } from "@/shared/core/language";
 import { sum } from "@/shared/core/money";
-import { says } from "@/shared/core/problems";
+import { across } from "@/shared/core/problems";
 import { brokenRule, conflict } from "@/shared/core/refusal";
 
 /** The coordinate space of a signature. */
@@ -35,26 +35,40 @@ export function toSvgPath(strokes: Stroke[]): string {
     .join("");
 }
 
-const signatureSchema = z
-  .array(z.array(pointSchema).min(1).max(MAX_SIGNATURE_POINTS))
-  .max(MAX_SIGNATURE_POINTS)
-  .refine(
-    (strokes) => sum(strokes.map(measureStroke)) >= MIN_SIGNATURE_LENGTH,
-    says({
-      cs: "Podepište se prosím. Bez podpisu pojišťovna smlouvu nevydá.",
-      en: "Please sign. The insurer will not release the contract without it.",
-    }),
-  )
-  .prefault([]);
-
-export const retrievalInputSchema = z.object({
-  provider: text(100),
-  contractNumber: optional(text(40)),
-  /** The insurer finds the client by name and date of birth. */
-  fullName: text(100),
-  birthDate: day,
-  signature: signatureSchema,
-});
+export const retrievalInputSchema = z
+  .object({
+    provider: text(100),
+    contractNumber: optional(text(40)),
+    /** The insurer finds the client by name and date of birth. */
+    fullName: text(100),
+    birthDate: day,
+    signature: z
+      .array(z.array(pointSchema).min(1).max(MAX_SIGNATURE_POINTS))
+      .max(MAX_SIGNATURE_POINTS)
+      .default([]),
+    /** Replaces `signature` for a client who uses a keyboard or a screen reader. */
+    typedSignature: optional(text(100)),
+  })
+  .check(
+    across(
+      ["signature", "typedSignature"],
+      ({ signature, typedSignature }) =>
+        !typedSignature &&
+        sum(signature.map(measureStroke)) < MIN_SIGNATURE_LENGTH && {
+          cs: "Podepište se prosím. Bez podpisu pojišťovna smlouvu nevydá.",
+          en: "Please sign. The insurer will not release the contract without it.",
+        },
+    ),
+    across(
+      ["typedSignature", "fullName"],
+      ({ typedSignature, fullName }) =>
+        typedSignature !== null &&
+        fold(typedSignature) !== fold(fullName) && {
+          cs: "Napište celé jméno pojistníka.",
+          en: "Type the policyholder's full name.",
+        },
+    ),
+  );
 export type RetrievalInput = z.infer<typeof retrievalInputSchema>;
 
 export const retrievalRequestSchema = z.object({

@@ -49,7 +49,7 @@ test("offline, the stored contracts are listed under the banner and Add is disab
   await app.openAs(client, "/contracts");
   await expect(app.text("Pension savings")).toBeVisible();
   await app.tab("Home");
-  await app.page.context().setOffline(true);
+  await app.goOffline();
   await app.tab("Contracts");
   await expect(app.text("You are offline. Showing saved data.")).toBeVisible();
   await expect(app.text("Pension savings")).toBeVisible();

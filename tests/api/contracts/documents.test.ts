@@ -186,6 +186,18 @@ describe("retrieval", () => {
     });
   });
 
+  test("a typed signature is labelled as typed in the consent", async () => {
+    const { id } = await requestContract(client, { signature: [], typedSignature: "Jana Nováková" });
+    const { bytes } = await client.call(retrievalEndpoints.getConsent, { params: { id } });
+    expect(await readPdfText(bytes)).toContain("Jana Nováková (podepsáno napsáním jména)");
+  });
+
+  test("a typed signature that is not the policyholder's name is refused", async () => {
+    await expect(requestContract(client, { signature: [], typedSignature: "x" })).rejects.toMatchObject({
+      status: 422,
+    });
+  });
+
   test("the insurer gets the signed consent as a Czech PDF", async () => {
     await createSentRequest("consent@vltavin.example");
     const { attachments } = await server.mailbox.take("consent@vltavin.example");
