@@ -1,7 +1,5 @@
 import type { Clock } from "@/server/core/services";
-import { type Day, daysBetween, pragueDay } from "@/shared/core/days";
-
-const HOUR_MS = 3_600_000;
+import { type Day, daysBetween, HOUR_MS, pragueDay } from "@/shared/core/days";
 
 /** Runs at the usual speed, on whichever day it is moved to. */
 export class MovableClock implements Clock {

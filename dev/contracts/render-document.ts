@@ -3,6 +3,7 @@ import { resolve } from "node:path";
 import { buffer } from "node:stream/consumers";
 import PdfDocument from "pdfkit";
 import type { FileContent } from "@/shared/core/endpoint";
+import { sum } from "@/shared/core/money";
 
 /** A cell that starts with "*" is bold. `widths` are relative. */
 interface Table {
@@ -40,7 +41,7 @@ function drawTable(
   column: Column,
   { rows, widths, hasBorders, alignsRight }: Table,
 ): void {
-  const unit = column.width / widths.reduce((total, width) => total + width);
+  const unit = column.width / sum(widths);
   const padding = hasBorders ? 5 : 2;
   for (const row of rows) {
     const top = pdf.y;

@@ -5,11 +5,11 @@ import type { Caller } from "@/server/core/route";
 import { inTransaction, type Scope, type Services } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import type { SignedIn } from "@/shared/accounts";
+import { HOUR_MS } from "@/shared/core/days";
 import { signedOut } from "@/shared/core/refusal";
 import { signAccessToken } from "./access-tokens";
 import { presentUser } from "./users";
 
-const HOUR_MS = 3_600_000;
 const SESSION_MS = { client: 30 * 24 * HOUR_MS, adviser: 12 * HOUR_MS };
 /** Longer than the app's timeout, so that a refresh whose reply was lost can be repeated. */
 const RETRY_WINDOW_MS = 60_000;

@@ -7,6 +7,7 @@ dayjs.extend(utc);
 export type Day = string;
 
 export const PRAGUE = "Europe/Prague";
+export const HOUR_MS = 3_600_000;
 
 const pragueCalendar = new Intl.DateTimeFormat("en-GB", {
   timeZone: PRAGUE,

@@ -28,3 +28,11 @@ export function fold(text: string): string {
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 }
+
+/** Ignores accents, case and word order. A blank `query` matches every `text`. */
+export function containsAllWords(text: string, query: string): boolean {
+  const foldedText = fold(text);
+  return fold(query)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}

@@ -18,3 +18,8 @@ export function sum(amounts: readonly number[]): number {
 export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
+
+/** The nearest multiple of `stepCzk`, at least one step and at most `maxCzk`. */
+export function roundToStep(amountCzk: number, stepCzk: number, maxCzk: number): number {
+  return clamp(Math.round(amountCzk / stepCzk) * stepCzk, stepCzk, maxCzk);
+}

@@ -1,6 +1,6 @@
 import { addMonths, type Day } from "@/shared/core/days";
 import { MOST_CZK } from "@/shared/core/fields";
-import { clamp } from "@/shared/core/money";
+import { clamp, roundToStep } from "@/shared/core/money";
 import { type FinancialProfile, leftEachMonth, reserveTarget, RETIREMENT_AGE } from "@/shared/health";
 import type { GoalIdea, GoalInput } from "./goal";
 
@@ -14,7 +14,7 @@ interface Estimate {
 }
 
 function roundTarget(amountCzk: number): number {
-  return clamp(Math.round(amountCzk / ROUNDING_STEP_CZK) * ROUNDING_STEP_CZK, ROUNDING_STEP_CZK, MOST_CZK);
+  return roundToStep(amountCzk, ROUNDING_STEP_CZK, MOST_CZK);
 }
 
 /** Uses the whole monthly surplus, as the health advice that links here does. */

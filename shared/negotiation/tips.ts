@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { fold, type Language } from "@/shared/core/language";
+import { containsAllWords, type Language } from "@/shared/core/language";
 import type { CaseFacts } from "./facts";
 import {
   type FigureName,
@@ -131,12 +131,9 @@ export function listTips(catalog: TipCatalog, facts: CaseFacts | null, language:
 
 /** The tips that contain every word of `query`, ignoring case and diacritics. */
 export function searchTips(tips: readonly Tip[], query: string): Tip[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return [...tips];
+  if (!query.trim()) return [...tips];
   return tips.filter(({ title, action, why, say, objection, reply, basis, when }) => {
-    const text = fold(
-      [title, action, why, say.text, say.czech, objection, reply.text, basis, when].join(" "),
-    );
-    return words.every((word) => text.includes(word));
+    const texts = [title, action, why, say.text, say.czech, objection, reply.text, basis, when];
+    return containsAllWords(texts.join(" "), query);
   });
 }

@@ -1,11 +1,11 @@
 import * as z from "zod";
 import type { User } from "@/shared/accounts";
+import { HOUR_MS } from "@/shared/core/days";
 import { instant } from "@/shared/core/fields";
 import { conflict } from "@/shared/core/refusal";
 import { maskAccountNumber } from "@/shared/core/bank-account";
 
 export const PAYOUT_HOLD_HOURS = 48;
-const HOUR_MS = 3_600_000;
 
 export const payoutAccountSchema = z.object({
   maskedNumber: z.string(),

@@ -1,4 +1,4 @@
-import { clamp } from "@/shared/core/money";
+import { clamp, roundToStep } from "@/shared/core/money";
 import {
   type FinancialProfile,
   leftEachMonth,
@@ -47,10 +47,6 @@ export interface ToolDefaults {
   /** The non-mortgage debt, or `lumpSumCzk` if there is none. */
   repaymentCzk: number;
   hasOnlyMortgage: boolean;
-}
-
-function roundToStep(amountCzk: number, step: number, max: number): number {
-  return clamp(Math.round(amountCzk / step) * step, step, max);
 }
 
 export function getToolDefaults(profile: ToolProfile = EXAMPLE_PROFILE): ToolDefaults {

@@ -5,13 +5,13 @@ import { savePayoutAccount } from "@/dev/invest/clients";
 import { reverseCashback } from "@/server/cashback";
 import { inTransaction } from "@/server/core/services";
 import { cashbackEndpoints } from "@/shared/cashback";
+import { HOUR_MS } from "@/shared/core/days";
 import { notificationEndpoints } from "@/shared/notifications";
 import { payoutEndpoints } from "@/shared/payouts";
 import { createPayee, getPayableHaler, operator, server } from "@/tests/api/money-server";
 import { grantCashback } from "@/tests/support/cashback";
 import { advanceDays, CLIENT_IBAN } from "@/tests/support/invest";
 
-const HOUR_MS = 3_600_000;
 let payee: Actor;
 
 beforeAll(async () => {
