@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { expect, type Page, type Request } from "@playwright/test";
 import type { Actor } from "@/dev/actor";
+import type { FileContent } from "@/shared/core/endpoint";
 
 /** The app in one browser page. Screens under the top one stay in the page, so it looks only at what is visible. */
 export function appOn(page: Page, origin: string) {
@@ -38,6 +39,11 @@ export function appOn(page: Page, origin: string) {
     tick: (name: string | RegExp) => page.getByRole("checkbox", { name }).click(),
     async fill(values: Record<string, string>) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
+    },
+    /** Presses the button `label` and passes the file to the picker that it opens. */
+    async chooseFile(label: string | RegExp, { name, mediaType, bytes }: FileContent) {
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(label).click()]);
+      await chooser.setFiles({ name, mimeType: mediaType, buffer: Buffer.from(bytes) });
     },
     open: (path = "/") => page.goto(origin + path),
     /** Disconnects once every pending request has finished. */

@@ -15,24 +15,24 @@ test("a client and an adviser chat in two browsers without a refresh", async ({
   await app.tap("Send question");
   await expect(app.text("Waiting for an adviser")).toBeVisible();
 
-  const desk = await anotherApp(WIDE_WINDOW);
-  await desk.openAs(await server.adviser(), "/staff");
-  await desk.fill({ "Client's name or phone": "krizova" });
-  await desk.tap(/Olga Křížová/);
-  await expect(desk.text("Three years or <b>five</b>?")).toBeVisible();
-  await expect(desk.text("50,000 CZK")).toBeVisible();
-  await desk.tap("Claim");
-  await desk.fill({ "Reply to the client": "Five years is safer." });
-  await desk.tap("Send");
+  const staffApp = await anotherApp(WIDE_WINDOW);
+  await staffApp.openAs(await server.adviser(), "/staff");
+  await staffApp.fill({ "Client's name or phone": "krizova" });
+  await staffApp.tap(/Olga Křížová/);
+  await expect(staffApp.text("Three years or <b>five</b>?")).toBeVisible();
+  await expect(staffApp.text("50,000 CZK")).toBeVisible();
+  await staffApp.tap("Claim");
+  await staffApp.fill({ "Reply to the client": "Five years is safer." });
+  await staffApp.tap("Send");
 
   await expect(app.text("Five years is safer.")).toBeVisible();
-  await expect(desk.text("The client has read this")).toBeVisible();
+  await expect(staffApp.text("The client has read this")).toBeVisible();
   await app.fill({ Message: "Thank you!" });
   await app.tap("Send");
-  await expect(desk.text("Thank you!")).toBeVisible();
+  await expect(staffApp.text("Thank you!")).toBeVisible();
 
-  await desk.tap("Finish");
-  await desk.tap("Finish anyway");
+  await staffApp.tap("Finish");
+  await staffApp.tap("Finish anyway");
   await expect(app.text("This consultation is finished.")).toBeVisible();
 });
 

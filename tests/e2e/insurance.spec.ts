@@ -65,24 +65,20 @@ async function completeCarWizard(app: App) {
   await app.tap("Show offers");
 }
 
-async function activateApplication(desk: App) {
-  await desk.tap("Claim");
-  await desk.tap("Send to insurer");
-  await desk.tap("Activate policy");
-  await desk.fill({
+async function activateApplication(staffApp: App) {
+  await staffApp.tap("Claim");
+  await staffApp.tap("Send to insurer");
+  await staffApp.tap("Activate policy");
+  await staffApp.fill({
     "Contract number": "7700123456",
     "Insurer’s account": SAMPLE_ACCOUNT,
     "Variable symbol": "7700123456",
   });
-  const { name, mediaType, bytes } = await renderSampleContract("7700123456");
-  const [fileChooser] = await Promise.all([
-    desk.page.waitForEvent("filechooser"),
-    desk.tap(/^Insurer’s document/),
-  ]);
-  await fileChooser.setFiles({ name, mimeType: mediaType, buffer: Buffer.from(bytes) });
-  await desk.text(name).waitFor();
-  await desk.tap("Activate and tell the client");
-  await desk.button("Record as lapsed").waitFor();
+  const file = await renderSampleContract("7700123456");
+  await staffApp.chooseFile(/^Insurer’s document/, file);
+  await staffApp.text(file.name).waitFor();
+  await staffApp.tap("Activate and tell the client");
+  await staffApp.button("Record as lapsed").waitFor();
 }
 
 /** The sample liability plan Vltavín Premium costs 2,400 CZK with 10 % cashback. */
@@ -116,9 +112,9 @@ test("a new user insures their car, an adviser activates it, and cashback and sc
 
   await app.page.waitForURL(/\/policies\//);
   const policyId = new URL(app.page.url()).pathname.replace("/policies/", "");
-  const [desk, adviser] = [await anotherApp(), await server.adviser()];
-  await desk.openAs(adviser, `/staff/item/${await findWorkItemId(adviser, policyId)}`);
-  await activateApplication(desk);
+  const [staffApp, adviser] = [await anotherApp(), await server.adviser()];
+  await staffApp.openAs(adviser, `/staff/item/${await findWorkItemId(adviser, policyId)}`);
+  await activateApplication(staffApp);
 
   await app.open("/");
   await expect(app.text("Cashback 467 CZK")).toBeVisible();

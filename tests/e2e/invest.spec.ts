@@ -9,7 +9,7 @@ import { investEndpoints } from "@/shared/invest";
 import { advanceDays, createInvestor, getOperator, syncClock, tradeNextDay } from "@/tests/support/invest";
 import type { App } from "./app";
 import { expect, test } from "./fixtures";
-import { answerStep, chooseFile } from "./invest-steps";
+import { answerStep } from "./invest-steps";
 
 async function decodeQrCode(image: Buffer) {
   const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
@@ -90,15 +90,14 @@ test("a client goes from the questionnaire to a paid withdrawal", async ({ app, 
     ]);
     await staffApp.openAs(operator, "/staff/operations");
     await staffApp.tap(/^Bank statement/);
-    await chooseFile(staffApp, "Choose a file", statement);
+    await staffApp.chooseFile("Choose a file", statement);
     await staffApp.tap("Import");
   });
 
   await test.step("staff import the next day's prices", async () => {
     await staffApp.tap(/^Funds and prices/);
     advanceDays(server, 1);
-    await chooseFile(
-      staffApp,
+    await staffApp.chooseFile(
       "Choose a file",
       createPricesFile([server.clock.today()], () => 100),
     );

@@ -63,14 +63,14 @@ test("the desk on a phone", async ({ app, seed, selectLanguage, captureScreen })
 
 test("the desk in a wide window", async ({ anotherApp, seed, selectLanguage, captureScreen }) => {
   const t = selectLanguage({ cs: queueCs, en: queueEn });
-  const desk = await anotherApp({ viewport: { width: 1280, height: 800 } });
-  await desk.openAs(seed.adviser, "/staff");
-  await captureScreen("queue-wide", desk);
-  await desk.tap(/Martin Dvořák (Pojištění auta|Car insurance)/);
-  await captureScreen("queue-wide-policy", desk);
-  await desk.choose(new RegExp(t.views.parked));
-  await desk.tap(/Tereza Veselá (Dotaz|Question)/);
-  await captureScreen("queue-wide-item", desk);
-  await desk.tap(t.actions.note);
-  await captureScreen("queue-wide-note", desk);
+  const staffApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  await staffApp.openAs(seed.adviser, "/staff");
+  await captureScreen("queue-wide", staffApp);
+  await staffApp.tap(/Martin Dvořák (Pojištění auta|Car insurance)/);
+  await captureScreen("queue-wide-policy", staffApp);
+  await staffApp.choose(new RegExp(t.views.parked));
+  await staffApp.tap(/Tereza Veselá (Dotaz|Question)/);
+  await captureScreen("queue-wide-item", staffApp);
+  await staffApp.tap(t.actions.note);
+  await captureScreen("queue-wide-note", staffApp);
 });

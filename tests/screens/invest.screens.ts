@@ -8,7 +8,7 @@ import { operations as operationsEn } from "@/locales/en/operations";
 import { investEndpoints } from "@/shared/invest";
 import { payoutEndpoints } from "@/shared/payouts";
 import { queueEndpoints } from "@/shared/queue";
-import { answerStep, chooseFile } from "@/tests/e2e/invest-steps";
+import { answerStep } from "@/tests/e2e/invest-steps";
 import { grantCashback } from "@/tests/support/cashback";
 import { advanceDays, createInvestor, setPayoutAccount } from "@/tests/support/invest";
 import { test } from "./fixtures";
@@ -116,8 +116,7 @@ for (const [suffix, viewport] of [
     ];
     await app.open("/staff/operations/statement");
     await captureScreen(`operations-statement${suffix}`);
-    await chooseFile(
-      app,
+    await app.chooseFile(
       t.file.choose,
       createStatementFile({ openingOn: today, closingOn: today, openingHaler: 12_840_000 }, rows),
     );
@@ -125,8 +124,7 @@ for (const [suffix, viewport] of [
     await captureScreen(`operations-statement-preview${suffix}`);
 
     await app.open("/staff/operations/market-data");
-    await chooseFile(
-      app,
+    await app.chooseFile(
       t.file.choose,
       createCsvFile([
         ["Symbol", "Datum", "Cena"],
@@ -136,8 +134,7 @@ for (const [suffix, viewport] of [
     await app.text(t.file.refused).waitFor();
     await captureScreen(`operations-prices-refused${suffix}`);
     const prices = { worldShares: 262, emergingShares: 870, governmentBonds: 103.2, companyBonds: 128.05 };
-    await chooseFile(
-      app,
+    await app.chooseFile(
       t.file.choose,
       createPricesFile([today], (assetClass) => prices[assetClass]),
     );

@@ -61,9 +61,9 @@ test("an expiring rate card", async ({ app, anotherApp, server, captureScreen })
 
   await app.openAs(adviser, `/staff/item/${item.id}`);
   await captureScreen("privacy-rate-card");
-  const desk = await anotherApp({ viewport: { width: 1280, height: 800 } });
-  await desk.openAs(adviser, "/staff");
-  await desk.tap(/(Rate card expires|Končí sazebník) · Tisovka/);
-  await captureScreen("privacy-rate-card-1280", desk);
+  const staffApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  await staffApp.openAs(adviser, "/staff");
+  await staffApp.tap(/(Rate card expires|Končí sazebník) · Tisovka/);
+  await captureScreen("privacy-rate-card-1280", staffApp);
   await server.loadRateCards();
 });
