@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import type { Actor } from "@/dev/actor";
 import type { Stack } from "@/dev/stack";
+import { findWorkItemId } from "@/dev/work-items";
 import { type Contract, contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import { type Confirmation, isBeingRead } from "@/shared/contracts/contract";
 import type { Point, RetrievalInput, RetrievalRequest } from "@/shared/contracts/retrieval";
@@ -52,15 +53,13 @@ export function confirmContract(
 
 /** Claims the work item of the record `recordId` and returns the input that addresses that item. */
 export async function claimRecord(
-  { services }: Pick<Stack, "services">,
+  stack: Pick<Stack, "services">,
   adviser: Actor,
   recordId: string,
 ): Promise<{ params: { id: string } }> {
-  const { rows } = await services.database.pool.query("select id from work_items where record_id = $1", [
-    recordId,
-  ]);
-  const { id } = await adviser.call(queueEndpoints.claim, { params: rows[0] });
-  return { params: { id } };
+  const input = { params: { id: await findWorkItemId(stack, recordId) } };
+  await adviser.call(queueEndpoints.claim, input);
+  return input;
 }
 
 export function requestContract(

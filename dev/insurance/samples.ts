@@ -101,10 +101,10 @@ export async function orderRecommendedOffer(client: Actor, request: SampleReques
   return orderOffer(client, found(findRecommendedOffer(offers)).id);
 }
 
-export async function findWorkItemId(adviser: Actor, policyId: string, cursor?: string): Promise<string> {
+async function findListedItemId(adviser: Actor, policyId: string, cursor?: string): Promise<string> {
   const { items, nextCursor } = await adviser.call(queueEndpoints.list, { query: { cursor } });
   const item = items.find(({ recordId }) => recordId === policyId);
-  return item?.id ?? findWorkItemId(adviser, policyId, found(nextCursor));
+  return item?.id ?? findListedItemId(adviser, policyId, found(nextCursor));
 }
 
 export function renderSampleContract(contractNumber: string): Promise<FileContent> {
@@ -122,7 +122,7 @@ export async function activatePolicy(
   policyId: string,
   contractNumber = "7700123456",
 ): Promise<Policy> {
-  const params = { id: await findWorkItemId(adviser, policyId) };
+  const params = { id: await findListedItemId(adviser, policyId) };
   await adviser.call(queueEndpoints.claim, { params });
   const { startDate } = await adviser.call(insuranceEndpoints.sendApplication, { params });
   return adviser.call(insuranceEndpoints.activatePolicy, {

@@ -1,12 +1,12 @@
 import {
   activatePolicy,
   createSampleRequest,
-  findWorkItemId,
   orderRecommendedOffer,
   renderSampleContract,
   SAMPLE_ACCOUNT,
 } from "@/dev/insurance/samples";
 import { PASSWORD } from "@/dev/settings";
+import { findWorkItemId } from "@/dev/work-items";
 import { insuranceEndpoints } from "@/shared/insurance";
 import { START_DATE } from "@/tests/support/insurance";
 import { newEmail } from "@/tests/support/test-server";
@@ -113,7 +113,7 @@ test("a new user insures their car, an adviser activates it, and cashback and sc
   await app.page.waitForURL(/\/policies\//);
   const policyId = new URL(app.page.url()).pathname.replace("/policies/", "");
   const [staffApp, adviser] = [await anotherApp(), await server.adviser()];
-  await staffApp.openAs(adviser, `/staff/item/${await findWorkItemId(adviser, policyId)}`);
+  await staffApp.openAs(adviser, `/staff/item/${await findWorkItemId(server, policyId)}`);
   await activateApplication(staffApp);
 
   await app.open("/");

@@ -1,5 +1,6 @@
+import { findWorkItemId } from "@/dev/work-items";
 import { mortgageEndpoints } from "@/shared/mortgage";
-import { EXISTING_LOAN, findWorkItemId } from "@/tests/support/mortgage";
+import { EXISTING_LOAN } from "@/tests/support/mortgage";
 import { expect, test } from "./fixtures";
 
 test.beforeAll(({ server }) => server.loadRateCards());

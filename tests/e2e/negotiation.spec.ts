@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
-import { extractText } from "unpdf";
 import { mortgageEndpoints } from "@/shared/mortgage";
 import { negotiationEndpoints } from "@/shared/negotiation";
 import { LOAN } from "@/tests/support/mortgage";
 import { RIVAL_OFFER } from "@/tests/support/negotiation";
+import { readPdfText } from "@/tests/support/pdf";
 import { expect, test } from "./fixtures";
 
 test.beforeAll(({ server }) => server.loadRateCards());
@@ -24,9 +24,7 @@ test("a client goes from Products to a PDF brief with their figures", async ({ a
   await app.tap("Show my plan");
 
   const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap("PDF brief")]);
-  const { text } = await extractText(new Uint8Array(await readFile(await download.path())), {
-    mergePages: true,
-  });
+  const text = await readPdfText(await readFile(await download.path()));
   expect(text).toMatch(/Borrow 320,000\sCZK less/);
 });
 

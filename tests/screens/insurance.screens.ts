@@ -1,9 +1,5 @@
-import {
-  activatePolicy,
-  createSampleRequest,
-  findWorkItemId,
-  orderRecommendedOffer,
-} from "@/dev/insurance/samples";
+import { activatePolicy, createSampleRequest, orderRecommendedOffer } from "@/dev/insurance/samples";
+import { findWorkItemId } from "@/dev/work-items";
 import { insurance as cs } from "@/locales/cs/insurance";
 import { insurance as en } from "@/locales/en/insurance";
 import { addDays } from "@/shared/core/days";
@@ -129,7 +125,7 @@ test("staff", async ({ app, anotherApp, server, selectLanguage, captureScreen })
   const texts = selectLanguage({ cs, en });
   const adviser = await server.adviser();
   const policy = await orderRecommendedOffer(await server.client({ ownsCar: true }), CAR_REQUEST);
-  const id = await findWorkItemId(adviser, policy.id);
+  const id = await findWorkItemId(server, policy.id);
   await adviser.call(queueEndpoints.claim, { params: { id } });
   await app.openAs(adviser, `/staff/item/${id}`);
   await captureScreen("insurance-staff-application");

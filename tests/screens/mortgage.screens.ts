@@ -1,11 +1,12 @@
 import { submitApplication } from "@/dev/mortgage/applications";
+import { findWorkItemId } from "@/dev/work-items";
 import { mortgage as cs } from "@/locales/cs/mortgage";
 import { mortgage as en } from "@/locales/en/mortgage";
 import { inTransaction } from "@/server/core/services";
 import { saveContractMortgage } from "@/server/mortgage";
 import { mortgageEndpoints } from "@/shared/mortgage";
 import { queueEndpoints } from "@/shared/queue";
-import { EXISTING_LOAN, findWorkItemId, LOAN } from "@/tests/support/mortgage";
+import { EXISTING_LOAN, LOAN } from "@/tests/support/mortgage";
 import { test } from "./fixtures";
 
 const CONTINUE = /^(Continue|Pokračovat)$/;

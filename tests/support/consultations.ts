@@ -1,4 +1,5 @@
 import type { Actor } from "@/dev/actor";
+import { findWorkItemId } from "@/dev/work-items";
 import { consultationEndpoints } from "@/shared/consultations";
 import { queueEndpoints } from "@/shared/queue";
 import type { TestServer } from "./test-server";
@@ -8,8 +9,7 @@ export const QUESTION = { topic: "mortgage", preferPhone: false, text: "Three ye
 /** Returns the path parameters of a new consultation (`params`) and of its work item (`itemParams`). */
 export async function createConsultation(server: TestServer, client: Actor, overrides = {}) {
   const { id } = await client.call(consultationEndpoints.create, { body: { ...QUESTION, ...overrides } });
-  const [item] = await server.sql("select id from work_items where record_id = $1", [id]);
-  return { params: { id }, itemParams: { id: item.id as string } };
+  return { params: { id }, itemParams: { id: await findWorkItemId(server, id) } };
 }
 
 export async function createClaimedConsultation(

@@ -3,7 +3,6 @@ import { mortgageCardSchema } from "@/shared/mortgage";
 import { existingInputSchema, loanInputSchema } from "@/shared/mortgage/inputs";
 import { presentCase } from "@/shared/mortgage/mortgage-case";
 import { buildApplication, buildExistingMortgage, mapExistingInput } from "@/shared/mortgage/new-cases";
-import type { TestServer } from "./test-server";
 
 export const TODAY = "2027-01-07";
 
@@ -52,9 +51,4 @@ export function createDraftCase(overrides = {}) {
 export function createExistingCase(overrides = {}) {
   const input = existingInputSchema.parse({ ...EXISTING_LOAN, ...overrides });
   return presentCase({ id: randomUUID(), ...buildExistingMortgage(mapExistingInput(input, TODAY)) }, TODAY);
-}
-
-export async function findWorkItemId(server: TestServer, caseId: string): Promise<string> {
-  const [item] = await server.sql("select id from work_items where record_id = $1", [caseId]);
-  return item.id;
 }

@@ -3,6 +3,7 @@ import { setTimeout } from "node:timers/promises";
 import type { Actor } from "@/dev/actor";
 import { inTransaction } from "@/server/core/services";
 import { type Notice, notify } from "@/server/notifications";
+import { notificationEndpoints } from "@/shared/notifications";
 import type { TestServer } from "./test-server";
 
 export function sendNotice(server: TestServer, client: Actor, overrides: Partial<Notice> = {}, options = {}) {
@@ -18,8 +19,16 @@ export function sendNotice(server: TestServer, client: Actor, overrides: Partial
   return inTransaction(server.services, (scope) => notify(scope, notice, options));
 }
 
+export function getInbox(client: Actor) {
+  return client.call(notificationEndpoints.inbox, { query: {} });
+}
+
+export async function waitForEmptyOutbox(server: TestServer) {
+  while ((await server.sql("select from outbox")).length > 0) await setTimeout(20);
+}
+
 /** Waits until the mail outbox is empty, then returns the received mail with `subject`. */
 export async function listDeliveredMail(server: TestServer, subject: string) {
-  while ((await server.sql("select from outbox")).length > 0) await setTimeout(20);
+  await waitForEmptyOutbox(server);
   return server.mailbox.letters.filter((mail) => mail.subject === subject);
 }

@@ -1,11 +1,11 @@
 import { notificationEndpoints } from "@/shared/notifications";
 import { defineAccessCase } from "@/tests/api/access-case";
-import { sendNotice } from "@/tests/support/notifications";
+import { getInbox, sendNotice } from "@/tests/support/notifications";
 
 export const accessCases = [
   defineAccessCase(notificationEndpoints.markRead, async (owner, server) => {
     await sendNotice(server, owner);
-    const { items } = await owner.call(notificationEndpoints.inbox, { query: {} });
+    const { items } = await getInbox(owner);
     return { body: { id: items[0].id } };
   }),
 ];

@@ -1,11 +1,7 @@
 import { beforeAll, beforeEach, vi } from "vitest";
 import type { Actor } from "@/dev/actor";
-import {
-  activatePolicy,
-  createSampleRequest,
-  findWorkItemId,
-  orderRecommendedOffer,
-} from "@/dev/insurance/samples";
+import { activatePolicy, createSampleRequest, orderRecommendedOffer } from "@/dev/insurance/samples";
+import { findWorkItemId } from "@/dev/work-items";
 import { cashbackEndpoints } from "@/shared/cashback";
 import { healthEndpoints } from "@/shared/health";
 import { type Category, insuranceEndpoints } from "@/shared/insurance";
@@ -40,7 +36,7 @@ export function createInsuranceContext() {
       activatePolicy(actors.adviser, (await orderPolicy(category)).id),
     /** Returns the path parameters of the claimed item. */
     async claimItem(policyId: string) {
-      const params = { id: await findWorkItemId(actors.adviser, policyId) };
+      const params = { id: await findWorkItemId(server, policyId) };
       await actors.adviser.call(queueEndpoints.claim, { params });
       return params;
     },

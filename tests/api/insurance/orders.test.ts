@@ -1,4 +1,3 @@
-import { extractText } from "unpdf";
 import { describe, expect, test } from "vitest";
 import {
   ALL_CONSENTS,
@@ -11,6 +10,7 @@ import {
 import { insuranceEndpoints as endpoints } from "@/shared/insurance";
 import { queueEndpoints } from "@/shared/queue";
 import { START_DATE } from "@/tests/support/insurance";
+import { readPdfText } from "@/tests/support/pdf";
 import { ARCHIVE_EMAIL, createInsuranceContext } from "./context";
 
 const {
@@ -39,10 +39,6 @@ async function buildOrder(category = "liability", overrides = {}) {
 }
 
 const submitOrder = (body) => actors.client.call(endpoints.orderPolicy, { body });
-
-async function readPdfText({ bytes }) {
-  return (await extractText(bytes, { mergePages: true })).text.replace(/\s+/g, " ");
-}
 
 describe("an order", () => {
   test("sent five times in parallel creates one policy and one cashback entry", async () => {
@@ -134,11 +130,9 @@ describe("an order", () => {
 describe("the advice record", () => {
   test("states the needs, recommendation, shortfall and commission before ordering", async () => {
     const { offerId } = await buildOrder();
-    const text = await readPdfText(
-      await actors.client.call(endpoints.getOfferRecord, { params: { id: offerId } }),
-    );
+    const record = await actors.client.call(endpoints.getOfferRecord, { params: { id: offerId } });
 
-    expect(text).toMatch(
+    expect(await readPdfText(record.bytes)).toMatch(
       /Liability: 20M CZK.*We recommend Sokolík Aktiv.*falls short of your needs in: liability.*pays us a commission/,
     );
   });
@@ -152,7 +146,7 @@ describe("the advice record", () => {
       params: { id: policy.id, kind: "record" },
     });
 
-    expect(await readPdfText(record)).toMatch(/Záznam z jednání.*Jana Nováková.*Jak jsme odměňováni/);
+    expect(await readPdfText(record.bytes)).toMatch(/Záznam z jednání.*Jana Nováková.*Jak jsme odměňováni/);
   });
 });
 

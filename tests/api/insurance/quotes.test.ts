@@ -1,12 +1,10 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createSampleRequest, orderOffer } from "@/dev/insurance/samples";
 import { contractEndpoints } from "@/shared/contracts";
 import { CATEGORIES, insuranceEndpoints as endpoints } from "@/shared/insurance";
 import { serverForFile } from "@/tests/api/server";
 import { LIABILITY_CARD, START_DATE } from "@/tests/support/insurance";
+import { importCardFiles } from "@/tests/support/rate-card-files";
 
 const server = serverForFile();
 let client;
@@ -16,19 +14,8 @@ beforeEach(async () => {
   client = await server.client();
 });
 
-async function importFiles(contentsByName: Record<string, object | string>) {
-  const directory = await mkdtemp(join(tmpdir(), "rate-cards-"));
-  try {
-    for (const [name, content] of Object.entries(contentsByName)) {
-      await writeFile(join(directory, name), typeof content === "string" ? content : JSON.stringify(content));
-    }
-    return await server.loadRateCards(directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
-
-const importCard = (overrides = {}) => importFiles({ "card.json": { ...LIABILITY_CARD, ...overrides } });
+const importCard = (overrides = {}) =>
+  importCardFiles(server, { "card.json": { ...LIABILITY_CARD, ...overrides } });
 const importDearerCard = () => importCard({ covers: { liability: { limit: 5_000_000, price: 3000 } } });
 
 function createQuote(category = "liability", startDate = START_DATE) {
@@ -46,23 +33,23 @@ describe("rate card import", () => {
   });
 
   test("names a file that is not JSON", async () => {
-    await expect(importFiles({ "broken.json": "{" })).rejects.toThrow(/broken\.json: /);
+    await expect(importCardFiles(server, { "broken.json": "{" })).rejects.toThrow(/broken\.json: /);
   });
 
   test("rejects a plan that two files define", async () => {
-    await expect(importFiles({ "a.json": LIABILITY_CARD, "b.json": LIABILITY_CARD })).rejects.toThrow(
-      /b\.json: .*a\.json/,
-    );
+    await expect(
+      importCardFiles(server, { "a.json": LIABILITY_CARD, "b.json": LIABILITY_CARD }),
+    ).rejects.toThrow(/b\.json: .*a\.json/);
   });
 
   test("imports nothing when one card is invalid", async () => {
-    await expect(importFiles({ "a.json": LIABILITY_CARD, "b.json": {} })).rejects.toThrow();
+    await expect(importCardFiles(server, { "a.json": LIABILITY_CARD, "b.json": {} })).rejects.toThrow();
 
     expect((await client.call(endpoints.listPlans)).items).toEqual([]);
   });
 
   test("accepts a byte order mark", async () => {
-    expect(await importFiles({ "card.json": `\ufeff${JSON.stringify(LIABILITY_CARD)}` })).toBe(1);
+    expect(await importCardFiles(server, { "card.json": `\ufeff${JSON.stringify(LIABILITY_CARD)}` })).toBe(1);
   });
 
   test("replaces the card with the same category, provider and plan", async () => {

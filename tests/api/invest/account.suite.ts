@@ -5,10 +5,10 @@ import { createDividendFile, importMarketFile } from "@/dev/invest/market";
 import { inTransaction } from "@/server/core/services";
 import { anonymiseMoneyRecords, hasMoneyWithOperator } from "@/server/invest";
 import { investEndpoints } from "@/shared/invest";
-import { notificationEndpoints } from "@/shared/notifications";
 import { operator, runScheduledWorkOn, server } from "@/tests/api/money-server";
 import { grantCashback } from "@/tests/support/cashback";
 import { CLIENT_IBAN, createInvestor, importBankRows, tradeNextDay } from "@/tests/support/invest";
+import { getInbox } from "@/tests/support/notifications";
 
 describe("opening an account", () => {
   test("the account is opening until its first deposit", async () => {
@@ -63,7 +63,7 @@ describe("opening an account", () => {
 
 describe("the recurring deposit", () => {
   async function listReminders(client) {
-    const { items } = await client.call(notificationEndpoints.inbox, { query: {} });
+    const { items } = await getInbox(client);
     return items.filter((item) => item.path === "/invest/recurring");
   }
 

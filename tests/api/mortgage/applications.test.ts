@@ -1,12 +1,13 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import type { Actor } from "@/dev/actor";
 import { prepareApplication, submitApplication } from "@/dev/mortgage/applications";
+import { findWorkItemId } from "@/dev/work-items";
 import { cashbackEndpoints } from "@/shared/cashback";
 import { mortgageEndpoints as endpoints } from "@/shared/mortgage";
-import { notificationEndpoints } from "@/shared/notifications";
 import { queueEndpoints } from "@/shared/queue";
 import { serverForFile } from "@/tests/api/server";
-import { EXISTING_LOAN, findWorkItemId, LOAN } from "@/tests/support/mortgage";
+import { EXISTING_LOAN, LOAN } from "@/tests/support/mortgage";
+import { getInbox } from "@/tests/support/notifications";
 
 const SUBMISSION = { phone: "601 123 456", consent: true };
 const SIGNING = { loanAmount: 2_500_000, fixationEnd: "2032-01-07" };
@@ -236,7 +237,7 @@ describe("refinancing", () => {
   test("signing replaces the old mortgage's prompt with the new one's", async () => {
     const { client, refinancesId } = await createBorrower();
     await approveAndSign((await createClaimedApplication(client, { refinancesId })).itemParams);
-    const { upcoming } = await client.call(notificationEndpoints.inbox, { query: {} });
+    const { upcoming } = await getInbox(client);
     expect(upcoming).toMatchObject([{ showOn: "2031-07-07" }]);
   });
 });

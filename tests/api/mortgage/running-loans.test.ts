@@ -5,9 +5,9 @@ import { inTransaction } from "@/server/core/services";
 import { deleteContractMortgage, saveContractMortgage } from "@/server/mortgage";
 import { cashbackEndpoints } from "@/shared/cashback";
 import { mortgageEndpoints as endpoints } from "@/shared/mortgage";
-import { notificationEndpoints } from "@/shared/notifications";
 import { serverForFile } from "@/tests/api/server";
 import { EXISTING_LOAN } from "@/tests/support/mortgage";
+import { getInbox } from "@/tests/support/notifications";
 
 const PROMPT_DAY = "2027-07-07";
 
@@ -20,7 +20,7 @@ async function createBorrower(overrides = {}) {
 }
 
 async function listPrompts(client: Actor) {
-  const { items } = await client.call(notificationEndpoints.inbox, { query: {} });
+  const { items } = await getInbox(client);
   return items.filter(({ topic }) => topic === "mortgage");
 }
 

@@ -8,6 +8,7 @@ import { MAX_OFFER_COUNT } from "@/shared/negotiation/offers";
 import { serverForFile } from "@/tests/api/server";
 import { LOAN } from "@/tests/support/mortgage";
 import { FIRST_FLAT, INSURED_OFFER, REFIXING_LOAN, RIVAL_OFFER } from "@/tests/support/negotiation";
+import { readPdfText } from "@/tests/support/pdf";
 import { newEmail } from "@/tests/support/test-server";
 
 const server = serverForFile();
@@ -187,8 +188,9 @@ describe("PDF brief", () => {
     const { client, params, createOffer } = await createRefixingCase();
     await createOffer({ ...RIVAL_OFFER, ratePct: 4.19 });
     const { bytes } = await client.call(endpoints.getBrief, { params, language: "cs" });
-    const { text } = await extractText(bytes, { mergePages: true });
-    expect(text).toMatch(/písemně 4,19\s%\. Raději ale zůstanu u vás\. Dáte mi 3,99\s%\?/);
+    expect(await readPdfText(bytes)).toMatch(
+      /písemně 4,19\s%\. Raději ale zůstanu u vás\. Dáte mi 3,99\s%\?/,
+    );
   });
 
   test.each(LANGUAGES)(

@@ -6,11 +6,11 @@ import { reverseCashback } from "@/server/cashback";
 import { inTransaction } from "@/server/core/services";
 import { cashbackEndpoints } from "@/shared/cashback";
 import { HOUR_MS } from "@/shared/core/days";
-import { notificationEndpoints } from "@/shared/notifications";
 import { payoutEndpoints } from "@/shared/payouts";
 import { createPayee, getPayableHaler, operator, server } from "@/tests/api/money-server";
 import { grantCashback } from "@/tests/support/cashback";
 import { advanceDays, CLIENT_IBAN } from "@/tests/support/invest";
+import { getInbox } from "@/tests/support/notifications";
 
 let payee: Actor;
 
@@ -114,7 +114,7 @@ describe("cashback", () => {
 
     await runPayouts(operator);
 
-    const { items } = await payee.call(notificationEndpoints.inbox, { query: {} });
+    const { items } = await getInbox(payee);
     expect(items).toContainEqual(
       expect.objectContaining({ title: "We have sent your cashback", body: expect.stringContaining("777") }),
     );

@@ -4,12 +4,13 @@ import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { databaseUrl, createDatabase, dropDatabase } from "@/dev/postgres";
 import { type Stack, startStack } from "@/dev/stack";
 import { queueEndpoints } from "@/shared/queue";
 import { selectEndpoints } from "@/tests/api/all-endpoints";
 import { CLIENT_IBAN, getOperator } from "@/tests/support/invest";
+import { waitForEmptyOutbox } from "@/tests/support/notifications";
 import {
   createClientOfEveryFeature,
   deleteAccount,
@@ -65,17 +66,13 @@ async function findTablesContaining(text: string) {
   return rows.map(({ name }) => name);
 }
 
-function waitForEmptyOutbox() {
-  return vi.waitFor(async () => expect(await server.sql("select from outbox")).toEqual([]), 30_000);
-}
-
 beforeAll(async () => {
   server = await startTestServer();
   await server.loadRateCards();
   otherClient = await server.client();
   await orderPolicy(server, otherClient);
   client = await createClientOfEveryFeature(server, `Alena ${SURNAME}`, PHONE);
-  await waitForEmptyOutbox();
+  await waitForEmptyOutbox(server);
 });
 
 afterAll(() => server.stop());

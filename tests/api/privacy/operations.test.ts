@@ -1,13 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { beforeAll, describe, expect, test } from "vitest";
 import { connectDatabase } from "@/server/core/database";
 import { listExpiringCardsEndpoint } from "@/shared/insurance/rate-card-expiry";
 import { queueEndpoints } from "@/shared/queue";
 import { serverForFile } from "@/tests/api/server";
 import { LIABILITY_CARD } from "@/tests/support/insurance";
+import { importCardFiles } from "@/tests/support/rate-card-files";
 
 const REQUEST_LIMIT = 200;
 const server = serverForFile({
@@ -61,11 +59,8 @@ describe("rate cards that are valid until 31 January", () => {
   });
 
   async function importCards(provider: string, validUntil: string) {
-    const directory = await mkdtemp(join(tmpdir(), "opora-cards-"));
     const cards = ["Basic", "Plus"].map((plan) => ({ ...LIABILITY_CARD, provider, plan, validUntil }));
-    await writeFile(join(directory, "cards.json"), JSON.stringify(cards));
-    await server.loadRateCards(directory);
-    await rm(directory, { recursive: true });
+    await importCardFiles(server, { "cards.json": cards });
   }
 
   /** Imports two cards of a new provider, runs the due work of `day` and returns the provider. */

@@ -1,9 +1,10 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import { requestContract } from "@/dev/contracts/actions";
-import { activatePolicy, findWorkItemId } from "@/dev/insurance/samples";
+import { activatePolicy } from "@/dev/insurance/samples";
 import { openInvestmentAccount } from "@/dev/invest/clients";
 import { submitApplication } from "@/dev/mortgage/applications";
 import { PASSWORD } from "@/dev/settings";
+import { findWorkItemId } from "@/dev/work-items";
 import { storeFile } from "@/server/core/files";
 import { scopeOf } from "@/server/core/services";
 import { accountEndpoints } from "@/shared/accounts";
@@ -39,7 +40,7 @@ async function findConsent(client, kind: string) {
 }
 
 async function sendApplication(policyId: string) {
-  const params = { id: await findWorkItemId(adviser, policyId) };
+  const params = { id: await findWorkItemId(server, policyId) };
   await adviser.call(queueEndpoints.claim, { params });
   await adviser.call(insuranceEndpoints.sendApplication, { params });
 }
@@ -92,7 +93,7 @@ describe("consents", () => {
 
     await client.call(endpoints.withdrawElectronicDelivery, { params: { id } });
 
-    const params = { id: await findWorkItemId(adviser, id) };
+    const params = { id: await findWorkItemId(server, id) };
     expect(await adviser.call(insuranceEndpoints.getApplication, { params })).toMatchObject({
       wantsPaper: true,
     });
