@@ -1,7 +1,7 @@
 import { Client } from "pg";
 
 /** What outlives a restart of the dev server. It is kept in the database, so dropping that starts afresh. */
-export interface DevState {
+interface DevState {
   /** "started" means that loading the sample data was cut short. */
   samples: "started" | "loaded";
   clockOffsetMs: number;

@@ -15,7 +15,7 @@ export interface Session {
 }
 
 /** Something on the device that belongs to the signed-in user, beside the cache. */
-export interface UserState {
+interface UserState {
   /** Reads it from the private storage, before the first screen. */
   restore?: () => unknown;
   /** Sends what the server does not have yet, before a sign-out. Rejects if it cannot. */

@@ -24,7 +24,7 @@ for (const name of Object.keys(formats.en) as (keyof typeof formats.en)[]) {
 
 type WithoutPlural<Key> = Key extends `${infer Base}_${"one" | "few" | "many" | "other"}` ? Base : Key;
 
-export type KeyOf<Texts> = {
+type KeyOf<Texts> = {
   [Name in keyof Texts & string]: Texts[Name] extends string
     ? WithoutPlural<Name>
     : `${Name}.${KeyOf<Texts[Name]>}`;

@@ -22,7 +22,7 @@ const KEYBOARDS = {
   long: { multiline: true, style: { minHeight: 110 } },
 } satisfies Record<string, InputProps>;
 
-export interface TextFieldProps extends FieldProps, Omit<InputProps, "value"> {
+interface TextFieldProps extends FieldProps, Omit<InputProps, "value"> {
   keyboard?: keyof typeof KEYBOARDS;
   unit?: string;
   /** How a stored value reads in the box. */

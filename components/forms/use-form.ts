@@ -23,7 +23,7 @@ export interface SubmitFailure {
   values: unknown;
 }
 
-export interface FormOptions<Schema extends z.ZodType, Values> {
+interface FormOptions<Schema extends z.ZodType, Values> {
   /** The same schema that the server checks. */
   schema: Schema;
   /** Fields hold what was typed; the schema turns it into numbers and days. An empty field is "". */

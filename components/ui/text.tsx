@@ -13,11 +13,11 @@ const VARIANTS = {
   caption: "font-inter text-[12px] leading-[16px]",
   eyebrow: "font-inter-semibold text-[12px] leading-[16px] uppercase tracking-[0.6px]",
 };
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   strong?: boolean;

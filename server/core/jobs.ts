@@ -9,7 +9,7 @@ export interface Job<Payload> {
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 
-export interface JobOptions {
+interface JobOptions {
   /** Jobs of one lane run one at a time. */
   lane?: string;
   /** A new job replaces a waiting one with the same key. */

@@ -12,7 +12,7 @@ export type PdfBlock =
   | { rows: [label: string, value: string][] }
   | { draw: (page: PDFKit.PDFDocument) => void };
 
-export interface PdfContent {
+interface PdfContent {
   /** Without the ending. */
   fileName: string;
   language: Language;

@@ -7,7 +7,7 @@ import { type DayFault, readAmount, readDay, readDecimal } from "./typed-text";
 
 // Schemas of single inputs. Each takes what people type, and also its own clean output.
 
-export type NumberField = z.ZodType<number, number | string>;
+type NumberField = z.ZodType<number, number | string>;
 export type TextField = z.ZodType<string, string>;
 
 export const MOST_CZK = 1_000_000_000;

@@ -70,7 +70,7 @@ function wordIssue(issue: z.core.$ZodIssue): Wording {
 /** The first problem of each field, by its dotted path. */
 export type Problems = Record<string, Wording>;
 
-export type Checked<Value> = { value: Value; problems?: undefined } | { problems: Problems };
+type Checked<Value> = { value: Value; problems?: undefined } | { problems: Problems };
 
 export function check<Schema extends z.ZodType>(schema: Schema, input: unknown): Checked<z.output<Schema>> {
   const result = schema.safeParse(input, { reportInput: true });

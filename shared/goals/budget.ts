@@ -10,7 +10,7 @@ export interface BudgetOverrun {
 }
 
 /** Each alternative fits the budget on its own. It is null if no value of that field does. */
-export interface BudgetAlternatives {
+interface BudgetAlternatives {
   laterDate: Day | null;
   smallerTargetCzk: number | null;
 }

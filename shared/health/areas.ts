@@ -14,7 +14,7 @@ export const WEIGHTS: AreaScores = {
 };
 export const AT_RISK_BELOW = 50;
 export const RESERVE_MONTHS = 3;
-export const SAVING_RATE_PCT = 20;
+const SAVING_RATE_PCT = 20;
 export const RETIREMENT_AGE = 65;
 /** In yearly incomes: a mortgage scores 100 up to the first, and 0 at the second. */
 export const [EASY_MORTGAGE, HEAVY_MORTGAGE] = [3, 9];

@@ -1,8 +1,6 @@
 export {
   type Area,
   AREAS,
-  type AreaScores,
-  AT_RISK_BELOW,
   leftEachMonth,
   lifeCoverNeed,
   otherDebt,

@@ -5,7 +5,7 @@ import { type Asset, assetSchema, categoryFor } from "./assets";
 
 export const CAR_LIABILITY_CZK = 100_000_000;
 export const COLLISION_ABOVE_CZK = 300_000;
-export const CAR_PENALTY = 30;
+const CAR_PENALTY = 30;
 
 /** What the score needs to know of a pending or active policy. */
 export interface Cover {

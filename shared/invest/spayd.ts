@@ -2,7 +2,7 @@ import { Decimal } from "decimal.js";
 import type { Day } from "@/shared/core/days";
 import { HALER_PER_CZK } from "@/shared/payouts";
 
-export interface PaymentDetails {
+interface PaymentDetails {
   iban: string;
   variableSymbol: string;
   amountHaler: number;

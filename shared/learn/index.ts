@@ -1,8 +1,2 @@
 export { learnEndpoints } from "./endpoints";
-export {
-  calculateFutureValue,
-  calculatePensionTopUp,
-  calculateRealValue,
-  type LegalLimits,
-  projectGrowth,
-} from "./tools";
+export { calculateFutureValue, calculatePensionTopUp, projectGrowth } from "./tools";

@@ -73,7 +73,7 @@ export function listPlanWarnings(
   return warnings;
 }
 
-export interface PlanDocument {
+interface PlanDocument {
   title: string;
   subtitle: string;
   warnings: { heading: string; items: string[] };

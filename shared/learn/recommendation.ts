@@ -10,7 +10,7 @@ export const recommendationSchema = z.object({
   area: z.enum(AREAS),
   reason: z.string(),
 });
-export type Recommendation = z.infer<typeof recommendationSchema>;
+type Recommendation = z.infer<typeof recommendationSchema>;
 
 export interface RecommendationRule {
   lessonId: string;

@@ -2,7 +2,7 @@ import { addDays, type Day } from "@/shared/core/days";
 
 const REVIEW_INTERVAL_DAYS = [1, 3, 7, 21];
 
-export interface ReviewSchedule {
+interface ReviewSchedule {
   /** The number of correct reviews since the last miss. */
   reviewStage: number;
   /** `null` if the question was never missed or has passed every review. */

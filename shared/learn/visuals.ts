@@ -3,7 +3,7 @@ import type { Format } from "@/shared/core/format";
 import { lessonText } from "./lesson-text";
 
 export const unitSchema = z.enum(["czk", "percent", "number"]);
-export type Unit = z.infer<typeof unitSchema>;
+type Unit = z.infer<typeof unitSchema>;
 
 export function formatQuantity(format: Format, value: number, unit: Unit): string {
   if (unit === "czk") return format.money(value);

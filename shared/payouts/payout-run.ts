@@ -16,7 +16,7 @@ export type FailedPayoutStatus = "cancelled" | "unpaid" | "returned";
 export type PayoutStatus = (typeof ACTIVE_PAYOUT_STATUSES)[number] | FailedPayoutStatus;
 
 export const totalSchema = z.object({ count: z.int(), amountHaler: z.int() });
-export type Total = z.infer<typeof totalSchema>;
+type Total = z.infer<typeof totalSchema>;
 
 export function calculateTotal(items: readonly { amountHaler: number }[]): Total {
   return { count: items.length, amountHaler: sum(items.map((item) => item.amountHaler)) };

@@ -7,8 +7,7 @@ import { type App, appOn } from "./app";
 export { expect };
 
 /** The production build, or with EXPO_URL a running Expo dev server, which spares the build while writing a test. */
-export const webApp = () =>
-  process.env.EXPO_URL ? expoProxy(process.env.EXPO_URL) : serveWebBuild("dist/web");
+const webApp = () => (process.env.EXPO_URL ? expoProxy(process.env.EXPO_URL) : serveWebBuild("dist/web"));
 
 interface Fixtures {
   app: App;

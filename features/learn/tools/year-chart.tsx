@@ -6,7 +6,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { useText } from "./text";
 import { useUnits } from "./use-units";
 
-export interface AmountSeries extends Omit<Series, "points"> {
+interface AmountSeries extends Omit<Series, "points"> {
   /** CZK at the start and after each period. */
   values: number[];
 }

@@ -20,7 +20,7 @@ const MAX_ADDEND_COUNT = 10;
 const MAX_CANDIDATE_COUNT = 100;
 
 /** In months, with 0 for a single payment. */
-export interface Schedule {
+interface Schedule {
   payment?: Selection<number>;
   period?: Selection<number>;
 }

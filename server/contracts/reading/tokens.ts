@@ -26,7 +26,7 @@ export interface Token<Value> {
   columnLabel: string;
 }
 
-export interface Label<Role> {
+interface Label<Role> {
   role: Role;
   weight: number;
   text: string;

@@ -2,7 +2,7 @@ import { Decimal } from "decimal.js";
 import { wholeCzk } from "@/shared/core/money";
 import { toGrowthFactor } from "./returns";
 
-export interface GrowthPlan {
+interface GrowthPlan {
   initialCzk?: number;
   /** Paid at the end of each month. */
   monthlyCzk?: number;
@@ -12,7 +12,7 @@ export interface GrowthPlan {
   annualFeePercent?: number;
 }
 
-export interface GrowthPoint {
+interface GrowthPoint {
   year: number;
   paidInCzk: number;
   valueCzk: number;
