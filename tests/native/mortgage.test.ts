@@ -3,19 +3,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { mortgageEndpoints as endpoints } from "@/shared/mortgage";
 import { queueEndpoints } from "@/shared/queue";
 import { addUser } from "@/tests/fake-api/subjects/accounts";
+import { prepareApplication } from "@/tests/fake-api/subjects/mortgage";
 import { EXISTING_LOAN, LOAN } from "@/tests/support/mortgage";
 import { api, fill, newClient, openAs, sees, settle, tap, tick } from "./app";
 
-function prepareApplication(client) {
-  const params = { id: api.call(client, endpoints.create, { body: LOAN }).id };
-  api.call(client, endpoints.saveIncome, { params, body: { employment: "employee", monthlyIncome: 50_000 } });
-  api.call(client, endpoints.saveOffer, { params, body: { offer: null } });
-  api.call(client, endpoints.saveDocuments, { params, body: { documents: [], isDone: true } });
-  return params;
-}
-
 function submitApplication(client) {
-  const params = prepareApplication(client);
+  const params = prepareApplication(api, client);
   return api.call(client, endpoints.submit, { params, body: { phone: "601 123 456", consent: true } });
 }
 
@@ -67,7 +60,7 @@ test("each saved step opens the next one until the application is sent", async (
 
 test("a ticked document is saved immediately", async () => {
   const client = newClient();
-  const params = prepareApplication(client);
+  const params = prepareApplication(api, client);
   await openAs(client, `/mortgage/${params.id}/documents`);
   await tick(/^Title deed/);
   expect(api.call(client, endpoints.get, { params }).documents).toEqual(["titleDeed"]);
@@ -75,7 +68,7 @@ test("a ticked document is saved immediately", async () => {
 
 test("changing the amount reopens the income check", async () => {
   const client = newClient();
-  await openAs(client, `/mortgage/${prepareApplication(client).id}`);
+  await openAs(client, `/mortgage/${prepareApplication(api, client).id}`);
   await tap(/^Your loan/);
   await fill({ "Loan amount": "2600000" });
   await tap("Save");

@@ -14,10 +14,11 @@ import { queueEndpoints } from "@/shared/queue";
 import { addAsset } from "@/tests/fake-api/subjects/health";
 import { addPolicy } from "@/tests/fake-api/subjects/insurance";
 import { addInvestmentAccount } from "@/tests/fake-api/subjects/invest";
+import { prepareApplication } from "@/tests/fake-api/subjects/mortgage";
 import { QUESTION } from "@/tests/support/consultations";
 import { GOAL_INPUT } from "@/tests/support/goals";
 import { START_DATE } from "@/tests/support/insurance";
-import { EXISTING_LOAN, LOAN } from "@/tests/support/mortgage";
+import { EXISTING_LOAN } from "@/tests/support/mortgage";
 import { api, doesNotSee, newClient, open, openAs, settle } from "./app";
 
 function createQuote(user) {
@@ -48,16 +49,6 @@ function createRetrievalRequest(user) {
   const signature = [Array.from({ length: 60 }, (_, index) => [100 + 10 * index, 200 + 80 * (index % 2)])];
   const body = { provider: "Vltavín", fullName: user.fullName, birthDate: "1990-05-17", signature };
   return api.call(user, retrievalEndpoints.create, { body });
-}
-
-function createMortgageApplication(user) {
-  const params = { id: api.call(user, mortgageEndpoints.create, { body: LOAN }).id };
-  api.call(user, mortgageEndpoints.saveIncome, {
-    params,
-    body: { employment: "employee", monthlyIncome: 50_000 },
-  });
-  api.call(user, mortgageEndpoints.saveOffer, { params, body: { offer: null } });
-  return api.call(user, mortgageEndpoints.saveDocuments, { params, body: { documents: [], isDone: true } });
 }
 
 function createExistingMortgage(user) {
@@ -91,7 +82,7 @@ const SETUP_BY_PREFIX = {
   "/invest": (user) => addInvestmentAccount(api, user, 10_000),
   "/learn": () => ({ id: "inflation" }),
   "/mortgage/[id]/refinance": createExistingMortgage,
-  "/mortgage": createMortgageApplication,
+  "/mortgage": (user) => prepareApplication(api, user),
   "/negotiation/offer": (user) => ({ query: `?caseId=${createExistingMortgage(user).id}` }),
   "/negotiation/rehearsal": () => ({ id: "refixing-letter" }),
   "/negotiation/tip": () => ({ id: "name-your-rate" }),

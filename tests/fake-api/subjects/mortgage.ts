@@ -17,6 +17,7 @@ import {
 import { changeDocuments, changeIncome, changeLoan, changeOffer, submitCase } from "@/shared/mortgage/steps";
 import { approveCase, assertDeletable, closeCase, signCase } from "@/shared/mortgage/transitions";
 import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
+import { LOAN } from "@/tests/support/mortgage";
 import { addCashback, confirmCashback, reverseCashback } from "./cashback";
 import { financesOf } from "./health";
 import { addWork, finishWork, holdWork, readWork } from "./queue";
@@ -59,6 +60,15 @@ function finishClosedCase(api: FakeApi, closed) {
   reverseCashback(api, closed.id);
   finishWork(api, MORTGAGE_WORK_KIND, closed.id);
   return closed;
+}
+
+/** Completes steps 1 to 4 of a new application and returns its path parameters. */
+export function prepareApplication(api: FakeApi, user) {
+  const params = { id: api.call(user, endpoints.create, { body: LOAN }).id };
+  api.call(user, endpoints.saveIncome, { params, body: { employment: "employee", monthlyIncome: 50_000 } });
+  api.call(user, endpoints.saveOffer, { params, body: { offer: null } });
+  api.call(user, endpoints.saveDocuments, { params, body: { documents: [], isDone: true } });
+  return params;
 }
 
 export const routes = [
