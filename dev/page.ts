@@ -50,7 +50,7 @@ export const mailboxPanel: Panel = {
     "No mail yet. Reload to see new letters.",
 };
 
-export function devPage(stack: Stack, panels: Panel[], afterAction: () => Promise<void>): Express {
+export function renderDevPage(stack: Stack, panels: Panel[], afterAction: () => Promise<void>): Express {
   const page = express();
   page.get("/", async (_request, response) => {
     const parts = await Promise.all(

@@ -2,7 +2,7 @@ import { MovableClock } from "./clock";
 import { contractPanels } from "./contracts/panels";
 import { expoProxy } from "./expo-proxy";
 import { investPanels } from "./invest/panels";
-import { clockPanel, devPage, loginsPanel, mailboxPanel } from "./page";
+import { clockPanel, renderDevPage, loginsPanel, mailboxPanel } from "./page";
 import { HOST, PORTS } from "./ports";
 import { createDatabase, DATABASE_URL, dropDatabase } from "./postgres";
 import { loadSamples } from "./seed";
@@ -32,7 +32,7 @@ async function main(): Promise<void> {
   }
 
   const panels = [loginsPanel, clockPanel, ...contractPanels, ...investPanels, mailboxPanel];
-  devPage(stack, panels, remember).listen(PORTS.devPage, "127.0.0.1");
+  renderDevPage(stack, panels, remember).listen(PORTS.devPage, "127.0.0.1");
   console.log(`
   Opora      http://localhost:${PORTS.api}
   Dev page   http://localhost:${PORTS.devPage} (mailbox, clock, sample contracts, bank and market)

@@ -17,7 +17,7 @@ export interface SeedContext {
 /** API calls that run with the clock set `daysAgo` days before today. */
 export interface SeedStep {
   daysAgo: number;
-  run: (cast: SeedContext) => Promise<unknown>;
+  run: (context: SeedContext) => Promise<unknown>;
 }
 
 export async function createSeedContext(stack: Stack): Promise<SeedContext> {

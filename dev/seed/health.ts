@@ -15,7 +15,7 @@ async function onboard(
   for (const body of assets) await actor.call(healthEndpoints.addAsset, { body });
 }
 
-function terezaUpdates(daysAgo: number, changes: Partial<ProfileInput>): SeedStep {
+function createProfileUpdateStep(daysAgo: number, changes: Partial<ProfileInput>): SeedStep {
   return {
     daysAgo,
     async run({ tereza }) {
@@ -80,10 +80,10 @@ export const healthSeedSteps: SeedStep[] = [
         ),
       ]),
   },
-  terezaUpdates(290, { savings: 51_000, debts: 2_560_000, mortgageDebt: 2_520_000 }),
-  terezaUpdates(225, { savings: 60_000 }),
-  terezaUpdates(160, { savings: 54_000, debts: 2_520_000, mortgageDebt: 2_495_000 }),
-  terezaUpdates(100, { monthlyIncome: 50_000, savings: 76_000 }),
-  terezaUpdates(55, { savings: 91_000, debts: 2_475_000, mortgageDebt: 2_475_000 }),
-  terezaUpdates(12, { savings: 108_000, debts: 2_460_000, mortgageDebt: 2_460_000 }),
+  createProfileUpdateStep(290, { savings: 51_000, debts: 2_560_000, mortgageDebt: 2_520_000 }),
+  createProfileUpdateStep(225, { savings: 60_000 }),
+  createProfileUpdateStep(160, { savings: 54_000, debts: 2_520_000, mortgageDebt: 2_495_000 }),
+  createProfileUpdateStep(100, { monthlyIncome: 50_000, savings: 76_000 }),
+  createProfileUpdateStep(55, { savings: 91_000, debts: 2_475_000, mortgageDebt: 2_475_000 }),
+  createProfileUpdateStep(12, { savings: 108_000, debts: 2_460_000, mortgageDebt: 2_460_000 }),
 ];

@@ -3,7 +3,7 @@ import { accountEndpoints, type SignedIn } from "@/shared/accounts";
 import type { AnyInput } from "@/shared/core/calls";
 import type { Answer, Endpoint, Sent } from "@/shared/core/endpoint";
 import { ApiFailure, isRefusal } from "./failure";
-import { type Extras, transmit } from "./transport";
+import { type Extras, callEndpoint } from "./transport";
 
 /** The input may be left out where an endpoint takes none. */
 export type InputOf<E extends Endpoint, More = unknown> = keyof Sent<E> extends never
@@ -15,7 +15,7 @@ const renewals = new WeakMap<Session, Promise<void>>();
 async function renew(session: Session): Promise<void> {
   try {
     const body = { refreshToken: session.refreshToken };
-    await renewSession(session, (await transmit(accountEndpoints.refresh, { body })) as SignedIn);
+    await renewSession(session, (await callEndpoint(accountEndpoints.refresh, { body })) as SignedIn);
   } catch (error) {
     renewals.delete(session);
     // Only the server's own no signs the user out; a missing network does not.
@@ -25,11 +25,11 @@ async function renew(session: Session): Promise<void> {
 }
 
 async function send(endpoint: Endpoint, input: AnyInput & Extras): Promise<unknown> {
-  if (endpoint.access === "public") return transmit(endpoint, input);
+  if (endpoint.access === "public") return callEndpoint(endpoint, input);
   const session = currentSession();
   if (!session) throw new ApiFailure("unreachable");
   try {
-    return await transmit(endpoint, input, session.accessToken);
+    return await callEndpoint(endpoint, input, session.accessToken);
   } catch (error) {
     if (!isRefusal(error, "signed_out")) throw error;
     // Every call that met this expired token shares one refresh.
@@ -37,7 +37,7 @@ async function send(endpoint: Endpoint, input: AnyInput & Extras): Promise<unkno
     await renewals.get(session);
     const renewed = currentSession();
     if (renewed?.userId !== session.userId) throw error;
-    return transmit(endpoint, input, renewed.accessToken);
+    return callEndpoint(endpoint, input, renewed.accessToken);
   }
 }
 

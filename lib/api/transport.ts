@@ -84,7 +84,7 @@ function convertAxiosError(error: unknown): unknown {
 }
 
 /** One attempt at a call. */
-export async function transmit(
+export async function callEndpoint(
   endpoint: Endpoint,
   input: AnyInput & Extras,
   accessToken?: string,

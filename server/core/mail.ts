@@ -34,7 +34,7 @@ async function deliver(
 export const sendMailJob: Job<{ thread: string }> = {
   name: "send_mail",
   async run(services, { thread }) {
-    const sendOldest = (): Promise<boolean> =>
+    const sendOldestMail = (): Promise<boolean> =>
       services.database.runTransaction(async (db) => {
         const [row] = await db
           .select()
@@ -48,7 +48,7 @@ export const sendMailJob: Job<{ thread: string }> = {
         await db.delete(outbox).where(eq(outbox.id, row.id));
         return true;
       });
-    while (await sendOldest());
+    while (await sendOldestMail());
   },
 };
 

@@ -28,11 +28,11 @@ function deduplicateRows<Row extends { lineNumber: number }>(
 ): Row[] {
   const rowsByKey = new Map<string, Row>();
   for (const row of rows) {
-    const earlier = rowsByKey.get(getKey(row));
-    if (earlier && !isDeepStrictEqual(earlier, { ...row, lineNumber: earlier.lineNumber })) {
+    const earlierRow = rowsByKey.get(getKey(row));
+    if (earlierRow && !isDeepStrictEqual(earlierRow, { ...row, lineNumber: earlierRow.lineNumber })) {
       throw createLineError(row.lineNumber, {
-        cs: `odporuje řádku ${earlier.lineNumber}.`,
-        en: `it contradicts line ${earlier.lineNumber}.`,
+        cs: `odporuje řádku ${earlierRow.lineNumber}.`,
+        en: `it contradicts line ${earlierRow.lineNumber}.`,
       });
     }
     rowsByKey.set(getKey(row), row);

@@ -29,13 +29,13 @@ export async function findPayoutAccount(scope: Scope, userId: string): Promise<P
 }
 
 function describeAccountChange({ maskedNumber, heldUntil }: PayoutAccount): Wording {
-  const hold = heldUntil && {
+  const holdText = heldUntil && {
     cs: ` Pro vaši bezpečnost nic neodešleme dříve než ${formats.cs.instant(heldUntil)}.`,
     en: ` For your safety we send nothing before ${formats.en.instant(heldUntil)}.`,
   };
   return {
-    cs: `Peníze vám budeme posílat na účet ${maskedNumber}.${hold ? hold.cs : ""} Pokud jste to nebyli vy, ihned si změňte heslo a ozvěte se nám.`,
-    en: `We will send your money to account ${maskedNumber}.${hold ? hold.en : ""} If this was not you, change your password at once and contact us.`,
+    cs: `Peníze vám budeme posílat na účet ${maskedNumber}.${holdText ? holdText.cs : ""} Pokud jste to nebyli vy, ihned si změňte heslo a ozvěte se nám.`,
+    en: `We will send your money to account ${maskedNumber}.${holdText ? holdText.en : ""} If this was not you, change your password at once and contact us.`,
   };
 }
 

@@ -72,7 +72,9 @@ function toContractEntry(contract: Contract, policy: Policy | undefined, today: 
 /** Lists each agreement once. `contracts` are newest first, and the newest document represents its agreement. */
 export function buildOverview(contracts: Contract[], policies: Policy[], today: Day): OverviewEntry[] {
   const contractEntries = contracts
-    .filter((contract) => contracts.find((other) => isSameAgreement(contract, other)) === contract)
+    .filter(
+      (contract) => contracts.find((otherContract) => isSameAgreement(contract, otherContract)) === contract,
+    )
     .map((contract) =>
       toContractEntry(
         contract,

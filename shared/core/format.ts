@@ -41,7 +41,7 @@ export interface Format {
   list: (items: readonly string[]) => string;
 }
 
-function makeFormat(language: Language): Format {
+function createFormat(language: Language): Format {
   const locale = LOCALES[language];
   const units = UNITS[language];
   const byDecimals: Intl.NumberFormat[] = [];
@@ -100,4 +100,4 @@ function makeFormat(language: Language): Format {
   };
 }
 
-export const formats: Record<Language, Format> = { cs: makeFormat("cs"), en: makeFormat("en") };
+export const formats: Record<Language, Format> = { cs: createFormat("cs"), en: createFormat("en") };

@@ -27,7 +27,7 @@ export const healthReportSchema = z.object({
 });
 export type HealthReport = z.infer<typeof healthReportSchema>;
 
-export function reportHealth(
+export function buildHealthReport(
   finances: Finances & Pick<HealthReport, "history">,
   rules: Record<Area, AdviceRule[]>,
   { today, language }: { today: Day; language: Language },

@@ -21,7 +21,7 @@ export type OfferChoice = Pick<MortgageOffer, "provider" | "plan">;
 
 /** A step is available once every earlier step is done. */
 export function isStepAvailable({ doneSteps }: MortgageCase, step: Step): boolean {
-  return STEPS.slice(0, STEPS.indexOf(step)).every((earlier) => doneSteps.includes(earlier));
+  return STEPS.slice(0, STEPS.indexOf(step)).every((earlierStep) => doneSteps.includes(earlierStep));
 }
 
 export function isSameOffer(offer: OfferChoice, choice: OfferChoice | null): boolean {

@@ -4,7 +4,7 @@ import type { Actor } from "@/dev/actor";
 import type { FileContent } from "@/shared/core/endpoint";
 
 /** The app in one browser page. Screens under the top one stay in the page, so it looks only at what is visible. */
-export function appOn(page: Page, origin: string) {
+export function createAppDriver(page: Page, origin: string) {
   const errors: string[] = [];
   page.on("pageerror", (error) => errors.push(error.message));
   page.on("console", (message) => {
@@ -67,4 +67,4 @@ export function appOn(page: Page, origin: string) {
   };
 }
 
-export type App = ReturnType<typeof appOn>;
+export type App = ReturnType<typeof createAppDriver>;

@@ -2,7 +2,7 @@ import { test as base, type BrowserContextOptions, expect } from "@playwright/te
 import { expoProxy } from "@/dev/expo-proxy";
 import { serveWebBuild } from "@/server/core/web-build";
 import { FIRST_DAY, startTestServer, type TestServer } from "@/tests/support/test-server";
-import { type App, appOn } from "./app";
+import { type App, createAppDriver } from "./app";
 
 export { expect };
 
@@ -18,7 +18,7 @@ interface Fixtures {
 async function watched(page, server) {
   // Keeps a dev server from reloading the page in the middle of a test.
   if (process.env.EXPO_URL) await page.routeWebSocket(/./, () => undefined);
-  return appOn(page, server.origin);
+  return createAppDriver(page, server.origin);
 }
 
 /** Tests of one worker share a server, so each makes its own users. A console error fails a test. */

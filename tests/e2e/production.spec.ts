@@ -24,7 +24,7 @@ import { QUESTION } from "@/tests/support/consultations";
 import { CLIENT_IBAN } from "@/tests/support/invest";
 import { PROFILE } from "@/tests/support/profile";
 import { newEmail } from "@/tests/support/test-server";
-import { appOn } from "./app";
+import { createAppDriver } from "./app";
 
 const OPERATIONS_PAGE = readFileSync("docs/operations.md", "utf8");
 
@@ -118,7 +118,7 @@ test("a new installation has no test login and no rate cards", async ({ startIns
 
 test("the web build runs under the content security policy", async ({ page, startInstance }) => {
   const { origin } = await startInstance();
-  const app = appOn(page, origin);
+  const app = createAppDriver(page, origin);
 
   await app.openAs(await createClient(origin));
 

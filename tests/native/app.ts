@@ -47,7 +47,7 @@ export function newClient(answers = {}, details: Partial<User> = {}) {
 }
 
 /** Ends the app's process: memory is lost, and what it stored stays. */
-async function quit() {
+async function quitApp() {
   const [keychain, stored] = [
     [...phone.keychain],
     await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
@@ -65,13 +65,13 @@ export async function open(path = "/") {
 
 export async function openAs(user: User, path = "/") {
   await startSession(signIn(api, user));
-  await quit();
+  await quitApp();
   await open(path);
 }
 
 export async function restart(path = "/") {
   await settle();
-  await quit();
+  await quitApp();
   await open(path);
 }
 

@@ -7,7 +7,7 @@ import { expect, test as browserTest } from "@/tests/e2e/fixtures";
 
 interface Fixtures {
   /** Picks the project's language from two, such as two locale files. */
-  selectLanguage: <Text>(both: { cs: Text; en: Text }) => Text;
+  selectLanguage: <Text>(textsByLanguage: { cs: Text; en: Text }) => Text;
   /** Saves the whole screen to screens/, and checks it for overflow and with axe. */
   captureScreen: (name: string, app?: App) => Promise<void>;
 }
@@ -35,7 +35,7 @@ export const test = browserTest.extend<Fixtures, { seed: SeedContext }>({
     async ({ server }, provide) => provide(await loadSamples(server)),
     { scope: "worker", timeout: 300_000 },
   ],
-  selectLanguage: ({ locale }, provide) => provide((both) => both[languageOf(locale)]),
+  selectLanguage: ({ locale }, provide) => provide((textsByLanguage) => textsByLanguage[languageOf(locale)]),
   captureScreen: ({ app }, provide, { project }) =>
     provide(async (name, { page } = app) => {
       await expect(page.getByRole("main", { includeHidden: true })).toBeAttached({ timeout: 90_000 });

@@ -34,28 +34,28 @@ export function checkDeductible({ details }: InspectionInput): RuleResult | unde
 /** Life cover is absent because every life policy pays in full. */
 function findSharedCover(
   { details, asset }: InspectionInput,
-  other: Cover,
+  otherCover: Cover,
 ): keyof typeof LIMIT_LABELS | undefined {
   const isPersonal = (category: string | null): boolean =>
     category === "liability" || category === "property";
   if (
     isPersonal(details.category) &&
-    isPersonal(other.category) &&
+    isPersonal(otherCover.category) &&
     details.liability &&
-    other.limits.liability
+    otherCover.limits.liability
   )
     return "liability";
-  if (!asset || other.assetId !== asset.id) return undefined;
+  if (!asset || otherCover.assetId !== asset.id) return undefined;
   return (["building", "contents", "liability", "collision"] as const).find(
-    (key) => details[key] && other.limits[key],
+    (key) => details[key] && otherCover.limits[key],
   );
 }
 
 export function checkDuplicateCover(input: InspectionInput): RuleResult | undefined {
-  const other = input.otherCovers.find((cover) => findSharedCover(input, cover));
-  const key = other && findSharedCover(input, other);
-  if (!other || !key) return undefined;
-  const otherLimitCzk = other.limits[key] ?? 0;
+  const otherCover = input.otherCovers.find((cover) => findSharedCover(input, cover));
+  const key = otherCover && findSharedCover(input, otherCover);
+  if (!otherCover || !key) return undefined;
+  const otherLimitCzk = otherCover.limits[key] ?? 0;
   return {
     severity: "warn",
     text: {
@@ -63,8 +63,8 @@ export function checkDuplicateCover(input: InspectionInput): RuleResult | undefi
       en: `You pay twice for ${LIMIT_LABELS[key].en.toLowerCase()} cover`,
     },
     reason: {
-      cs: `Stejné krytí na ${cs.shortMoney(otherLimitCzk)} máte i v další pojistce (${other.provider}). Jednu škodu dostanete zaplacenou jen jednou.`,
-      en: `Your policy with ${other.provider} covers the same, up to ${en.shortMoney(otherLimitCzk)}. One loss is paid only once.`,
+      cs: `Stejné krytí na ${cs.shortMoney(otherLimitCzk)} máte i v další pojistce (${otherCover.provider}). Jednu škodu dostanete zaplacenou jen jednou.`,
+      en: `Your policy with ${otherCover.provider} covers the same, up to ${en.shortMoney(otherLimitCzk)}. One loss is paid only once.`,
     },
     action: {
       cs: "Ponechte si lepší z obou krytí a druhé zrušte.",

@@ -73,7 +73,7 @@ function omitSublimits(candidates: Candidate<number>[]): Candidate<number>[] {
   const limits = candidates.filter(({ score }) => score > 0);
   return limits.filter(
     ({ value, score }) =>
-      !limits.some((other) => other.score === score && other.value >= SUBLIMIT_RATIO * value),
+      !limits.some((otherLimit) => otherLimit.score === score && otherLimit.value >= SUBLIMIT_RATIO * value),
   );
 }
 

@@ -134,8 +134,9 @@ function getRowCells(cell: Cell): Cell[] {
     .slice(Math.max(0, cell.lineIndex - 1), cell.lineIndex + 2)
     .flat()
     .filter(
-      (other) =>
-        other.lineIndex === cell.lineIndex || Math.abs(other.baseline - cell.baseline) < 0.75 * cell.fontSize,
+      (otherCell) =>
+        otherCell.lineIndex === cell.lineIndex ||
+        Math.abs(otherCell.baseline - cell.baseline) < 0.75 * cell.fontSize,
     )
     .sort((left, right) => left.left - right.left);
 }
@@ -143,26 +144,26 @@ function getRowCells(cell: Cell): Cell[] {
 /** Nearest first. */
 export function getCellsToLeft(cell: Cell): Cell[] {
   return getRowCells(cell)
-    .filter((other) => other.right <= cell.left)
+    .filter((otherCell) => otherCell.right <= cell.left)
     .reverse();
 }
 
 /** Nearest first. */
 export function getCellsToRight(cell: Cell): Cell[] {
-  return getRowCells(cell).filter((other) => other.left >= cell.right);
+  return getRowCells(cell).filter((otherCell) => otherCell.left >= cell.right);
 }
 
 const MAX_LINES_ABOVE = 25;
 
 /** The cell of each line above that overlaps `span` most, nearest first. */
 export function getCellsAbove(cell: Cell, span: Pick<Cell, "left" | "right"> = cell): Cell[] {
-  const getOverlap = (other: Cell): number =>
-    Math.min(other.right, span.right) - Math.max(other.left, span.left);
+  const getOverlap = (otherCell: Cell): number =>
+    Math.min(otherCell.right, span.right) - Math.max(otherCell.left, span.left);
   return cell.pageLines
     .slice(Math.max(0, cell.lineIndex - MAX_LINES_ABOVE), cell.lineIndex)
     .flatMap((line) =>
       line
-        .filter((other) => getOverlap(other) > 0)
+        .filter((otherCell) => getOverlap(otherCell) > 0)
         .sort((left, right) => getOverlap(right) - getOverlap(left))
         .slice(0, 1),
     )

@@ -99,8 +99,9 @@ function applyDiscounts(
       ...[...rates, sum(rates)].map((rate) => percentOf(value, rate)),
     ];
     return candidates.find(
-      (other) =>
-        !isClose(other.value, value) && discounts.some((discount) => isClose(value - discount, other.value)),
+      (otherCandidate) =>
+        !isClose(otherCandidate.value, value) &&
+        discounts.some((discount) => isClose(value - discount, otherCandidate.value)),
     );
   };
   return candidates.map((candidate) => {

@@ -95,7 +95,7 @@ export function findTokens<Value>(
       const leftCells = sentenceStart === 0 ? getCellsToLeft(firstCell) : [];
       const span = { left: words[0]?.left ?? cell.left, right: words.at(-1)?.right ?? cell.right };
       const cellsAbove = sentenceStart === 0 ? getCellsAbove(firstCell, index === 0 ? firstCell : span) : [];
-      const headerCell = cellsAbove.find((other) => !isValueCell(other));
+      const headerCell = cellsAbove.find((otherCell) => !isValueCell(otherCell));
       return {
         value,
         words,
@@ -104,7 +104,7 @@ export function findTokens<Value>(
         prefix: block.key.slice(Math.max(sentenceStart, matches[index - 1]?.end ?? 0), start).trim(),
         suffix: block.key.slice(end, Math.min(sentenceEnd, matches[index + 1]?.start ?? Infinity)).trim(),
         leftLabel: leftCells[0] && !isValueCell(leftCells[0]) ? toLabel(getBlockKey(leftCells[0])) : "",
-        rowLabels: leftCells.filter((other) => !isValueCell(other)).map(getBlockKey),
+        rowLabels: leftCells.filter((otherCell) => !isValueCell(otherCell)).map(getBlockKey),
         columnLabel: headerCell ? toLabel(getBlockKey(headerCell)) : "",
       };
     });

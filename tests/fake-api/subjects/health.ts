@@ -9,7 +9,7 @@ import {
   profileNeeded,
 } from "@/shared/health";
 import { ownership } from "@/shared/health/assets";
-import { reportHealth } from "@/shared/health/report";
+import { buildHealthReport } from "@/shared/health/report";
 import { type FakeApi, fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 
 export function financesOf(api: FakeApi, userId: string) {
@@ -58,7 +58,9 @@ export const routes = [
     saveSnapshot(api, user.id);
     return financesOf(api, user.id).profile;
   }),
-  fakeRoute(endpoints.report, (call) => reportHealth(financesOf(call.api, call.user.id), adviceRules, call)),
+  fakeRoute(endpoints.report, (call) =>
+    buildHealthReport(financesOf(call.api, call.user.id), adviceRules, call),
+  ),
   fakeRoute(endpoints.addAsset, ({ api, user, body }) => addAsset(api, user.id, body)),
   fakeRoute(endpoints.updateAsset, (call) => Object.assign(getOwnRow(call, "assets"), call.body)),
   fakeRoute(
