@@ -38,7 +38,7 @@ const EXTRA = {
   components: [{ regex: "^@/shared/(?!core/)", message: "components/ knows no subject." }],
   shared: [
     {
-      regex: "^(?!\\.|@/|(zod|dayjs|decimal\\.js|libphonenumber-js|holidays-cs|ibantools)(/|$))",
+      regex: "^(?!\\.|@/|(zod|dayjs|decimal\\.js|libphonenumber-js|holidays-cs)(/|$))",
       message: "shared/ imports only itself and pure libraries.",
     },
   ],

@@ -7,7 +7,6 @@ const UNCOMPILED = [
   "standard-navigation",
   "nativewind",
   "victory",
-  "@shopify/flash-list",
 ];
 
 module.exports = {
