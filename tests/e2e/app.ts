@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { readFile } from "node:fs/promises";
 import { expect, type Page, type Request } from "@playwright/test";
 import type { Actor } from "@/dev/actor";
 import type { FileContent } from "@/shared/core/endpoint";
@@ -44,6 +45,11 @@ export function createAppDriver(page: Page, origin: string) {
     async chooseFile(label: string | RegExp, { name, mediaType, bytes }: FileContent) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(label).click()]);
       await chooser.setFiles({ name, mimeType: mediaType, buffer: Buffer.from(bytes) });
+    },
+    /** Presses the button `label` and returns the file that it downloads. */
+    async downloadFile(label: string | RegExp) {
+      const [download] = await Promise.all([page.waitForEvent("download"), button(label).click()]);
+      return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
     },
     open: (path = "/") => page.goto(origin + path),
     /** Disconnects once every pending request has finished. */

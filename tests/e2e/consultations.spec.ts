@@ -1,7 +1,5 @@
 import { createClaimedConsultation, createConsultation } from "@/tests/support/consultations";
-import { expect, test } from "./fixtures";
-
-const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
+import { expect, test, WIDE_WINDOW } from "./fixtures";
 
 test("a client and an adviser chat in two browsers without a refresh", async ({
   app,

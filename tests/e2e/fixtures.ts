@@ -6,8 +6,11 @@ import { type App, createAppDriver } from "./app";
 
 export { expect };
 
+export const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
+
 /** The production build, or with EXPO_URL a running Expo dev server, which spares the build while writing a test. */
-const webApp = () => (process.env.EXPO_URL ? expoProxy(process.env.EXPO_URL) : serveWebBuild("dist/web"));
+const createWebHandler = () =>
+  process.env.EXPO_URL ? expoProxy(process.env.EXPO_URL) : serveWebBuild("dist/web");
 
 interface Fixtures {
   app: App;
@@ -26,7 +29,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
-      const server = await startTestServer({ web: webApp() });
+      const server = await startTestServer({ web: createWebHandler() });
       await provide(server);
       await server.stop();
     },

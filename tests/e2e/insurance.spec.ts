@@ -210,7 +210,7 @@ test("edited answers replace the offer list", async ({ app, server }) => {
 test("the advice record opens before ordering", async ({ app, server }) => {
   const client = await server.client();
   await app.openAs(client, `/offers/${(await createReferenceOffer(client)).id}/confirm`);
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(/^Advice record/)]);
+  const file = await app.downloadFile(/^Advice record/);
 
-  expect(download.suggestedFilename()).toBe("advice-record.pdf");
+  expect(file.name).toBe("advice-record.pdf");
 });

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import jsQR from "jsqr";
 import sharp from "sharp";
 import { createNextStatement } from "@/dev/invest/bank";
@@ -18,11 +17,6 @@ async function decodeQrCode(image: Buffer) {
 
 async function scanScreen({ page }: App) {
   return decodeQrCode(await page.getByRole("img", { name: "QR payment code" }).screenshot());
-}
-
-async function downloadFile(app: App, buttonName: string) {
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(buttonName)]);
-  return readFile(await download.path());
 }
 
 async function confirmDialog({ page }: App, name: string) {
@@ -45,7 +39,7 @@ test("the shared picture of a standing order decodes to its payment", async ({ a
   await app.fill({ "Monthly amount": "1 500", "Day of the month": "20" });
   await app.tap("Get the standing order code");
 
-  const picture = await downloadFile(app, "Share the QR code");
+  const { bytes: picture } = await app.downloadFile("Share the QR code");
 
   expect(await decodeQrCode(picture)).toMatch(
     new RegExp(`AM:1500.00\\*CC:CZK\\*FRQ:1M\\*DT:\\d{6}20\\*X-VS:${investor.variableSymbol}$`),
@@ -122,7 +116,8 @@ test("a client goes from the questionnaire to a paid withdrawal", async ({ app, 
     await tradeNextDay(server);
     await staffApp.tap(/^Payout run/);
     await staffApp.tap("Create bank files");
-    expect(String(await downloadFile(staffApp, "Download file 1"))).toContain(" 19-2000145399 400000 ");
+    const paymentFile = await staffApp.downloadFile("Download file 1");
+    expect(String(paymentFile.bytes)).toContain(" 19-2000145399 400000 ");
     await staffApp.tap("Confirm as sent");
     await confirmDialog(staffApp, "Confirm as sent");
     await expect(staffApp.text("Nothing to pay")).toBeVisible();

@@ -86,7 +86,6 @@ test("the last lesson's answers become a plan that downloads as a PDF", async ({
 
   await app.open("/learn/plan");
   await expect(app.text(/^2,500\sCZK$/)).toBeVisible();
-  const download = app.page.waitForEvent("download");
-  await app.tap("Share as a PDF");
-  expect((await download).suggestedFilename()).toBe("My investment plan.pdf");
+  const file = await app.downloadFile("Share as a PDF");
+  expect(file.name).toBe("My investment plan.pdf");
 });

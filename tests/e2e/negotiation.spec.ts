@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { mortgageEndpoints } from "@/shared/mortgage";
 import { negotiationEndpoints } from "@/shared/negotiation";
 import { LOAN } from "@/tests/support/mortgage";
@@ -23,8 +22,8 @@ test("a client goes from Products to a PDF brief with their figures", async ({ a
   await app.fill({ "Loan amount": "3 520 000", "Property value": "4 000 000" });
   await app.tap("Show my plan");
 
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap("PDF brief")]);
-  const text = await readPdfText(await readFile(await download.path()));
+  const file = await app.downloadFile("PDF brief");
+  const text = await readPdfText(file.bytes);
   expect(text).toMatch(/Borrow 320,000\sCZK less/);
 });
 

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { strFromU8, unzipSync } from "fflate";
 import { PASSWORD } from "@/dev/settings";
 import { grantCashback } from "@/tests/support/cashback";
@@ -11,10 +10,10 @@ test("a client downloads their data as a ZIP", async ({ app, server }) => {
   await app.tap(/^Download my data/);
 
   await app.fill({ Password: PASSWORD });
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap("Download")]);
+  const file = await app.downloadFile("Download");
 
-  const entries = unzipSync(await readFile(await download.path()));
-  expect(download.suggestedFilename()).toBe("opora-2027-01-07.zip");
+  const entries = unzipSync(file.bytes);
+  expect(file.name).toBe("opora-2027-01-07.zip");
   expect(JSON.parse(strFromU8(entries["records/users.json"]))).toMatchObject([{ email: client.user.email }]);
 });
 

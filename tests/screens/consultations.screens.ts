@@ -2,6 +2,7 @@ import { consultations as cs } from "@/locales/cs/consultations";
 import { queue as queueCs } from "@/locales/cs/queue";
 import { consultations as en } from "@/locales/en/consultations";
 import { queue as queueEn } from "@/locales/en/queue";
+import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
 import { sendNotice } from "@/tests/support/notifications";
 import { test } from "./fixtures";
 
@@ -63,7 +64,7 @@ test("the desk on a phone", async ({ app, seed, selectLanguage, captureScreen })
 
 test("the desk in a wide window", async ({ anotherApp, seed, selectLanguage, captureScreen }) => {
   const t = selectLanguage({ cs: queueCs, en: queueEn });
-  const staffApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  const staffApp = await anotherApp(WIDE_WINDOW);
   await staffApp.openAs(seed.adviser, "/staff");
   await captureScreen("queue-wide", staffApp);
   await staffApp.tap(/Martin Dvořák (Pojištění auta|Car insurance)/);

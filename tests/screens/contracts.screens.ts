@@ -14,6 +14,7 @@ import { contracts as en } from "@/locales/en/contracts";
 import { contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import { healthEndpoints } from "@/shared/health";
 import { queueEndpoints } from "@/shared/queue";
+import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
 import { chooseFile, drawSignature } from "@/tests/support/contracts-browser";
 import { FIRST_DAY, type TestServer } from "@/tests/support/test-server";
 import { test } from "./fixtures";
@@ -140,7 +141,7 @@ test("the adviser's panels", async ({ app, anotherApp, server, selectLanguage, c
   await app.open(`/staff/item/${retrievalItem.params.id}`);
   await captureScreen("contracts-staff-retrieval");
 
-  const wideApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  const wideApp = await anotherApp(WIDE_WINDOW);
   await wideApp.openAs(adviser, `/staff?item=${item.params.id}`);
   await captureScreen("contracts-staff-review-wide", wideApp);
   await wideApp.open(`/staff?item=${retrievalItem.params.id}`);

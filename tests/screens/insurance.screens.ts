@@ -5,6 +5,7 @@ import { insurance as en } from "@/locales/en/insurance";
 import { addDays } from "@/shared/core/days";
 import { CATEGORIES, getDefinition, insuranceEndpoints } from "@/shared/insurance";
 import { queueEndpoints } from "@/shared/queue";
+import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
 import { FIRST_DAY } from "@/tests/support/test-server";
 import { test } from "./fixtures";
 
@@ -136,7 +137,7 @@ test("staff", async ({ app, anotherApp, server, selectLanguage, captureScreen })
   await app.page.keyboard.press("Escape");
   await captureScreen("insurance-staff-discard");
 
-  const desktop = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  const desktop = await anotherApp(WIDE_WINDOW);
   await desktop.openAs(adviser, "/staff");
   await desktop.tap(/Jana Nováková/);
   await captureScreen("insurance-staff-wide", desktop);

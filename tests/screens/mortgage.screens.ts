@@ -6,6 +6,7 @@ import { inTransaction } from "@/server/core/services";
 import { saveContractMortgage } from "@/server/mortgage";
 import { mortgageEndpoints } from "@/shared/mortgage";
 import { queueEndpoints } from "@/shared/queue";
+import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
 import { EXISTING_LOAN, LOAN } from "@/tests/support/mortgage";
 import { test } from "./fixtures";
 
@@ -109,7 +110,7 @@ test("the adviser's panel", async ({ app, anotherApp, server, selectLanguage, ca
   await adviser.call(queueEndpoints.claim, { params });
   await adviser.call(mortgageEndpoints.approve, { params });
 
-  const wideApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  const wideApp = await anotherApp(WIDE_WINDOW);
   await wideApp.openAs(adviser, "/staff");
   await wideApp.tap(/Home purchase mortgage|Hypotéka na koupi/);
   await captureScreen("mortgage-staff-wide", wideApp);
