@@ -1,7 +1,7 @@
-export { CheckField, type Choice, ChoiceField, YesNoField } from "./choice-fields";
+export { CheckField, type Choice, ChoiceField } from "./choice-fields";
 export { DayField } from "./day-field";
 export { FieldError, FieldFrame } from "./field-frame";
-export { type FieldList, Fields, type FieldSpec } from "./fields";
+export { Fields, type FieldSpec } from "./fields";
 export { FormScope, FormScreen } from "./form-screen";
 export { CountField, MoneyField, NumberField, PercentField, SliderField } from "./number-fields";
 export { FileField, SelectField } from "./picker-fields";

@@ -83,7 +83,7 @@ export function SelectField({ name, options, onChoose, ...frame }: ChoiceFieldPr
 }
 
 /** Holds a `PickedFile`, or null. */
-export function FileField({ name, mediaTypes, ...frame }: FieldProps & { mediaTypes?: string[] }): ReactNode {
+export function FileField({ name, ...frame }: FieldProps): ReactNode {
   const t = useCommonText();
   const { value, error, set } = useField<PickedFile | null>(name);
   return (
@@ -93,7 +93,7 @@ export function FileField({ name, mediaTypes, ...frame }: FieldProps & { mediaTy
       icon="attach-file"
       prompt={t("form.chooseFile")}
       picked={value?.name}
-      onPress={() => void pickFile(mediaTypes).then((file) => file && set(file))}
+      onPress={() => void pickFile().then((file) => file && set(file))}
     />
   );
 }

@@ -1,16 +1,10 @@
 import type { ReactNode } from "react";
 import { Path, Svg } from "react-native-svg";
 
+const KEYSTONE_COLOR = "#F5B84B";
+
 /** An arch with its keystone. The icons in assets/ show the same shapes. */
-export function BrandMark({
-  size,
-  color,
-  keystone = "#F5B84B",
-}: {
-  size: number;
-  color: string;
-  keystone?: string;
-}): ReactNode {
+export function BrandMark({ size, color }: { size: number; color: string }): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
       <Path
@@ -22,8 +16,8 @@ export function BrandMark({
       />
       <Path
         d="M37.5 11H62.5L53.5 34H46.5Z"
-        fill={keystone}
-        stroke={keystone}
+        fill={KEYSTONE_COLOR}
+        stroke={KEYSTONE_COLOR}
         strokeWidth={3}
         strokeLinejoin="round"
       />

@@ -1,5 +1,4 @@
 export { Badge } from "./badge";
-export { BrandMark } from "./brand-mark";
 export { Bullet } from "./bullet";
 export { Button, type ButtonProps, IconButton, TextButton } from "./button";
 export { Card, Divider, ListCard } from "./card";
@@ -27,4 +26,4 @@ export { Slider } from "./slider";
 export { Stats } from "./stats";
 export { Tappable } from "./tappable";
 export { Text } from "./text";
-export { type TextColor, type Tone, TONE_GROUNDS } from "./tones";
+export type { Tone } from "./tones";
