@@ -9,7 +9,7 @@ import { useCommonText, useLanguage } from "@/hooks/use-language";
 import type { Contract } from "@/shared/contracts";
 import { CONTRACT_TYPES, getContractTitle, TYPE_NAMES } from "@/shared/contracts/details";
 import { buildOverview, type OverviewEntry } from "@/shared/contracts/overview";
-import { fold, type Language } from "@/shared/core/language";
+import { containsAllWords, type Language } from "@/shared/core/language";
 import { CATEGORIES, type Policy } from "@/shared/insurance";
 import { ContractRow } from "./contract-row";
 import { NextDeadline, TotalHero } from "./overview-summary";
@@ -25,18 +25,14 @@ function getKind({ category, type }: OverviewEntry): string {
 
 function matchesSearch(entry: OverviewEntry, search: string, language: Language): boolean {
   const { provider, contractNumber, policy, contract } = entry;
-  const text = fold(
-    [
-      getContractTitle(entry)[language],
-      provider,
-      contractNumber,
-      policy?.summary?.[language],
-      contract?.fileNames,
-    ].join(" "),
-  );
-  return fold(search)
-    .split(/\s+/)
-    .every((term) => text.includes(term));
+  const texts = [
+    getContractTitle(entry)[language],
+    provider,
+    contractNumber,
+    policy?.summary?.[language],
+    contract?.fileNames,
+  ];
+  return containsAllWords(texts.join(" "), search);
 }
 
 function EntryList({ entries }: { entries: OverviewEntry[] }): ReactNode {
