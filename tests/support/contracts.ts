@@ -1,4 +1,3 @@
-import { readPdfWords } from "@/server/core/documents/pdf-text";
 import type { Word } from "@/shared/core/word";
 
 const CHARACTER_WIDTH = 0.007;
@@ -16,11 +15,4 @@ export function layOutText(text: string, confidence = 100): Word[] {
       confidence,
     })),
   );
-}
-
-export async function readPdfText(bytes: Uint8Array) {
-  return (await readPdfWords(bytes))
-    .flat()
-    .map(({ text }) => text)
-    .join(" ");
 }

@@ -16,7 +16,7 @@ import { contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import type { FileContent } from "@/shared/core/endpoint";
 import { notificationEndpoints } from "@/shared/notifications";
 import { serverForFile } from "@/tests/api/server";
-import { readPdfText } from "@/tests/support/contracts";
+import { readPdfText } from "@/tests/support/pdf";
 import { FIRST_DAY } from "@/tests/support/test-server";
 
 const server = serverForFile();

@@ -8,7 +8,7 @@ import { insuranceEndpoints } from "@/shared/insurance";
 import { notificationEndpoints } from "@/shared/notifications";
 import { queueEndpoints } from "@/shared/queue";
 import { serverForFile } from "@/tests/api/server";
-import { readPdfText } from "@/tests/support/contracts";
+import { readPdfText } from "@/tests/support/pdf";
 
 const FLAT = {
   type: "insurance",
