@@ -1,7 +1,7 @@
 import { confirmContract } from "@/dev/contracts/actions";
 import { renderSample } from "@/dev/contracts/samples";
 import { contractEndpoints } from "@/shared/contracts";
-import { chooseFile, drawSignature } from "@/tests/support/contracts-browser";
+import { drawSignature } from "@/tests/support/contracts-browser";
 import { FIRST_DAY } from "@/tests/support/test-server";
 import { expect, test } from "./fixtures";
 
@@ -12,7 +12,7 @@ test("an uploaded PDF is ready with findings and reasons once an adviser publish
 }) => {
   await app.openAs(await server.client({ debts: 4_000_000 }), "/contracts");
   await app.tap("Add contract");
-  await chooseFile(app, "Choose a file", await renderSample("life", FIRST_DAY, { premium: 7200 }));
+  await app.chooseFile("Choose a file", await renderSample("life", FIRST_DAY, { premium: 7200 }));
   await app.tap("Upload and check");
   await app.tap("Check the details");
   await expect(app.field("Yearly premium")).toHaveValue("7 200");

@@ -15,7 +15,7 @@ import { contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import { healthEndpoints } from "@/shared/health";
 import { queueEndpoints } from "@/shared/queue";
 import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
-import { chooseFile, drawSignature } from "@/tests/support/contracts-browser";
+import { drawSignature } from "@/tests/support/contracts-browser";
 import { FIRST_DAY, type TestServer } from "@/tests/support/test-server";
 import { test } from "./fixtures";
 
@@ -47,8 +47,8 @@ test("adding a contract", async ({ app, server, selectLanguage, captureScreen })
   await app.tap(t.add.title);
   await captureScreen("contracts-add");
   const [firstPhoto, secondPhoto] = await photographDocument(await renderSample("flat", FIRST_DAY), 1);
-  await chooseFile(app, t.add.photo, firstPhoto);
-  await chooseFile(app, t.add.addPage, secondPhoto);
+  await app.chooseFile(t.add.photo, firstPhoto);
+  await app.chooseFile(t.add.addPage, secondPhoto);
   await captureScreen("contracts-add-pages");
 
   const { id } = await uploadContract(client, [await renderLockedSample()]);

@@ -1,11 +1,4 @@
-import type { FileContent } from "@/shared/core/endpoint";
 import type { App } from "@/tests/e2e/app";
-
-/** Presses the button `label` and gives `file` to the picker that it opens. */
-export async function chooseFile(app: App, label: string | RegExp, { name, mediaType, bytes }: FileContent) {
-  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.tap(label)]);
-  await chooser.setFiles({ name, mimeType: mediaType, buffer: Buffer.from(bytes) });
-}
 
 export async function drawSignature({ page }: App, padLabel: string) {
   const pad = page.getByRole("img", { name: padLabel });
