@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
 import type { RequestHandler } from "express";
-import { authenticator } from "./accounts";
+import { createAuthenticator } from "./accounts";
 import { migrateDatabase } from "./core/database";
 import { createApiRouter, createApp } from "./core/http";
 import { startJobs } from "./core/job-runner";
@@ -25,7 +25,7 @@ export async function startServer(services: Services, web: RequestHandler): Prom
   const { PROCESS_TYPE, PORT, HOST } = services.settings;
   await migrateDatabase(services.database);
   const routes = subjects.flatMap((subject) => subject.routes);
-  const api = createApiRouter(services, routes, authenticator(services));
+  const api = createApiRouter(services, routes, createAuthenticator(services));
   const http = createApp(services, PROCESS_TYPE === "jobs" ? undefined : { api, web }).listen(PORT, HOST);
   await once(http, "listening");
   const stopJobs = PROCESS_TYPE === "api" ? undefined : await startJobs(services, subjects);

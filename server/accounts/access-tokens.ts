@@ -1,6 +1,7 @@
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, gt, sql } from "drizzle-orm";
 import { createSigner, createVerifier } from "fast-jwt";
 import { sessions } from "@/drizzle/schema/accounts";
+import { batchLookups } from "@/server/core/batch";
 import type { Authenticate, Caller } from "@/server/core/route";
 import type { Services } from "@/server/core/services";
 import type { Settings } from "@/server/core/settings";
@@ -20,18 +21,23 @@ export function signAccessToken(settings: Settings, { id, sessionId, role }: Cal
   return createSigner({ key: settings.AUTH_SECRET, algorithm: "HS256", expiresIn: LIFETIME_MS })(claims);
 }
 
-/** A token dies with its session. A change of role ends the user's sessions, so the claim can be trusted. */
-export function authenticator({ settings, database }: Services): Authenticate {
-  const verify = createVerifier({ key: settings.AUTH_SECRET, algorithms: ["HS256"] });
-  const liveSession = database.db
-    .select({ userId: sessions.userId })
+/** A token is valid only while its session exists. A role change deletes the sessions, so `role` is current. */
+export function createAuthenticator({ settings, database }: Services): Authenticate {
+  const verifyToken = createVerifier({ key: settings.AUTH_SECRET, algorithms: ["HS256"] });
+  const activeSessionsQuery = database.db
+    .select({ id: sessions.id, userId: sessions.userId })
     .from(sessions)
-    .where(and(eq(sessions.id, sql.placeholder("id")), gt(sessions.expiresAt, sql`now()`)))
-    .prepare("live_session");
+    .where(and(sql`${sessions.id} = any(${sql.placeholder("ids")})`, gt(sessions.expiresAt, sql`now()`)))
+    .prepare("active_sessions");
+  // Concurrent requests share one query, because its round trip is a large part of a read's CPU time.
+  const findSessionUserId = batchLookups(async (ids: string[]) => {
+    const rows = await activeSessionsQuery.execute({ ids });
+    return new Map(rows.map(({ id, userId }) => [id, userId]));
+  });
 
   function readClaims(token: string): Claims {
     try {
-      return verify(token) as Claims;
+      return verifyToken(token) as Claims;
     } catch {
       throw signedOut();
     }
@@ -39,8 +45,8 @@ export function authenticator({ settings, database }: Services): Authenticate {
 
   return async (token) => {
     const { sid, role } = readClaims(token);
-    const [session] = await liveSession.execute({ id: sid });
-    if (!session) throw signedOut();
-    return { id: session.userId, role, sessionId: sid };
+    const userId = await findSessionUserId(sid);
+    if (!userId) throw signedOut();
+    return { id: userId, role, sessionId: sid };
   };
 }

@@ -1,4 +1,4 @@
-export { authenticator } from "./access-tokens";
+export { createAuthenticator } from "./access-tokens";
 export { deleteUser } from "./delete-user";
 export { mailUser } from "./email-address";
 export { reauthenticateUser } from "./reauthenticate";

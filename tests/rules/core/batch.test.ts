@@ -1,0 +1,31 @@
+import { setImmediate } from "node:timers/promises";
+import { expect, test, vi } from "vitest";
+import { batchLookups } from "@/server/core/batch";
+
+function createLoader() {
+  return vi.fn(async (keys: string[]) => new Map(keys.map((key) => [key, key.toUpperCase()])));
+}
+
+test("concurrent lookups share one load", async () => {
+  const loadValues = createLoader();
+
+  const values = await Promise.all(["a", "b"].map(batchLookups(loadValues)));
+
+  expect(values).toEqual(["A", "B"]);
+  expect(loadValues).toHaveBeenCalledOnce();
+});
+
+test("a lookup does not join a load that has already started", async () => {
+  const findValue = batchLookups(createLoader().mockReturnValueOnce(new Promise(() => {})));
+  void findValue("a");
+  await setImmediate();
+
+  expect(await findValue("a")).toBe("A");
+});
+
+test("a failed load does not affect later lookups", async () => {
+  const findValue = batchLookups(createLoader().mockRejectedValueOnce(new Error("Connection lost")));
+  await expect(findValue("a")).rejects.toThrow("Connection lost");
+
+  expect(await findValue("a")).toBe("A");
+});
