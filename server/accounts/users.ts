@@ -1,5 +1,6 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { type UserRow, users } from "@/drizzle/schema/accounts";
+import { prepared } from "@/server/core/database";
 import type { Scope } from "@/server/core/services";
 import { requireAdult, type User, type UserChanges } from "@/shared/accounts/user";
 import { found } from "@/shared/core/refusal";
@@ -13,8 +14,16 @@ export function presentUser({ passwordHash, emailConfirmedAt, createdAt, ...show
   };
 }
 
+const getUserQuery = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder("id")))
+    .prepare("user"),
+);
+
 export async function loadUser({ db }: Scope, id: string): Promise<User> {
-  const [user] = await db.select().from(users).where(eq(users.id, id));
+  const [user] = await getUserQuery(db).execute({ id });
   return presentUser(found(user));
 }
 

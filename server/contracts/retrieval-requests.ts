@@ -1,7 +1,8 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
 import { retrievalRequests, type RetrievalRow } from "@/drizzle/schema/contracts";
 import { files } from "@/drizzle/schema/core";
 import { lockUser } from "@/server/accounts";
+import { prepared } from "@/server/core/database";
 import { storeFile } from "@/server/core/files";
 import type { Scope } from "@/server/core/services";
 import { addWork, finishWork } from "@/server/queue";
@@ -28,12 +29,17 @@ export function presentRequest(row: RetrievalRow): RetrievalRequest {
   };
 }
 
-export async function listRequests({ db }: Scope, userId: string): Promise<RetrievalRequest[]> {
-  const rows = await db
+const getListQuery = prepared((db) =>
+  db
     .select()
     .from(retrievalRequests)
-    .where(eq(retrievalRequests.userId, userId))
-    .orderBy(desc(retrievalRequests.consentSignedAt));
+    .where(eq(retrievalRequests.userId, sql.placeholder("userId")))
+    .orderBy(desc(retrievalRequests.consentSignedAt))
+    .prepare("retrieval_request_list"),
+);
+
+export async function listRequests({ db }: Scope, userId: string): Promise<RetrievalRequest[]> {
+  const rows = await getListQuery(db).execute({ userId });
   return rows.map(presentRequest);
 }
 

@@ -2,8 +2,7 @@ import { route } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { wholeList } from "@/shared/core/endpoint";
 import { found } from "@/shared/core/refusal";
-import { CATEGORIES, insuranceEndpoints as endpoints } from "@/shared/insurance";
-import { presentPlan } from "@/shared/insurance/present-offer";
+import { insuranceEndpoints as endpoints } from "@/shared/insurance";
 import { renderAdviceRecord } from "./advice-record";
 import {
   activatePolicy,
@@ -17,17 +16,15 @@ import { repriceOffer, requestQuote } from "./create-quote";
 import { cancelPolicy, expireEndedTrips, withdrawFromPolicy } from "./end-policy";
 import { getOfferDetail, getQuote, listLatestOffers, loadOffer } from "./offers";
 import { placeOrder } from "./place-order";
+import { listPlans } from "./plans";
 import { listPolicies, loadDocument, loadPolicy } from "./policies";
 import { deleteUnusedQuotes } from "./quote-retention";
-import { listRateCards } from "./rate-cards";
 import { createUploadedPolicy, deleteUploadedPolicy, updateUploadedPolicy } from "./uploaded-policies";
 
 export const insurance: Subject = {
   dueWork: [expireEndedTrips, deleteUnusedQuotes],
   routes: [
-    route(endpoints.listPlans, async (call) =>
-      wholeList((await listRateCards(call, ...CATEGORIES)).map((card) => presentPlan(card))),
-    ),
+    route(endpoints.listPlans, async (call) => wholeList(await listPlans(call))),
     route(endpoints.createQuote, (call) => requestQuote(call, call.user.id, call.body, call.language), {
       transaction: false,
     }),

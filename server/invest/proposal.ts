@@ -1,5 +1,6 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { funds, riskAssessments } from "@/drizzle/schema/invest";
+import { prepared } from "@/server/core/database";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { loadFinances } from "@/server/health";
@@ -7,12 +8,19 @@ import type { investEndpoints, Proposal } from "@/shared/invest/endpoints";
 import { ASSET_CLASSES } from "@/shared/invest/models";
 import { type Assessment, assessSuitability } from "@/shared/invest/suitability";
 
-export async function findAssessment({ db }: Scope, userId: string): Promise<Assessment | null> {
+const getFundsQuery = prepared((db) => db.select().from(funds).prepare("funds"));
+
+const getAssessmentQuery = prepared((db) => {
   const { answers, scoredModelId, modelId, capReasons } = riskAssessments;
-  const [assessment] = await db
+  return db
     .select({ answers, scoredModelId, modelId, capReasons })
     .from(riskAssessments)
-    .where(eq(riskAssessments.userId, userId));
+    .where(eq(riskAssessments.userId, sql.placeholder("userId")))
+    .prepare("risk_assessment");
+});
+
+export async function findAssessment({ db }: Scope, userId: string): Promise<Assessment | null> {
+  const [assessment] = await getAssessmentQuery(db).execute({ userId });
   return assessment ?? null;
 }
 
@@ -22,7 +30,7 @@ function getUnavailableReason({ services }: Scope, fundCount: number): Proposal[
 }
 
 export async function getProposal(scope: Scope, userId: string): Promise<Proposal> {
-  const fundRows = await scope.db.select().from(funds);
+  const fundRows = await getFundsQuery(scope.db).execute();
   return {
     assessment: await findAssessment(scope, userId),
     funds: fundRows,
