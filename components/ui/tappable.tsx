@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
 import { classes } from "@/lib/classes";
+import { getKeyHandlers } from "./key-handlers";
 
 export interface TappableProps extends Omit<PressableProps, "onPress"> {
   onPress: () => void;
 }
 
-/** The base of everything that can be tapped. It shows the press. */
+/** The base of every pressable control: adds the pressed and disabled styles and keyboard handling. */
 export function Tappable({ className, disabled, onPress, ...props }: TappableProps): ReactNode {
   return (
     <Pressable
@@ -14,6 +15,7 @@ export function Tappable({ className, disabled, onPress, ...props }: TappablePro
       disabled={disabled}
       onPress={() => onPress()}
       className={classes("active:opacity-60", disabled && "opacity-40", className)}
+      {...(!disabled && getKeyHandlers(props.role, onPress))}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use } from "react";
 import { type TextStyle, View } from "react-native";
 import { Text } from "@/components/ui";
+import { getInlineLinkKeyHandlers } from "@/components/ui/key-handlers";
 import { parseSpans, type TextSpan } from "@/shared/learn/lesson-text";
 
 /** Receives the id of a tapped glossary term. */
@@ -11,13 +12,15 @@ const TERM_STYLE: TextStyle = { textDecorationLine: "underline", textDecorationS
 function Span({ text, isBold, termId }: TextSpan): ReactNode {
   const onTermPress = use(TermPressContext);
   if (termId) {
+    const openTerm = (): void => onTermPress?.(termId);
     return (
       <Text
         variant="reading"
         color="primary"
         role="link"
         style={TERM_STYLE}
-        onPress={() => onTermPress?.(termId)}
+        onPress={openTerm}
+        {...getInlineLinkKeyHandlers(openTerm)}
       >
         {text}
       </Text>
