@@ -1,14 +1,7 @@
 import { type ReactNode, useState } from "react";
-import {
-  DayField,
-  FormScope,
-  MoneyField,
-  PercentField,
-  SubmitButton,
-  TextField,
-  useForm,
-} from "@/components/forms";
-import { Button, Sheet, Text } from "@/components/ui";
+import { DayField, MoneyField, PercentField, TextField, useForm } from "@/components/forms";
+import { FormSheet } from "@/components/forms/form-sheet";
+import { Button, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { useToday } from "@/hooks/use-connection";
 import { request } from "@/lib/api/request";
@@ -42,21 +35,15 @@ function SigningSheet({
     onSubmit: (body) => request(mortgageEndpoints.sign, { params: { id: workItemId }, body }).then(onClose),
   });
   return (
-    <FormScope form={form}>
-      <Sheet
-        title={t("staff.sign")}
-        onClose={onClose}
-        footer={<SubmitButton label={t("staff.confirmSigning")} />}
-      >
-        <Text variant="detail" color="muted">
-          {t("staff.signText")}
-        </Text>
-        <MoneyField name="loanAmount" label={t("staff.finalAmount")} />
-        <DayField name="fixationEnd" label={t("fields.fixationEnd")} min={today} />
-        <TextField optional name="provider" label={t("fields.bank")} />
-        <PercentField optional name="ratePct" label={t("existing.rate")} />
-      </Sheet>
-    </FormScope>
+    <FormSheet form={form} title={t("staff.sign")} submitLabel={t("staff.confirmSigning")} onClose={onClose}>
+      <Text variant="detail" color="muted">
+        {t("staff.signText")}
+      </Text>
+      <MoneyField name="loanAmount" label={t("staff.finalAmount")} />
+      <DayField name="fixationEnd" label={t("fields.fixationEnd")} min={today} />
+      <TextField optional name="provider" label={t("fields.bank")} />
+      <PercentField optional name="ratePct" label={t("existing.rate")} />
+    </FormSheet>
   );
 }
 
@@ -68,15 +55,15 @@ function ClosingSheet({ workItemId, onClose }: { workItemId: string; onClose: ()
     onSubmit: (body) => request(mortgageEndpoints.close, { params: { id: workItemId }, body }).then(onClose),
   });
   return (
-    <FormScope form={form}>
-      <Sheet
-        title={t("staff.close")}
-        onClose={onClose}
-        footer={<SubmitButton variant="danger" label={t("staff.close")} />}
-      >
-        <TextField name="reason" keyboard="long" label={t("staff.reason")} hint={t("staff.closeText")} />
-      </Sheet>
-    </FormScope>
+    <FormSheet
+      form={form}
+      title={t("staff.close")}
+      submitLabel={t("staff.close")}
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <TextField name="reason" keyboard="long" label={t("staff.reason")} hint={t("staff.closeText")} />
+    </FormSheet>
   );
 }
 
