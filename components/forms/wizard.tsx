@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { getIn, setIn, setNestedObjectValues } from "formik";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { BackHandler, Platform, type ScrollView } from "react-native";
-import { Button, Intro, Screen, type ScreenProps, StepDashes } from "@/components/ui";
+import { Button, type IconName, Intro, Screen, type ScreenProps, StepDashes } from "@/components/ui";
 import { useCommonText } from "@/hooks/use-language";
 import { FieldError } from "./field-frame";
 import { type FieldList, Fields } from "./fields";
@@ -14,8 +14,9 @@ import { useLeaveGuard } from "./use-leave-guard";
 export interface WizardStep {
   title: string;
   text?: string;
+  icon?: IconName;
   fields: FieldList;
-  /** Stands under the fields, such as what the answers come to. */
+  /** Rendered below `fields`, for example a value derived from them. */
   after?: ReactNode;
 }
 
@@ -25,7 +26,7 @@ interface WizardProps<Values> extends Pick<ScreenProps, "title" | "kind" | "acti
   submitLabel: string;
 }
 
-function namesIn(step: WizardStep | undefined): string[] {
+function getFieldNames(step: WizardStep | undefined): string[] {
   return step?.fields.flatMap((field) => (field ? field.name : [])) ?? [];
 }
 
@@ -42,7 +43,7 @@ function useHardwareBack(onBack: (() => void) | undefined): void {
   }, [isActive, onBack]);
 }
 
-/** One form asked a few fields at a time. Going back keeps the answers. */
+/** One form split into `steps`. Navigating back keeps the values. */
 export function Wizard<Values>({
   form,
   steps,
@@ -52,57 +53,63 @@ export function Wizard<Values>({
 }: WizardProps<Values>): ReactNode {
   const t = useCommonText();
   const scrollRef = useRef<ScrollView>(null);
-  const [place, setPlace] = useState(0);
-  const step = steps[place];
-  const isLast = place === steps.length - 1;
-  const onBack = place > 0 ? () => setPlace(place - 1) : undefined;
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = steps[stepIndex];
+  const isLast = stepIndex === steps.length - 1;
+  const onBack = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
 
   useLeaveGuard(form.dirty && !form.isSubmitting);
   useHardwareBack(onBack);
-  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [place]);
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
 
-  // A field that the server refuses may stand on an earlier step.
+  // A field that the server rejects may belong to an earlier step.
   const failure = form.status as SubmitFailure | undefined;
   const [seenFailure, setSeenFailure] = useState(failure);
   if (failure !== seenFailure) {
     setSeenFailure(failure);
-    const refused = Object.keys(failure?.fields ?? {});
-    const faulty = steps.findIndex((asked) =>
-      namesIn(asked).some((name) => refused.some((path) => `${path}.`.startsWith(`${name}.`))),
+    const rejectedPaths = Object.keys(failure?.fields ?? {});
+    const invalidStepIndex = steps.findIndex((candidate) =>
+      getFieldNames(candidate).some((name) =>
+        rejectedPaths.some((path) => `${path}.`.startsWith(`${name}.`)),
+      ),
     );
-    if (faulty >= 0) setPlace(faulty);
+    if (invalidStepIndex >= 0) setStepIndex(invalidStepIndex);
   }
 
-  async function goOn(): Promise<void> {
+  async function advanceStep(): Promise<void> {
     const errors = await form.validateForm();
-    const faulty = namesIn(step).filter((name) => getIn(errors, name));
-    if (faulty.length === 0) return setPlace(place + 1);
-    const marks: unknown = setNestedObjectValues(errors, true);
+    const invalidNames = getFieldNames(step).filter((name) => getIn(errors, name));
+    if (invalidNames.length === 0) return setStepIndex(stepIndex + 1);
+    const touchedFlags: unknown = setNestedObjectValues(errors, true);
     void form.setTouched(
-      faulty.reduce((touched, name) => setIn(touched, name, getIn(marks, name)), form.touched),
+      invalidNames.reduce((touched, name) => setIn(touched, name, getIn(touchedFlags, name)), form.touched),
       false,
     );
   }
 
-  async function finish(): Promise<void> {
+  async function submitWizard(): Promise<void> {
     const errors = await form.validateForm();
-    const faulty = steps.findIndex((asked) => namesIn(asked).some((name) => getIn(errors, name)));
-    if (faulty >= 0) setPlace(faulty);
+    const invalidStepIndex = steps.findIndex((candidate) =>
+      getFieldNames(candidate).some((name) => getIn(errors, name)),
+    );
+    if (invalidStepIndex >= 0) setStepIndex(invalidStepIndex);
     await form.submitForm();
   }
 
-  const isMarked = namesIn(step).some((name) => getIn(form.errors, name) && getIn(form.touched, name));
+  const hasVisibleError = getFieldNames(step).some(
+    (name) => getIn(form.errors, name) && getIn(form.touched, name),
+  );
   const footer = isLast ? (
-    <SubmitButton label={submitLabel} onPress={() => void finish()} />
+    <SubmitButton label={submitLabel} onPress={() => void submitWizard()} />
   ) : (
     <>
-      <FieldError error={isMarked ? t("form.fix") : undefined} />
-      <Button label={t("continue")} onPress={() => void goOn()} />
+      <FieldError error={hasVisibleError ? t("form.fix") : undefined} />
+      <Button label={t("continue")} onPress={() => void advanceStep()} />
     </>
   );
 
   return (
-    <FormScope form={form} onEnter={isLast ? undefined : () => void goOn()}>
+    <FormScope form={form} onEnter={isLast ? undefined : () => void advanceStep()}>
       <Screen
         {...screen}
         kind={onBack ? "back" : kind}
@@ -112,10 +119,10 @@ export function Wizard<Values>({
         scrollRef={scrollRef}
         footer={footer}
       >
-        <StepDashes step={place + 1} steps={steps.length} />
+        <StepDashes step={stepIndex + 1} steps={steps.length} />
         {step && (
           <>
-            <Intro title={step.title} text={step.text} />
+            <Intro title={step.title} text={step.text} icon={step.icon} />
             <Fields fields={step.fields} />
             {step.after}
           </>

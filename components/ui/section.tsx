@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import type { IconName } from "./icon";
+import { Illustration } from "./illustration";
 import { Text } from "./text";
 
 export function Section({
@@ -24,10 +26,26 @@ export function Section({
   );
 }
 
-/** A screen's own headline, with a line that explains it. */
-export function Intro({ title, text }: { title: string; text?: string }): ReactNode {
+/** In a shorter window the illustration would push form fields below the fold. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
+
+interface IntroProps {
+  title: string;
+  text?: string;
+  /** Rendered as an illustration above `title`. */
+  icon?: IconName;
+}
+
+/** A screen's headline and its optional description. */
+export function Intro({ title, text, icon }: IntroProps): ReactNode {
+  const isWindowTall = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <View className="gap-1.5">
+      {icon && isWindowTall && (
+        <View className="pb-2">
+          <Illustration icon={icon} />
+        </View>
+      )}
       <Text variant="title">{title}</Text>
       {text ? <Text color="muted">{text}</Text> : null}
     </View>

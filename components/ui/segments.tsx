@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { classes } from "@/lib/classes";
 import { Icon, type IconName } from "./icon";
 import { Tappable } from "./tappable";
@@ -12,8 +12,17 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const MIN_FOUR_COLUMN_WIDTH = 360;
+
+/** Four options form a 2 × 2 grid in a narrow window, so that none is alone on its row. */
+function getWidthClass(optionCount: number, windowWidth: number): string {
+  if (optionCount === 4 && windowWidth >= MIN_FOUR_COLUMN_WIDTH) return "min-w-[21%]";
+  return optionCount === 2 || optionCount === 4 ? "min-w-[45%]" : "min-w-[30%]";
+}
+
 /** A few short options side by side. They wrap when there is no room. */
 export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactNode {
+  const widthClass = getWidthClass(options.length, useWindowDimensions().width);
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
@@ -27,7 +36,7 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             onPress={() => onChange(option.value)}
             className={classes(
               "min-h-12 max-w-full grow items-center justify-center gap-1 rounded-control border px-3 py-2.5",
-              options.length === 2 ? "min-w-[45%]" : options.length === 4 ? "min-w-[21%]" : "min-w-[30%]",
+              widthClass,
               selected ? "border-primary bg-primary-soft" : "border-border bg-surface",
             )}
           >

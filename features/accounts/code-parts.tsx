@@ -24,7 +24,7 @@ export function AddressStep({ title, text, email = "", sendCode }: AddressStepPr
   });
   return (
     <FormScreen brief form={form} submitLabel={t("code.send")}>
-      <Intro title={title} text={text} />
+      <Intro icon="alternate-email" title={title} text={text} />
       <TextField name="email" label={t("email")} keyboard="email" />
     </FormScreen>
   );
@@ -41,7 +41,7 @@ export function CodeEntry({
   });
   return (
     <>
-      <Intro title={t("code.check")} text={t("code.sentTo", { email })} />
+      <Intro icon="mark-email-unread" title={t("code.check")} text={t("code.sentTo", { email })} />
       <TextField name="code" label={t("code.label")} keyboard="code" autoFocus />
       <TextButton
         label={t("code.again")}

@@ -22,7 +22,7 @@ export function SignInScreen(): ReactNode {
       submitLabel={t("signIn")}
       footer={<Button variant="plain" label={t("login.byCode")} onPress={() => router.push("/code")} />}
     >
-      <Intro title={t("login.title")} />
+      <Intro icon="key" title={t("login.title")} />
       <TextField name="email" label={t("email")} keyboard="email" />
       <PasswordField name="password" label={t("password")} />
       <TextButton

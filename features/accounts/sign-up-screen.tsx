@@ -22,7 +22,7 @@ export function SignUpScreen(): ReactNode {
       submitLabel={t("createAccount")}
       footer={<Button variant="plain" label={t("login.byCode")} onPress={() => router.push("/code")} />}
     >
-      <Intro title={t("signUp.title")} text={t("signUp.text")} />
+      <Intro icon="waving-hand" title={t("signUp.title")} text={t("signUp.text")} />
       <TextField name="fullName" label={t("fullName")} keyboard="name" />
       <TextField name="email" label={t("email")} keyboard="email" />
       <PasswordField name="password" label={t("password")} hint={t("passwordHint")} isNew />

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ChoiceField, FormScreen, MoneyField, TextField, useForm } from "@/components/forms";
-import { Button, LoadedScreen } from "@/components/ui";
+import { Button, Illustration, LoadedScreen } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
@@ -77,6 +77,7 @@ export function AssetForm({ asset }: { asset?: Asset }): ReactNode {
       title={asset ? assetName(asset, language) : t("assets.addTitle")}
       submitLabel={common("save")}
     >
+      <Illustration icon={ASSET_ICONS[kind]} />
       {kinds.length > 1 && (
         <ChoiceField
           name="kind"

@@ -32,7 +32,7 @@ function FinancesForm({ profile }: { profile: FinancialProfile }): ReactNode {
   });
   return (
     <FormScreen form={form} title={t("onboarding.edit")} submitLabel={common("save")}>
-      {useProfileSteps(form.values).map(({ title, fields }) => (
+      {Object.values(useProfileSteps(form.values)).map(({ title, fields }) => (
         <Section key={title} title={title}>
           <Fields fields={fields} />
         </Section>

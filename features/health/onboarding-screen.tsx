@@ -12,7 +12,8 @@ import { useSession } from "@/lib/session";
 import { accountEndpoints, fullName, type User } from "@/shared/accounts";
 import { healthEndpoints } from "@/shared/health";
 import { ASSET_KIND_NAMES } from "@/shared/health/assets";
-import { ASSET_ICONS } from "./icons";
+import { MonthlyBalanceFeedback, ReserveFeedback } from "./answer-feedback";
+import { AREA_ICONS, ASSET_ICONS } from "./icons";
 import { useProfileSteps, withoutUnasked } from "./profile-steps";
 import { profileQuery } from "./queries";
 import { useText } from "./text";
@@ -53,6 +54,7 @@ function Questions({ user }: { user: User }): ReactNode {
     icon: ASSET_ICONS[value],
   }));
   const property: WizardStep = {
+    icon: AREA_ICONS.propertyProtection,
     title: t("onboarding.property.title"),
     text: t("onboarding.property.text"),
     fields: [
@@ -66,7 +68,13 @@ function Questions({ user }: { user: User }): ReactNode {
       { type: "yesNo", name: "ownsCar", label: t("onboarding.ownsCar") },
     ],
   };
-  const steps = [...useProfileSteps(form.values, !user.fullName), property];
+  const { household, month, wealth } = useProfileSteps(form.values, !user.fullName);
+  const steps = [
+    household,
+    { ...month, after: <MonthlyBalanceFeedback values={form.values} /> },
+    { ...wealth, after: <ReserveFeedback values={form.values} /> },
+    property,
+  ];
   return (
     <Wizard
       kind="root"

@@ -1,5 +1,6 @@
 import type { WizardStep } from "@/components/forms";
 import { readAmount } from "@/shared/core/typed-text";
+import { AREA_ICONS } from "./icons";
 import { useText } from "./text";
 
 type Debts = Record<"debts" | "mortgageDebt", string | number>;
@@ -8,11 +9,15 @@ function asksMortgage({ debts, mortgageDebt }: Debts): boolean {
   return [debts, mortgageDebt].some((typed) => readAmount(String(typed)));
 }
 
-/** The questions on household and money, which onboarding asks and Profile lets the user change. */
-export function useProfileSteps(values: Debts, asksName = false): WizardStep[] {
+/** The form steps shared by onboarding and the profile editor, in display order. */
+export function useProfileSteps(
+  values: Debts,
+  asksName = false,
+): Record<"household" | "month" | "wealth", WizardStep> {
   const t = useText();
-  return [
-    {
+  return {
+    household: {
+      icon: AREA_ICONS.incomeProtection,
       title: t("onboarding.household.title"),
       text: t("onboarding.household.text"),
       fields: [
@@ -35,7 +40,8 @@ export function useProfileSteps(values: Debts, asksName = false): WizardStep[] {
         },
       ],
     },
-    {
+    month: {
+      icon: "calendar-month",
       title: t("onboarding.month.title"),
       text: t("onboarding.month.text"),
       fields: [
@@ -48,7 +54,8 @@ export function useProfileSteps(values: Debts, asksName = false): WizardStep[] {
         },
       ],
     },
-    {
+    wealth: {
+      icon: AREA_ICONS.savings,
       title: t("onboarding.wealth.title"),
       text: t("onboarding.wealth.text"),
       fields: [
@@ -57,7 +64,7 @@ export function useProfileSteps(values: Debts, asksName = false): WizardStep[] {
         asksMortgage(values) && { type: "money", name: "mortgageDebt", label: t("onboarding.mortgageDebt") },
       ],
     },
-  ];
+  };
 }
 
 /** With no debts the mortgage is not asked for, so its empty field means none. */

@@ -10,7 +10,7 @@ import {
   TextField,
   useForm,
 } from "@/components/forms";
-import { LoadedScreen, Text } from "@/components/ui";
+import { LoadedScreen, Notice } from "@/components/ui";
 import { healthQuery } from "@/features/health";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
@@ -81,7 +81,7 @@ function UploadedPolicyForm({
 
   return (
     <FormScreen form={form} title={t("elsewhere.title")} submitLabel={common("save")}>
-      <Text color="muted">{t("elsewhere.text")}</Text>
+      <Notice icon="monitor-heart" text={t("elsewhere.text")} />
       <SelectField
         name="category"
         label={t("elsewhere.category")}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Figure, Hero, Illustration, Intro, ListCard, Notice, Row, Text } from "@/components/ui";
+import { Figure, Hero, Intro, ListCard, Notice, Row, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
 import { type MarketDataReport, operationsEndpoints } from "@/shared/invest/operations";
@@ -16,8 +16,7 @@ function FormatGuide(): ReactNode {
   const t = useOperationsText();
   return (
     <>
-      <Illustration icon="table-chart" />
-      <Intro title={t("market.heading")} text={t("market.text")} />
+      <Intro icon="table-chart" title={t("market.heading")} text={t("market.text")} />
       <ListCard>
         {FILE_KINDS.map(({ kind, icon }) => (
           <Row

@@ -28,7 +28,7 @@ function OpenAccountForm({ user, modelId }: { user: User; modelId: ModelId }): R
   });
   return (
     <FormScreen form={form} title={t("open.title")} submitLabel={t("open.title")}>
-      <Intro title={t("open.heading")} text={t("open.text")} />
+      <Intro icon="badge" title={t("open.heading")} text={t("open.text")} />
       <PersonalFields under="holder." />
       <Card>
         <Stats

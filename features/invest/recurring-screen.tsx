@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import type { Svg } from "react-native-svg";
 import { FormScreen, MoneyField, NumberField, useForm } from "@/components/forms";
-import { Button, Figure, Hero, Illustration, Intro, Notice, Screen, Text } from "@/components/ui";
+import { Button, Figure, Hero, Intro, Notice, Screen, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
@@ -43,8 +43,7 @@ function RecurringForm({ account, onDone }: { account: InvestmentAccount; onDone
       submitLabel={t("recurring.submit")}
       onBack={account.recurringCzk ? onDone : undefined}
     >
-      <Illustration icon="event-repeat" />
-      <Intro title={t("recurring.heading")} text={t("recurring.text")} />
+      <Intro icon="event-repeat" title={t("recurring.heading")} text={t("recurring.text")} />
       <MoneyField
         name="recurringCzk"
         label={t("recurring.amount")}

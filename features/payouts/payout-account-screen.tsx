@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { FormScreen, TextField, useForm } from "@/components/forms";
-import { Figure, Hero, Illustration, Intro, Loaded, Notice, Section, Text } from "@/components/ui";
+import { Figure, Hero, Intro, Loaded, Notice, Section, Text } from "@/components/ui";
 import { ConfirmEmailNotice, ReauthenticationFields } from "@/features/accounts";
 import { request } from "@/lib/api/request";
 import { goBack } from "@/lib/go-back";
@@ -15,12 +15,7 @@ import { useText } from "./text";
 function CurrentAccount({ account }: { account: PayoutAccount | null }): ReactNode {
   const t = useText();
   if (!account) {
-    return (
-      <>
-        <Illustration icon="account-balance" />
-        <Intro title={t("account.addTitle")} text={t("account.addText")} />
-      </>
-    );
+    return <Intro icon="account-balance" title={t("account.addTitle")} text={t("account.addText")} />;
   }
   return (
     <>

@@ -58,6 +58,7 @@ export const health = {
     wait: "Teď není třeba nic dělat. Skóre se pohne, až se změní vaše pojistky nebo odpovědi.",
     product: "Porovnat nabídky",
     goal: "Udělat z toho cíl",
+    openGoal: "Otevřít cíl",
     lesson: "Přečíst si lekci",
     elsewhere: "Mám sjednáno jinde",
   },
@@ -131,6 +132,14 @@ export const health = {
       title: "Odebrat položku {{name}}?",
       message: "Přestane se počítat do skóre. Její pojistky zůstanou ve Smlouvách a běží dál.",
     },
+  },
+  feedback: {
+    surplus: "Měsíčně vám zbývá {{amount, money}}",
+    deficit: "Utrácíte o {{amount, money}} víc, než vyděláte",
+    savingRule: "Dobré je odkládat si pětinu příjmu.",
+    fullReserve: "Máte plnou rezervu",
+    reserveGap: "Do plné rezervy vám chybí {{amount, money}}",
+    reserveRule: "Vaše výdaje za tři měsíce jsou {{amount, money}}.",
   },
   onboarding: {
     title: "Něco o vás",

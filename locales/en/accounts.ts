@@ -63,7 +63,7 @@ export const accounts = {
     personalDetail: "Name, phone and address",
     personalWhy: "We fill these in for you when you take out a product.",
     address: "Permanent address",
-    finances: "Financial answers",
+    finances: "Your finances",
     financesDetail: "Income, savings and debts",
     assets: "What you own",
     assetsDetail: "Homes and cars, with their cover",

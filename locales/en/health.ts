@@ -55,6 +55,7 @@ export const health = {
     wait: "There is nothing to do for now. The score moves when your policies or answers change.",
     product: "Compare offers",
     goal: "Make it a goal",
+    openGoal: "Open your goal",
     lesson: "Read the lesson",
     elsewhere: "I have this elsewhere",
   },
@@ -128,10 +129,18 @@ export const health = {
       message: "It will no longer count in your score. Its policies stay in Contracts and keep running.",
     },
   },
+  feedback: {
+    surplus: "That leaves {{amount, money}} a month",
+    deficit: "You spend {{amount, money}} more than you earn",
+    savingRule: "A good aim is to put aside a fifth of your income.",
+    fullReserve: "You have a full reserve",
+    reserveGap: "{{amount, money}} short of a full reserve",
+    reserveRule: "Three months of your expenses come to {{amount, money}}.",
+  },
   onboarding: {
     title: "About you",
     submit: "Show my score",
-    edit: "Financial answers",
+    edit: "Your finances",
     household: {
       title: "You and your household",
       text: "A few questions, and you will see where you stand.",

@@ -182,7 +182,7 @@ export const learnTools = {
     drawdown: "On the way, this mix fell by as much as {{maxDrawdownPercent, percent}}.",
     noDrawdown: "No year ended in a loss, which is luck rather than a rule.",
     footnote:
-      "The rest is in bonds, rebalanced yearly. Regular deposits go in each January for the whole year, and falls are measured at year ends. Past returns are no promise of future ones. {{historyCredit}}",
+      "The rest is in bonds, rebalanced yearly. Recurring deposits go in each January for the whole year, and falls are measured at year ends. Past returns are no promise of future ones. {{historyCredit}}",
   },
   lumpSum: {
     midYear: "Market in six months",

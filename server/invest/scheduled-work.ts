@@ -57,7 +57,7 @@ function createMissedPaymentNotice({
     userId,
     key: `recurring-missed:${dueOn}`,
     topic: "invest",
-    title: { cs: "Pravidelný vklad zatím nedorazil", en: "Your monthly deposit has not arrived" },
+    title: { cs: "Pravidelný vklad zatím nedorazil", en: "Your recurring deposit has not arrived" },
     body: {
       cs: `Čekali jsme ${formats.cs.money(amountCzk)} k ${formats.cs.shortDay(dueOn)}. Zkontrolujte prosím trvalý příkaz ve své bance.`,
       en: `We expected ${formats.en.money(amountCzk)} on ${formats.en.day(dueOn)}. Please check the standing order at your bank.`,
