@@ -25,7 +25,7 @@ async function createAnsweredConsultation(
 }
 
 export const consultationSeedSteps: SeedStep[] = [
-  { daysAgo: 45, run: ({ tereza }) => tereza.call(notificationEndpoints.markRead, { body: {} }) },
+  { daysAgo: 13, run: ({ tereza }) => tereza.call(notificationEndpoints.markRead, { body: {} }) },
   {
     daysAgo: 30,
     async run({ tereza, adviser }) {

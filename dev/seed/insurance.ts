@@ -24,8 +24,9 @@ const SAMPLE_ORDERS: SampleOrder[] = [
     answers: { travellers: [{ age: 34 }, { age: 36 }, { age: 5 }] },
     contractNumber: "8820194455",
   },
+  // Recent, because this order takes the cashback balance over the payout minimum and it is still unpaid.
   {
-    daysAgo: 130,
+    daysAgo: 24,
     client: "tereza",
     category: "life",
     startsInDays: 7,

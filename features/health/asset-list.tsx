@@ -14,7 +14,7 @@ import {
 } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { assetName } from "@/shared/health";
-import type { ProtectedAsset } from "@/shared/health/protection";
+import { isUnderinsured, type ProtectedAsset } from "@/shared/health/protection";
 import { ASSET_ICONS } from "./icons";
 import { useText } from "./text";
 
@@ -25,9 +25,9 @@ function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
   const { shortMoney } = useFormat();
   const name = assetName(asset, useLanguage());
   const { id, kind, valueCzk, coverCzk, gapCzk, policyId } = asset;
-  const state = gapCzk || asset.lacksCollision ? "short" : asset.state;
-  const amount = (czk: number | null): string => (czk === null ? t("assets.unknown") : shortMoney(czk));
-  const edit = (): void => router.push(`/owned/${id}`);
+  const state = isUnderinsured(asset) ? "short" : asset.state;
+  const formatAmount = (czk: number | null): string => (czk === null ? t("assets.unknown") : shortMoney(czk));
+  const openEditor = (): void => router.push(`/owned/${id}`);
   const notes = [
     asset.lacksCollision && t("assets.noCollision"),
     valueCzk === null && t("assets.askValue"),
@@ -45,16 +45,16 @@ function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
           icon="edit"
           color="muted"
           label={t("assets.edit", { name })}
-          onPress={edit}
+          onPress={openEditor}
           className="-mr-2"
         />
       </View>
       <Divider />
       <Stats
         items={[
-          { label: t("assets.value"), value: amount(valueCzk) },
-          { label: t(kind === "car" ? "assets.limit" : "assets.sumInsured"), value: amount(coverCzk) },
-          { label: t("assets.gap"), value: gapCzk === 0 ? t("assets.noGap") : amount(gapCzk) },
+          { label: t("assets.value"), value: formatAmount(valueCzk) },
+          { label: t(kind === "car" ? "assets.limit" : "assets.sumInsured"), value: formatAmount(coverCzk) },
+          { label: t("assets.gap"), value: gapCzk === 0 ? t("assets.noGap") : formatAmount(gapCzk) },
         ]}
       />
       {notes.length > 0 && (
@@ -64,7 +64,7 @@ function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
       )}
       {(valueCzk === null || policyId) && (
         <View className="flex-row flex-wrap gap-6">
-          {valueCzk === null && <TextButton label={t("assets.addValue")} onPress={edit} />}
+          {valueCzk === null && <TextButton label={t("assets.addValue")} onPress={openEditor} />}
           {policyId && (
             <TextButton label={t("assets.policy")} onPress={() => router.push(`/policies/${policyId}`)} />
           )}

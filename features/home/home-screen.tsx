@@ -7,6 +7,7 @@ import { ConfirmEmailNotice, ProfileButton } from "@/features/accounts";
 import { CashbackCard } from "@/features/cashback";
 import { AdviserActions } from "@/features/consultations";
 import { AreaList, healthQuery, NextStep, ScoreHero } from "@/features/health";
+import { FixationNotices } from "@/features/mortgage";
 import { BellButton } from "@/features/notifications";
 import { Greeting } from "./greeting";
 import { useText } from "./text";
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactNode {
             <ScoreHero report={report} />
             <QuickActions actions={actions} />
             <NextStep report={report} />
+            <FixationNotices />
             <CashbackCard />
             <AreaList report={report} />
             <ConfirmEmailNotice />

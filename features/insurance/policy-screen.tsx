@@ -10,6 +10,7 @@ import { CATEGORY_NAMES, insuranceEndpoints, isPolicyOpen, type Policy } from "@
 import { formatPlanName } from "@/shared/insurance/offer";
 import { canWithdraw } from "@/shared/insurance/termination";
 import { ContactInsurerButton } from "./contact-insurer";
+import { ContractLinks } from "./contract-links";
 import { CoverList } from "./cover-list";
 import { DocumentRow } from "./documents";
 import { CancelButton, DeleteButton, WithdrawalCard } from "./policy-actions";
@@ -82,6 +83,7 @@ function PolicyDetails({ policy }: { policy: Policy }): ReactNode {
       {isPending && <PendingNotice policy={policy} />}
       <TerminationNotice policy={policy} />
       <PolicyShortcuts policy={policy} />
+      <ContractLinks policyId={policy.id} />
       {!isOpen && documents}
       <PaymentDetails policy={policy} />
       {isWithdrawable && <WithdrawalCard policy={policy} />}

@@ -5,21 +5,30 @@ import { Badge, ListCard, Loaded, Notice, Row, Screen, Section } from "@/compone
 import { healthQuery } from "@/features/health";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
 import { categoryFor } from "@/shared/health";
+import { isUnderinsured } from "@/shared/health/protection";
 import { CATEGORIES, type Category, CATEGORY_NAMES } from "@/shared/insurance";
 import { CATEGORY_ICONS } from "./icons";
 import { PlansHero } from "./plans-hero";
 import { plansQuery, policiesQuery } from "./queries";
 import { useText } from "./text";
 
-const COVER_STATE_TONES = { unknown: "error", pending: "warning", active: "success" } as const;
+const COVER_STATE_TONES = {
+  unknown: "error",
+  pending: "warning",
+  underinsured: "warning",
+  active: "success",
+} as const;
 
 function useCoverState(category: Category): keyof typeof COVER_STATE_TONES | undefined {
-  const assets = useQuery(healthQuery).data?.assets ?? [];
-  const policies = useQuery(policiesQuery).data?.items ?? [];
-  if (assets.some(({ kind, state }) => categoryFor(kind) === category && state === "none")) return "unknown";
-  return (["pending", "active"] as const).find((status) =>
-    policies.some((policy) => policy.category === category && policy.status === status),
-  );
+  const report = useQuery(healthQuery).data;
+  const policies = useQuery(policiesQuery).data?.items.filter((policy) => policy.category === category) ?? [];
+  const assets = report?.assets.filter(({ kind }) => categoryFor(kind) === category) ?? [];
+  if (assets.some(({ state }) => state === "none")) return "unknown";
+  if (policies.some(({ status }) => status === "pending")) return "pending";
+  if (!policies.some(({ status }) => status === "active")) return undefined;
+
+  const hasLifeCoverGap = category === "life" && report && report.life.coverCzk < report.life.needCzk;
+  return hasLifeCoverGap || assets.some(isUnderinsured) ? "underinsured" : "active";
 }
 
 function CategoryRow({ category }: { category: Category }): ReactNode {

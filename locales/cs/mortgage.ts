@@ -245,6 +245,7 @@ export const mortgage = {
     daysLeft_one: "Zbývá {{count}} den",
     daysLeft_few: "Zbývají {{count}} dny",
     daysLeft_other: "Zbývá {{count}} dní",
+    endsOn: "Fixace hypotéky končí {{day, dayAndMonth}}",
     prompt: "Teď je čas vyjednávat",
     promptText: "V plánu najdete, o jakou sazbu si říct a kdy odejít.",
     incomplete: "Doplňte chybějící údaje",

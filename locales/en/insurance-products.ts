@@ -13,6 +13,7 @@ export const insuranceProducts = {
     active: "You have it",
     pending: "On its way",
     unknown: "We know of no policy",
+    underinsured: "Cover falls short",
     emptyTitle: "No plans on offer yet",
     emptyText: "No insurer’s price list is loaded at the moment. Please come back later.",
   },

@@ -242,6 +242,7 @@ export const mortgage = {
     monthsLeft_other: "{{count}} months left",
     daysLeft_one: "{{count}} day left",
     daysLeft_other: "{{count}} days left",
+    endsOn: "Mortgage fixation ends {{day, dayAndMonth}}",
     prompt: "Now is the time to negotiate",
     promptText: "Your plan says what rate to ask for and when to leave.",
     incomplete: "Add the missing figures",

@@ -83,3 +83,7 @@ export function protectionOf(asset: Asset, covers: Cover[]): ProtectedAsset {
 export function propertyScore(assets: Pick<ProtectedAsset, "score">[]): number {
   return Math.min(100, ...assets.map(({ score }) => score));
 }
+
+export function isUnderinsured({ gapCzk, lacksCollision }: ProtectedAsset): boolean {
+  return Boolean(gapCzk) || lacksCollision;
+}

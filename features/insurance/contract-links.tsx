@@ -1,0 +1,33 @@
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ListCard, Row } from "@/components/ui";
+import { apiQuery } from "@/lib/api/queries";
+import { contractEndpoints } from "@/shared/contracts";
+import { useText } from "./text";
+
+/** Links to the uploaded contract of `policyId` and to its published report, where they exist. */
+export function ContractLinks({ policyId }: { policyId: string }): ReactNode {
+  const t = useText();
+  const contracts = useQuery(apiQuery(contractEndpoints.list)).data?.items;
+  const contract = contracts?.find((candidate) => candidate.policyId === policyId);
+  if (!contract) return null;
+  return (
+    <ListCard>
+      {contract.inspectorStatus === "ready" && (
+        <Row
+          icon="fact-check"
+          tone="success"
+          title={t("policy.report")}
+          detail={t("policy.reportDetail")}
+          onPress={() => router.push(`/contracts/${contract.id}/report`)}
+        />
+      )}
+      <Row
+        icon="description"
+        title={t("policy.storedContract")}
+        onPress={() => router.push(`/contracts/${contract.id}`)}
+      />
+    </ListCard>
+  );
+}
