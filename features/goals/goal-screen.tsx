@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ListCard, Loaded, Row, Screen } from "@/components/ui";
 import type { Goal, GoalDetail, GoalList } from "@/shared/goals";
+import { calculateCatchUpCzk } from "@/shared/goals/plan";
 import { EntryList } from "./entry-list";
 import { PrimaryAction, SecondaryActions } from "./goal-actions";
 import { GoalHero } from "./goal-hero";
@@ -49,6 +50,7 @@ function GoalContent({ goal, account }: { goal: Goal; account: GoalList["account
               <StrategySection
                 strategy={detail.strategy}
                 targetCzk={detail.targetCzk}
+                catchUpCzk={calculateCatchUpCzk(detail)}
                 linkedModelId={detail.accountId ? account?.modelId : undefined}
               />
             )}

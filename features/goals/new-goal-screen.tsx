@@ -2,7 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
-import { Chips, LoadedScreen, Notice } from "@/components/ui";
+import { FieldFrame } from "@/components/forms";
+import { LoadedScreen, Notice, Segments } from "@/components/ui";
 import { healthQuery } from "@/features/health";
 import { useToday } from "@/hooks/use-connection";
 import { useLanguage } from "@/hooks/use-language";
@@ -12,6 +13,7 @@ import { GOAL_IDEAS, type GoalIdea, type GoalInput, type GoalList } from "@/shar
 import { suggestGoal } from "@/shared/goals/ideas";
 import { ACTIVE_LIMIT_MESSAGE, isAtActiveLimit } from "@/shared/goals/limits";
 import type { FinancialProfile } from "@/shared/health";
+import { getIdeaIcon } from "./appearance";
 import { GoalForm, type GoalFormValues } from "./goal-form";
 import { cacheGoal, goalsQuery } from "./queries";
 import { useText } from "./text";
@@ -31,9 +33,9 @@ async function createGoal(body: GoalInput, idempotencyKey: string): Promise<void
   router.replace(`/goals/${goal.id}`);
 }
 
-function IdeaChips({ getValues }: { getValues: (idea: GoalIdea | null) => GoalFormValues }): ReactNode {
+function IdeaPicker({ getValues }: { getValues: (idea: GoalIdea | null) => GoalFormValues }): ReactNode {
   const t = useText();
-  const { values, initialValues, setValues } = useFormikContext<GoalFormValues>();
+  const { values, setValues } = useFormikContext<GoalFormValues>();
 
   /** Replaces the previous idea's suggestions and keeps the fields that the user has changed. */
   function selectIdea(idea: GoalIdea | null): void {
@@ -44,12 +46,20 @@ function IdeaChips({ getValues }: { getValues: (idea: GoalIdea | null) => GoalFo
     void setValues({ ...getValues(idea), ...Object.fromEntries(changedEntries) });
   }
 
-  // The initial idea comes first, so that its chip is visible without scrolling.
-  const options = [...new Set([initialValues.idea, null, ...GOAL_IDEAS])].map((value) => ({
-    value,
-    label: value ? t(`ideas.${value}.label`) : t("form.custom"),
-  }));
-  return <Chips options={options} value={values.idea} onChange={selectIdea} />;
+  return (
+    <FieldFrame label={t("form.idea")}>
+      <Segments
+        label={t("form.idea")}
+        options={GOAL_IDEAS.map((idea) => ({
+          value: idea,
+          label: t(`ideas.${idea}.label`),
+          icon: getIdeaIcon(idea),
+        }))}
+        value={values.idea}
+        onChange={(idea) => selectIdea(idea === values.idea ? null : idea)}
+      />
+    </FieldFrame>
+  );
 }
 
 function NewGoalForm({ list, profile }: { list: GoalList; profile: FinancialProfile }): ReactNode {
@@ -67,7 +77,7 @@ function NewGoalForm({ list, profile }: { list: GoalList; profile: FinancialProf
   return (
     <GoalForm title={t("newGoal")} list={list} initialValues={getValues(initialIdea)} onSubmit={createGoal}>
       {isAtActiveLimit(list) && <Notice tone="warning" text={ACTIVE_LIMIT_MESSAGE[language]} />}
-      <IdeaChips getValues={getValues} />
+      <IdeaPicker getValues={getValues} />
     </GoalForm>
   );
 }

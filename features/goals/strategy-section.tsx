@@ -14,9 +14,15 @@ interface StrategySectionProps {
   targetCzk: number;
   /** The model of the investment account, if the goal is linked to it. */
   linkedModelId?: ModelId;
+  catchUpCzk?: number | null;
 }
 
-export function StrategySection({ strategy, targetCzk, linkedModelId }: StrategySectionProps): ReactNode {
+export function StrategySection({
+  strategy,
+  targetCzk,
+  linkedModelId,
+  catchUpCzk,
+}: StrategySectionProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const language = useLanguage();
@@ -60,6 +66,9 @@ export function StrategySection({ strategy, targetCzk, linkedModelId }: Strategy
           {t("strategy.outcomes")}
         </Text>
         <Bars bars={[targetBar, ...outcomeBars]} />
+        {catchUpCzk ? (
+          <Notice tone="warning" icon="trending-up" text={t("strategy.catchUp", { amount: catchUpCzk })} />
+        ) : null}
         <Text variant="caption" color="muted">
           {t(modelId ? "strategy.portfolioNote" : "strategy.savingNote")}
         </Text>

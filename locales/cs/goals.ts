@@ -10,7 +10,7 @@ export const goals = {
     emptyText: "Vyberte si sen a termín. Spočítáme, kolik měsíčně odkládat a kam peníze uložit.",
     saved: "Na své cíle máte našetřeno",
     monthlyPlan: "Měsíční plán",
-    surplus: "Z příjmu zbývá",
+    surplus: "Po výdajích zbývá",
     active: "Právě šetříte",
     activeCount: "{{active}} z {{max}}",
     reached: "Splněné",
@@ -20,9 +20,13 @@ export const goals = {
     ideas: "Inspirujte se",
   },
   ideas: {
-    reserve: { label: "Rezerva", name: "Finanční rezerva", hint: "Navrhujeme vaše výdaje za tři měsíce." },
-    home: { label: "Bydlení", name: "Základ na bydlení", hint: "Navrhujeme váš příjem za 18 měsíců." },
-    car: { label: "Auto", name: "Nové auto", hint: "Navrhujeme váš příjem za šest měsíců." },
+    reserve: {
+      label: "Rezerva",
+      name: "Finanční rezerva",
+      hint: "Návrh odpovídá vašim výdajům za tři měsíce.",
+    },
+    home: { label: "Bydlení", name: "Základ na bydlení", hint: "Návrh odpovídá vašemu příjmu za 18 měsíců." },
+    car: { label: "Auto", name: "Nové auto", hint: "Návrh odpovídá vašemu příjmu za šest měsíců." },
     children: { label: "Děti", name: "Dětem do začátku", hint: "Navrhujeme 300 000 Kč na každé dítě." },
     retirement: {
       label: "Penze",
@@ -52,7 +56,7 @@ export const goals = {
   },
   form: {
     editTitle: "Upravit cíl",
-    custom: "Vlastní",
+    idea: "Vyberte si z nápadů, nebo zadejte vlastní cíl",
     name: "Název",
     target: "Cílová částka",
     date: "Termín",
@@ -98,6 +102,7 @@ export const goals = {
       middle: "Střední · {{returnPercent, percent}} ročně",
       good: "Dobrý · {{returnPercent, percent}} ročně",
     },
+    catchUp: "Máte skluz. Když budete odkládat {{amount, money}} měsíčně, cíl splníte včas.",
     savingNote: "Jde o ilustraci tří scénářů. Úrok záleží na vaší bance.",
     portfolioNote: "Jde o ilustraci tří scénářů, ne o předpověď. Investice může ztratit na hodnotě.",
     riskierAccount: "Váš investiční účet nese větší riziko, než se pro tento cíl hodí.",

@@ -29,7 +29,7 @@ function createReminders(userId: string, goal: Goal, today: Day): Notice[] {
     {
       key: `goal-payment:${goal.id}:${dueDate}`,
       showOn: dueDate,
-      title: { cs: "Čas přidat na váš cíl", en: "Time to add to your goal" },
+      title: { cs: "Je čas odložit peníze na cíl", en: "Time to add to your goal" },
       body: {
         cs: `Plán cíle „${goal.name}“ počítá s další částkou. Podívejte se, jak na tom jste.`,
         en: `The plan for “${goal.name}” expects its next amount. See how you are doing.`,
@@ -38,7 +38,8 @@ function createReminders(userId: string, goal: Goal, today: Day): Notice[] {
     {
       key: `goal-overdue:${goal.id}:${goal.targetDate}`,
       showOn: addDays(goal.targetDate, 1),
-      title: { cs: "Cíl potřebuje nový termín", en: "A goal needs a new date" },
+      // The inbox lists the title in advance, so it must not predict that the goal will be missed.
+      title: { cs: "Je čas vyhodnotit cíl", en: "Time to review your goal" },
       body: {
         cs: `Termín cíle „${goal.name}“ uplynul. Zvolte nový a plán přepočítáme.`,
         en: `The date for “${goal.name}” has passed. Choose a new one and we will redo the plan.`,

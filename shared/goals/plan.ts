@@ -1,7 +1,7 @@
 import { Decimal } from "decimal.js";
 import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
 import { percentOf } from "@/shared/core/money";
-import type { Goal, GoalContext, GoalRecord, GoalTerms } from "./goal";
+import type { Goal, GoalContext, GoalDetail, GoalRecord, GoalTerms } from "./goal";
 
 export const MAX_HORIZON_YEARS = 60;
 /** A deviation up to this share of `monthlyPlanCzk` is on plan, so small price moves do not flip the pace. */
@@ -18,12 +18,16 @@ export function calculateSavedCzk(
   return recordedCzk + (account ? percentOf(account.valueCzk, accountSharePercent) : 0);
 }
 
+export function calculateMonthlyCzk(targetCzk: number, savedCzk: number, monthCount: number): number {
+  const remainingCzk = Math.max(0, targetCzk - savedCzk);
+  return Decimal.div(remainingCzk, monthCount).ceil().toNumber();
+}
+
 /** The plan assumes no return. With less than a month left, the whole remainder is one payment. */
 export function createPlan({ targetCzk, targetDate }: Target, savedCzk: number, today: Day): Plan {
   const monthCount = Math.max(1, monthsBetween(today, targetDate));
-  const remainingCzk = Math.max(0, targetCzk - savedCzk);
   return {
-    monthlyPlanCzk: Decimal.div(remainingCzk, monthCount).ceil().toNumber(),
+    monthlyPlanCzk: calculateMonthlyCzk(targetCzk, savedCzk, monthCount),
     planStartDate: today,
     planStartCzk: savedCzk,
   };
@@ -59,6 +63,12 @@ export function getPace(goal: Goal): Pace {
   const deviationCzk = goal.savedCzk - goal.plannedCzk;
   if (Math.abs(deviationCzk) <= percentOf(goal.monthlyPlanCzk, PACE_TOLERANCE_PERCENT)) return "onPlan";
   return deviationCzk > 0 ? "ahead" : "behind";
+}
+
+/** The monthly amount that still reaches `targetCzk` on time. Null unless the goal is behind with payments left. */
+export function calculateCatchUpCzk(goal: GoalDetail): number | null {
+  if (!goal.strategy || getPace(goal) !== "behind") return null;
+  return calculateMonthlyCzk(goal.targetCzk, goal.savedCzk, goal.strategy.monthCount);
 }
 
 /** Rounds down, so that 100 always means reached. */

@@ -73,6 +73,14 @@ test("selecting an idea fills only the fields that the user has not changed", as
   expect(screen.getByLabelText("Target amount")).toHaveDisplayValue("300 000");
 });
 
+test("deselecting an idea clears its suggestions", async () => {
+  await openAs(newClient(), "/goals/new?idea=travel");
+
+  await choose("Travel");
+
+  expect(screen.getByLabelText("Target amount")).toHaveDisplayValue("");
+});
+
 test("adding the remaining amount shows the celebration", async () => {
   await openGoal();
 

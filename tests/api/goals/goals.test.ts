@@ -70,7 +70,7 @@ describe("plan", () => {
     const { client, goal } = await createClientWithGoal();
     await server.moveTo("2028-01-08");
     expect(await getGoal(client, goal)).toMatchObject({ status: "active", needsNewDate: true });
-    expect(await listNoticeTitles(client)).toContain("A goal needs a new date");
+    expect(await listNoticeTitles(client)).toContain("Time to review your goal");
   });
 
   test("an edit restarts the plan from today", async () => {
@@ -191,7 +191,7 @@ describe("investment account link", () => {
   test("a goal that the account reached sends no reminders", async () => {
     const { client } = await createGoalReachedByDeposit();
     server.clock.moveTo("2028-01-08");
-    expect(await listNoticeTitles(client)).not.toContain("A goal needs a new date");
+    expect(await listNoticeTitles(client)).not.toContain("Time to review your goal");
   });
 
   test("a reached goal stays reached after prices fall", async () => {

@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
 import { checkBudget } from "@/shared/goals/budget";
-import { describeGoals } from "@/shared/goals/describe";
+import { describeGoalDetail, describeGoals } from "@/shared/goals/describe";
 import { GOAL_IDEAS, goalInputSchema } from "@/shared/goals/goal";
 import { suggestGoal } from "@/shared/goals/ideas";
-import { calculateProgressPercent, getNextPayment, getPace } from "@/shared/goals/plan";
+import { calculateCatchUpCzk, calculateProgressPercent, getNextPayment, getPace } from "@/shared/goals/plan";
 import { createStrategy } from "@/shared/goals/strategy";
 import { buildNewGoal } from "@/shared/goals/transitions";
 import { GOAL_INPUT } from "@/tests/support/goals";
@@ -53,6 +53,15 @@ describe("plan", () => {
     [43_000, { dueDate: "2027-06-07", amountCzk: 7000 }],
   ])("the next payment in the third month with %i CZK is %o", (savedCzk, expected) => {
     expect(getNextPayment(describeGoalOn("2027-03-20", savedCzk), "2027-03-20")).toEqual(expected);
+  });
+
+  test.each([
+    // (120,000 − 5,000) / 9 = 12,777.78
+    [5000, 12_778],
+    [30_000, null],
+  ])("the catch-up amount after three months with %i CZK is %s", (savedCzk, expected) => {
+    const goal = describeGoalDetail(describeGoalOn("2027-04-20", savedCzk), [], CONTEXT, "2027-04-20");
+    expect(calculateCatchUpCzk(goal)).toBe(expected);
   });
 
   test("progress stays below 100 percent until the goal is reached", () => {
