@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import { Avatar, IconTile, LoadedScreen, Screen, Text } from "@/components/ui";
+import { Avatar, IconTile, Illustration, LoadedScreen, Screen, Text } from "@/components/ui";
 import { useLanguage } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
 import { refreshQueries } from "@/lib/cache";
@@ -14,6 +14,7 @@ import { TOPIC_ICONS } from "./icons";
 import { MessageList } from "./message-list";
 import { useText } from "./text";
 import type { Thread } from "./thread";
+import { useStatusLabel } from "./use-status-label";
 import { useThread } from "./use-thread";
 
 function useReadReceipt({ id, unreadCount, messages }: Consultation): void {
@@ -29,13 +30,10 @@ function useReadReceipt({ id, unreadCount, messages }: Consultation): void {
   }, [isFocused, unreadCount, lastSequence, markRead]);
 }
 
-function ChatTitle({
-  consultation: { topic, status, adviserName },
-}: {
-  consultation: Consultation;
-}): ReactNode {
-  const t = useText();
+function ChatTitle({ consultation }: { consultation: Consultation }): ReactNode {
   const language = useLanguage();
+  const statusLabel = useStatusLabel(consultation);
+  const { topic, adviserName } = consultation;
   return (
     <View className="flex-row items-center gap-3">
       {adviserName ? <Avatar name={adviserName} /> : <IconTile name={TOPIC_ICONS[topic]} />}
@@ -44,16 +42,34 @@ function ChatTitle({
           {TOPIC_NAMES[topic][language]}
         </Text>
         <Text variant="detail" color="muted" numberOfLines={1}>
-          {t(`status.${status}`, { name: adviserName })}
+          {statusLabel}
         </Text>
       </View>
     </View>
   );
 }
 
+function CallConfirmation(): ReactNode {
+  const t = useText();
+  return (
+    <View className="gap-2 px-4 pb-4 pt-3">
+      <Illustration icon="phone-in-talk" />
+      <Text variant="title" className="text-center">
+        {t("chat.callRequested")}
+      </Text>
+      <Text color="muted" className="text-center">
+        {t("chat.open")}
+      </Text>
+    </View>
+  );
+}
+
 function Chat({ thread, consultation }: { thread: Thread; consultation: Consultation }): ReactNode {
   const t = useText();
-  const { status } = consultation;
+  const { status, messages } = consultation;
+  // Only a call request can have no messages.
+  const isAwaitingCall = messages.length === 0 && status !== "done";
+  const statusText = status === "claimed" ? undefined : t(`chat.${status}`);
   useReadReceipt(consultation);
   return (
     <Screen
@@ -64,8 +80,13 @@ function Chat({ thread, consultation }: { thread: Thread; consultation: Consulta
       <MessageList
         thread={thread}
         consultation={consultation}
-        header={<CallNotice consultation={consultation} role="client" />}
-        statusText={status === "claimed" ? undefined : t(`chat.${status}`)}
+        header={
+          <>
+            {isAwaitingCall && <CallConfirmation />}
+            <CallNotice consultation={consultation} role="client" />
+          </>
+        }
+        statusText={isAwaitingCall ? t("chat.beforeCall") : statusText}
       />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { CallNotice } from "./call-notice";
 import { Composer } from "./composer";
 import { MessageList } from "./message-list";
 import { useText } from "./text";
-import type { Thread } from "./thread";
+import { hasUnansweredMessage, type Thread } from "./thread";
 import { useThread } from "./use-thread";
 
 function ConsultationPanel({ item, held }: WorkPanelProps): ReactNode {
@@ -47,5 +47,6 @@ export const consultationWork: WorkKinds = {
     label: { cs: "Konzultace", en: "Consultations" },
     Panel: ConsultationPanel,
     isChat: true,
+    hasUnansweredMessage,
   },
 };

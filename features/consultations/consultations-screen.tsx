@@ -23,6 +23,7 @@ import { pragueDay } from "@/shared/core/days";
 import { AdviserActions } from "./adviser-actions";
 import { TOPIC_ICONS } from "./icons";
 import { useText } from "./text";
+import { useStatusLabel } from "./use-status-label";
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -37,7 +38,8 @@ function ConsultationRow({ consultation }: { consultation: ConsultationSummary }
   const format = useFormat();
   const language = useLanguage();
   const today = useToday();
-  const { id, topic, preferPhone, preview, status, adviserName, unreadCount, updatedAt } = consultation;
+  const statusLabel = useStatusLabel(consultation);
+  const { id, topic, preferPhone, preview, context, status, unreadCount, updatedAt } = consultation;
   const day = pragueDay(new Date(updatedAt));
   const isUnread = unreadCount > 0;
   return (
@@ -53,13 +55,13 @@ function ConsultationRow({ consultation }: { consultation: ConsultationSummary }
           </Text>
         </View>
         <Text variant="detail" color={isUnread ? "foreground" : "muted"} strong={isUnread} numberOfLines={2}>
-          {preview ?? t("callRequest")}
+          {preview ?? context ?? t("callRequest")}
         </Text>
         <View className="mt-1.5 flex-row flex-wrap gap-1.5">
           {isUnread && (
             <Badge tone="error" icon="mark-chat-unread" label={t("unread", { count: unreadCount })} />
           )}
-          <Badge {...STATUS_BADGES[status]} label={t(`status.${status}`, { name: adviserName })} />
+          <Badge {...STATUS_BADGES[status]} label={statusLabel} />
         </View>
       </View>
     </Tappable>

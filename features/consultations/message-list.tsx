@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { FlatList, View } from "react-native";
-import { Button, Illustration, Notice, Text } from "@/components/ui";
+import { Button, Notice, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import type { Consultation, Message } from "@/shared/consultations/consultation";
 import { MessageBubble, UnsentBubble } from "./bubbles";
@@ -49,11 +49,6 @@ export function MessageList({ thread, consultation, header, statusText }: Messag
       )}
       ListHeaderComponent={
         <View className="pb-2">
-          {messages.length === 0 && !lastUnsentId && (
-            <View className="pt-10">
-              <Illustration icon="phone-in-talk" />
-            </View>
-          )}
           {unsentMessages.map((message) => (
             <UnsentBubble key={message.id} message={message} />
           ))}

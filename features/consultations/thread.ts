@@ -36,6 +36,12 @@ export async function loadEarlierMessages(thread: Thread, before: number): Promi
   cachePage(thread, await getPageQuery(thread, before).queryFn());
 }
 
+/** Bypasses the cache, because a message may have arrived since the last poll. */
+export async function hasUnansweredMessage(itemId: string): Promise<boolean> {
+  const { messages } = await getPageQuery({ id: itemId, role: "adviser" }).queryFn();
+  return messages.at(-1)?.from === "client";
+}
+
 /** Resolves once the message is in the cache. */
 export async function postMessage(thread: Thread, text: string, idempotencyKey: string): Promise<void> {
   const input = { params: { id: thread.id }, body: { text }, idempotencyKey };

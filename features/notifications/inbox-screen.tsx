@@ -1,11 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import {
   EmptyState,
-  type IconName,
-  IconTile,
   ListCard,
   Loaded,
   Notice,
@@ -13,65 +10,19 @@ import {
   Screen,
   Section,
   ShowMore,
-  Tappable,
-  Text,
   TextButton,
 } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
-import { useToday } from "@/hooks/use-connection";
-import { useFormat } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
-import { daysBetween } from "@/shared/core/days";
-import {
-  type Inbox,
-  type Notification,
-  notificationEndpoints,
-  type NotificationTopic,
-} from "@/shared/notifications";
+import { groupBy } from "@/shared/core/group-by";
+import { type Inbox, type Notification, notificationEndpoints } from "@/shared/notifications";
+import { deduplicateReminders } from "@/shared/notifications/delivery";
 import { permissionQuery, requestPermission } from "./device-sync";
-import { openNotification } from "./open-notification";
+import { NotificationRow } from "./notification-row";
 import { useText } from "./text";
 import { useInbox } from "./use-inbox";
 
 const UPCOMING_PREVIEW_COUNT = 2;
-
-const TOPIC_ICONS: Record<NotificationTopic, IconName> = {
-  policy: "verified-user",
-  mortgage: "house",
-  consultation: "forum",
-  cashback: "payments",
-  contract: "description",
-  invest: "trending-up",
-  payout: "account-balance",
-  goal: "flag",
-  account: "person",
-};
-
-function NotificationRow({ notification }: { notification: Notification }): ReactNode {
-  const t = useText();
-  const format = useFormat();
-  const { topic, title, body, showOn, read } = notification;
-  const ageInDays = daysBetween(showOn, useToday());
-  return (
-    <Tappable className="flex-row gap-3 py-3" onPress={() => openNotification(notification)}>
-      <IconTile name={TOPIC_ICONS[topic]} tone={read ? "muted" : "primary"} />
-      <View className="flex-1 gap-0.5">
-        <Text strong className="text-[15px] leading-[21px]">
-          {title}
-        </Text>
-        <Text variant="detail" color="muted" numberOfLines={4}>
-          {body}
-        </Text>
-        <View className="mt-1 flex-row items-center gap-1.5">
-          {!read && <View className="h-2 w-2 rounded-full bg-primary" />}
-          <Text variant="caption" color={read ? "muted" : "primary"} strong={!read}>
-            {[t("today"), t("yesterday")][ageInDays] ?? format.day(showOn)}
-          </Text>
-        </View>
-      </View>
-    </Tappable>
-  );
-}
 
 function NotificationSection({
   notifications,
@@ -112,6 +63,10 @@ function InboxContent({ items, upcoming }: Inbox): ReactNode {
   const markAllRead = useAction(() => request(notificationEndpoints.markRead, { body: {} }));
   if (items.length + upcoming.length === 0)
     return <EmptyState icon="notifications-none" title={t("empty.title")} text={t("empty.text")} />;
+  const readItemsByYear = groupBy(
+    items.filter(({ read }) => read),
+    ({ showOn }) => showOn.slice(0, 4),
+  );
   return (
     <>
       <PermissionNotice />
@@ -123,20 +78,24 @@ function InboxContent({ items, upcoming }: Inbox): ReactNode {
       {upcoming.length > 0 && (
         <Section title={t("sections.upcoming")}>
           <ListCard>
-            {upcoming.slice(0, UPCOMING_PREVIEW_COUNT).map(({ id, title, showOn, path }) => (
-              <Row
-                key={id}
-                icon="alarm"
-                tone="warning"
-                title={t("remindOn", { day: showOn })}
-                detail={title}
-                onPress={() => router.navigate(path as Href)}
-              />
-            ))}
+            {deduplicateReminders(upcoming)
+              .slice(0, UPCOMING_PREVIEW_COUNT)
+              .map(({ id, title, showOn, path }) => (
+                <Row
+                  key={id}
+                  icon="alarm"
+                  tone="warning"
+                  title={t("remindOn", { day: showOn })}
+                  detail={title}
+                  onPress={() => router.navigate(path as Href)}
+                />
+              ))}
           </ListCard>
         </Section>
       )}
-      <NotificationSection title={t("sections.read")} notifications={items.filter(({ read }) => read)} />
+      {[...readItemsByYear].map(([year, notifications]) => (
+        <NotificationSection key={year} title={t("sections.read", { year })} notifications={notifications} />
+      ))}
     </>
   );
 }

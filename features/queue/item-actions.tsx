@@ -4,46 +4,32 @@ import { useAction } from "@/hooks/use-action";
 import { request } from "@/lib/api/request";
 import { ask } from "@/lib/dialog";
 import { queueEndpoints } from "@/shared/queue";
-import { type ItemSheetProps, ParkSheet, TextSheet } from "./item-sheets";
+import { ParkSheet, TextSheet } from "./item-sheets";
 import { useText } from "./text";
 import type { WorkKind, WorkPanelProps } from "./work-kind";
 
 type SheetName = "park" | "addNote" | "answer";
 
-function FinishButton({ itemId }: { itemId: string }): ReactNode {
+function FinishButton({ itemId, kind }: { itemId: string; kind?: WorkKind }): ReactNode {
   const t = useText();
   const finish = useAction(async () => {
-    const input = { params: { id: itemId } };
-    // A client's message may have arrived since the last poll.
-    const { hasUpdate } = await request(queueEndpoints.open, input);
+    const needsConfirmation = await kind?.hasUnansweredMessage?.(itemId);
     const question = { title: t("finish.title"), message: t("finish.text"), confirm: t("finish.confirm") };
-    if (!hasUpdate || (await ask(question))) await request(queueEndpoints.finish, input);
+    if (needsConfirmation && !(await ask(question))) return;
+    await request(queueEndpoints.finish, { params: { id: itemId } });
   });
   return (
     <Button needsNetwork icon="check" label={t("actions.finish")} busy={finish.busy} onPress={finish.run} />
   );
 }
 
-export function ItemActions({ item, held, isChat }: WorkPanelProps & Pick<WorkKind, "isChat">): ReactNode {
+export function ItemActions({ item, held, kind }: WorkPanelProps & { kind?: WorkKind }): ReactNode {
   const t = useText();
   const [openSheet, setOpenSheet] = useState<SheetName>();
-  // A sheet's submit count is part of its key, so its form is empty again after a submit.
-  const [submitCounts, setSubmitCounts] = useState({ park: 0, addNote: 0, answer: 0 });
   const { run, busy } = useAction((name: "release" | "resume") =>
     request(queueEndpoints[name], { params: { id: item.id } }),
   );
-
-  function getSheetProps(name: SheetName): ItemSheetProps {
-    return {
-      itemId: item.id,
-      isOpen: openSheet === name,
-      onClose: () => setOpenSheet(undefined),
-      onSubmitted() {
-        setOpenSheet(undefined);
-        setSubmitCounts({ ...submitCounts, [name]: submitCounts[name] + 1 });
-      },
-    };
-  }
+  const sheetProps = { itemId: item.id, onClose: () => setOpenSheet(undefined) };
 
   const note: QuickAction = {
     label: t("actions.note"),
@@ -63,8 +49,8 @@ export function ItemActions({ item, held, isChat }: WorkPanelProps & Pick<WorkKi
   return (
     <>
       {held ? <QuickActions actions={[note, park, release]} /> : <Button variant="soft" {...note} />}
-      {held && item.canFinish && <FinishButton itemId={item.id} />}
-      {held && item.client && !isChat && (
+      {held && item.canFinish && <FinishButton itemId={item.id} kind={kind} />}
+      {held && item.client && !kind?.isChat && (
         <Button
           variant="soft"
           icon="chat-bubble-outline"
@@ -72,10 +58,10 @@ export function ItemActions({ item, held, isChat }: WorkPanelProps & Pick<WorkKi
           onPress={() => setOpenSheet("answer")}
         />
       )}
-      <ParkSheet key={`park-${submitCounts.park}`} {...getSheetProps("park")} />
-      {(["addNote", "answer"] as const).map((name) => (
-        <TextSheet key={`${name}-${submitCounts[name]}`} action={name} {...getSheetProps(name)} />
-      ))}
+      {openSheet === "park" && <ParkSheet {...sheetProps} />}
+      {(openSheet === "addNote" || openSheet === "answer") && (
+        <TextSheet action={openSheet} {...sheetProps} />
+      )}
     </>
   );
 }

@@ -49,7 +49,7 @@ export function ItemDetails({
     <>
       <WorkBadges item={item} />
       {item.client && <ClientCard {...item.client} />}
-      <ItemActions item={item} held={held} isChat={kinds[item.kind]?.isChat} />
+      <ItemActions item={item} held={held} kind={kinds[item.kind]} />
       {item.notes.map(({ id, text, adviserName, createdAt }) => (
         <Notice key={id} tone="warning" icon="lock-outline" text={text}>
           <Text variant="caption" color="muted">

@@ -13,15 +13,12 @@ import { useText } from "./text";
 const PARK_PRESET_DAYS = [1, 3, 7, 14];
 const DEFAULT_PARK_DAYS = 7;
 
-/** A sheet stays mounted while it is closed, so that closing it loses no typed text. */
-export interface ItemSheetProps {
+interface ItemSheetProps {
   itemId: string;
-  isOpen: boolean;
   onClose: () => void;
-  onSubmitted: () => void;
 }
 
-export function ParkSheet({ itemId, onSubmitted, isOpen, onClose }: ItemSheetProps): ReactNode {
+export function ParkSheet({ itemId, onClose }: ItemSheetProps): ReactNode {
   const t = useText();
   const today = useToday();
   const form = useForm({
@@ -29,10 +26,9 @@ export function ParkSheet({ itemId, onSubmitted, isOpen, onClose }: ItemSheetPro
     initialValues: { until: addDays(today, DEFAULT_PARK_DAYS), note: "" },
     async onSubmit(body) {
       await request(queueEndpoints.park, { params: { id: itemId }, body });
-      onSubmitted();
+      onClose();
     },
   });
-  if (!isOpen) return null;
   return (
     <FormSheet onClose={onClose} form={form} title={t("park.title")} submitLabel={t("actions.park")}>
       <Text color="muted">{t("park.text")}</Text>
@@ -60,8 +56,6 @@ export function ParkSheet({ itemId, onSubmitted, isOpen, onClose }: ItemSheetPro
 export function TextSheet({
   itemId,
   action,
-  onSubmitted,
-  isOpen,
   onClose,
 }: ItemSheetProps & { action: "addNote" | "answer" }): ReactNode {
   const t = useText();
@@ -72,10 +66,9 @@ export function TextSheet({
     async onSubmit(body, idempotencyKey) {
       await request(endpoint, { params: { id: itemId }, body, idempotencyKey });
       toast(t(`${action}.done`));
-      onSubmitted();
+      onClose();
     },
   });
-  if (!isOpen) return null;
   return (
     <FormSheet onClose={onClose} form={form} title={t(`${action}.title`)} submitLabel={t(`${action}.submit`)}>
       <TextField

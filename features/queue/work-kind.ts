@@ -20,6 +20,8 @@ export interface WorkKind {
   isChat?: boolean;
   /** `Panel` needs the whole width, so the details are in a tab in a wide window too. */
   isWide?: boolean;
+  /** If it resolves to true, finishing the item needs a confirmation. */
+  hasUnansweredMessage?: (itemId: string) => Promise<boolean>;
 }
 
 export type WorkKinds = Record<string, WorkKind>;

@@ -3,7 +3,7 @@ export const notifications = {
   bell_one: "Oznámení, {{count}} nepřečtené",
   bell_few: "Oznámení, {{count}} nepřečtená",
   bell_other: "Oznámení, {{count}} nepřečtených",
-  sections: { unread: "Nová", upcoming: "Čeká vás", read: "Starší" },
+  sections: { unread: "Nová", upcoming: "Čeká vás", read: "Přečtená z roku {{year}}" },
   markAllRead: "Označit jako přečtená",
   today: "Dnes",
   yesterday: "Včera",

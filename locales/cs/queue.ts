@@ -30,7 +30,7 @@ export const queue = {
     mine: "Váš",
     parked: "Odloženo do {{day, dayAndMonth}}",
     done: "Vyřízeno {{day, shortDay}}",
-    updated: "Něco nového",
+    updated: "Nová aktivita",
   },
   tabs: {
     request: "Žádost",
@@ -50,7 +50,7 @@ export const queue = {
   },
   finish: {
     title: "Vyřídit bez odpovědi?",
-    text: "Klient napsal a zatím mu nikdo neodpověděl.",
+    text: "Poslední zpráva klienta zůstala v chatu bez odpovědi.",
     confirm: "Přesto vyřídit",
   },
   park: {

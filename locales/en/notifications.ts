@@ -2,7 +2,7 @@ export const notifications = {
   title: "Notifications",
   bell_one: "Notifications, {{count}} unread",
   bell_other: "Notifications, {{count}} unread",
-  sections: { unread: "New", upcoming: "Coming up", read: "Earlier" },
+  sections: { unread: "New", upcoming: "Coming up", read: "Earlier, {{year}}" },
   markAllRead: "Mark all as read",
   today: "Today",
   yesterday: "Yesterday",

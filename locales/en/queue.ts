@@ -40,7 +40,7 @@ export const queue = {
   actions: { note: "Add note", park: "Park", resume: "Resume", release: "Release", finish: "Finish" },
   finish: {
     title: "Finish without a reply?",
-    text: "The client has written, and nobody has replied yet.",
+    text: "The client's last message has no reply in the chat.",
     confirm: "Finish anyway",
   },
   park: {

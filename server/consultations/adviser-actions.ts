@@ -10,11 +10,14 @@ import {
   type ConsultationTopic,
 } from "@/shared/consultations/consultation";
 import type { ClientFinances } from "@/shared/consultations/endpoints";
+import { addDays } from "@/shared/core/days";
 import { found } from "@/shared/core/refusal";
 import { assess } from "@/shared/health";
 import { loadConsultation } from "./find-consultations";
 import { announceReply } from "./reply-notice";
 import { appendMessage, insertConsultation } from "./store";
+
+const FOLLOW_UP_DAYS = 7;
 
 const TOPIC_BY_KIND: Record<string, ConsultationTopic> = {
   policy: "insurance",
@@ -26,7 +29,9 @@ const TOPIC_BY_KIND: Record<string, ConsultationTopic> = {
 async function sendReply(call: WorkCall, consultationId: string, text: string): Promise<void> {
   const adviserId = call.user.id;
   const consultation = await appendMessage(call, { consultationId, sender: "adviser", adviserId, text });
-  await markWorkAnswered(call, CONSULTATION_KIND, consultationId, adviserId);
+  // An answered question waits for the client. A call request stays due, because a message is not the call.
+  const dueOn = consultation.preferPhone ? undefined : addDays(call.today, FOLLOW_UP_DAYS);
+  await markWorkAnswered(call, CONSULTATION_KIND, consultationId, { adviserId, dueOn });
   await announceReply(call, consultation);
 }
 

@@ -3,6 +3,7 @@ import { type ConsultationRow, consultations } from "@/drizzle/schema/consultati
 import { loadUser, lockUser } from "@/server/accounts";
 import type { Scope } from "@/server/core/services";
 import { markPathRead } from "@/server/notifications";
+import { resumeWork } from "@/server/queue";
 import type { Consultation, ConsultationInput } from "@/shared/consultations/consultation";
 import { clamp } from "@/shared/core/money";
 import { found } from "@/shared/core/refusal";
@@ -40,6 +41,7 @@ export async function sendClientMessage(
   const consultation = await lockConsultation(scope, userId, id);
   await appendMessage(scope, { consultationId: id, sender: "client", text });
   await queueConsultation(scope, consultation);
+  if (consultation.sourceItemId) await resumeWork(scope, consultation.sourceItemId);
   return loadConsultation(scope, userId, id);
 }
 

@@ -1,22 +1,27 @@
-import { and, eq, lt, lte } from "drizzle-orm";
-import { type ConsultationRow, consultations } from "@/drizzle/schema/consultations";
+import { and, eq, gt } from "drizzle-orm";
+import {
+  consultationMessages as messages,
+  type ConsultationRow,
+  consultations,
+} from "@/drizzle/schema/consultations";
 import { enqueue, type Job } from "@/server/core/jobs";
 import { inTransaction, type Scope } from "@/server/core/services";
-import { mailNotice, type Notice, notify } from "@/server/notifications";
+import { hasUnreadNotification, mailNotice, type Notice, notify } from "@/server/notifications";
 import { TOPIC_NAMES } from "@/shared/consultations/consultation";
 
 /** Gives a client who has the app open time to read the reply, which makes the mail unnecessary. */
 const MAIL_DELAY_SECONDS = 60;
+/** While a mailed reply stays unread, later replies send no mail for this long. */
+const MAIL_COOLDOWN_MS = 24 * 60 * 60 * 1000;
 
 export function getConsultationPath(id: string): string {
   return `/consultations/${id}`;
 }
 
-/** The key contains `readSequence`, so consecutive unread replies share one notice. */
-function buildReplyNotice({ id, userId, topic, readSequence }: ConsultationRow): Notice {
+function buildReplyNotice({ id, userId, topic, lastSequence }: ConsultationRow): Notice {
   return {
     userId,
-    key: `consultation-reply:${id}:${readSequence}`,
+    key: `consultation-reply:${id}:${lastSequence}`,
     topic: "consultation",
     title: { cs: "Nová zpráva od poradce", en: "New message from your adviser" },
     body: {
@@ -27,23 +32,38 @@ function buildReplyNotice({ id, userId, topic, readSequence }: ConsultationRow):
   };
 }
 
-/** Mails the reply `sequence` if it is unread, unless an earlier mailed reply is still unread too. */
+async function isInMailCooldown(
+  { db, now }: Scope,
+  { id, mailedSequence, readSequence }: ConsultationRow,
+): Promise<boolean> {
+  if (mailedSequence <= readSequence) return false;
+  const filter = and(
+    eq(messages.consultationId, id),
+    eq(messages.sequence, mailedSequence),
+    gt(messages.createdAt, new Date(now.getTime() - MAIL_COOLDOWN_MS)),
+  );
+  return (await db.$count(messages, filter)) > 0;
+}
+
+/** Mails the reply `sequence` if it is still unread. */
 export const mailUnreadReplyJob: Job<{ consultationId: string; sequence: number }> = {
   name: "mail_unread_reply",
   run: (services, { consultationId, sequence }) =>
     inTransaction(services, async (scope) => {
-      const { id, readSequence, mailedSequence } = consultations;
-      const [consultation] = await scope.db
-        .update(consultations)
-        .set({ mailedSequence: sequence })
-        .where(and(eq(id, consultationId), lt(readSequence, sequence), lte(mailedSequence, readSequence)))
-        .returning();
-      if (consultation) await mailNotice(scope, buildReplyNotice(consultation));
+      const filter = eq(consultations.id, consultationId);
+      const [consultation] = await scope.db.select().from(consultations).where(filter).for("no key update");
+      if (!consultation || sequence <= Math.max(consultation.readSequence, consultation.mailedSequence))
+        return;
+      if (await isInMailCooldown(scope, consultation)) return;
+      await scope.db.update(consultations).set({ mailedSequence: sequence }).where(filter);
+      await mailNotice(scope, buildReplyNotice(consultation));
     }),
 };
 
+/** Consecutive replies share one inbox entry for as long as that entry is unread. */
 export async function announceReply(scope: Scope, consultation: ConsultationRow): Promise<void> {
-  await notify(scope, buildReplyNotice(consultation));
+  const notice = buildReplyNotice(consultation);
+  if (!(await hasUnreadNotification(scope, notice.userId, notice.path))) await notify(scope, notice);
   const payload = { consultationId: consultation.id, sequence: consultation.lastSequence };
   await enqueue(scope, mailUnreadReplyJob, payload, { delaySeconds: MAIL_DELAY_SECONDS });
 }

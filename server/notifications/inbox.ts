@@ -13,7 +13,7 @@ type Endpoints = typeof notificationEndpoints;
 /** iOS keeps at most 64 scheduled notifications. */
 const MAX_UPCOMING_COUNT = 50;
 
-const inboxQuery = prepared((db) => {
+const getInboxQuery = prepared((db) => {
   const { id, topic, path, showOn, position } = notifications;
   const [language, today, cursor] = [
     sql.placeholder("language"),
@@ -54,7 +54,7 @@ export async function readInbox({
   today,
   language,
 }: Call<Endpoints["inbox"]>): Promise<Inbox> {
-  const rows = await inboxQuery(db).execute({
+  const rows = await getInboxQuery(db).execute({
     userId: user.id,
     cursor: query.cursor ?? null,
     today,
@@ -86,4 +86,13 @@ export async function markNotificationsRead(call: Call<Endpoints["markRead"]>): 
 /** Marks the notifications that open `path` as read, once the user has seen that screen. */
 export async function markPathRead(scope: Scope, userId: string, path: string): Promise<void> {
   await setReadAt(scope, userId, eq(notifications.path, path));
+}
+
+export async function hasUnreadNotification({ db }: Scope, userId: string, path: string): Promise<boolean> {
+  const filter = and(
+    eq(notifications.userId, userId),
+    eq(notifications.path, path),
+    isNull(notifications.readAt),
+  );
+  return (await db.$count(notifications, filter)) > 0;
 }

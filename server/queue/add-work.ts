@@ -2,9 +2,7 @@ import { and, eq, type SQL, sql } from "drizzle-orm";
 import { workItems, type WorkRow } from "@/drizzle/schema/queue";
 import { insertRows } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
-import { addDays } from "@/shared/core/days";
-
-const FOLLOW_UP_DAYS = 7;
+import type { Day } from "@/shared/core/days";
 
 /** The title is shown in the list, so it holds nothing about the client. */
 export type NewWork = Pick<WorkRow, "kind" | "recordId" | "clientId" | "title" | "dueOn"> &
@@ -50,21 +48,19 @@ export async function finishWork({ db, now }: Scope, kind: string, recordId: str
     .where(matchRecord(kind, recordId));
 }
 
-/** An answered item waits for the client, so it stays with `adviserId` and is due after `FOLLOW_UP_DAYS`. */
+/** Assigns the item to `adviserId`, who answered it. Without `dueOn` it keeps its due date. */
 export async function markWorkAnswered(
-  { db, today }: Scope,
+  { db }: Scope,
   kind: string,
   recordId: string,
-  adviserId: string,
+  changes: { adviserId: string; dueOn?: Day },
 ): Promise<void> {
   await db
     .update(workItems)
-    .set({
-      status: "claimed",
-      adviserId,
-      dueOn: addDays(today, FOLLOW_UP_DAYS),
-      hasUpdate: false,
-      finishedAt: null,
-    })
+    .set({ ...changes, status: "claimed", hasUpdate: false, finishedAt: null })
     .where(matchRecord(kind, recordId));
+}
+
+export async function resumeWork({ db }: Scope, itemId: string): Promise<void> {
+  await db.update(workItems).set({ parkedUntil: null }).where(eq(workItems.id, itemId));
 }

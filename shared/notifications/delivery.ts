@@ -16,6 +16,11 @@ interface DeliveryPlan {
   log: DeliveryLog;
 }
 
+/** A reminder shows only its title, so those with the same title and day cannot be told apart. */
+export function deduplicateReminders(reminders: Notification[]): Notification[] {
+  return [...new Map(reminders.map((reminder) => [reminder.showOn + reminder.title, reminder])).values()];
+}
+
 /**
  * Selects what the device shows now and what it schedules, so that each notification is shown once.
  * `previousLog` is undefined after a sign-in, when the existing entries are not news.
@@ -26,7 +31,7 @@ export function planDelivery(inbox: Inbox, previousLog: DeliveryLog | undefined,
   const immediate = firstPage
     .filter(({ id, read }) => !read && previousLog && (previousLog[id] ?? Infinity) > now)
     .slice(0, MAX_IMMEDIATE_COUNT);
-  const scheduled = inbox.upcoming
+  const scheduled = deduplicateReminders(inbox.upcoming)
     .map((reminder) => ({ ...reminder, deliverAt: dayjs(reminder.showOn).hour(REMINDER_HOUR).valueOf() }))
     // A cached inbox can hold a reminder whose time has passed, which iOS rejects.
     .filter(({ deliverAt }) => deliverAt > now);

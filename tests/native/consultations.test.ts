@@ -54,6 +54,13 @@ describe("notifications", () => {
     ]);
   });
 
+  test("reminders with the same title and day are scheduled once", async () => {
+    const client = await openWithReminder();
+    addNotification(api, client.id, REMINDER);
+    await waitForInboxPoll();
+    expect(notificationCenter.scheduled).toHaveLength(1);
+  });
+
   test("a status change is shown once", async () => {
     const client = await openWithReminder();
     addNotification(api, client.id, NOTICE);
@@ -182,6 +189,15 @@ describe("desk", () => {
     expect(Linking.openURL).toHaveBeenCalledWith("tel:+420601123456");
   });
 
+  test("finishing a question that was never answered needs a confirmation", async () => {
+    await openClaimedItem();
+    await tap("Finish");
+    await sees("Finish without a reply?");
+
+    await tap("Finish anyway");
+    await sees(/^Finished 7\sJan/);
+  });
+
   test("an item is parked for a preset number of days", async () => {
     await openClaimedItem();
     await tap("Park");
@@ -190,12 +206,12 @@ describe("desk", () => {
     await sees(/Parked until 10\sJanuary/);
   });
 
-  test("a note's text survives closing its sheet", async () => {
+  test("a note's text survives a cancelled close of its sheet", async () => {
     await openClaimedItem();
     await tap("Add note");
     await fill({ Note: "Prefers mornings" });
     await tap("Close");
-    await tap("Add note");
+    await tap("Stay");
     await tap("Save note");
     await sees("Prefers mornings");
   });

@@ -119,6 +119,14 @@ describe("messages", () => {
     ]);
   });
 
+  test.each([
+    { preferPhone: false, dueOn: "2027-01-14" },
+    { preferPhone: true, dueOn: "2027-01-07" },
+  ])("an answered request with preferPhone $preferPhone is due on $dueOn", async ({ preferPhone, dueOn }) => {
+    const { sendReply } = await createClaimedConsultation(server, client, adviser, { preferPhone });
+    expect(await sendReply("I will look into it.")).toMatchObject({ dueOn });
+  });
+
   test("a read receipt does not cover later replies", async () => {
     const { params, sendReply } = await createClaimedConsultation(server, client, adviser);
     await sendReply("Five years.");
@@ -142,6 +150,14 @@ describe("reply notification", () => {
     const { params, sendReply } = await createClaimedConsultation(server, client, adviser);
     await sendReply("Five years.");
     await client.call(endpoints.markRead, { params, body: { sequence: 2 } });
+    await sendReply("Or seven.");
+    expect(await listNotifications()).toMatchObject([{ read: false }, { read: true }]);
+  });
+
+  test("a reply adds an unread entry when the inbox was marked as read and the chat was not", async () => {
+    const { sendReply } = await createClaimedConsultation(server, client, adviser);
+    await sendReply("Five years.");
+    await client.call(notificationEndpoints.markRead, { body: {} });
     await sendReply("Or seven.");
     expect(await listNotifications()).toMatchObject([{ read: false }, { read: true }]);
   });
@@ -174,6 +190,16 @@ describe("reply mail", () => {
     await runMailJobs();
     await runMailJobs();
     expect(await listDeliveredMail(server, REPLY_TITLE)).toMatchObject([{ to: client.user.email }]);
+  });
+
+  test("a reply two days after an unread one is mailed too", async () => {
+    const { sendReply } = await createClaimedConsultation(server, client, adviser);
+    await sendReply("Five years.");
+    await runMailJobs();
+    server.clock.moveTo("2027-01-09");
+    await sendReply("The offer ends tomorrow.");
+    await runMailJobs();
+    expect(await listDeliveredMail(server, REPLY_TITLE)).toHaveLength(2);
   });
 
   test("a reply that was read is not mailed", async () => {

@@ -215,6 +215,18 @@ describe("park", () => {
     expect(await listItems({ view: "mine" })).toMatchObject([{ parkedUntil: null, hasUpdate: true }]);
   });
 
+  test("a client's reply about a parked item of another kind reactivates that item", async () => {
+    const params = await addClaimedItem();
+    await adviser.call(endpoints.answer, { params, body: { text: "Who is your employer?" } });
+    await adviser.call(endpoints.park, { params, body: { until: "2027-01-14" } });
+    const [{ id }] = (await client.call(consultationEndpoints.list, { query: {} })).items;
+    await client.call(consultationEndpoints.sendMessage, { params: { id }, body: { text: "The city." } });
+    expect(await adviser.call(endpoints.open, { params })).toMatchObject({
+      status: "claimed",
+      parkedUntil: null,
+    });
+  });
+
   test("resume reactivates a parked item", async () => {
     const { itemParams: params } = await createParkedConsultation();
     await adviser.call(endpoints.resume, { params });
