@@ -26,6 +26,7 @@ test("the user's own data", async ({ app, server, selectLanguage, captureScreen 
   await requestContract(client);
 
   await app.openAs(client, "/profile");
+  await app.text(client.user.email).waitFor();
   await captureScreen("privacy-profile");
   for (const name of ["broker", "consents", "notice", "export"]) {
     await app.tap(matchPrefix(profile[name]));
@@ -60,6 +61,7 @@ test("an expiring rate card", async ({ app, anotherApp, server, captureScreen })
   const adviser = await server.adviser();
 
   await app.openAs(adviser, `/staff/item/${item.id}`);
+  await app.text("smlouvy@tisovka.example").waitFor();
   await captureScreen("privacy-rate-card");
   const staffApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
   await staffApp.openAs(adviser, "/staff");
