@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import type { Actor } from "@/dev/actor";
 import { runPayouts } from "@/dev/invest/bank";
 import { savePayoutAccount } from "@/dev/invest/clients";
@@ -86,15 +86,22 @@ describe("cashback", () => {
     await expect(startRun()).rejects.toMatchObject({ code: "nothing_to_pay" });
   });
 
-  test("the preview marks cashback that can still be reversed, and can defer it", async () => {
-    await grantCashback(server, payee, 300);
-    advanceDays(server, 61);
-    await grantCashback(server, payee, 240);
+  describe("with cashback that can still be reversed", () => {
+    beforeEach(async () => {
+      await grantCashback(server, payee, 300);
+      advanceDays(server, 61);
+      await grantCashback(server, payee, 240);
+    });
 
-    expect((await operator.call(payoutEndpoints.previewRun, { query: {} })).items).toMatchObject([
-      { amountHaler: 54_000, recentHaler: 24_000 },
-    ]);
-    expect(await getPayableHaler({ recentCashback: "defer" })).toBe(30_000);
+    test("the preview marks its amount", async () => {
+      expect((await operator.call(payoutEndpoints.previewRun, { query: {} })).items).toMatchObject([
+        { amountHaler: 54_000, recentHaler: 24_000 },
+      ]);
+    });
+
+    test("deferring excludes it from the payable amount", async () => {
+      expect(await getPayableHaler({ recentCashback: "defer" })).toBe(30_000);
+    });
   });
 
   test("confirming a run marks the entries paid", async () => {
