@@ -57,7 +57,10 @@ export function createApiRouter(services: Services, routes: Route[], authenticat
     api.use(cors({ origin: ALLOWED_ORIGINS, exposedHeaders: [TODAY_HEADER, "content-disposition"] }));
   api.use(createRequestLimiter(REQUESTS_PER_MINUTE));
   const parseJson = json({ limit: "200kb" });
-  for (const route of routes) {
+  // Express tries routes in order, and the most frequent requests have no path parameters.
+  const staticRoutes = routes.filter(({ endpoint }) => !endpoint.params);
+  const parameterizedRoutes = routes.filter(({ endpoint }) => endpoint.params);
+  for (const route of [...staticRoutes, ...parameterizedRoutes]) {
     const { method, path, body } = route.endpoint;
     const verb = method.toLowerCase() as Lowercase<Endpoint["method"]>;
     api[verb](path, ...(body ? [parseJson] : []), serveRoute(services, authenticate, route));

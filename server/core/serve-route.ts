@@ -55,7 +55,7 @@ export function serveRoute(services: Services, authenticate: Authenticate, route
 
     const language = languageOf(request.headers["accept-language"]);
     const ip = user ? "" : (request.ip ?? "");
-    const call = { ...scopeOf(services), ...input, user, language, files, ip } as Call<Endpoint>;
+    const call = { user, language, files, ip, ...scopeOf(services), ...input } as Call<Endpoint>;
     const key = endpoint.creates && user && request.get("idempotency-key");
     const runHandler = (scoped: Call<Endpoint>): unknown =>
       key ? handleOnce(route, scoped, key) : route.handle(scoped);

@@ -91,9 +91,9 @@ export async function findPortfolioState(
   if (!row) return null;
   const { pending, ...state } = row;
   return {
-    ...state,
     pendingInstructions: pending.map(({ instruction }) => instruction),
     depositIban: services.settings.BANK_ACCOUNT_IBAN ?? null,
+    ...state,
   };
 }
 

@@ -16,7 +16,7 @@ const pragueCalendar = new Intl.DateTimeFormat("en-GB", {
   day: "2-digit",
 });
 
-function toDay(date: Dayjs): Day {
+function toDay(date: Date | Dayjs): Day {
   return date.toISOString().slice(0, 10);
 }
 
@@ -34,7 +34,12 @@ export function addDays(day: Day, days: number): Day {
 
 /** Keeps the day of the month, or takes the month's last. Count a series from its first day. */
 export function addMonths(day: Day, months: number): Day {
-  return toDay(dayjs.utc(day).add(months, "month"));
+  const date = new Date(day);
+  const dayOfMonth = date.getUTCDate();
+  // Day 0 of the following month is the last day of the target month.
+  date.setUTCMonth(date.getUTCMonth() + months + 1, 0);
+  date.setUTCDate(Math.min(dayOfMonth, date.getUTCDate()));
+  return toDay(date);
 }
 
 export function addYears(day: Day, years: number): Day {

@@ -4,7 +4,7 @@ import { roundToCzk } from "@/shared/payouts";
 import type { InvestmentAccount } from "./account";
 import { calculateWithdrawableCzk, type Instruction } from "./instructions";
 import { ASSET_CLASSES, type ByAssetClass, MODELS } from "./models";
-import { calculateTotalValueHaler, calculateValueHaler, type PricedHoldings } from "./trading";
+import { calculateValues, type PricedHoldings } from "./trading";
 import { calculateXirr, type CashFlow } from "./xirr";
 
 type StoredFields =
@@ -53,16 +53,17 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
     withdrawnHaler,
     pendingInstructions,
     cashFlows,
+    history,
     ...account
   } = state;
-  const investedHaler = calculateTotalValueHaler({ units, prices });
+  const valuesHaler = calculateValues({ units, prices });
+  const investedHaler = sum(Object.values(valuesHaler));
   const valueHaler = investedHaler + cashHaler;
   const valueCzk = roundToCzk(valueHaler);
   const contributionsCzk = roundToCzk(depositedHaler);
   const withdrawnCzk = roundToCzk(withdrawnHaler);
   const withdrawals = pendingInstructions.filter((instruction) => instruction.kind === "withdraw");
   return {
-    ...account,
     valueCzk,
     cashCzk: roundToCzk(cashHaler),
     contributionsCzk,
@@ -74,11 +75,11 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
     withdrawableCzk: calculateWithdrawableCzk(state),
     sellingCzk: roundToCzk(sum(withdrawals.map((withdrawal) => withdrawal.amountHaler))),
     history: [
-      ...account.history.filter((point) => point.date < today),
+      ...history.filter((point) => point.date < today),
       { date: today, valueCzk, netContributionsCzk: contributionsCzk - withdrawnCzk },
     ],
     holdings: ASSET_CLASSES.map((assetClass) => {
-      const holdingHaler = calculateValueHaler(units[assetClass], prices[assetClass]);
+      const holdingHaler = valuesHaler[assetClass];
       return {
         assetClass,
         symbol: symbols[assetClass],
@@ -88,5 +89,6 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
         targetWeight: MODELS[account.modelId].targetWeights[assetClass],
       };
     }),
+    ...account,
   };
 }

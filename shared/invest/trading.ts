@@ -36,7 +36,7 @@ export function calculateValueHaler(units: string, price: string): number {
   return new ExactDecimal(units).times(price).times(HALER_PER_CZK).round().toNumber();
 }
 
-function calculateValues({ units, prices }: PricedHoldings): ByAssetClass<number> {
+export function calculateValues({ units, prices }: PricedHoldings): ByAssetClass<number> {
   return mapAssetClasses((assetClass) => calculateValueHaler(units[assetClass], prices[assetClass]));
 }
 

@@ -1,5 +1,4 @@
 import type { Day } from "@/shared/core/days";
-import { sum } from "@/shared/core/money";
 
 const YEAR_MS = 365 * 86_400_000;
 const MIN_RATE = -0.9999;
@@ -21,7 +20,9 @@ export function calculateXirr(cashFlows: CashFlow[]): number | null {
 
   function getPresentValueSign(rate: number): number {
     const continuousRate = Math.log1p(rate);
-    return Math.sign(sum(flows.map(({ years, amount }) => amount * Math.exp(-continuousRate * years))));
+    return Math.sign(
+      flows.reduce((total, { years, amount }) => total + amount * Math.exp(-continuousRate * years), 0),
+    );
   }
 
   let [low, high] = [MIN_RATE, MAX_RATE];
