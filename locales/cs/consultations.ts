@@ -15,7 +15,7 @@ export const consultations = {
   unread_few: "{{count}} nové zprávy",
   unread_other: "{{count}} nových zpráv",
   callRequest: "Žádost o zavolání",
-  context: "Týká se",
+  context: "O co jde",
   callTime: { any: "Kdykoli", morning: "9–12", afternoon: "12–16", evening: "16–19" },
   callWindow: {
     any: "V pracovní den 9–19 h",

@@ -56,7 +56,7 @@ export const goals = {
   },
   form: {
     editTitle: "Upravit cíl",
-    idea: "Vyberte si z nápadů, nebo zadejte vlastní cíl",
+    idea: "Vyberte si cíl, nebo zadejte vlastní",
     name: "Název",
     target: "Cílová částka",
     date: "Termín",
