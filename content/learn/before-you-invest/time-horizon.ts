@@ -342,6 +342,6 @@ export const timeHorizon: LessonSource = {
       cs: "Zadejte částku a termín a uvidíte, kolik měsíčně odkládat.",
       en: "Enter a sum and a date to see what to put aside each month.",
     },
-    href: "/goals/new",
+    href: "/goals/new?idea=car",
   },
 };
