@@ -29,6 +29,10 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
     "other",
     /poplat(ek|ku)\b.*|prijem|zustatek|(hodnota|cena) (vozidla|nemovitosti|zajezdu|zastavy|bytu|domu)|(kupni|porizovaci) cen|odkupn|pojistna hodnota/,
   ],
+  [
+    "other",
+    /(schopnost\w* splacet|% ze? (\w+ )?limitu|zaplacene za (celou )?dobu|za (vystaveni|upominku|druhopis)).*/,
+  ],
   ["employerContribution", /(?<!bez prispevku )zamestnavatel.*/],
   ["contribution", /prispev\w+|prispivat|ulozk\w+|mesicni vklad|pravideln\w+ (\w+ )?(investic|vklad)|sporit/],
   ["deductible", /(spoluucast\w*|podil na skode)( (z|u|pro|na|k) .*)?/],
@@ -52,7 +56,7 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
     "payment",
     /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite?\b|splacet|splacite|\bstoji\b|hradite|vychazi na|predpis\b/,
   ],
-  ["total", /celkem|soucet|po sleve|po slevach|\bcena\b/, WEAK],
+  ["total", /celkem|soucet|po sleve|po slevach|\bcena\b|^rocne:?$/, WEAK],
   ["loanAmount", /^(\w+ )?(uver|pujcka|hypoteka):?$/, WEAK],
 ];
 

@@ -19,11 +19,13 @@ export const COVER_TERMS: Term<CoverRole>[] = [
   ["contents", /(?<!(clen|vedeni|provoz|spolecn)\w{0,3} )domacnost|vybaveni( bytu| domu)?|\bmovit\w+ vec/],
   [
     "building",
-    /\bstavb[ayu]\b|staveb\b|budov|nemovitost|\bdum\b|\bdomu\b|\bbytu?\b|bytov\w+ jednotk|\bchat[ay]\b|chalup/,
+    /(?<!(ploch[ay]|adresa|typ|druh|stari|dispozice|konstrukce|cislo|zabezpeceni) )(\bstavb[ayu]\b|staveb\b|budov|nemovitost|\bdum\b|\bdomu\b|\bbytu?\b|bytov\w+ jednotk|\bchat[ay]\b|chalup)/,
   ],
   ["medical", /lecebn\w+ vyloh|naklady na leceni|lecebne naklady|\blecb[au]\b/],
   ["luggage", /zavazad/],
   ["death", /smrt|umrti/],
+  // The third degree is the one that stops all income.
+  ["other", /invalidit\w+ (ii?|[12])\. ?st.*/],
   ["disability", /invalidit/],
   ["illness", /(vazn|kritick)\w+ (onemocneni|nemoc|chorob)/],
   ["injury", /trval\w+ nasledk/],

@@ -1,3 +1,4 @@
+import { CHECKED_BOX } from "./clauses";
 import { STRONG, type Term, WEAK } from "./term";
 
 export type DateRole = "start" | "end" | "renewal" | "fixationEnd" | "signed" | "other";
@@ -5,11 +6,11 @@ export type DateRole = "start" | "end" | "renewal" | "fixationEnd" | "signed" | 
 export const DATE_TERMS: Term<DateRole>[] = [
   [
     "other",
-    /(nahrazuj|\brusi\b|puvodni|predchozi|dosavadni|platnost (nabidky|navrhu)|nabidka (plati|je platna)|zelen\w+ kart|(ucinnost|pocatek)\w* (dodatku|zmeny))((?! a ).)*/,
+    /(nahrazuj|\brusi\b|puvodni|predchozi|dosavadni|platnost (nabidky|navrhu)|nabidka (plati|je platna)|zelen\w+ kart|\bsouhlas\b|(ucinnost|pocatek)\w* (dodatku|zmeny))((?! a ).)*/,
   ],
   [
     "other",
-    /(podmin|sazebnik|cenik|\bvpp).{0,40}( od| ode dne| ze dne):?$|(fix|sazb).{0,40} od:?$|(pocatek|zacatek) (\w+ )?(fix|splac|cerpani).*/,
+    /(podmin|sazebnik|cenik|\bvpp).{0,40}( od| ode dne| ze dne):?$|(fix|sazb).{0,40} od:?$|\b(ktery|jenz) (\w+ )?ucinn.*|(pocatek|zacatek) (\w+ )?(fix|splac|cerpani).*/,
   ],
   [
     "fixationEnd",
@@ -18,7 +19,7 @@ export const DATE_TERMS: Term<DateRole>[] = [
   ["renewal", /vyroc\w+( \w+){0,3}|obnov\w+|prolong\w+|(dalsi|pristi)\w* pojistn\w+ (obdobi|rok).*/],
   [
     "start",
-    /(pocat(ek|ku|kem)|zacat(ek|ku|kem)|zacina|pocina\w*|vznik\w*|ucinnost\w*)\b|(plati|platnost\w*|platna|ucinna|sjednava( se)?|pojisten\w*|kryti|chranime( vas)?|neurcitou) ode?( dne)?:?$|odjezd|\bod ?[/-] ?do:?$/,
+    /(pocat(ek|ku|kem)|zacat(ek|ku|kem)|zacina|pocina\w*|vznik\w*|ucinnost\w*)\b|(plati|trva|platnost\w*|platna|ucinna|sjednava( se)?|pojisten\w*|kryti|chranime( vas)?|neurcitou) ode?( dne)?:?$|odjezd|\bod ?[/-] ?do:?$/,
   ],
   ["end", /\bkon(ec|ce|ci|cem)\b|(plati|platnost|pojisten\w*) do:?$|navrat/],
   ["signed", /sjednani|sjednan[oa] dne|uzavreni|uzavren[ao]|podpis\w*|podepsan\w*|\bve? .{2,30} dne:?$/],
@@ -33,9 +34,9 @@ export const DATE_TERMS: Term<DateRole>[] = [
 
 export const FREQUENCY_TERMS: Term<"payment" | "period" | "other">[] = [
   ["other", /(☐|□|\[ ?\]|kc|czk|,-|%) ?\/?$|pocet (splatek|plateb)$/],
-  ["payment", /(☒|☑|■|✓|✔|\[x\]|(?<!\d ?)\bx)$/, STRONG],
+  ["payment", new RegExp(String.raw`(${CHECKED_BOX.source}|(?<!\d ?)\bx)$`), STRONG],
   ["period", /pojistn\w+ obdobi\w*.{0,25}$/],
-  ["payment", /(frekvence|cetnost|interval|periodicita|perioda|jak casto).{0,30}$/, 4],
+  ["payment", /(frekvence|cetnost|interval|periodicita|perioda|jak casto|druh pojistneho).{0,30}$/, 4],
   ["payment", /(placen|platb|plateb|plati|splatn|splat(ky|ek)|hrazen|hradi|uhrad).{0,25}$/],
   ["other", /:$/, WEAK],
 ];

@@ -1,6 +1,7 @@
 // The wording of Czech contracts. Every pattern matches lower-case text without accents.
 
 export * from "./amounts";
+export * from "./clauses";
 export * from "./covers";
 export * from "./dates";
 export * from "./keywords";

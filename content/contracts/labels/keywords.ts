@@ -31,7 +31,16 @@ export const TYPE_KEYWORDS = {
   ],
 };
 
-export const MORTGAGE_KEYWORDS = /hypote|zastavni pravo|uver\w* na bydleni|zastav\w+ nemovit/;
+export const MORTGAGE_KEYWORDS = [
+  /hypote|uver\w* na bydleni/,
+  /zastavni pravo|zastav\w+ nemovit/,
+  /nemovit/,
+  /fixac/,
+];
+
+/** A line that holds only the name of a field, without a colon. */
+export const BARE_LABEL =
+  /^(cislo|datum|pocatek|konec|frekvence|zpusob|splatnost|spoluucast|limit|vyse|jmeno|adresa|rodne cislo|(celkove |rocni |bezne )*pojistne|pojistna (castka|doba)|pojist(nik|eny|itel)$)[a-z ]{0,25}$/;
 
 export const CATEGORY_KEYWORDS = {
   car: [

@@ -3,9 +3,10 @@ import { STRONG, type Term, WEAK } from "./term";
 export const NUMBER_TERMS: Term<"contractNumber" | "other">[] = [
   [
     "other",
-    /(nahra[zd]|\brus[ie]|zrus|puvodni|predchoz|dosavadni|\bstar[ea]\b|ramcov|skupinov|vinkul|zastavni|souvisejici).*/,
+    /(nahra[zd]|\brus[ie]|zrus|puvodni|predchoz|dosavadni|\bstar[ea]\b|ramcov|skupinov|vinkul|zastavni|souvisejici|spolupracuj).*/,
   ],
   ["other", /(zprostredkov|makler|ziskatel|poradce|spoluprac|zastoupeni)\w*( smlouv\w+)?( c\.| cislo)?:?$/],
+  ["other", /(zakon|vyhlas[kc]|narizeni|smernic|podmink)\w* (\(\w+\) )?(c\.|cislo)$/],
   [
     "contractNumber",
     /(cislo|\bc\.) ?(navrhu ?\/? ?|nabidky |vasi |nove )?(pojistne |poj\. ?|uverove |penzijni )?(smlouvy|pojistky)( o [a-z ]+| dps| ?[(/][a-z /]+\)?| je)?[:. ]*$/,
@@ -37,6 +38,7 @@ export const PERCENT_TERMS: Term<"interestRate" | "deductible" | "discount" | "o
     /(rpsn|sazb\w+ nakladu|prodleni|sankc|referencni|pribor|bez slev|pred slev|(zakladni|vyhlasen\w+|standardni) (\w+ )?sazb).*/,
   ],
   ["interestRate", /(vysledn|konecn)\w+ (\w+ ){0,2}sazb\w+|sazb\w+ (po|vcetne|se) (\w+ )?slev\w*/, STRONG],
+  ["other", /(zvys|navys|sniz|zvyhodn).* o$/],
   ["discount", /(slev|bonus)\w*( (z|na|za) .*)?/],
   ["interestRate", /sazb[aouy]|\burok(em)?\b|urocen/],
   ["deductible", /spoluucast/],

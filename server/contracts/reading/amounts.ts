@@ -3,12 +3,13 @@ import {
   type AmountRole,
   COVER_TERMS,
   type CoverRole,
+  NEW_VALUE_HEADER,
   NORMAL,
   PAYMENT_ADJECTIVE,
   SCHEDULE_PHRASE,
 } from "@/content/contracts/labels";
 import type { DocumentLayout } from "./blocks";
-import type { Candidate } from "./candidates";
+import { type Candidate, createCandidate } from "./candidates";
 import { getCellsAbove, getCellsToLeft, getCellsToRight } from "./layout";
 import { findLabel, matchTerms, type Token } from "./tokens";
 import { findAmounts, parseFrequency } from "./values";
@@ -39,8 +40,10 @@ export function findOwnCover({
 }
 
 /** The cover that the nearest heading above the label of `token` names. */
-export function findSectionCover({ cell, prefix }: Token<unknown>): CoverRole | undefined {
-  const labelCell = /[a-z]{4}.*:/.test(prefix) ? cell : (getCellsToLeft(cell)[0] ?? cell);
+export function findSectionCover({ cell, prefix, rowLabels }: Token<unknown>): CoverRole | undefined {
+  // A row of values only has its heading above its first cell.
+  const rowCell = getCellsToLeft(cell).at(rowLabels.length > 0 ? 0 : -1);
+  const labelCell = /[a-z]{4}.*:/.test(prefix) ? cell : (rowCell ?? cell);
   const headings = getCellsAbove(labelCell).slice(0, 8);
   return matchTerms(
     headings.map(({ key }) => key),
@@ -65,8 +68,9 @@ function findPeriodMonths({ suffix, leftLabel, cell }: Token<number>, label: str
 function describeAmount(token: Token<number>): Amount {
   const { prefix, sentence, leftLabel, columnLabel, rowLabels } = token;
   const columnTerm = matchTerms([columnLabel], AMOUNT_TERMS);
-  // Where the columns name the covers, the row says what its amounts are.
-  const transposedLabels = matchTerms([columnLabel], COVER_TERMS) ? rowLabels : [];
+  // Where the columns name the covers or the new values, the row says what its amounts are.
+  const transposedLabels =
+    matchTerms([columnLabel], COVER_TERMS) || NEW_VALUE_HEADER.test(columnLabel) ? rowLabels : [];
   const nearestTerm =
     findLabel(token, AMOUNT_TERMS) ??
     (prefix.includes(":") ? undefined : matchTerms([sentence, leftLabel, ...transposedLabels], AMOUNT_TERMS));
@@ -95,5 +99,5 @@ export function getAmountCandidates(
 ): Candidate<number>[] {
   return amounts
     .filter((amount) => amount.role === role && amount.value >= min && amount.value <= max)
-    .map((token) => ({ value: token.value, score: NORMAL, token }));
+    .map((token) => createCandidate(token, NORMAL));
 }

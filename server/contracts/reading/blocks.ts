@@ -1,4 +1,6 @@
+import { BARE_LABEL } from "@/content/contracts/labels";
 import type { Word } from "@/shared/core/word";
+import { omitAnnexPages } from "./annexes";
 import { type Cell, findCells, getCellsAbove, getCellsToLeft, getCellsToRight } from "./layout";
 
 const MIN_PROSE_WORDS = 6;
@@ -33,7 +35,7 @@ function isContinuation(previous: Cell, cell: Cell, isParagraph: boolean): boole
     Math.abs(Math.log(cell.fontSize / previous.fontSize)) < 0.35;
   const areTableRows = isShortValue(getCellsToRight(previous)[0]) && isShortValue(getCellsToRight(cell)[0]);
   const isTableValue = isShortValue(cell) && !cell.text.endsWith(".") && getCellsToLeft(cell).length > 0;
-  if (!isAligned || areTableRows || isTableValue) return false;
+  if (!isAligned || areTableRows || isTableValue || previous.key === cell.key) return false;
 
   if (/^(Kč|CZK)/.test(cell.text)) return true;
   const isProse = previous.words.length >= (isParagraph ? MIN_PROSE_WORDS - 2 : MIN_PROSE_WORDS - 1);
@@ -52,12 +54,15 @@ function pairStackedLabels(pageLines: Cell[][]): Map<Cell, Cell> {
   const labelByValue = new Map<Cell, Cell>();
   let labels: Cell[] = [];
   pageLines.forEach(([cell, secondCell], lineIndex) => {
-    if (cell?.text.endsWith(":") && !secondCell) return void labels.push(cell);
+    if (cell && !secondCell && (cell.text.endsWith(":") || BARE_LABEL.test(cell.key)))
+      return void labels.push(cell);
+    // Without a colon, the first of two labels is more probably a heading.
+    const minLabelCount = labels.every(({ text }) => text.endsWith(":")) ? 2 : 3;
     const values = pageLines.slice(lineIndex, lineIndex + labels.length).flat();
     if (
-      labels.length > 1 &&
+      labels.length >= minLabelCount &&
       values.length === labels.length &&
-      values.every(({ text }) => !/\p{L}:/u.test(text))
+      values.every(({ text, key }) => !/\p{L}:/u.test(text) && !BARE_LABEL.test(key))
     )
       labels.forEach((label, index) => labelByValue.set(values[index] ?? label, label));
     labels = [];
@@ -88,8 +93,8 @@ function groupCells(cells: Cell[]): Cell[][] {
 }
 
 export function analyzeLayout(pages: Word[][]): DocumentLayout {
-  const blocks = pages
-    .flatMap((words, pageIndex) => groupCells(findCells(words, pageIndex + 1)))
+  const blocks = omitAnnexPages(pages.map((words, pageIndex) => findCells(words, pageIndex + 1)))
+    .flatMap(groupCells)
     .map((cells) => ({
       cells,
       text: cells.map(({ text }) => text).join(" "),

@@ -11,6 +11,7 @@ const CERTAIN_MARGIN = 1.5;
 const CERTAIN_SCORE = 2;
 const REPEAT_BONUS = 0.3;
 const MAX_COUNTED_REPEATS = 3;
+const PROSE_PENALTY = 0.5;
 
 export interface Candidate<Value> {
   value: Value;
@@ -51,6 +52,11 @@ export function selectValue<Value>(candidates: Candidate<Value>[]): Selection<Va
   return { value: best.value, token: best.token, isUncertain };
 }
 
+/** Under equal labels, a value in a form or table wins over one in a paragraph, and is marked for checking. */
+export function createCandidate<Value>(token: Token<Value>, weight: number): Candidate<Value> {
+  return { value: token.value, score: weight - (token.isInProse ? PROSE_PENALTY : 0), token };
+}
+
 /** The tokens whose label has `role`, scored by the weight of that label. */
 export function findCandidates<Value, Role extends string>(
   tokens: Token<Value>[],
@@ -59,6 +65,6 @@ export function findCandidates<Value, Role extends string>(
 ): Candidate<Value>[] {
   return tokens.flatMap((token) => {
     const label = findLabel(token, terms);
-    return label?.role === role ? { value: token.value, score: label.weight, token } : [];
+    return label?.role === role ? createCandidate(token, label.weight) : [];
   });
 }

@@ -3,6 +3,7 @@ import type { ContractType } from "@/shared/contracts/details";
 import { sum } from "@/shared/core/money";
 import type { DocumentLayout } from "./blocks";
 import { type Selection, selectValue } from "./candidates";
+import { getBodyFontSize } from "./layout";
 import { findTokens, type Token } from "./tokens";
 
 const MAX_COUNTED_MATCHES = 3;
@@ -18,10 +19,7 @@ function selectByKeywords<Name extends string>(
   keywords: Record<Name, RegExp[]>,
 ): Selection<Name> | undefined {
   const blocks = layout.blocks.filter(({ cells }) => (cells[0]?.pageNumber ?? 0) <= CLASSIFIED_PAGE_COUNT);
-  const fontSizes = blocks
-    .flatMap(({ cells }) => cells.map(({ fontSize }) => fontSize))
-    .sort((left, right) => left - right);
-  const bodyFontSize = fontSizes[Math.floor(fontSizes.length / 2)] ?? 0;
+  const bodyFontSize = getBodyFontSize(blocks.flatMap(({ cells }) => cells));
   const isInTitle = ({ cell }: Token<Name>): boolean =>
     cell.pageNumber === 1 &&
     cell.words.length <= MAX_TITLE_WORDS &&
@@ -49,7 +47,8 @@ function selectByKeywords<Name extends string>(
 
 export function findType(layout: DocumentLayout): Selection<ContractType> | undefined {
   const type = selectByKeywords(layout, TYPE_KEYWORDS);
-  const isMortgage = type?.value === "loan" && layout.blocks.some(({ key }) => MORTGAGE_KEYWORDS.test(key));
+  const isMortgage =
+    type?.value === "loan" && selectByKeywords(layout, { mortgage: MORTGAGE_KEYWORDS }) !== undefined;
   return isMortgage ? { ...type, value: "mortgage" } : type;
 }
 

@@ -4,7 +4,7 @@ import type { Category } from "@/shared/insurance";
 import { type Amount, findOwnCover, findSectionCover, getAmountCandidates } from "./amounts";
 import type { DocumentLayout } from "./blocks";
 import { type Candidate, findCandidates, type Selection, selectValue } from "./candidates";
-import { findTokens, matchTerms } from "./tokens";
+import { findAgreedTokens, matchTerms } from "./tokens";
 import { findPercentages } from "./values";
 
 type CoverFields = Partial<Record<LimitField | "deductible" | "deductiblePercent", Selection<number>>>;
@@ -93,7 +93,7 @@ function selectDeductible(
 
 /** The limits, sums insured and deductible. A cover that is listed as not taken out has a limit of 0. */
 export function findCovers(layout: DocumentLayout, amounts: Amount[], category: Category): CoverFields {
-  const exclusions = findTokens(layout, NOT_COVERED, () => 0).map((token) => ({
+  const exclusions = findAgreedTokens(layout, NOT_COVERED, () => 0).map((token) => ({
     token,
     cover: matchTerms([token.prefix, ...token.rowLabels.slice(0, 2)], COVER_TERMS)?.role,
   }));
@@ -107,7 +107,11 @@ export function findCovers(layout: DocumentLayout, amounts: Amount[], category: 
   const percentages = findPercentages(layout).filter((token) => !isExcluded(token));
 
   const defaultCover = findDefaultCover(layout, category);
-  const waivers = findTokens(layout, NO_DEDUCTIBLE, () => 0).map((token) => ({ value: 0, score: 1, token }));
+  const waivers = findAgreedTokens(layout, NO_DEDUCTIBLE, () => 0).map((token) => ({
+    value: 0,
+    score: 1,
+    token,
+  }));
 
   const fields: CoverFields = {
     deductible: selectDeductible(

@@ -6,6 +6,8 @@ const SAME_LINE_TOLERANCE = 0.45;
 const MAX_GAP_INSIDE_WORD = 0.12;
 /** OCR boxes are tight around the ink, so the same space measures wider in them. */
 const MIN_CELL_GAP = { textLayer: 1, ocr: 1.3 };
+const MIN_GAP_AT_COLUMN_EDGE = 0.65;
+const COLUMN_EDGE_TOLERANCE = 0.3;
 
 /** Bounds the cost of finding a cell's neighbours. */
 const MAX_CELLS_PER_LINE = 20;
@@ -25,6 +27,8 @@ export interface Cell {
   /** The cells of every line on the page. */
   pageLines: Cell[][];
 }
+
+type CellWords = [Word, ...Word[]];
 
 const LOOK_ALIKES: Record<string, string> = {
   "–": "-",
@@ -85,12 +89,27 @@ function joinFragments(line: Word[]): Word[] {
   return words;
 }
 
-function splitAtGaps(line: Word[]): [Word, ...Word[]][] {
-  const groups: [Word, ...Word[]][] = [];
+/** True if `word` starts, or `previous` ends, at the same position as one of `cellsBelow`. */
+function isAtColumnEdge(previous: Word, word: Word, cellsBelow: CellWords[]): boolean {
+  return cellsBelow
+    .flatMap((words) => [words[0].left - word.left, (words.at(-1)?.right ?? 0) - previous.right])
+    .some((offset) => Math.abs(offset) < COLUMN_EDGE_TOLERANCE * word.fontSize);
+}
+
+/** In a tight table the headers nearly touch, and only the columns in `cellsBelow` separate them. */
+function isCellBoundary(previous: Word, word: Word, cellsBelow: CellWords[]): boolean {
+  const gap = (word.left - previous.right) / word.fontSize;
+  if (gap >= (isRecognized(word) ? MIN_CELL_GAP.ocr : MIN_CELL_GAP.textLayer)) return true;
+  const isHeader = cellsBelow.length > 2 && /^\p{Lu}(?!č|ZK)/u.test(word.text);
+  return isHeader && gap >= MIN_GAP_AT_COLUMN_EDGE && isAtColumnEdge(previous, word, cellsBelow);
+}
+
+function splitAtGaps(line: Word[], cellsBelow: CellWords[] = []): CellWords[] {
+  const groups: CellWords[] = [];
   for (const word of line) {
     const group = groups.at(-1);
-    const minGap = word.fontSize * (isRecognized(word) ? MIN_CELL_GAP.ocr : MIN_CELL_GAP.textLayer);
-    if (group && word.left - (group.at(-1)?.right ?? 0) < minGap) group.push(word);
+    const previous = group?.at(-1);
+    if (group && previous && !isCellBoundary(previous, word, cellsBelow)) group.push(word);
     else groups.push([word]);
   }
   return groups;
@@ -104,11 +123,13 @@ function isNoise({ key, words }: Cell): boolean {
 /** Returns the cells of one page in reading order. */
 export function findCells(pageWords: Word[], pageNumber: number): Cell[] {
   const pageLines: Cell[][] = [];
-  for (const line of groupIntoLines(pageWords)) {
-    const cleanWords = joinFragments(line)
+  const lines = groupIntoLines(pageWords).map((line) =>
+    joinFragments(line)
       .map(cleanWord)
-      .filter(({ text }) => text);
-    const cells = splitAtGaps(cleanWords).map((words): Cell => {
+      .filter(({ text }) => text),
+  );
+  for (const [index, line] of lines.entries()) {
+    const cells = splitAtGaps(line, splitAtGaps(lines[index + 1] ?? [])).map((words): Cell => {
       const text = words.map((word) => word.text).join(" ");
       const { left, baseline, fontSize } = words[0];
       const position = { left, right: Math.max(...words.map((word) => word.right)), baseline, fontSize };
@@ -126,6 +147,12 @@ export function findCells(pageWords: Word[], pageNumber: number): Cell[] {
     if (textCells.length > 0) pageLines.push(textCells);
   }
   return pageLines.flat();
+}
+
+/** The median font size of `cells`. */
+export function getBodyFontSize(cells: Cell[]): number {
+  const fontSizes = cells.map(({ fontSize }) => fontSize).sort((left, right) => left - right);
+  return fontSizes[Math.floor(fontSizes.length / 2)] ?? 0;
 }
 
 /** The other cells of the same table row, from left to right. A vertically centred cell is up to half a line off. */

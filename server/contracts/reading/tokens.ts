@@ -1,9 +1,19 @@
-import { NORMAL, NOT_COVERED, type Term, WEAK } from "@/content/contracts/labels";
+import {
+  CHECKED_BOX,
+  GENERAL_CLAUSES,
+  NORMAL,
+  NOT_COVERED,
+  PREVIOUS_VALUE_HEADER,
+  type Term,
+  UNCHECKED_BOX,
+  WEAK,
+} from "@/content/contracts/labels";
 import type { Word } from "@/shared/core/word";
 import type { Block, DocumentLayout } from "./blocks";
-import { type Cell, getCellsAbove, getCellsToLeft } from "./layout";
+import { type Cell, getCellsAbove, getCellsToLeft, getCellsToRight } from "./layout";
 
 const MAX_CONTEXT_LENGTH = 200;
+const MIN_PROSE_LENGTH = 80;
 /** A full stop after a short word is an abbreviation, as in "č." or "min.". */
 const SENTENCE_END = /(?<=\p{L}{4}|Kč|\d|\)|a\. ?s)[.;!?] (?=\p{Lu}(?!č|ZK)|\d+[.)] \p{Lu})|; | [•·|] /gu;
 
@@ -24,6 +34,8 @@ export interface Token<Value> {
   rowLabels: string[];
   /** The nearest text cell above. */
   columnLabel: string;
+  /** Part of a paragraph, as opposed to a form or table. */
+  isInProse: boolean;
 }
 
 interface Label<Role> {
@@ -40,6 +52,11 @@ function isValueCell({ key }: Cell): boolean {
     key.search(NOT_COVERED) === 0 ||
     /^(-+|ano|v cene|zdarma|sjednano|zadna|neomezen\w+|bez( \w+)?)$/.test(key)
   );
+}
+
+function isRowLabel(cell: Cell): boolean {
+  const [nextCell] = getCellsToRight(cell);
+  return getCellsToLeft(cell).length === 0 && nextCell !== undefined && isValueCell(nextCell);
 }
 
 /** A sentence, or a cell that holds a label together with its own value, labels no other cell. */
@@ -95,7 +112,10 @@ export function findTokens<Value>(
       const leftCells = sentenceStart === 0 ? getCellsToLeft(firstCell) : [];
       const span = { left: words[0]?.left ?? cell.left, right: words.at(-1)?.right ?? cell.right };
       const cellsAbove = sentenceStart === 0 ? getCellsAbove(firstCell, index === 0 ? firstCell : span) : [];
+      const leftCell = leftCells.find(({ key }) => !UNCHECKED_BOX.test(key));
+      const leftLabel = leftCell && !isValueCell(leftCell) ? toLabel(getBlockKey(leftCell)) : "";
       const headerCell = cellsAbove.find((otherCell) => !isValueCell(otherCell));
+      const hasHeader = headerCell && !(leftLabel && isRowLabel(headerCell));
       return {
         value,
         words,
@@ -103,12 +123,32 @@ export function findTokens<Value>(
         sentence: block.key.slice(sentenceStart, start).trim(),
         prefix: block.key.slice(Math.max(sentenceStart, matches[index - 1]?.end ?? 0), start).trim(),
         suffix: block.key.slice(end, Math.min(sentenceEnd, matches[index + 1]?.start ?? Infinity)).trim(),
-        leftLabel: leftCells[0] && !isValueCell(leftCells[0]) ? toLabel(getBlockKey(leftCells[0])) : "",
+        leftLabel,
         rowLabels: leftCells.filter((otherCell) => !isValueCell(otherCell)).map(getBlockKey),
-        columnLabel: headerCell ? toLabel(getBlockKey(headerCell)) : "",
+        columnLabel: hasHeader ? toLabel(getBlockKey(headerCell)) : "",
+        isInProse: block.text.length >= MIN_PROSE_LENGTH,
       };
     });
   });
+}
+
+function isUncheckedOption({ sentence, rowLabels }: Token<unknown>): boolean {
+  const row = [...rowLabels.toReversed(), sentence].join(" ");
+  return [sentence, row].some((text) => UNCHECKED_BOX.test(text) && !CHECKED_BOX.test(text));
+}
+
+function isSupersededValue({ rowLabels, columnLabel }: Token<unknown>): boolean {
+  return rowLabels.length > 0 && PREVIOUS_VALUE_HEADER.test(columnLabel);
+}
+
+/** Like `findTokens`, without the values of general clauses, unchecked options and superseded columns. */
+export function findAgreedTokens<Value>(...args: Parameters<typeof findTokens<Value>>): Token<Value>[] {
+  return findTokens(...args).filter(
+    (token) =>
+      !GENERAL_CLAUSES.some((pattern) => pattern.test(token.sentence)) &&
+      !isUncheckedOption(token) &&
+      !isSupersededValue(token),
+  );
 }
 
 const globalPatterns = new Map<RegExp, RegExp>();

@@ -4,7 +4,7 @@ import type { Day } from "@/shared/core/days";
 import { wholeCzk } from "@/shared/core/money";
 import { readDay, readDecimal } from "@/shared/core/typed-text";
 import type { DocumentLayout } from "./blocks";
-import { findTokens, type Token } from "./tokens";
+import { findAgreedTokens, type Token } from "./tokens";
 
 // OCR confuses full stops and commas, so a date accepts both.
 const DATE =
@@ -18,14 +18,14 @@ const AMOUNT = new RegExp(
   "g",
 );
 
-const PERCENT = /(?<![\d,.])\d\d?(?:[,.]\d{1,3})? ?%/g;
+const PERCENT = /(?<![\d,.])\d\d?(?:[,.]\d{1,3})? ?%|^\d\d?,\d{1,3}$/g;
 const DURATION = /\b(?<count>\d{1,3}) ?(?<unit>let\w*|rok\w*|mesic\w*)/g;
 const FREQUENCY = new RegExp(FREQUENCY_WORDS.map(([, pattern]) => pattern.source).join("|"), "g");
 const IDENTIFIER =
-  /(?<![\w/-])(?:(?<=: |\bc\. |^)(?!ico?|tel|vs|rc)[a-z]{2,3} )?(?:[a-z]{1,5}[-/]?){0,2}\d[a-z\d]*(?:[-/][a-z\d]+| \d{2,}(?![\d.,:]\d| ?kc|\. ?\d))*/g;
+  /\b\d(?: \d){5,}\b|(?<![\w/-])(?:(?<=: |\bc\. |^)(?!ico?|tel|vs|rc)[a-z]{2,3} )?(?:[a-z]{1,5}[-/]?){0,2}\d[a-z\d]*(?:[-/][a-z\d]+| \d{2,}(?![\d.,:]\d| ?kc|\. ?\d))*/g;
 
 export function findDates(layout: DocumentLayout): Token<Day>[] {
-  return findTokens(layout, DATE, ([text]) => {
+  return findAgreedTokens(layout, DATE, ([text]) => {
     // A Czech document always has the day first, also with slashes.
     const result = readDay(text.replaceAll("/", "."));
     return "day" in result ? result.day : undefined;
@@ -39,7 +39,8 @@ function parseAmount({ groups = {}, index, input, 0: text }: RegExpExecArray): n
   const fillsCell =
     /(^|[:)] |^- ?)$/.test(input.slice(Math.max(0, index - 3), index)) &&
     index + text.length === input.length;
-  if (!dash && !scale && !currency && !fillsCell) return undefined;
+  const followsCurrency = /(^|[a-z:] )(kc|czk) $/.test(input.slice(Math.max(0, index - 7), index));
+  if (!dash && !scale && !currency && !followsCurrency && !fillsCell) return undefined;
   // Leading zeros mean that OCR lost the first digits.
   if (/^0./.test(whole)) return undefined;
   const multiplier = scale?.startsWith("mil") ? 1e6 : scale ? 1e3 : 1;
@@ -49,16 +50,19 @@ function parseAmount({ groups = {}, index, input, 0: text }: RegExpExecArray): n
 
 /** Amounts in whole CZK. Of a pair of limits such as "70/50 mil.", the lower one is returned. */
 export function findAmounts(layout: DocumentLayout): Token<number>[] {
-  return findTokens(layout, AMOUNT, parseAmount);
+  return findAgreedTokens(layout, AMOUNT, parseAmount);
 }
 
+/** A decimal number without a percent sign counts where its label has the sign. */
 export function findPercentages(layout: DocumentLayout): Token<number>[] {
-  return findTokens(layout, PERCENT, ([text]) => readDecimal(text));
+  return findAgreedTokens(layout, PERCENT, ([text]) => readDecimal(text)).filter(
+    ({ words, leftLabel, columnLabel }) => `${words.at(-1)?.text} ${leftLabel || columnLabel}`.includes("%"),
+  );
 }
 
 /** Durations in months. */
 export function findDurations(layout: DocumentLayout): Token<number>[] {
-  return findTokens(
+  return findAgreedTokens(
     layout,
     DURATION,
     ({ groups }) => Number(groups?.count) * (groups?.unit?.startsWith("mes") ? 1 : 12),
@@ -71,11 +75,11 @@ export function parseFrequency(text: string): number | undefined {
 }
 
 export function findFrequencies(layout: DocumentLayout): Token<number>[] {
-  return findTokens(layout, FREQUENCY, ([text]) => parseFrequency(text));
+  return findAgreedTokens(layout, FREQUENCY, ([text]) => parseFrequency(text));
 }
 
 export function findIdentifiers(layout: DocumentLayout): Token<string>[] {
-  return findTokens(layout, IDENTIFIER, (_match, text) => {
+  return findAgreedTokens(layout, IDENTIFIER, (_match, text) => {
     const identifier = text.replaceAll(" ", "").toUpperCase();
     // A lower-case letter after a digit is a misread digit.
     const isPlausible =

@@ -104,6 +104,98 @@ describe("the provider", () => {
   });
 });
 
+describe("a general clause supplies no value", () => {
+  test.each([
+    ["premium", INSURANCE, "Je-li roční pojistné nižší než 2 000 Kč, nelze sjednat splátky."],
+    ["paymentFrequency", INSURANCE, "Pojistné lze hradit ročně nebo pololetně."],
+    ["contractNumber", INSURANCE, "Pojištění se řídí zákonem č. 89/2012 Sb."],
+    ["startDate", INSURANCE, "Platí občanský zákoník, který nabyl účinnosti dne 1. 1. 2014."],
+    ["deductible", HOME, "Při porušení povinností činí spoluúčast 20 000 Kč."],
+    ["instalment", MORTGAGE, "Při vyšší sazbě by měsíční splátka činila 26 317 Kč."],
+    ["interestRate", MORTGAGE, "Bez pojištění se úroková sazba zvýší o 0,50 %."],
+  ])("for %s", (field, title, text) => {
+    expect(readText(title, text).details[field]).toBeUndefined();
+  });
+});
+
+test.each([
+  [
+    "an unchecked variant is ignored",
+    CAR,
+    "☐ Základ      Limit 50/50 mil. Kč\n☒ Komfort     Limit 100/100 mil. Kč",
+    { liability: 100_000_000 },
+  ],
+  [
+    "the checked option of a row is read",
+    HOME,
+    "Spoluúčast:    ☐ 500 Kč    ☒ 1 000 Kč",
+    { deductible: 1000 },
+  ],
+  [
+    "the new value wins over the previous one",
+    INSURANCE,
+    "Údaj              Dosavadní     Nová\nRoční pojistné    8 300 Kč      8 964 Kč",
+    { premium: 8964 },
+  ],
+  [
+    "a currency may precede its amount",
+    MORTGAGE,
+    "Poskytneme vám úvěr ve výši Kč 4 000 000,00.",
+    { loanAmount: 4_000_000 },
+  ],
+  ["a percent sign may be in the label", MORTGAGE, "Úroková sazba (%)     4,89", { interestRate: 4.89 }],
+  [
+    "digits in boxes form one number",
+    INSURANCE,
+    "Číslo smlouvy     7 0 0 1 1 2 2",
+    { contractNumber: "7001122" },
+  ],
+  [
+    "stacked labels need no colon",
+    INSURANCE,
+    "Číslo smlouvy\nPočátek pojištění\nRoční pojistné\n502334455\n3. 3. 2023\n2 950 Kč",
+    { startDate: "2023-03-03" },
+  ],
+  [
+    "payment protection is not the instalment",
+    MORTGAGE,
+    "Měsíční splátka: 12 129 Kč\nPojištění schopnosti splácet: 640 Kč",
+    { instalment: 12_129 },
+  ],
+  [
+    "a floor area does not make a sum the building's",
+    HOME,
+    "Domácnost\nPodlahová plocha bytu: 68 m2\nPojistná částka: 450 000 Kč",
+    { contents: 450_000 },
+  ],
+  [
+    "one mention of a mortgage does not make a loan a mortgage",
+    "Smlouva o úvěru",
+    "Klient již splácí hypotéku.",
+    { type: "loan" },
+  ],
+])("%s", (_title, title, text, expected) => {
+  expect(readText(title, text).details).toMatchObject(expected);
+});
+
+test("the pages of bundled general terms are not read", () => {
+  const termsTitle = layOutText("Všeobecné pojistné podmínky").map((word) => ({
+    ...word,
+    fontSize: 1.5 * word.fontSize,
+  }));
+  const pages = [
+    layOutText(HOME),
+    [...termsTitle, ...layOutText("\n\nČlánek 1\nČlánek 2")],
+    layOutText("Spoluúčast: 9 000 Kč"),
+  ];
+  expect(extractFields(pages).details.deductible).toBeUndefined();
+});
+
+test("headers that nearly touch are split at the edges of their columns", () => {
+  const text = "Předmět      Pojistná částka  Roční pojistné\nDomácnost    450 000 Kč       1 820 Kč";
+  expect(readText(HOME, text).details.contents).toBe(450_000);
+});
+
 test("a cover marked as not taken out has a limit of 0", () => {
   expect(readText(HOME, "Domácnost     nesjednáno     500 000 Kč").details.contents).toBe(0);
 });
