@@ -1,13 +1,13 @@
 import { accounts } from "./accounts";
 import { cashback, cashbackSource } from "./cashback";
 import { consultationActions, consultations } from "./consultations";
-import { contractActions, contracts } from "./contracts";
+import { contractActions, contractPolicyListener, contracts } from "./contracts";
 import { forgetOldKeys } from "./core/idempotency";
 import { forgetOldAttempts } from "./core/rate-limit";
 import type { Subject } from "./core/subject";
 import { goals } from "./goals";
 import { health } from "./health";
-import { insurance, rateCardActions, rateCardExpiry } from "./insurance";
+import { createUploadedPoliciesSubject, insurance, rateCardActions, rateCardExpiry } from "./insurance";
 import { invest } from "./invest";
 import { learn } from "./learn";
 import { mortgage } from "./mortgage";
@@ -29,6 +29,7 @@ export const subjects: Subject[] = [
   consultations,
   learn,
   insurance,
+  createUploadedPoliciesSubject(contractPolicyListener),
   rateCardExpiry,
   mortgage,
   negotiation,

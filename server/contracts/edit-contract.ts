@@ -9,11 +9,11 @@ import {
   listFieldsMissingForComparison,
   type RatingAnswers,
 } from "@/shared/contracts/comparison";
-import { type Confirmation, isBeingRead } from "@/shared/contracts/contract";
+import type { Confirmation } from "@/shared/contracts/contract";
 import { applyCorrections } from "@/shared/contracts/corrections";
 import { conflict, parseOrRefuse } from "@/shared/core/refusal";
 import { quoteRequestSchema } from "@/shared/insurance";
-import { inspectContract } from "./inspect";
+import { inspectUnlessReading } from "./inspect";
 import { removeLinkedRecords, saveLinkedRecords } from "./links";
 import { findInstitution } from "./reading/provider";
 import {
@@ -42,9 +42,8 @@ export async function saveDetails(
   return updateContract(scope, contract.id, { ...changes, ...links });
 }
 
-/** A contract that is still being read is inspected when its job finishes. */
 async function inspectAfterEdit(call: RecordCall, contract: ContractRow): Promise<ContractRow> {
-  if (!isBeingRead(contract)) await inspectContract(call, contract);
+  await inspectUnlessReading(call, contract);
   return loadOwnContract(call);
 }
 

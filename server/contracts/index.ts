@@ -2,5 +2,6 @@ import type { WorkActions } from "@/server/queue";
 import { REPORT_WORK_KIND } from "./records";
 import { publishReport } from "./reports";
 
+export { contractPolicyListener } from "./policy-listener";
 export { contracts } from "./routes";
 export const contractActions: WorkActions = { [REPORT_WORK_KIND]: { publish: publishReport } };

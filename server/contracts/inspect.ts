@@ -7,6 +7,7 @@ import type { DueWork } from "@/server/core/subject";
 import { findFinances } from "@/server/health";
 import { dropReminders, notify } from "@/server/notifications";
 import { addWork, finishWork } from "@/server/queue";
+import { isBeingRead } from "@/shared/contracts/contract";
 import {
   getNoticeTerms,
   getRecheckDay,
@@ -129,6 +130,11 @@ export async function inspectContract(
     recheckOn: getRecheckDay(details, today),
   });
   await scheduleReminder(scope, contract);
+}
+
+/** A contract that is still being read is inspected when its job finishes. */
+export async function inspectUnlessReading(scope: Scope, contract: ContractRow): Promise<void> {
+  if (!isBeingRead(contract)) await inspectContract(scope, contract);
 }
 
 async function recheckContract(scope: Scope, contractId: string): Promise<void> {

@@ -115,7 +115,7 @@ export async function publishReport(call: WorkCall, item: WorkRow): Promise<void
       key: `contract-report:${id}:${call.now.toISOString()}`,
       topic: "contract",
       path: `/contracts/${id}/report`,
-      title: { cs: "Kontrola smlouvy je hotová", en: "Your contract check is ready" },
+      title: { cs: "Kontrola smlouvy je hotová", en: "Your inspector report is ready" },
       body: {
         cs: `${title.cs}: poradce smlouvu prošel. Podívejte se, co doporučuje.`,
         en: `${title.en}: an adviser has been through it. See what they recommend.`,

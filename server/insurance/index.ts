@@ -7,4 +7,5 @@ export { rateCardActions, rateCardExpiry, syncRateCardWork } from "./rate-card-e
 export { listRateCards } from "./rate-cards";
 export { insurance } from "./routes";
 export { createUploadedPolicy, deleteUploadedPolicy, updateUploadedPolicy } from "./uploaded-policies";
+export { createUploadedPoliciesSubject, type UploadedPolicyListener } from "./uploaded-policy-routes";
 export { withdrawElectronicDelivery } from "./withdraw-consent";

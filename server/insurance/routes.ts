@@ -19,7 +19,6 @@ import { placeOrder } from "./place-order";
 import { listPlans } from "./plans";
 import { listPolicies, loadDocument, loadPolicy } from "./policies";
 import { deleteUnusedQuotes } from "./quote-retention";
-import { createUploadedPolicy, deleteUploadedPolicy, updateUploadedPolicy } from "./uploaded-policies";
 
 export const insurance: Subject = {
   dueWork: [expireEndedTrips, deleteUnusedQuotes],
@@ -49,11 +48,6 @@ export const insurance: Subject = {
     route(endpoints.withdrawFromPolicy, (call) =>
       withdrawFromPolicy(call, call.user.id, call.params.id, call.body.fullName, call.language),
     ),
-    route(endpoints.addUploadedPolicy, (call) => createUploadedPolicy(call, call.user.id, call.body)),
-    route(endpoints.updateUploadedPolicy, (call) =>
-      updateUploadedPolicy(call, call.user.id, call.params.id, call.body),
-    ),
-    route(endpoints.deleteUploadedPolicy, (call) => deleteUploadedPolicy(call, call.user.id, call.params.id)),
 
     route(endpoints.getApplication, (call) => getApplication(call, call.language)),
     route(endpoints.getApplicationDocument, async (call) =>

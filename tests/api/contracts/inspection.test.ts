@@ -126,6 +126,47 @@ describe("a confirmed insurance contract", () => {
   });
 });
 
+describe("the policy of a confirmed contract", () => {
+  async function editPolicy(client: Actor, changes: object) {
+    const [policy] = await listPolicies(client);
+    await client.call(insuranceEndpoints.updateUploadedPolicy, {
+      params: { id: policy.id },
+      body: { ...policy, ...changes },
+    });
+  }
+
+  test("passes an edit on to the contract", async () => {
+    const { client, params } = await createCase();
+    await editPolicy(client, { premium: 7200, limits: { building: 6_000_000 } });
+    expect(await client.call(contractEndpoints.get, { params })).toMatchObject({
+      premium: 7200,
+      fields: { building: "6000000", deductible: "5000" },
+    });
+  });
+
+  test("does not pass its default limits on to the contract", async () => {
+    const { client, params } = await createCase({ ...FLAT, building: null });
+    await editPolicy(client, { premium: 7200 });
+    expect((await client.call(contractEndpoints.get, { params })).fields.building).toBeUndefined();
+  });
+
+  test("withdraws the report when an edit changes the findings", async () => {
+    const { client, params } = await createCase();
+    await publishReport({ client, params });
+    await editPolicy(client, { limits: { building: 6_000_000 } });
+    await expect(client.call(contractEndpoints.getReport, { params })).rejects.toMatchObject({ status: 404 });
+  });
+
+  test("leaves the contract unconfirmed when it is deleted", async () => {
+    const { client, contract, params } = await createCase();
+    await client.call(insuranceEndpoints.deleteUploadedPolicy, { params: { id: contract.policyId } });
+    expect(await client.call(contractEndpoints.get, { params })).toMatchObject({
+      isConfirmed: false,
+      policyId: null,
+    });
+  });
+});
+
 test("a confirmed mortgage gets the refinance prompt", async () => {
   const { client } = await createCase({
     type: "mortgage",
