@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { Button, Chips, EmptyState, ListCard, NotLoaded, Screen, SearchBox, Text } from "@/components/ui";
 import { PagedItems } from "@/components/ui/paged-items";
 import { policiesQuery, PolicyRow } from "@/features/insurance";
+import { mortgageCasesQuery } from "@/features/mortgage";
 import { useToday } from "@/hooks/use-connection";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
 import type { Contract } from "@/shared/contracts";
@@ -12,6 +13,7 @@ import { buildOverview, type OverviewEntry } from "@/shared/contracts/overview";
 import { containsAllWords, type Language } from "@/shared/core/language";
 import { CATEGORIES, type Policy } from "@/shared/insurance";
 import { ContractRow } from "./contract-row";
+import { MortgageRow } from "./mortgage-row";
 import { NextDeadline, TotalHero } from "./overview-summary";
 import { useContracts } from "./queries";
 import { PendingRequests } from "./request-parts";
@@ -33,6 +35,11 @@ function matchesSearch(entry: OverviewEntry, search: string, language: Language)
     contract?.fileNames,
   ];
   return containsAllWords(texts.join(" "), search);
+}
+
+function EntryRow({ entry }: { entry: OverviewEntry }): ReactNode {
+  if (entry.contract) return <ContractRow contract={entry.contract} />;
+  return entry.policy ? <PolicyRow policy={entry.policy} /> : <MortgageRow entry={entry} />;
 }
 
 function EntryList({ entries }: { entries: OverviewEntry[] }): ReactNode {
@@ -70,13 +77,9 @@ function EntryList({ entries }: { entries: OverviewEntry[] }): ReactNode {
         <PagedItems items={matches}>
           {(visibleEntries) => (
             <ListCard>
-              {visibleEntries.map(({ id, contract, policy }) =>
-                contract ? (
-                  <ContractRow key={id} contract={contract} />
-                ) : (
-                  policy && <PolicyRow key={id} policy={policy} />
-                ),
-              )}
+              {visibleEntries.map((entry) => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
             </ListCard>
           )}
         </PagedItems>
@@ -87,7 +90,8 @@ function EntryList({ entries }: { entries: OverviewEntry[] }): ReactNode {
 
 function Overview({ contracts, policies }: { contracts: Contract[]; policies: Policy[] }): ReactNode {
   const t = useText();
-  const entries = buildOverview(contracts, policies, useToday());
+  const mortgageCases = useQuery(mortgageCasesQuery).data?.items;
+  const entries = buildOverview(contracts, policies, mortgageCases ?? [], useToday());
   if (entries.length === 0)
     return <EmptyState icon="description" title={t("list.emptyTitle")} text={t("list.emptyText")} />;
   return (

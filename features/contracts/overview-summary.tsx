@@ -64,8 +64,8 @@ export function NextDeadline({ entries }: { entries: OverviewEntry[] }): ReactNo
       icon="event"
       tone={daysBetween(today, day) <= URGENT_DEADLINE_DAYS ? "warning" : "primary"}
       title={t(`list.deadline.${kind}`, { day })}
-      text={`${getContractTitle(entry)[language]} · ${entry.provider}`}
-      onPress={() => router.push(entry.contract ? `/contracts/${entry.id}` : `/policies/${entry.id}`)}
+      text={[getContractTitle(entry)[language], entry.provider].filter(Boolean).join(" · ")}
+      onPress={() => router.push(entry.path)}
     />
   );
 }

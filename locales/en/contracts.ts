@@ -35,7 +35,7 @@ export const contracts = {
     limits:
       "PDF, JPEG or PNG, up to {{fileMb}} MB and {{megapixels}} megapixels a file and {{pages}} pages a contract. You have {{storageMb}} MB of space.",
     cameraDenied:
-      "Opora may not use the camera, so choose the pages from your files. You can allow the camera in the phone's settings.",
+      "Opora may not use the camera, so choose the pages from your files. You can allow the camera in the phone’s settings.",
     ready: "Is every page here?",
     readyText:
       "The pages with the price and the limits matter most. You can leave out the terms and conditions.",
@@ -97,7 +97,7 @@ export const contracts = {
     type: "Type of contract",
     category: "Kind of insurance",
     provider: "Provider",
-    providerEmail: "Provider's e-mail",
+    providerEmail: "Provider’s e-mail",
     contractNumber: "Contract number",
     premium: "Yearly premium",
     tripPremium: "Price for the trip",
@@ -113,7 +113,7 @@ export const contracts = {
     instalment: "Monthly instalment",
     fixationEnd: "Fixation ends",
     contribution: "Your monthly payment",
-    employerContribution: "Employer's monthly payment",
+    employerContribution: "Employer’s monthly payment",
   },
   frequencies: {
     yearly: "Yearly",
@@ -186,7 +186,7 @@ export const contracts = {
     otherInsurer: "Another insurer",
     insurerName: "Name of the insurer",
     numberHint: "It is often the variable symbol of your payments.",
-    fullName: "Policyholder's full name",
+    fullName: "Policyholder’s full name",
     birthDate: "Date of birth",
     consentTitle: "Read and sign the consent",
     consentText:
@@ -230,18 +230,18 @@ export const contracts = {
     removeFinding: "Remove the finding",
     removeMessage: "The client will not see it.",
     reinspectNote:
-      "Saving inspects the contract again. If the result changes, it replaces your edits to the inspector's findings.",
+      "Saving inspects the contract again. If the result changes, it replaces your edits to the inspector’s findings.",
     finding: { severity: "Severity", text: "Headline", reason: "Why", action: "What to do", page: "Page" },
     publish: "Publish to the client",
     publishMessage: "The client will be notified and will see these findings and offers.",
     published: "Published on {{instant, instant}}",
     signedAt: "Consent signed",
     sentOn: "Sent to the insurer",
-    insurerEmail: "Insurer's e-mail",
+    insurerEmail: "Insurer’s e-mail",
     send: "Mail the consent",
     sendAgain: "Mail it again",
     receive: "Upload the contract",
-    reply: "The insurer's reply",
+    reply: "The insurer’s reply",
     fail: "Mark as failed",
     failureReason: "Reason for the client",
   },

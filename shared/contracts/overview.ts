@@ -1,5 +1,6 @@
 import type { Day } from "@/shared/core/days";
 import { calculateYearlyTotal, type Category, getNoticeDeadline, type Policy } from "@/shared/insurance";
+import { calculateInstalment, getRunningLoan, type MortgageCase } from "@/shared/mortgage";
 import type { Contract } from "./contract";
 import type { ContractType } from "./details";
 import { isSameContract } from "./matching";
@@ -9,9 +10,11 @@ interface Deadline {
   day: Day;
 }
 
-/** One agreement of the client: a policy, a stored contract, or both. */
+/** One agreement of the client: a policy or a running mortgage, its stored contract, or both. */
 export interface OverviewEntry {
   id: string;
+  /** The screen that shows the agreement. */
+  path: `/${"contracts" | "policies" | "mortgage"}/${string}`;
   type: ContractType;
   category: Category | null;
   provider: string | null;
@@ -29,9 +32,29 @@ export function isSameAgreement(left: Contract, right: Contract): boolean {
   return left.id === right.id || (left.isConfirmed && right.isConfirmed && isSameContract(left, right));
 }
 
-function getContractDeadline({ notice, fields: { fixationEnd } }: Contract, today: Day): Deadline | null {
-  if (notice) return { kind: "notice", day: notice.deadline };
+function getFixationDeadline(fixationEnd: Day | null, today: Day): Deadline | null {
   return fixationEnd && fixationEnd >= today ? { kind: "fixation", day: fixationEnd } : null;
+}
+
+function getContractDeadline({ notice, fields }: Contract, today: Day): Deadline | null {
+  return notice
+    ? { kind: "notice", day: notice.deadline }
+    : getFixationDeadline(fields.fixationEnd ?? null, today);
+}
+
+function toMortgageEntry(mortgageCase: MortgageCase, today: Day): OverviewEntry {
+  const { id, provider, fixationEnd } = mortgageCase;
+  const loan = getRunningLoan(mortgageCase, today);
+  return {
+    id,
+    path: `/mortgage/${id}`,
+    type: "mortgage",
+    category: null,
+    provider,
+    contractNumber: null,
+    yearlyCostCzk: loan ? 12 * calculateInstalment(loan) : 0,
+    deadline: getFixationDeadline(fixationEnd, today),
+  };
 }
 
 function toPolicyEntry(policy: Policy, today: Day): OverviewEntry {
@@ -41,6 +64,7 @@ function toPolicyEntry(policy: Policy, today: Day): OverviewEntry {
     isRenewing && startDate ? { kind: "notice", day: getNoticeDeadline(startDate, today).deadline } : null;
   return {
     id,
+    path: `/policies/${id}`,
     type: "insurance",
     category,
     provider,
@@ -58,6 +82,7 @@ function toContractEntry(contract: Contract, policy: Policy | undefined, today: 
   const yearlyCostCzk = policy ? calculateYearlyTotal([policy]) : contract.yearlyCostCzk;
   return {
     id,
+    path: `/contracts/${id}`,
     type,
     category,
     provider,
@@ -70,7 +95,12 @@ function toContractEntry(contract: Contract, policy: Policy | undefined, today: 
 }
 
 /** Lists each agreement once. `contracts` are newest first, and the newest document represents its agreement. */
-export function buildOverview(contracts: Contract[], policies: Policy[], today: Day): OverviewEntry[] {
+export function buildOverview(
+  contracts: Contract[],
+  policies: Policy[],
+  mortgageCases: MortgageCase[],
+  today: Day,
+): OverviewEntry[] {
   const contractEntries = contracts
     .filter(
       (contract) => contracts.find((otherContract) => isSameAgreement(contract, otherContract)) === contract,
@@ -85,7 +115,14 @@ export function buildOverview(contracts: Contract[], policies: Policy[], today: 
   const policiesWithoutContract = policies.filter(({ id }) =>
     contracts.every(({ policyId }) => policyId !== id),
   );
-  return [...contractEntries, ...policiesWithoutContract.map((policy) => toPolicyEntry(policy, today))];
+  const mortgagesWithoutContract = mortgageCases.filter(
+    ({ id, status }) => status === "signed" && contracts.every(({ mortgageCaseId }) => mortgageCaseId !== id),
+  );
+  return [
+    ...contractEntries,
+    ...policiesWithoutContract.map((policy) => toPolicyEntry(policy, today)),
+    ...mortgagesWithoutContract.map((mortgageCase) => toMortgageEntry(mortgageCase, today)),
+  ];
 }
 
 export function findNextDeadline(

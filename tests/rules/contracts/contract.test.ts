@@ -10,6 +10,7 @@ import { contractDetailsSchema } from "@/shared/contracts/details";
 import { assertWithinUploadLimits } from "@/shared/contracts/limits";
 import { isSameContract } from "@/shared/contracts/matching";
 import { buildOverview, findNextDeadline } from "@/shared/contracts/overview";
+import { createDraftCase, createExistingCase } from "@/tests/support/mortgage";
 
 const TODAY = "2027-01-07";
 const FLAT = contractDetailsSchema.parse({
@@ -126,20 +127,35 @@ describe("the overview", () => {
   const contract = { id: "contract", isConfirmed: true, policyId: "policy", yearlyCostCzk: 5000, fields: {} };
 
   test("lists a policy with two documents once", () => {
-    expect(buildOverview([contract, { ...contract, id: "older" }], [policy], TODAY)).toMatchObject([
+    expect(buildOverview([contract, { ...contract, id: "older" }], [policy], [], TODAY)).toMatchObject([
       { id: "contract", yearlyCostCzk: 5000 },
     ]);
   });
 
   test("does not count an unconfirmed contract", () => {
-    expect(buildOverview([{ ...contract, isConfirmed: false, policyId: null }], [], TODAY)).toMatchObject([
-      { yearlyCostCzk: 0 },
-    ]);
+    expect(buildOverview([{ ...contract, isConfirmed: false, policyId: null }], [], [], TODAY)).toMatchObject(
+      [{ yearlyCostCzk: 0 }],
+    );
+  });
+
+  test("counts the instalments of a running mortgage without a contract", () => {
+    // 2,000,000 CZK at 6 % over 20 years is 14,329 CZK a month.
+    expect(buildOverview([], [], [createExistingCase()], TODAY)).toMatchObject([{ yearlyCostCzk: 171_948 }]);
+  });
+
+  test("lists a mortgage with a stored contract once", () => {
+    const mortgageCase = createExistingCase();
+    const storedContract = { ...contract, policyId: null, mortgageCaseId: mortgageCase.id };
+    expect(buildOverview([storedContract], [], [mortgageCase], TODAY)).toMatchObject([{ id: "contract" }]);
+  });
+
+  test("omits an unsigned mortgage application", () => {
+    expect(buildOverview([], [], [createDraftCase()], TODAY)).toEqual([]);
   });
 
   test("finds the earliest deadline of any kind", () => {
     const mortgage = { ...contract, policyId: null, fields: { fixationEnd: "2027-06-01" } };
-    expect(findNextDeadline(buildOverview([mortgage], [policy], TODAY))).toMatchObject({
+    expect(findNextDeadline(buildOverview([mortgage], [policy], [], TODAY))).toMatchObject({
       kind: "fixation",
       day: "2027-06-01",
     });
