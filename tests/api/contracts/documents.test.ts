@@ -16,6 +16,7 @@ import { contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import type { FileContent } from "@/shared/core/endpoint";
 import { notificationEndpoints } from "@/shared/notifications";
 import { serverForFile } from "@/tests/api/server";
+import { layOutText } from "@/tests/support/contracts";
 import { readPdfText } from "@/tests/support/pdf";
 import { FIRST_DAY } from "@/tests/support/test-server";
 
@@ -165,6 +166,39 @@ describe("reading", () => {
       files: [await renderSample("flat", FIRST_DAY, { holder: "Jana Nováková" })],
     });
     expect(await waitUntilRead(client, id)).toMatchObject({ pageCount: 4, premium: 4200 });
+  });
+});
+
+describe("the OCR fallback", () => {
+  /** What a font without a Unicode map yields: enough words, but none legible. */
+  const GARBLED_TEXT = "3RMLVWQi VPORXYD ".repeat(15);
+
+  function mockOcrText(text: string) {
+    const image = Buffer.alloc(1);
+    return vi.spyOn(server.services.documentReader, "recognizePage").mockResolvedValue({
+      value: { words: layOutText(text, 95), preview: image, thumbnail: image, aspectRatio: 0.7 },
+    });
+  }
+
+  test("replaces a damaged text layer", async () => {
+    mockOcrText("Pojistná smlouva\nČíslo smlouvy: 2222222222");
+    const pdf = await renderDocument("smlouva.pdf", [{ text: GARBLED_TEXT }]);
+    expect((await uploadContract(client, [pdf])).contractNumber).toBe("2222222222");
+  });
+
+  test("keeps a text layer that yields as many key fields", async () => {
+    mockOcrText("Pojistná smlouva\nČíslo smlouvy: 2222222222");
+    const pdf = await renderDocument("smlouva.pdf", [
+      { title: "Pojistná smlouva č. 1111111111" },
+      { text: GARBLED_TEXT },
+    ]);
+    expect((await uploadContract(client, [pdf])).contractNumber).toBe("1111111111");
+  });
+
+  test("does not run for an intact text layer", async () => {
+    const recognizePage = mockOcrText("");
+    await uploadContract(client, [flatPdf]);
+    expect(recognizePage).not.toHaveBeenCalled();
   });
 });
 
