@@ -15,14 +15,14 @@ import { negotiation } from "./negotiation";
 import { notifications } from "./notifications";
 import { createPayoutsSubject } from "./payouts";
 import { privacy } from "./privacy";
-import { queue } from "./queue";
+import { createQueueSubject } from "./queue";
 
 /** Every subject, in order. Where an earlier one must call a later one, the function is handed in here. */
 export const subjects: Subject[] = [
   { routes: [], dueWork: [forgetOldKeys, forgetOldAttempts] },
   accounts,
   notifications,
-  queue({ ...consultationActions, ...contractActions, ...rateCardActions }),
+  createQueueSubject({ ...consultationActions, ...contractActions, ...rateCardActions }),
   createPayoutsSubject(cashbackSource),
   cashback,
   health,

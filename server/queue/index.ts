@@ -1,5 +1,5 @@
 export { holdWork, readWork, type WorkCall } from "./access";
 export { addWork, addWorkItems, finishWork, markWorkAnswered, resumeWork } from "./add-work";
 export { releaseAllWork } from "./desk";
-export { queue } from "./routes";
+export { createQueueSubject } from "./routes";
 export type { WorkActions } from "./work-actions";

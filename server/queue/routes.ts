@@ -6,7 +6,7 @@ import { countItems, listItems } from "./find-items";
 import { addNote } from "./notes";
 import { finishItem, runItemAction, type WorkActions } from "./work-actions";
 
-export function queue(actions: WorkActions): Subject {
+export function createQueueSubject(actions: WorkActions): Subject {
   return {
     routes: [
       route(endpoints.list, listItems),
