@@ -12,7 +12,7 @@ import {
 import type { ClientFinances } from "@/shared/consultations/endpoints";
 import { addDays } from "@/shared/core/days";
 import { found } from "@/shared/core/refusal";
-import { assess } from "@/shared/health";
+import { assessHealth } from "@/shared/health";
 import { loadConsultation } from "./find-consultations";
 import { announceReply } from "./reply-notice";
 import { appendMessage, insertConsultation } from "./store";
@@ -73,6 +73,6 @@ export async function loadClientFinances(call: WorkCall): Promise<ClientFinances
   const { clientId } = await readWork(call);
   const finances = clientId && (await findFinances(call, clientId));
   if (!finances) return null;
-  const { profile, score, risks } = assess(finances);
+  const { profile, score, risks } = assessHealth(finances);
   return { profile, score, risks };
 }

@@ -33,7 +33,7 @@ export interface Assessment {
   hasPropertyCover: boolean;
 }
 
-export function assess({ profile, assets, covers }: Finances): Assessment {
+export function assessHealth({ profile, assets, covers }: Finances): Assessment {
   const lifeCovers = covers.filter(({ category }) => category === "life");
   const life = {
     needCzk: lifeCoverNeed(profile),

@@ -10,7 +10,7 @@ export {
   yearsToReplace,
 } from "./areas";
 export { type Asset, type AssetInput, type AssetKind, assetName, categoryFor } from "./assets";
-export { assess, type Finances } from "./assess";
+export { assessHealth, type Finances } from "./assess";
 export { healthEndpoints } from "./endpoints";
 export { type FinancialProfile, profileNeeded, profileSchema } from "./profile";
 export { CAR_LIABILITY_CZK, COLLISION_ABOVE_CZK, type Cover } from "./protection";

@@ -3,7 +3,7 @@ import type { Day } from "@/shared/core/days";
 import type { Language } from "@/shared/core/language";
 import { adviceFor, type AdviceRule, adviceSchema } from "./advice";
 import { type Area, AREAS } from "./areas";
-import { assess, type Finances } from "./assess";
+import { assessHealth, type Finances } from "./assess";
 import { profileSchema } from "./profile";
 import { protectedAssetSchema } from "./protection";
 import { listSteps, stepSchema } from "./steps";
@@ -32,7 +32,7 @@ export function buildHealthReport(
   rules: Record<Area, AdviceRule[]>,
   { today, language }: { today: Day; language: Language },
 ): HealthReport {
-  const assessment = assess(finances);
+  const assessment = assessHealth(finances);
   const { score, areas, risks, profile, assets, life } = assessment;
   const history = [...finances.history.filter(({ date }) => date < today), { date: today, score }];
   return {

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { type Format, formats } from "@/shared/core/format";
 import type { Language, Wording } from "@/shared/core/language";
-import { type Area, AREAS, assess, type Finances, type FinancialProfile } from "@/shared/health";
+import { type Area, AREAS, assessHealth, type Finances, type FinancialProfile } from "@/shared/health";
 import type { LessonSummary } from "./lesson";
 import { getLessonProgress, type Progress } from "./progress";
 
@@ -25,7 +25,7 @@ export function rankRecommendations(
   rules: RecommendationRule[],
   language: Language,
 ): Recommendation[] {
-  const { profile, areas } = assess(finances);
+  const { profile, areas } = assessHealth(finances);
   return rules
     .filter(({ area, isRelevant }) => isRelevant(profile, areas[area]))
     .sort((left, right) => areas[left.area] - areas[right.area])

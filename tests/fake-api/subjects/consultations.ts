@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { consultationEndpoints as endpoints } from "@/shared/consultations";
 import { CONSULTATION_KIND, getWorkTitle } from "@/shared/consultations/consultation";
 import { PAGE_SIZE, wholeList } from "@/shared/core/endpoint";
-import { assess } from "@/shared/health";
+import { assessHealth } from "@/shared/health";
 import { queueEndpoints } from "@/shared/queue";
 import { fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 import { financesOf } from "./health";
@@ -82,7 +82,7 @@ export const routes = [
   ),
   fakeRoute(endpoints.getClientFinances, (call) => {
     const { clientId } = readWork(call);
-    return call.api.table("profiles").has(clientId) ? assess(financesOf(call.api, clientId)) : null;
+    return call.api.table("profiles").has(clientId) ? assessHealth(financesOf(call.api, clientId)) : null;
   }),
   fakeRoute(queueEndpoints.answer, (call) => {
     const item = holdWork(call);

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { adviceRules } from "@/content/health";
 import {
-  assess,
+  assessHealth,
   type Asset,
   categoryFor,
   type Cover,
@@ -30,7 +30,7 @@ export function financesOf(api: FakeApi, userId: string) {
 export function saveSnapshot(api: FakeApi, userId: string) {
   api
     .table("snapshots")
-    .set(userId + api.today, { userId, date: api.today, score: assess(financesOf(api, userId)).score });
+    .set(userId + api.today, { userId, date: api.today, score: assessHealth(financesOf(api, userId)).score });
 }
 
 export function addAsset(api: FakeApi, userId: string, details: Partial<Asset>): Asset {

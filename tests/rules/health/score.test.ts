@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { adviceRules } from "@/content/health";
 import { LANGUAGES } from "@/shared/core/language";
-import { AREAS, assess } from "@/shared/health";
+import { AREAS, assessHealth } from "@/shared/health";
 import { adviceFor } from "@/shared/health/advice";
 import { listSteps } from "@/shared/health/steps";
 import { PROFILE } from "@/tests/support/profile";
@@ -16,7 +16,7 @@ function createCover(category, assetId, limits, status = "active") {
 }
 
 function assessProfile(overrides, assets = [], covers = []) {
-  return assess({ profile: { ...PROFILE, ...overrides }, assets, covers });
+  return assessHealth({ profile: { ...PROFILE, ...overrides }, assets, covers });
 }
 
 test("the score is the weighted mean of the areas", () => {
