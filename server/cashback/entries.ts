@@ -1,7 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import { cashbackEntries, type CashbackRow } from "@/drizzle/schema/cashback";
 import type { Scope } from "@/server/core/services";
-import { notify } from "@/server/notifications";
+import { notifyUser } from "@/server/notifications";
 import { isReversedByCancelling } from "@/shared/cashback";
 import { formats } from "@/shared/core/format";
 import { inBoth } from "@/shared/core/language";
@@ -22,7 +22,7 @@ export async function confirmCashback(scope: Scope, sourceId: string, finalCzk?:
     .where(and(eq(cashbackEntries.sourceId, sourceId), eq(cashbackEntries.status, "pending")))
     .returning();
   if (!entry?.userId || entry.amountCzk === 0) return;
-  await notify(scope, {
+  await notifyUser(scope, {
     userId: entry.userId,
     key: `cashback-confirmed:${entry.id}`,
     topic: "cashback",

@@ -6,7 +6,7 @@ import {
 } from "@/drizzle/schema/consultations";
 import { enqueue, type Job } from "@/server/core/jobs";
 import { inTransaction, type Scope } from "@/server/core/services";
-import { hasUnreadNotification, mailNotice, type Notice, notify } from "@/server/notifications";
+import { hasUnreadNotification, mailNotice, type Notice, notifyUser } from "@/server/notifications";
 import { TOPIC_NAMES } from "@/shared/consultations/consultation";
 
 /** Gives a client who has the app open time to read the reply, which makes the mail unnecessary. */
@@ -63,7 +63,7 @@ export const mailUnreadReplyJob: Job<{ consultationId: string; sequence: number 
 /** Consecutive replies share one inbox entry for as long as that entry is unread. */
 export async function announceReply(scope: Scope, consultation: ConsultationRow): Promise<void> {
   const notice = buildReplyNotice(consultation);
-  if (!(await hasUnreadNotification(scope, notice.userId, notice.path))) await notify(scope, notice);
+  if (!(await hasUnreadNotification(scope, notice.userId, notice.path))) await notifyUser(scope, notice);
   const payload = { consultationId: consultation.id, sequence: consultation.lastSequence };
   await enqueue(scope, mailUnreadReplyJob, payload, { delaySeconds: MAIL_DELAY_SECONDS });
 }

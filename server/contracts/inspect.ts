@@ -5,7 +5,7 @@ import { type ContractRow, contracts, inspectionReports } from "@/drizzle/schema
 import { inTransaction, type Scope, scopeOf } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import { findFinances } from "@/server/health";
-import { dropReminders, notify } from "@/server/notifications";
+import { dropReminders, notifyUser } from "@/server/notifications";
 import { addWork, finishWork } from "@/server/queue";
 import { isBeingRead } from "@/shared/contracts/contract";
 import {
@@ -75,7 +75,7 @@ async function scheduleReminder(scope: Scope, { id, userId, details }: ContractR
   await dropReminders(scope, userId, path);
   if (!terms) return;
   const title = getContractTitle(details);
-  await notify(scope, {
+  await notifyUser(scope, {
     userId,
     path,
     key: `contract-deadline:${id}:${terms.deadline}`,

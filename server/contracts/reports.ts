@@ -4,7 +4,7 @@ import type { WorkRow } from "@/drizzle/schema/queue";
 import { loadUser } from "@/server/accounts";
 import type { Scope } from "@/server/core/services";
 import { loadOffers } from "@/server/insurance";
-import { notify } from "@/server/notifications";
+import { notifyUser } from "@/server/notifications";
 import { finishWork, holdWork, readWork, type WorkCall } from "@/server/queue";
 import { assertIsInReview, type Confirmation, presentContract } from "@/shared/contracts/contract";
 import { getNoticeTerms } from "@/shared/contracts/deadlines";
@@ -108,7 +108,7 @@ export async function publishReport(call: WorkCall, item: WorkRow): Promise<void
     .where(eq(inspectionReports.contractId, id));
   await updateContract(call, id, { inspectorStatus: "ready" });
   await finishWork(call, REPORT_WORK_KIND, id);
-  await notify(
+  await notifyUser(
     call,
     {
       userId,

@@ -4,7 +4,7 @@ import type { WorkRow } from "@/drizzle/schema/queue";
 import { loadFile } from "@/server/core/files";
 import { queueMail } from "@/server/core/mail";
 import { inTransaction, type Scope } from "@/server/core/services";
-import { notify } from "@/server/notifications";
+import { notifyUser } from "@/server/notifications";
 import { finishWork, holdWork, markWorkAnswered, readWork, type WorkCall } from "@/server/queue";
 import { EMPTY_DETAILS } from "@/shared/contracts/details";
 import {
@@ -77,7 +77,7 @@ export async function receiveContract(call: WorkCall, files: FileContent[]): Pro
     });
     await attachFiles(scope, contract, uploads);
     await finishWork(scope, RETRIEVAL_WORK_KIND, id);
-    await notify(
+    await notifyUser(
       scope,
       {
         userId,
@@ -99,7 +99,7 @@ export async function receiveContract(call: WorkCall, files: FileContent[]): Pro
 export async function failRequest(call: WorkCall, failureReason: string): Promise<RetrievalRequest> {
   const { id, userId, provider } = await holdRequest(call, "failed");
   await finishWork(call, RETRIEVAL_WORK_KIND, id);
-  await notify(
+  await notifyUser(
     call,
     {
       userId,

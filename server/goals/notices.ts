@@ -1,5 +1,5 @@
 import type { Scope } from "@/server/core/services";
-import { dropReminders, type Notice, notify, notifyAll } from "@/server/notifications";
+import { dropReminders, type Notice, notifyUser, notifyAll } from "@/server/notifications";
 import { addDays, type Day } from "@/shared/core/days";
 import type { Goal } from "@/shared/goals";
 import { getNextPayment } from "@/shared/goals/plan";
@@ -55,5 +55,5 @@ function createReminders(userId: string, goal: Goal, today: Day): Notice[] {
 export async function syncNotices(scope: Scope, userId: string, goal: Goal): Promise<void> {
   await dropReminders(scope, userId, getGoalPath(goal.id));
   if (goal.status === "active") await notifyAll(scope, createReminders(userId, goal, scope.today));
-  if (goal.status === "reached") await notify(scope, createReachedNotice(userId, goal));
+  if (goal.status === "reached") await notifyUser(scope, createReachedNotice(userId, goal));
 }

@@ -1,7 +1,7 @@
 import type { PolicyRow } from "@/drizzle/schema/insurance";
 import { queueMail } from "@/server/core/mail";
 import type { Scope } from "@/server/core/services";
-import { notify } from "@/server/notifications";
+import { notifyUser } from "@/server/notifications";
 import type { FileContent } from "@/shared/core/endpoint";
 import { inBoth, type Wording } from "@/shared/core/language";
 import { found } from "@/shared/core/refusal";
@@ -65,7 +65,7 @@ export async function notifyStatusChange(
   title: Wording,
   detail: Wording,
 ): Promise<void> {
-  await notify(
+  await notifyUser(
     scope,
     {
       userId: policy.userId,

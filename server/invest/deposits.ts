@@ -9,7 +9,7 @@ import {
 } from "@/drizzle/schema/invest";
 import { isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
-import { type Notice, notify, notifyAll } from "@/server/notifications";
+import { type Notice, notifyUser, notifyAll } from "@/server/notifications";
 import { cancelUnsentPayouts } from "@/server/payouts";
 import { finishWork } from "@/server/queue";
 import type { Day } from "@/shared/core/days";
@@ -118,7 +118,7 @@ async function notifyOfReversal(
     .from(investmentAccounts)
     .where(eq(investmentAccounts.id, accountId));
   if (!account?.userId) return;
-  await notify(scope, {
+  await notifyUser(scope, {
     userId: account.userId,
     key: `deposit-reversed:${id}`,
     topic: "invest",

@@ -1,5 +1,5 @@
 import type { Scope } from "@/server/core/services";
-import { dropReminders, type Notice, notify } from "@/server/notifications";
+import { dropReminders, type Notice, notifyUser } from "@/server/notifications";
 import type { Day } from "@/shared/core/days";
 import { getRefinancePromptDay, isInPromptPeriod } from "@/shared/mortgage/refinancing";
 import type { MortgageCase } from "@/shared/mortgage";
@@ -48,7 +48,11 @@ export function notifyDecision(
   message: Message,
 ): Promise<void> {
   const key = `mortgage-${status}:${id}`;
-  return notify(scope, { ...message, userId, key, topic: "mortgage", path: getCasePath(id) }, { mail: true });
+  return notifyUser(
+    scope,
+    { ...message, userId, key, topic: "mortgage", path: getCasePath(id) },
+    { mail: true },
+  );
 }
 
 export function cancelRefinancePrompt(scope: Scope, userId: string, caseId: string): Promise<void> {
@@ -72,7 +76,7 @@ export async function scheduleRefinancePrompt(
     isInPromptPeriod(previousFixationEnd, scope.today) &&
     isInPromptPeriod(fixationEnd, scope.today);
   if (isAlreadyPrompted) return;
-  await notify(scope, {
+  await notifyUser(scope, {
     ...REFINANCE_PROMPT,
     userId,
     key: `refinance:${id}:${fixationEnd}`,

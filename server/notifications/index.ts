@@ -1,3 +1,3 @@
 export { hasUnreadNotification, markPathRead } from "./inbox";
-export { dropReminders, mailNotice, type Notice, notify, notifyAll } from "./notify";
+export { dropReminders, mailNotice, type Notice, notifyUser, notifyAll } from "./notify";
 export { notifications } from "./routes";

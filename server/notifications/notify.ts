@@ -51,7 +51,7 @@ export async function mailNotice(scope: Scope, notice: Notice): Promise<void> {
 }
 
 /** With `mail`, a new notice is also mailed at once, since no push service reaches a closed app. */
-export async function notify(scope: Scope, notice: Notice, { mail = false } = {}): Promise<void> {
+export async function notifyUser(scope: Scope, notice: Notice, { mail = false } = {}): Promise<void> {
   const isNew = (await notifyAll(scope, [notice])) > 0;
   if (isNew && mail) await mailNotice(scope, notice);
 }

@@ -4,7 +4,7 @@ import { payoutAccounts, payouts } from "@/drizzle/schema/payouts";
 import { loadUser, lockUser, reauthenticateUser } from "@/server/accounts";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
-import { notify } from "@/server/notifications";
+import { notifyUser } from "@/server/notifications";
 import { formats } from "@/shared/core/format";
 import type { Wording } from "@/shared/core/language";
 import type { PayoutAccount, payoutEndpoints } from "@/shared/payouts";
@@ -66,7 +66,7 @@ export async function setPayoutAccount(
 
   const account = presentPayoutAccount(stored, now);
   if (account.heldUntil) await removeFromOpenRun(call, cashback, user.id);
-  await notify(
+  await notifyUser(
     call,
     {
       userId: user.id,
