@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useField } from "@/components/forms";
 import { Button } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
-import { type Day, monthsBetween } from "@/shared/core/days";
+import { type Day, countMonthsBetween } from "@/shared/core/days";
 import { checkBudget } from "@/shared/goals/budget";
 import type { Goal, GoalList, GoalTerms } from "@/shared/goals/goal";
 import { createPlanFromTerms } from "@/shared/goals/plan";
@@ -54,7 +54,7 @@ export function PlanPreview(props: PlanPreviewProps): ReactNode {
   const { terms, list } = props;
   const today = useToday();
   const { monthlyPlanCzk, planStartCzk } = createPlanFromTerms(terms, list, today);
-  const monthCount = monthsBetween(today, terms.targetDate);
+  const monthCount = countMonthsBetween(today, terms.targetDate);
   const strategy = createStrategy(
     { idea: terms.idea, savedCzk: planStartCzk, monthlyPlanCzk, monthCount },
     list.assessment,

@@ -3,14 +3,14 @@ import { View } from "react-native";
 import { Hero, ProgressBar, Stats, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
-import { type Day, daysBetween, monthsBetween } from "@/shared/core/days";
+import { type Day, daysBetween, countMonthsBetween } from "@/shared/core/days";
 import { calculateInstalment, getRunningLoan, type MortgageCase } from "@/shared/mortgage";
 import { useText } from "./text";
 
 function FixationProgress({ start, end }: { start: Day | null; end: Day }): ReactNode {
   const t = useText();
   const today = useToday();
-  const monthCount = monthsBetween(today, end);
+  const monthCount = countMonthsBetween(today, end);
   const timeLeft =
     monthCount >= 2
       ? t("running.monthsLeft", { count: monthCount })

@@ -51,7 +51,7 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 /** Whole calendar months: 31 January to 28 February is one. */
-export function monthsBetween(from: Day, to: Day): number {
+export function countMonthsBetween(from: Day, to: Day): number {
   // Native dates, because list endpoints call this for every row and dayjs is much slower.
   const [start, end] = [new Date(from), new Date(to)];
   const monthCount =
@@ -62,5 +62,5 @@ export function monthsBetween(from: Day, to: Day): number {
 
 /** Whole years, as an age is counted. */
 export function yearsBetween(from: Day, to: Day): number {
-  return Math.floor(monthsBetween(from, to) / 12);
+  return Math.floor(countMonthsBetween(from, to) / 12);
 }

@@ -1,4 +1,4 @@
-import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
+import { addMonths, type Day, countMonthsBetween } from "@/shared/core/days";
 import { sum } from "@/shared/core/money";
 import { filterActiveGoals } from "./describe";
 import type { Goal, GoalList, GoalTerms } from "./goal";
@@ -46,6 +46,6 @@ export function checkBudget(
   return {
     ...overrun,
     laterDate: requiredMonthCount <= 12 * MAX_HORIZON_YEARS ? addMonths(today, requiredMonthCount) : null,
-    smallerTargetCzk: planStartCzk + availableCzk * monthsBetween(today, terms.targetDate),
+    smallerTargetCzk: planStartCzk + availableCzk * countMonthsBetween(today, terms.targetDate),
   };
 }

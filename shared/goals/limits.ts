@@ -1,4 +1,4 @@
-import { addYears, type Day, monthsBetween } from "@/shared/core/days";
+import { addYears, type Day, countMonthsBetween } from "@/shared/core/days";
 import type { Wording } from "@/shared/core/language";
 import { sum } from "@/shared/core/money";
 import { brokenRule } from "@/shared/core/refusal";
@@ -60,7 +60,7 @@ export function findTargetDateError(
 ): Wording | undefined {
   const isReached = createPlanFromTerms(terms, list, today).monthlyPlanCzk === 0;
   if (isReached && terms.targetDate === editedGoal?.targetDate) return undefined;
-  if (monthsBetween(today, terms.targetDate) < 1)
+  if (countMonthsBetween(today, terms.targetDate) < 1)
     return {
       cs: "Posuňte prosím termín, musí být nejdříve za měsíc.",
       en: "Please move the date to at least one month from today.",

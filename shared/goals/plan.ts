@@ -1,5 +1,5 @@
 import { Decimal } from "decimal.js";
-import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
+import { addMonths, type Day, countMonthsBetween } from "@/shared/core/days";
 import { percentOf } from "@/shared/core/money";
 import type { Goal, GoalContext, GoalDetail, GoalRecord, GoalTerms } from "./goal";
 
@@ -25,7 +25,7 @@ export function calculateMonthlyCzk(targetCzk: number, savedCzk: number, monthCo
 
 /** The plan assumes no return. With less than a month left, the whole remainder is one payment. */
 export function createPlan({ targetCzk, targetDate }: Target, savedCzk: number, today: Day): Plan {
-  const monthCount = Math.max(1, monthsBetween(today, targetDate));
+  const monthCount = Math.max(1, countMonthsBetween(today, targetDate));
   return {
     monthlyPlanCzk: calculateMonthlyCzk(targetCzk, savedCzk, monthCount),
     planStartDate: today,
@@ -38,7 +38,7 @@ export function createPlanFromTerms(terms: GoalTerms, { account }: GoalContext, 
 }
 
 export function countElapsedMonths({ planStartDate }: Plan, date: Day): number {
-  return Math.max(0, monthsBetween(planStartDate, date));
+  return Math.max(0, countMonthsBetween(planStartDate, date));
 }
 
 /** A payment falls due at the end of each whole month after `planStartDate`. */

@@ -1,4 +1,4 @@
-import { addMonths, addYears, type Day, daysBetween, monthsBetween } from "@/shared/core/days";
+import { addMonths, addYears, type Day, daysBetween, countMonthsBetween } from "@/shared/core/days";
 import { findThreshold } from "./bisection";
 import { calculateInstalment, calculateInterest, type Loan } from "./loan";
 
@@ -31,7 +31,7 @@ export function roundRate(ratePct: number): number {
 function calculateYearsToFirstPayment({ dates, periodMonths }: PaymentPlan): number {
   if (!dates) return periodMonths / 12;
   const { drawdown, firstPayment } = dates;
-  const wholeMonths = Math.floor(monthsBetween(drawdown, firstPayment) / periodMonths) * periodMonths;
+  const wholeMonths = Math.floor(countMonthsBetween(drawdown, firstPayment) / periodMonths) * periodMonths;
   const leftoverEnd = addMonths(firstPayment, -wholeMonths);
   const daysInYear = daysBetween(addYears(leftoverEnd, -1), leftoverEnd);
   return wholeMonths / 12 + daysBetween(drawdown, leftoverEnd) / daysInYear;

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { type Day, monthsBetween } from "@/shared/core/days";
+import { type Day, countMonthsBetween } from "@/shared/core/days";
 import { DOCUMENT_IDS } from "./documents";
 import { EMPLOYMENTS, type PricedLoan, PURPOSES } from "./inputs";
 import { calculateBalance, type Loan } from "./loan";
@@ -101,7 +101,7 @@ export function getRunningLoan(mortgageCase: MortgageCase, day: Day): Loan | nul
   const { amount, ratePct, termYears, balanceOn } = mortgageCase;
   if (amount === null || ratePct === null || termYears === null) return null;
   const loan = { amount, ratePct, months: termYears * 12 };
-  const paidMonths = balanceOn ? Math.max(0, monthsBetween(balanceOn, day)) : 0;
+  const paidMonths = balanceOn ? Math.max(0, countMonthsBetween(balanceOn, day)) : 0;
   if (paidMonths >= loan.months) return null;
   return { amount: calculateBalance(loan, paidMonths), ratePct, months: loan.months - paidMonths };
 }

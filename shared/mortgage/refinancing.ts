@@ -1,4 +1,4 @@
-import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
+import { addMonths, type Day, countMonthsBetween } from "@/shared/core/days";
 import { fold } from "@/shared/core/language";
 import { getLoanRequest, getRunningLoan, type MortgageCase } from "./mortgage-case";
 import { getFixationMonths, type MortgageOffer, priceCards } from "./offers";
@@ -49,7 +49,7 @@ export function evaluateMove(
   const newFixationMonths = getFixationMonths(request);
   const months =
     repaidOn < fixationEnd
-      ? Math.min(newFixationMonths, monthsBetween(repaidOn, fixationEnd))
+      ? Math.min(newFixationMonths, countMonthsBetween(repaidOn, fixationEnd))
       : newFixationMonths;
   return { ...compareSwitch({ loan, offer, months, repaymentFeeCzk: fee.feeCzk }), offer, fee, months };
 }

@@ -1,4 +1,4 @@
-import { addDays, addMonths, addYears, type Day, monthsBetween, yearsBetween } from "@/shared/core/days";
+import { addDays, addMonths, addYears, type Day, countMonthsBetween, yearsBetween } from "@/shared/core/days";
 import { calculateInstalment, calculateInterest, type Loan } from "./loan";
 
 // The early-repayment fee of a housing loan under Act 257/2016, §§ 117 and 117a.
@@ -53,13 +53,13 @@ function calculateYearlyAllowance(originalAmount: number): number {
 }
 
 function countStartedMonthsLeft({ repaidOn, fixationEnd }: Repayment): number {
-  return monthsBetween(repaidOn, addDays(fixationEnd, -1)) + 1;
+  return countMonthsBetween(repaidOn, addDays(fixationEnd, -1)) + 1;
 }
 
 function hasSaleWaitingPeriodPassed({ signedOn, fixationStart, repaidOn }: Repayment): boolean {
   // The contract is at least as old as its current fixation.
   const latestSigningDay = signedOn ?? fixationStart;
-  return latestSigningDay !== null && monthsBetween(latestSigningDay, repaidOn) >= SALE_WAITING_MONTHS;
+  return latestSigningDay !== null && countMonthsBetween(latestSigningDay, repaidOn) >= SALE_WAITING_MONTHS;
 }
 
 function calculateChargeableAmount(repayment: Repayment): number {

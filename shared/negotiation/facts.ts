@@ -4,7 +4,7 @@ import {
   addYears,
   type Day,
   daysBetween,
-  monthsBetween,
+  countMonthsBetween,
   yearsBetween,
 } from "@/shared/core/days";
 import type { FinancialProfile } from "@/shared/health";
@@ -136,7 +136,7 @@ function getDateFacts(
     hasNoticeDayPassed: noticeDay !== undefined && noticeDay < today,
     payoffDay: situation === "move" ? addDays(today, MIN_LEAD_DAYS) : fixationEnd,
     anniversaryDay: signedOn ? addYears(signedOn, yearsBetween(signedOn, today) + 1) : undefined,
-    timeLeft: deadline ? monthsBetween(today, deadline) : undefined,
+    timeLeft: deadline ? countMonthsBetween(today, deadline) : undefined,
     isTimeShort: deadline !== undefined && daysBetween(today, deadline) < MIN_LEAD_DAYS,
   };
 }

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { addMonths, type Day, monthsBetween } from "@/shared/core/days";
+import { addMonths, type Day, countMonthsBetween } from "@/shared/core/days";
 import { fold } from "@/shared/core/language";
 import { conflict } from "@/shared/core/refusal";
 import {
@@ -82,7 +82,7 @@ export function buildLoanContext(mortgageCase: MortgageCase, today: Day): LoanCo
     originalAmount: loanAmount,
   });
   // The current rate is known only until `fixationEnd`, so the comparison stops there.
-  const periodMonths = Math.min(context.periodMonths, monthsBetween(today, fixationEnd));
+  const periodMonths = Math.min(context.periodMonths, countMonthsBetween(today, fixationEnd));
   return { ...context, fixationEnd, periodMonths, repaymentFeeCzk: feeCzk };
 }
 

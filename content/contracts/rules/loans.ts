@@ -1,6 +1,6 @@
 import { Decimal } from "decimal.js";
 import type { ContractDetails } from "@/shared/contracts/details";
-import { type Day, monthsBetween } from "@/shared/core/days";
+import { type Day, countMonthsBetween } from "@/shared/core/days";
 import { percentOf } from "@/shared/core/money";
 import { calculateBalance, calculateTermMonths, getRefinancePromptDay } from "@/shared/mortgage";
 import { cs, en, type InspectionInput, type RuleResult } from "./rule";
@@ -18,7 +18,7 @@ export function estimateBalance(
 ): number {
   if (!loanAmount || interestRate === null || !instalment || !startDate) return loanAmount ?? 0;
   const months = calculateTermMonths(loanAmount, interestRate, instalment);
-  const paidMonths = Math.max(0, monthsBetween(startDate, today));
+  const paidMonths = Math.max(0, countMonthsBetween(startDate, today));
   return months
     ? calculateBalance({ amount: loanAmount, ratePct: interestRate, months }, Math.min(months, paidMonths))
     : loanAmount;

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { addMonths, monthsBetween, pragueDay, yearsBetween } from "@/shared/core/days";
+import { addMonths, countMonthsBetween, pragueDay, yearsBetween } from "@/shared/core/days";
 import { nextWorkingDay } from "@/shared/core/working-days";
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
   ["2027-02-28", 1],
   ["2027-03-30", 1],
 ])("31 January to %s is %i whole months", (endDay, expectedMonthCount) => {
-  expect(monthsBetween("2027-01-31", endDay)).toBe(expectedMonthCount);
+  expect(countMonthsBetween("2027-01-31", endDay)).toBe(expectedMonthCount);
 });
 
 test("an age increments on the birthday", () => {
