@@ -1,5 +1,5 @@
 import { textHook } from "@/lib/texts";
-import { createQueueSubject as cs } from "@/locales/cs/queue";
-import { createQueueSubject as en } from "@/locales/en/queue";
+import { queue as cs } from "@/locales/cs/queue";
+import { queue as en } from "@/locales/en/queue";
 
 export const useText = textHook("queue", { cs, en });

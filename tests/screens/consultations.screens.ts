@@ -1,7 +1,7 @@
 import { consultations as cs } from "@/locales/cs/consultations";
-import { createQueueSubject as queueCs } from "@/locales/cs/queue";
+import { queue as queueCs } from "@/locales/cs/queue";
 import { consultations as en } from "@/locales/en/consultations";
-import { createQueueSubject as queueEn } from "@/locales/en/queue";
+import { queue as queueEn } from "@/locales/en/queue";
 import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
 import { sendNotice } from "@/tests/support/notifications";
 import { test } from "./fixtures";
