@@ -6,6 +6,7 @@ import { privacy as cs } from "@/locales/cs/privacy";
 import { accounts as enAccounts } from "@/locales/en/accounts";
 import { privacy as en } from "@/locales/en/privacy";
 import { privacyEndpoints } from "@/shared/privacy";
+import { WIDE_WINDOW } from "@/tests/e2e/fixtures";
 import { createInvestor } from "@/tests/support/invest";
 import { LOAN } from "@/tests/support/mortgage";
 import { orderPolicy } from "@/tests/support/privacy";
@@ -63,7 +64,7 @@ test("an expiring rate card", async ({ app, anotherApp, server, captureScreen })
   await app.openAs(adviser, `/staff/item/${item.id}`);
   await app.text("smlouvy@tisovka.example").waitFor();
   await captureScreen("privacy-rate-card");
-  const staffApp = await anotherApp({ viewport: { width: 1280, height: 800 } });
+  const staffApp = await anotherApp(WIDE_WINDOW);
   await staffApp.openAs(adviser, "/staff");
   await staffApp.tap(/(Rate card expires|Končí sazebník) · Tisovka/);
   await captureScreen("privacy-rate-card-1280", staffApp);

@@ -8,7 +8,7 @@ import { notificationEndpoints } from "@/shared/notifications";
 import { queueEndpoints } from "@/shared/queue";
 import { serverForFile } from "@/tests/api/server";
 import { createClaimedConsultation, createConsultation, QUESTION } from "@/tests/support/consultations";
-import { listDeliveredMail } from "@/tests/support/notifications";
+import { getInbox, listDeliveredMail } from "@/tests/support/notifications";
 
 const REPLY_TITLE = "New message from your adviser";
 
@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 async function listNotifications() {
-  return (await client.call(notificationEndpoints.inbox, { query: {} })).items;
+  return (await getInbox(client)).items;
 }
 
 describe("create", () => {

@@ -14,9 +14,9 @@ import { renderDocument } from "@/dev/contracts/render-document";
 import { renderLockedSample, renderSample } from "@/dev/contracts/samples";
 import { contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import type { FileContent } from "@/shared/core/endpoint";
-import { notificationEndpoints } from "@/shared/notifications";
 import { serverForFile } from "@/tests/api/server";
 import { layOutText } from "@/tests/support/contracts";
+import { getInbox } from "@/tests/support/notifications";
 import { readPdfText } from "@/tests/support/pdf";
 import { FIRST_DAY } from "@/tests/support/test-server";
 
@@ -258,7 +258,7 @@ describe("retrieval", () => {
   test("a failed request notifies the client with the reason", async () => {
     const item = await createSentRequest("failure@vltavin.example");
     await adviser.call(retrievalEndpoints.fail, { ...item, body: { reason: "No such contract" } });
-    const { items } = await client.call(notificationEndpoints.inbox, { query: {} });
+    const { items } = await getInbox(client);
     expect(items.map(({ body }) => body)).toContainEqual(expect.stringContaining("No such contract"));
   });
 

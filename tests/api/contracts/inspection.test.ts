@@ -5,9 +5,9 @@ import { activatePolicy, createSampleRequest, orderRecommendedOffer } from "@/de
 import { contractEndpoints, reviewEndpoints } from "@/shared/contracts";
 import { healthEndpoints } from "@/shared/health";
 import { insuranceEndpoints } from "@/shared/insurance";
-import { notificationEndpoints } from "@/shared/notifications";
 import { queueEndpoints } from "@/shared/queue";
 import { serverForFile } from "@/tests/api/server";
+import { getInbox } from "@/tests/support/notifications";
 import { readPdfText } from "@/tests/support/pdf";
 
 const FLAT = {
@@ -62,7 +62,7 @@ async function listPolicies(client: Actor) {
 }
 
 async function listReminderDays(client: Actor) {
-  return (await client.call(notificationEndpoints.inbox, { query: {} })).upcoming.map(({ showOn }) => showOn);
+  return (await getInbox(client)).upcoming.map(({ showOn }) => showOn);
 }
 
 describe("a confirmed insurance contract", () => {

@@ -1,9 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { goalEndpoints as endpoints } from "@/shared/goals";
-import { notificationEndpoints } from "@/shared/notifications";
 import { serverForFile } from "@/tests/api/server";
 import { createGoal, createGoals, GOAL_INPUT } from "@/tests/support/goals";
 import { createInvestor, investDeposit, tradeNextDay } from "@/tests/support/invest";
+import { getInbox } from "@/tests/support/notifications";
+import { countFulfilled } from "@/tests/support/races";
 
 const server = serverForFile();
 const LIMIT_ERROR = { status: 422, message: expect.stringContaining("at most 10 active goals") };
@@ -21,12 +22,8 @@ async function createClientWithGoal(overrides = {}) {
   return { client, goal: await createGoal(client, overrides) };
 }
 
-async function countFulfilled(requests) {
-  return (await Promise.allSettled(requests)).filter(({ status }) => status === "fulfilled").length;
-}
-
 async function listNoticeTitles(client) {
-  const { items } = await client.call(notificationEndpoints.inbox, { query: {} });
+  const { items } = await getInbox(client);
   return items.filter(({ topic }) => topic === "goal").map(({ title }) => title);
 }
 

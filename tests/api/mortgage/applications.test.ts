@@ -8,6 +8,7 @@ import { queueEndpoints } from "@/shared/queue";
 import { serverForFile } from "@/tests/api/server";
 import { EXISTING_LOAN, LOAN } from "@/tests/support/mortgage";
 import { getInbox } from "@/tests/support/notifications";
+import { countFulfilled } from "@/tests/support/races";
 
 const SUBMISSION = { phone: "601 123 456", consent: true };
 const SIGNING = { loanAmount: 2_500_000, fixationEnd: "2032-01-07" };
@@ -34,10 +35,6 @@ async function approveAndSign(params: { id: string }) {
 
 async function listCashback(client: Actor) {
   return (await client.call(cashbackEndpoints.overview)).items;
-}
-
-function countFulfilled(results: PromiseSettledResult<unknown>[]) {
-  return results.filter(({ status }) => status === "fulfilled").length;
 }
 
 describe("step 1", () => {
@@ -90,7 +87,7 @@ describe("step 1", () => {
 test("parallel requests cannot exceed 20 open cases", async () => {
   const client = await server.client();
   const requests = Array.from({ length: 22 }, () => client.call(endpoints.create, { body: LOAN }));
-  expect(countFulfilled(await Promise.allSettled(requests))).toBe(20);
+  expect(await countFulfilled(requests)).toBe(20);
 });
 
 test("changing the amount discards the chosen offer", async () => {
@@ -205,11 +202,11 @@ describe("the adviser's decisions", () => {
     const client = await server.client();
     const { caseParams, itemParams } = await createClaimedApplication(client);
     await adviser.call(endpoints.approve, { params: itemParams });
-    const results = await Promise.allSettled([
+    const requests = [
       adviser.call(endpoints.sign, { params: itemParams, body: SIGNING }),
       client.call(endpoints.withdraw, { params: caseParams }),
-    ]);
-    expect(countFulfilled(results)).toBe(1);
+    ];
+    expect(await countFulfilled(requests)).toBe(1);
   });
 });
 
@@ -223,7 +220,7 @@ describe("refinancing", () => {
   test("a mortgage has at most one open refinancing", async () => {
     const { client, refinancesId } = await createBorrower();
     const requests = [1, 2].map(() => client.call(endpoints.create, { body: { ...LOAN, refinancesId } }));
-    expect(countFulfilled(await Promise.allSettled(requests))).toBe(1);
+    expect(await countFulfilled(requests)).toBe(1);
   });
 
   test("signing closes the old mortgage", async () => {
