@@ -8,7 +8,7 @@ import { startJobs } from "./core/job-runner";
 import type { Services } from "./core/services";
 import { subjects } from "./subjects";
 
-export interface RunningServer {
+interface RunningServer {
   http: Server;
   /** Finishes the running requests and jobs, then closes the database connections. */
   stop: () => Promise<void>;

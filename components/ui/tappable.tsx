@@ -3,7 +3,7 @@ import { Pressable, type PressableProps } from "react-native";
 import { classes } from "@/lib/classes";
 import { getKeyHandlers } from "./key-handlers";
 
-export interface TappableProps extends Omit<PressableProps, "onPress"> {
+interface TappableProps extends Omit<PressableProps, "onPress"> {
   onPress: () => void;
 }
 

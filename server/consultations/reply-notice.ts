@@ -8,11 +8,12 @@ import { enqueue, type Job } from "@/server/core/jobs";
 import { inTransaction, type Scope } from "@/server/core/services";
 import { hasUnreadNotification, mailNotice, type Notice, notifyUser } from "@/server/notifications";
 import { TOPIC_NAMES } from "@/shared/consultations/consultation";
+import { HOUR_MS } from "@/shared/core/days";
 
 /** Gives a client who has the app open time to read the reply, which makes the mail unnecessary. */
 const MAIL_DELAY_SECONDS = 60;
 /** While a mailed reply stays unread, later replies send no mail for this long. */
-const MAIL_COOLDOWN_MS = 24 * 60 * 60 * 1000;
+const MAIL_COOLDOWN_MS = 24 * HOUR_MS;
 
 export function getConsultationPath(id: string): string {
   return `/consultations/${id}`;

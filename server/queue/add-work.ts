@@ -5,7 +5,7 @@ import type { Scope } from "@/server/core/services";
 import type { Day } from "@/shared/core/days";
 
 /** The title is shown in the list, so it holds nothing about the client. */
-export type NewWork = Pick<WorkRow, "kind" | "recordId" | "clientId" | "title" | "dueOn"> &
+type NewWork = Pick<WorkRow, "kind" | "recordId" | "clientId" | "title" | "dueOn"> &
   Partial<Pick<WorkRow, "phone">>;
 
 function matchRecord(kind: string, recordId: string): SQL | undefined {

@@ -18,7 +18,7 @@ export function calculateSavedCzk(
   return recordedCzk + (account ? percentOf(account.valueCzk, accountSharePercent) : 0);
 }
 
-export function calculateMonthlyCzk(targetCzk: number, savedCzk: number, monthCount: number): number {
+function calculateMonthlyCzk(targetCzk: number, savedCzk: number, monthCount: number): number {
   const remainingCzk = Math.max(0, targetCzk - savedCzk);
   return Decimal.div(remainingCzk, monthCount).ceil().toNumber();
 }

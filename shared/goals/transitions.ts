@@ -12,7 +12,7 @@ import {
 import { createPlan, createPlanFromTerms } from "./plan";
 
 /** `list` holds all of the user's goals before the transition, `goal` included. */
-export interface GoalState {
+interface GoalState {
   goal: Goal;
   list: GoalList;
   today: Day;

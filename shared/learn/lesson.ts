@@ -11,7 +11,7 @@ const baseCard = z.object({
   sourceIds: z.array(z.string()).optional(),
 });
 
-export const cardSchema = z.discriminatedUnion("kind", [
+const cardSchema = z.discriminatedUnion("kind", [
   baseCard.extend({ kind: z.literal("situation"), icon: iconName }),
   baseCard.extend({ kind: z.literal("idea"), keyPoint: lessonText, visual: visualSchema.optional() }),
   /** A worked example. The last row is the result. */
