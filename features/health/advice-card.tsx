@@ -1,9 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, Card, Text } from "@/components/ui";
-import { goalsQuery } from "@/features/goals";
 import type { Advice } from "@/shared/health/advice";
 import { useText } from "./text";
 
@@ -14,19 +12,21 @@ function getTargetPath({ targetType, targetRef, assetId }: Advice): string {
   return assetId ? `/insurance/${targetRef}/quote?assetId=${assetId}` : `/insurance/${targetRef}`;
 }
 
-/** The id of the active goal that already follows `advice`, so that it is not created twice. */
-function useMatchingGoalId({ targetType, targetRef }: Advice): string | undefined {
-  const goals = useQuery(goalsQuery).data?.items;
-  if (targetType !== "goal") return undefined;
-  return goals?.find(({ idea, status }) => idea === targetRef && status === "active")?.id;
+/** Returns the id of the user's active goal for `idea`. Injected, because health must not import goals. */
+export type GoalIdFinder = (idea: string) => string | undefined;
+
+interface AdviceCardProps {
+  advice: Advice;
+  isPrimary: boolean;
+  findGoalId: GoalIdFinder;
 }
 
-export function AdviceCard({ advice, isPrimary }: { advice: Advice; isPrimary: boolean }): ReactNode {
+export function AdviceCard({ advice, isPrimary, findGoalId }: AdviceCardProps): ReactNode {
   const t = useText();
-  const { title, body, targetType, targetRef: category, assetId } = advice;
-  const goalId = useMatchingGoalId(advice);
+  const { title, body, targetType, targetRef, assetId } = advice;
+  const goalId = targetType === "goal" && targetRef ? findGoalId(targetRef) : undefined;
   const targetPath = goalId ? `/goals/${goalId}` : getTargetPath(advice);
-  const uploadedPolicyPath = `/policies/elsewhere?category=${category}${assetId ? `&assetId=${assetId}` : ""}`;
+  const uploadedPolicyPath = `/policies/elsewhere?category=${targetRef}${assetId ? `&assetId=${assetId}` : ""}`;
   return (
     <Card>
       <View className="gap-1">

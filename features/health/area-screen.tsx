@@ -17,7 +17,7 @@ import {
 } from "@/components/ui";
 import { type Area, AREAS, type HealthReport } from "@/shared/health";
 import { WEIGHTS } from "@/shared/health/areas";
-import { AdviceCard } from "./advice-card";
+import { AdviceCard, type GoalIdFinder } from "./advice-card";
 import { AreaSum } from "./area-sum";
 import { AssetList } from "./asset-list";
 import { AREA_ICONS } from "./icons";
@@ -32,7 +32,13 @@ const VERDICTS = {
   good: { tone: "success", icon: "check", label: "verdict.good" },
 } as const;
 
-function AreaDetail({ area, report }: { area: Area; report: HealthReport }): ReactNode {
+interface AreaDetailProps {
+  area: Area;
+  report: HealthReport;
+  findGoalId: GoalIdFinder;
+}
+
+function AreaDetail({ area, report, findGoalId }: AreaDetailProps): ReactNode {
   const t = useText();
   const score = report.areas[area];
   const atRisk = report.risks.includes(area);
@@ -66,7 +72,7 @@ function AreaDetail({ area, report }: { area: Area; report: HealthReport }): Rea
           />
         )}
         {advice.map((item, index) => (
-          <AdviceCard key={item.id} advice={item} isPrimary={index === 0} />
+          <AdviceCard key={item.id} advice={item} isPrimary={index === 0} findGoalId={findGoalId} />
         ))}
       </Section>
       <AreaSum area={area} report={report} />
@@ -74,7 +80,7 @@ function AreaDetail({ area, report }: { area: Area; report: HealthReport }): Rea
   );
 }
 
-export function AreaScreen(): ReactNode {
+export function AreaScreen({ findGoalId }: { findGoalId: GoalIdFinder }): ReactNode {
   const t = useText();
   const params = useLocalSearchParams<{ area: string }>();
   const area = AREAS.find((known) => known === params.area);
@@ -82,7 +88,9 @@ export function AreaScreen(): ReactNode {
   if (!area) return <MissingScreen />;
   return (
     <Screen title={t(`areas.${area}`)}>
-      <Loaded query={query}>{(report) => <AreaDetail area={area} report={report} />}</Loaded>
+      <Loaded query={query}>
+        {(report) => <AreaDetail area={area} report={report} findGoalId={findGoalId} />}
+      </Loaded>
     </Screen>
   );
 }

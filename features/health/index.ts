@@ -1,4 +1,5 @@
 export { AreaList } from "./area-list";
+export { AreaScreen } from "./area-screen";
 export { ASSET_ICONS } from "./icons";
 export { NextStep } from "./next-step";
 export { Onboarded } from "./onboarding-screen";

@@ -21,7 +21,7 @@ function HistoryChart({ history, score }: Pick<HealthReport, "history" | "score"
   const chart = {
     onHero: true,
     legend: false,
-    summary: t("chart", { from: first.score, day: first.date, to: score }),
+    summary: t(span === 0 ? "firstChart" : "chart", { from: first.score, day: first.date, to: score }),
   };
 
   if (span === 0) {

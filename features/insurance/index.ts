@@ -2,6 +2,7 @@ export { ContactInsurerButton } from "./contact-insurer";
 export { CATEGORY_ICONS } from "./icons";
 export { OfferCard } from "./offer-card";
 export { PolicyRow } from "./policy-row";
+export { PolicyScreen } from "./policy-screen";
 export { insuranceWork } from "./policy-work";
 export { policiesQuery } from "./queries";
 export { QuoteWizard } from "./quote-wizard";

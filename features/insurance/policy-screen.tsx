@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { Button, IconButton, ListCard, Row, Screen, Section } from "@/components/ui";
 import { ConfirmEmailNotice } from "@/features/accounts";
 import { AdviserActions } from "@/features/consultations";
@@ -10,7 +10,6 @@ import { CATEGORY_NAMES, insuranceEndpoints, isPolicyOpen, type Policy } from "@
 import { formatPlanName } from "@/shared/insurance/offer";
 import { canWithdraw } from "@/shared/insurance/termination";
 import { ContactInsurerButton } from "./contact-insurer";
-import { ContractLinks } from "./contract-links";
 import { CoverList } from "./cover-list";
 import { DocumentRow } from "./documents";
 import { CancelButton, DeleteButton, WithdrawalCard } from "./policy-actions";
@@ -45,7 +44,12 @@ function PolicyDocuments({ policy: { id, documents, offerId } }: { policy: Polic
   );
 }
 
-function PolicyDetails({ policy }: { policy: Policy }): ReactNode {
+interface PolicyScreenProps {
+  /** A prop, because insurance must not import the contracts subject. */
+  ContractLinks: ComponentType<{ policyId: string }>;
+}
+
+function PolicyDetails({ policy, ContractLinks }: PolicyScreenProps & { policy: Policy }): ReactNode {
   const t = useText();
   const common = useCommonText();
   const today = useToday();
@@ -98,6 +102,6 @@ function PolicyDetails({ policy }: { policy: Policy }): ReactNode {
   );
 }
 
-export function PolicyScreen(): ReactNode {
-  return <PolicyLoader>{(policy) => <PolicyDetails policy={policy} />}</PolicyLoader>;
+export function PolicyScreen(props: PolicyScreenProps): ReactNode {
+  return <PolicyLoader>{(policy) => <PolicyDetails {...props} policy={policy} />}</PolicyLoader>;
 }

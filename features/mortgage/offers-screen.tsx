@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { Button, EmptyState, LoadedScreen, Screen, Section, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { apiQuery } from "@/lib/api/queries";
@@ -57,16 +58,18 @@ function OfferComparison({
             <Text variant="detail" color="muted" className="-mt-2">
               {t("offers.order")}
             </Text>
-            {offers.map((offer) => (
-              <OfferCard
-                key={`${offer.provider}/${offer.plan}`}
-                offer={offer}
-                extraCostCzk={offer.fixationCostCzk - cheapest.fixationCostCzk}
-                isSelected={offer === selected}
-                onSelect={() => setChoice(offer)}
-                onShowDetails={() => setDetailedOffer(offer)}
-              />
-            ))}
+            <View role="radiogroup" aria-label={title} className="gap-3">
+              {offers.map((offer) => (
+                <OfferCard
+                  key={`${offer.provider}/${offer.plan}`}
+                  offer={offer}
+                  extraCostCzk={offer.fixationCostCzk - cheapest.fixationCostCzk}
+                  isSelected={offer === selected}
+                  onSelect={() => setChoice(offer)}
+                  onShowDetails={() => setDetailedOffer(offer)}
+                />
+              ))}
+            </View>
           </Section>
         </>
       ) : (

@@ -43,7 +43,7 @@ export const consultations = {
     note: "Co si má poradce připravit?",
     phone: "Telefon",
     callTime: "Kdy se vám to hodí?",
-    sharing: "Poradce uvidí vaše kontakty, finanční profil a skóre, takže je nemusíte opakovat.",
+    sharing: "Poradce uvidí vaše kontakty, finance a skóre, takže je nemusíte opakovat.",
     send: "Odeslat dotaz",
     requestCall: "Požádat o zavolání",
   },
@@ -80,6 +80,6 @@ export const consultations = {
     mortgageDebt: "Hypotéka",
     otherDebt: "Ostatní dluhy",
     updated: "Údaje ze dne",
-    missing: "Klient zatím nevyplnil finanční profil.",
+    missing: "Klient zatím nevyplnil své finance.",
   },
 };

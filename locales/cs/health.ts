@@ -7,6 +7,7 @@ export const health = {
   inAYear: "{{points}} za rok",
   today: "Dnes",
   firstScore: "Tady vaše křivka začíná. Pohne se s každou změnou odpovědí nebo pojištění.",
+  firstChart: "Vaše první skóre je {{to}}.",
   chart: "Vaše skóre bylo {{day, day}} {{from}} a dnes je {{to}}.",
   areas: {
     reserve: "Rezerva",

@@ -141,9 +141,6 @@ export const insurance = {
   policy: {
     title: "Pojistka",
     uploaded: "Sjednáno jinde",
-    report: "Výsledek kontroly",
-    reportDetail: "Co jsme našli a co s tím",
-    storedContract: "Uložená smlouva",
     pendingTitle: "Zatím nejste pojištěni",
     pendingText: "Pojištění začne platit, až pojišťovna žádost přijme. Dáme vám vědět.",
     progress: {

@@ -38,8 +38,7 @@ export const consultations = {
     note: "What should the adviser prepare?",
     phone: "Phone",
     callTime: "When can you talk?",
-    sharing:
-      "The adviser will see your contact details, financial profile and score, so you need not repeat them.",
+    sharing: "The adviser will see your contact details, finances and score, so you need not repeat them.",
     send: "Send question",
     requestCall: "Request a call",
   },
@@ -76,6 +75,6 @@ export const consultations = {
     mortgageDebt: "Mortgage",
     otherDebt: "Other debt",
     updated: "Last updated",
-    missing: "The client has not filled in a financial profile yet.",
+    missing: "The client has not filled in their finances yet.",
   },
 };

@@ -7,6 +7,7 @@ export const health = {
   inAYear: "{{points}} in a year",
   today: "Today",
   firstScore: "Your line starts here. It moves whenever your answers or policies change.",
+  firstChart: "Your first score is {{to}}.",
   chart: "Your score went from {{from}} on {{day, day}} to {{to}} today.",
   areas: {
     reserve: "Reserve",

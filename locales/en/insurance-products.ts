@@ -11,7 +11,7 @@ export const insuranceProducts = {
     elsewhere: "Already insured elsewhere?",
     elsewhereDetail: "Add the policy and it counts in your score.",
     active: "You have it",
-    pending: "On its way",
+    pending: "Pending",
     unknown: "We know of no policy",
     underinsured: "Cover falls short",
     emptyTitle: "No plans on offer yet",

@@ -139,9 +139,6 @@ export const insurance = {
   policy: {
     title: "Policy",
     uploaded: "Taken out elsewhere",
-    report: "Inspector report",
-    reportDetail: "What we found and what to do",
-    storedContract: "Stored contract",
     pendingTitle: "You are not covered yet",
     pendingText: "Cover starts only once the insurer accepts your application. We will let you know.",
     progress: {

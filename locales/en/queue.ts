@@ -3,7 +3,7 @@ export const queue = {
   item: "Work item",
   leave: "Go to the client app",
   operations: "Operations",
-  search: "Client's name or phone",
+  search: "Client’s name or phone",
   views: { active: "To do", mine: "Mine", parked: "Parked", done: "Finished" },
   allKinds: "All",
   empty: {
@@ -13,7 +13,7 @@ export const queue = {
     },
     mine: { title: "You have nothing open", text: "Claim an item under To do, and it will appear here." },
     parked: { title: "Nothing is parked", text: "Park an item while you wait for an insurer or a bank." },
-    done: { title: "Nothing is finished yet", text: "Every adviser's finished items stay here." },
+    done: { title: "Nothing is finished yet", text: "Every adviser’s finished items stay here." },
   },
   noMatch: { title: "No such item here", text: "Check the spelling, or look in the other views above." },
   choose: { title: "Choose an item", text: "It opens here, beside the queue." },
@@ -40,7 +40,7 @@ export const queue = {
   actions: { note: "Add note", park: "Park", resume: "Resume", release: "Release", finish: "Finish" },
   finish: {
     title: "Finish without a reply?",
-    text: "The client's last message has no reply in the chat.",
+    text: "The client’s last message has no reply in the chat.",
     confirm: "Finish anyway",
   },
   park: {
@@ -62,7 +62,7 @@ export const queue = {
   answer: {
     title: "Message the client",
     label: "Message",
-    hint: "It appears in the client's consultations, and the reply comes to your queue.",
+    hint: "It appears in the client’s consultations, and the reply comes to your queue.",
     submit: "Send",
     done: "Message sent",
   },

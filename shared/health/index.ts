@@ -13,5 +13,5 @@ export { type Asset, type AssetInput, type AssetKind, assetName, categoryFor } f
 export { assessHealth, type Finances } from "./assess";
 export { healthEndpoints } from "./endpoints";
 export { type FinancialProfile, profileNeeded, profileSchema } from "./profile";
-export { CAR_LIABILITY_CZK, COLLISION_ABOVE_CZK, type Cover } from "./protection";
+export { CAR_LIABILITY_CZK, COLLISION_ABOVE_CZK, type Cover, isUnderinsured } from "./protection";
 export type { HealthReport } from "./report";

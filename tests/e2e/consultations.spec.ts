@@ -15,7 +15,7 @@ test("a client and an adviser chat in two browsers without a refresh", async ({
 
   const staffApp = await anotherApp(WIDE_WINDOW);
   await staffApp.openAs(await server.adviser(), "/staff");
-  await staffApp.fill({ "Client's name or phone": "krizova" });
+  await staffApp.fill({ "Client’s name or phone": "krizova" });
   await staffApp.tap(/Olga Křížová/);
   await expect(staffApp.text("Three years or <b>five</b>?")).toBeVisible();
   await expect(staffApp.text("50,000 CZK")).toBeVisible();

@@ -1,1 +1,1 @@
-export { AreaScreen as default } from "@/features/health/area-screen";
+export { LinkedAreaScreen as default } from "@/features/home/linked-area-screen";

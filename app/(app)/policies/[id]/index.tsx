@@ -1,1 +1,1 @@
-export { PolicyScreen as default } from "@/features/insurance/policy-screen";
+export { LinkedPolicyScreen as default } from "@/features/home/linked-policy-screen";

@@ -2,12 +2,13 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ListCard, Row } from "@/components/ui";
+import { PolicyScreen } from "@/features/insurance";
 import { apiQuery } from "@/lib/api/queries";
 import { contractEndpoints } from "@/shared/contracts";
 import { useText } from "./text";
 
 /** Links to the uploaded contract of `policyId` and to its published report, where they exist. */
-export function ContractLinks({ policyId }: { policyId: string }): ReactNode {
+function ContractLinks({ policyId }: { policyId: string }): ReactNode {
   const t = useText();
   const contracts = useQuery(apiQuery(contractEndpoints.list)).data?.items;
   const contract = contracts?.find((candidate) => candidate.policyId === policyId);
@@ -18,16 +19,20 @@ export function ContractLinks({ policyId }: { policyId: string }): ReactNode {
         <Row
           icon="fact-check"
           tone="success"
-          title={t("policy.report")}
-          detail={t("policy.reportDetail")}
+          title={t("contractLinks.report")}
+          detail={t("contractLinks.reportDetail")}
           onPress={() => router.push(`/contracts/${contract.id}/report`)}
         />
       )}
       <Row
         icon="description"
-        title={t("policy.storedContract")}
+        title={t("contractLinks.storedContract")}
         onPress={() => router.push(`/contracts/${contract.id}`)}
       />
     </ListCard>
   );
+}
+
+export function LinkedPolicyScreen(): ReactNode {
+  return <PolicyScreen ContractLinks={ContractLinks} />;
 }
