@@ -1,5 +1,5 @@
 import { countAttempt } from "@/server/core/rate-limit";
-import { type Route, route } from "@/server/core/route";
+import { type Route, defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { accountEndpoints as endpoints } from "@/shared/accounts";
 import { changePassword } from "./change-password";
@@ -23,30 +23,34 @@ function limitedByAddress(open: Route): Route {
 }
 
 const signInRoutes = [
-  route(endpoints.signUp, signUp),
-  route(endpoints.login, signInByPassword),
-  route(endpoints.requestCode, (call) => sendCode(call, call.body.email, call.body.purpose, call.language)),
-  route(endpoints.verifyCode, signInByCode),
-  route(endpoints.resetPassword, resetPassword),
+  defineRoute(endpoints.signUp, signUp),
+  defineRoute(endpoints.login, signInByPassword),
+  defineRoute(endpoints.requestCode, (call) =>
+    sendCode(call, call.body.email, call.body.purpose, call.language),
+  ),
+  defineRoute(endpoints.verifyCode, signInByCode),
+  defineRoute(endpoints.resetPassword, resetPassword),
 ];
 
 export const accounts: Subject = {
   routes: [
     ...signInRoutes.map(limitedByAddress),
-    route(endpoints.refresh, ({ services, body }) => refreshSession(services, body.refreshToken), {
+    defineRoute(endpoints.refresh, ({ services, body }) => refreshSession(services, body.refreshToken), {
       transaction: false,
     }),
-    route(endpoints.logout, (call) => endSession(call, call.user.sessionId)),
-    route(endpoints.logoutEverywhere, (call) => endAllSessions(call, call.user.id)),
-    route(endpoints.changePassword, changePassword),
-    route(endpoints.me, (call) => loadUser(call, call.user.id)),
-    route(endpoints.updateMe, (call) => updateUser(call, call.user.id, call.body)),
-    route(endpoints.correctEmail, (call) =>
+    defineRoute(endpoints.logout, (call) => endSession(call, call.user.sessionId)),
+    defineRoute(endpoints.logoutEverywhere, (call) => endAllSessions(call, call.user.id)),
+    defineRoute(endpoints.changePassword, changePassword),
+    defineRoute(endpoints.me, (call) => loadUser(call, call.user.id)),
+    defineRoute(endpoints.updateMe, (call) => updateUser(call, call.user.id, call.body)),
+    defineRoute(endpoints.correctEmail, (call) =>
       correctEmail(call, call.user.id, call.body.email, call.body.password),
     ),
-    route(endpoints.requestConfirmation, (call) => requestConfirmation(call, call.user.id, call.language)),
-    route(endpoints.confirmEmail, (call) => confirmEmail(call, call.user.id, call.body.code)),
-    route(endpoints.requestReauthenticationCode, (call) =>
+    defineRoute(endpoints.requestConfirmation, (call) =>
+      requestConfirmation(call, call.user.id, call.language),
+    ),
+    defineRoute(endpoints.confirmEmail, (call) => confirmEmail(call, call.user.id, call.body.code)),
+    defineRoute(endpoints.requestReauthenticationCode, (call) =>
       sendReauthenticationCode(call, call.user.id, call.language),
     ),
   ],

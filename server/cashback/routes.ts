@@ -1,6 +1,6 @@
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { cashbackEndpoints as endpoints } from "@/shared/cashback";
 import { readCashback } from "./overview";
 
-export const cashback: Subject = { routes: [route(endpoints.overview, readCashback)] };
+export const cashback: Subject = { routes: [defineRoute(endpoints.overview, readCashback)] };

@@ -1,4 +1,4 @@
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { consultationEndpoints as endpoints } from "@/shared/consultations";
 import { loadClientFinances, loadItemConsultation } from "./adviser-actions";
@@ -8,17 +8,19 @@ import { mailUnreadReplyJob } from "./reply-notice";
 
 export const consultations: Subject = {
   routes: [
-    route(endpoints.list, (call) => listConsultations(call, call.user.id, call.query.cursor)),
-    route(endpoints.create, (call) => createConsultation(call, call.user.id, call.body)),
-    route(endpoints.get, (call) => loadConsultation(call, call.user.id, call.params.id, call.query.before)),
-    route(endpoints.sendMessage, (call) =>
+    defineRoute(endpoints.list, (call) => listConsultations(call, call.user.id, call.query.cursor)),
+    defineRoute(endpoints.create, (call) => createConsultation(call, call.user.id, call.body)),
+    defineRoute(endpoints.get, (call) =>
+      loadConsultation(call, call.user.id, call.params.id, call.query.before),
+    ),
+    defineRoute(endpoints.sendMessage, (call) =>
       sendClientMessage(call, call.user.id, call.params.id, call.body.text),
     ),
-    route(endpoints.markRead, (call) =>
+    defineRoute(endpoints.markRead, (call) =>
       markMessagesRead(call, call.user.id, call.params.id, call.body.sequence),
     ),
-    route(endpoints.getForAdviser, (call) => loadItemConsultation(call, call.query.before)),
-    route(endpoints.getClientFinances, loadClientFinances),
+    defineRoute(endpoints.getForAdviser, (call) => loadItemConsultation(call, call.query.before)),
+    defineRoute(endpoints.getClientFinances, loadClientFinances),
   ],
   jobs: [mailUnreadReplyJob],
 };

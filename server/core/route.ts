@@ -37,7 +37,7 @@ export interface Route {
 }
 
 /** Anything but a GET runs in one transaction, which a thrown refusal rolls back. */
-export function route<E extends Endpoint>(
+export function defineRoute<E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => RouteResult<E> | Promise<RouteResult<E>>,
   { transaction = endpoint.method !== "GET" }: { transaction?: boolean } = {},

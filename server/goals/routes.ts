@@ -1,4 +1,4 @@
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { goalEndpoints as endpoints } from "@/shared/goals";
 import { applyArchive, applyEdit, applyEntry, applyRestore } from "@/shared/goals/transitions";
@@ -8,19 +8,19 @@ import { markLinkedGoalsReached, snapshotLinkedGoals } from "./track-linked-goal
 
 export const goals: Subject = {
   routes: [
-    route(endpoints.list, (call) => loadGoals(call, call.user.id)),
-    route(endpoints.create, (call) => createGoal(call, call.user.id, call.body)),
-    route(endpoints.get, (call) => loadGoalDetail(call, call.user.id, call.params.id)),
-    route(endpoints.update, (call) =>
+    defineRoute(endpoints.list, (call) => loadGoals(call, call.user.id)),
+    defineRoute(endpoints.create, (call) => createGoal(call, call.user.id, call.body)),
+    defineRoute(endpoints.get, (call) => loadGoalDetail(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.update, (call) =>
       changeGoal(call, call.user.id, call.params.id, (state) => applyEdit(state, call.body)),
     ),
-    route(endpoints.archive, (call) => changeGoal(call, call.user.id, call.params.id, applyArchive)),
-    route(endpoints.restore, (call) => changeGoal(call, call.user.id, call.params.id, applyRestore)),
-    route(endpoints.delete, (call) => deleteGoal(call, call.user.id, call.params.id)),
-    route(endpoints.addEntry, (call) =>
+    defineRoute(endpoints.archive, (call) => changeGoal(call, call.user.id, call.params.id, applyArchive)),
+    defineRoute(endpoints.restore, (call) => changeGoal(call, call.user.id, call.params.id, applyRestore)),
+    defineRoute(endpoints.delete, (call) => deleteGoal(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.addEntry, (call) =>
       changeGoal(call, call.user.id, call.params.id, (state) => applyEntry(state, call.body)),
     ),
-    route(endpoints.listEntries, (call) =>
+    defineRoute(endpoints.listEntries, (call) =>
       listEntries(call, call.user.id, call.params.id, call.query.cursor),
     ),
   ],

@@ -1,5 +1,5 @@
 import { adviceRules } from "@/content/health";
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { healthEndpoints as endpoints } from "@/shared/health";
 import { buildHealthReport } from "@/shared/health/report";
@@ -9,13 +9,13 @@ import { saveProfile } from "./save-profile";
 
 export const health: Subject = {
   routes: [
-    route(endpoints.profile, async (call) => (await findFinances(call, call.user.id))?.profile ?? null),
-    route(endpoints.saveProfile, (call) => saveProfile(call, call.user.id, call.body)),
-    route(endpoints.report, async (call) =>
+    defineRoute(endpoints.profile, async (call) => (await findFinances(call, call.user.id))?.profile ?? null),
+    defineRoute(endpoints.saveProfile, (call) => saveProfile(call, call.user.id, call.body)),
+    defineRoute(endpoints.report, async (call) =>
       buildHealthReport(await loadFinances(call, call.user.id), adviceRules, call),
     ),
-    route(endpoints.addAsset, (call) => addAsset(call, call.user.id, call.body)),
-    route(endpoints.updateAsset, (call) => updateAsset(call, call.user.id, call.params.id, call.body)),
-    route(endpoints.removeAsset, (call) => removeAsset(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.addAsset, (call) => addAsset(call, call.user.id, call.body)),
+    defineRoute(endpoints.updateAsset, (call) => updateAsset(call, call.user.id, call.params.id, call.body)),
+    defineRoute(endpoints.removeAsset, (call) => removeAsset(call, call.user.id, call.params.id)),
   ],
 };

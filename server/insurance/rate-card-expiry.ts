@@ -1,7 +1,7 @@
 import { and, between, eq, ne, notInArray, sql } from "drizzle-orm";
 import { rateCards } from "@/drizzle/schema/insurance";
 import { workItems } from "@/drizzle/schema/queue";
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import { inTransaction, type Scope } from "@/server/core/services";
 import type { Subject } from "@/server/core/subject";
 import { addWork, finishWork, readWork, type WorkActions, type WorkCall } from "@/server/queue";
@@ -88,7 +88,9 @@ export const rateCardActions: WorkActions = { [RATE_CARD_WORK_KIND]: { canFinish
 
 export const rateCardExpiry: Subject = {
   routes: [
-    route(listExpiringCardsEndpoint, async (call) => wholeList(await listExpiringCards(call, call.language))),
+    defineRoute(listExpiringCardsEndpoint, async (call) =>
+      wholeList(await listExpiringCards(call, call.language)),
+    ),
   ],
   dueWork: [(services) => inTransaction(services, syncRateCardWork)],
 };

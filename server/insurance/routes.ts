@@ -1,4 +1,4 @@
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { wholeList } from "@/shared/core/endpoint";
 import { found } from "@/shared/core/refusal";
@@ -23,39 +23,41 @@ import { deleteUnusedQuotes } from "./quote-retention";
 export const insurance: Subject = {
   dueWork: [expireEndedTrips, deleteUnusedQuotes],
   routes: [
-    route(endpoints.listPlans, async (call) => wholeList(await listPlans(call))),
-    route(endpoints.createQuote, (call) => requestQuote(call, call.user.id, call.body, call.language), {
+    defineRoute(endpoints.listPlans, async (call) => wholeList(await listPlans(call))),
+    defineRoute(endpoints.createQuote, (call) => requestQuote(call, call.user.id, call.body, call.language), {
       transaction: false,
     }),
-    route(endpoints.getQuote, (call) => getQuote(call, call.user.id, call.params.id, call.language)),
-    route(endpoints.listOffers, async (call) =>
+    defineRoute(endpoints.getQuote, (call) => getQuote(call, call.user.id, call.params.id, call.language)),
+    defineRoute(endpoints.listOffers, async (call) =>
       wholeList(await listLatestOffers(call, call.user.id, call.query.category)),
     ),
-    route(endpoints.getOffer, async (call) =>
+    defineRoute(endpoints.getOffer, async (call) =>
       getOfferDetail(call, await loadOffer(call, call.user.id, call.params.id), call.language),
     ),
-    route(endpoints.getOfferRecord, async (call) =>
+    defineRoute(endpoints.getOfferRecord, async (call) =>
       renderAdviceRecord(call, await loadOffer(call, call.user.id, call.params.id), call.language),
     ),
-    route(endpoints.repriceOffer, (call) => repriceOffer(call, call.user.id, call.params.id, call.language)),
+    defineRoute(endpoints.repriceOffer, (call) =>
+      repriceOffer(call, call.user.id, call.params.id, call.language),
+    ),
 
-    route(endpoints.listPolicies, async (call) => wholeList(await listPolicies(call, call.user.id))),
-    route(endpoints.orderPolicy, (call) => placeOrder(call, call.user.id, call.body, call.language)),
-    route(endpoints.getDocument, async (call) =>
+    defineRoute(endpoints.listPolicies, async (call) => wholeList(await listPolicies(call, call.user.id))),
+    defineRoute(endpoints.orderPolicy, (call) => placeOrder(call, call.user.id, call.body, call.language)),
+    defineRoute(endpoints.getDocument, async (call) =>
       loadDocument(call, await loadPolicy(call, call.user.id, call.params.id), call.params.kind),
     ),
-    route(endpoints.cancelPolicy, (call) => cancelPolicy(call, call.user.id, call.params.id)),
-    route(endpoints.withdrawFromPolicy, (call) =>
+    defineRoute(endpoints.cancelPolicy, (call) => cancelPolicy(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.withdrawFromPolicy, (call) =>
       withdrawFromPolicy(call, call.user.id, call.params.id, call.body.fullName, call.language),
     ),
 
-    route(endpoints.getApplication, (call) => getApplication(call, call.language)),
-    route(endpoints.getApplicationDocument, async (call) =>
+    defineRoute(endpoints.getApplication, (call) => getApplication(call, call.language)),
+    defineRoute(endpoints.getApplicationDocument, async (call) =>
       loadDocument(call, await readItemPolicy(call), call.params.kind),
     ),
-    route(endpoints.sendApplication, sendApplication),
-    route(endpoints.activatePolicy, (call) => activatePolicy(call, call.body, found(call.files[0]))),
-    route(endpoints.rejectPolicy, (call) => rejectPolicy(call, call.body.reason)),
-    route(endpoints.recordLapse, (call) => recordLapse(call, call.body.reason)),
+    defineRoute(endpoints.sendApplication, sendApplication),
+    defineRoute(endpoints.activatePolicy, (call) => activatePolicy(call, call.body, found(call.files[0]))),
+    defineRoute(endpoints.rejectPolicy, (call) => rejectPolicy(call, call.body.reason)),
+    defineRoute(endpoints.recordLapse, (call) => recordLapse(call, call.body.reason)),
   ],
 };

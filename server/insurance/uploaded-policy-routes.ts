@@ -1,4 +1,4 @@
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import type { Subject } from "@/server/core/subject";
 import { insuranceEndpoints as endpoints, type Policy } from "@/shared/insurance";
@@ -14,14 +14,14 @@ export interface UploadedPolicyListener {
 export function createUploadedPoliciesSubject(listener: UploadedPolicyListener): Subject {
   return {
     routes: [
-      route(endpoints.addUploadedPolicy, (call) => createUploadedPolicy(call, call.user.id, call.body)),
-      route(endpoints.updateUploadedPolicy, async (call) => {
+      defineRoute(endpoints.addUploadedPolicy, (call) => createUploadedPolicy(call, call.user.id, call.body)),
+      defineRoute(endpoints.updateUploadedPolicy, async (call) => {
         const previous = presentPolicy(await lockPolicy(call, call.user.id, call.params.id));
         const updated = await updateUploadedPolicy(call, call.user.id, previous.id, call.body);
         await listener.afterUpdate(call, previous, updated);
         return updated;
       }),
-      route(endpoints.deleteUploadedPolicy, async (call) => {
+      defineRoute(endpoints.deleteUploadedPolicy, async (call) => {
         const { id } = await lockPolicy(call, call.user.id, call.params.id);
         await listener.beforeDelete(call, id);
         await deleteUploadedPolicy(call, call.user.id, id);

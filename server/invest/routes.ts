@@ -1,4 +1,4 @@
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { investEndpoints, operationsEndpoints } from "@/shared/invest";
 import { changeModel, closeAccount, openAccount, requestWithdrawal, setRecurring } from "./account-actions";
@@ -12,23 +12,23 @@ import { assignPayment, getPayment, keepPayment, refundPayment } from "./unmatch
 
 export const invest: Subject = {
   routes: [
-    route(investEndpoints.getProposal, (call) => getProposal(call, call.user.id)),
-    route(investEndpoints.saveAnswers, saveAnswers),
-    route(investEndpoints.getAccount, (call) => findPortfolio(call, call.user.id)),
-    route(investEndpoints.openAccount, openAccount),
-    route(investEndpoints.setRecurring, setRecurring),
-    route(investEndpoints.changeModel, changeModel),
-    route(investEndpoints.withdraw, requestWithdrawal),
-    route(investEndpoints.closeAccount, closeAccount),
-    route(investEndpoints.listTransactions, listTransactions),
-    route(operationsEndpoints.getOverview, getOperationsOverview),
-    route(operationsEndpoints.importStatement, importStatement),
-    route(operationsEndpoints.importMarketData, importMarketData),
-    route(operationsEndpoints.downloadOrders, downloadOrders),
-    route(operationsEndpoints.getPayment, getPayment),
-    route(operationsEndpoints.assignPayment, assignPayment),
-    route(operationsEndpoints.refundPayment, refundPayment),
-    route(operationsEndpoints.keepPayment, keepPayment),
+    defineRoute(investEndpoints.getProposal, (call) => getProposal(call, call.user.id)),
+    defineRoute(investEndpoints.saveAnswers, saveAnswers),
+    defineRoute(investEndpoints.getAccount, (call) => findPortfolio(call, call.user.id)),
+    defineRoute(investEndpoints.openAccount, openAccount),
+    defineRoute(investEndpoints.setRecurring, setRecurring),
+    defineRoute(investEndpoints.changeModel, changeModel),
+    defineRoute(investEndpoints.withdraw, requestWithdrawal),
+    defineRoute(investEndpoints.closeAccount, closeAccount),
+    defineRoute(investEndpoints.listTransactions, listTransactions),
+    defineRoute(operationsEndpoints.getOverview, getOperationsOverview),
+    defineRoute(operationsEndpoints.importStatement, importStatement),
+    defineRoute(operationsEndpoints.importMarketData, importMarketData),
+    defineRoute(operationsEndpoints.downloadOrders, downloadOrders),
+    defineRoute(operationsEndpoints.getPayment, getPayment),
+    defineRoute(operationsEndpoints.assignPayment, assignPayment),
+    defineRoute(operationsEndpoints.refundPayment, refundPayment),
+    defineRoute(operationsEndpoints.keepPayment, keepPayment),
   ],
   dueWork: [runScheduledWork],
 };

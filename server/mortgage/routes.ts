@@ -1,4 +1,4 @@
-import { type Caller, route } from "@/server/core/route";
+import { type Caller, defineRoute } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import type { Subject } from "@/server/core/subject";
 import { wholeList } from "@/shared/core/endpoint";
@@ -21,30 +21,34 @@ async function saveStep(
 
 export const mortgage: Subject = {
   routes: [
-    route(endpoints.cards, async (call) => wholeList(await loadMortgageCards(call))),
-    route(endpoints.list, async (call) => wholeList(await listMortgageCases(call, call.user.id))),
-    route(endpoints.get, (call) => loadMortgageCase(call, call.user.id, call.params.id)),
-    route(endpoints.offers, async (call) => wholeList(await listOffers(call, call.user.id, call.params.id))),
-    route(endpoints.create, (call) => createApplication(call, call.user.id, call.body)),
-    route(endpoints.createExisting, (call) => createExistingMortgage(call, call.user.id, call.body)),
-    route(endpoints.updateExisting, (call) =>
+    defineRoute(endpoints.cards, async (call) => wholeList(await loadMortgageCards(call))),
+    defineRoute(endpoints.list, async (call) => wholeList(await listMortgageCases(call, call.user.id))),
+    defineRoute(endpoints.get, (call) => loadMortgageCase(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.offers, async (call) =>
+      wholeList(await listOffers(call, call.user.id, call.params.id)),
+    ),
+    defineRoute(endpoints.create, (call) => createApplication(call, call.user.id, call.body)),
+    defineRoute(endpoints.createExisting, (call) => createExistingMortgage(call, call.user.id, call.body)),
+    defineRoute(endpoints.updateExisting, (call) =>
       updateExistingMortgage(call, call.user.id, call.params.id, call.body),
     ),
-    route(endpoints.saveLoan, (call) => saveStep(call, (current) => changeLoan(current, call.body))),
-    route(endpoints.saveIncome, (call) => saveStep(call, (current) => changeIncome(current, call.body))),
-    route(endpoints.saveOffer, async (call) => {
+    defineRoute(endpoints.saveLoan, (call) => saveStep(call, (current) => changeLoan(current, call.body))),
+    defineRoute(endpoints.saveIncome, (call) =>
+      saveStep(call, (current) => changeIncome(current, call.body)),
+    ),
+    defineRoute(endpoints.saveOffer, async (call) => {
       const cards = await loadMortgageCards(call);
       return saveStep(call, (current) => changeOffer(current, call.body.offer, cards, call.today));
     }),
-    route(endpoints.saveDocuments, (call) =>
+    defineRoute(endpoints.saveDocuments, (call) =>
       saveStep(call, (current) => changeDocuments(current, call.body)),
     ),
-    route(endpoints.submit, (call) => submitApplication(call, call.user.id, call.params.id, call.body)),
-    route(endpoints.withdraw, (call) => withdrawApplication(call, call.user.id, call.params.id)),
-    route(endpoints.remove, (call) => deleteCase(call, call.user.id, call.params.id)),
-    route(endpoints.review, reviewApplication),
-    route(endpoints.approve, approveApplication),
-    route(endpoints.sign, (call) => signApplication(call, call.body)),
-    route(endpoints.close, (call) => closeApplication(call, call.body.reason)),
+    defineRoute(endpoints.submit, (call) => submitApplication(call, call.user.id, call.params.id, call.body)),
+    defineRoute(endpoints.withdraw, (call) => withdrawApplication(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.remove, (call) => deleteCase(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.review, reviewApplication),
+    defineRoute(endpoints.approve, approveApplication),
+    defineRoute(endpoints.sign, (call) => signApplication(call, call.body)),
+    defineRoute(endpoints.close, (call) => closeApplication(call, call.body.reason)),
   ],
 };

@@ -1,5 +1,5 @@
 import { planContent, rehearsalScripts } from "@/content/negotiation";
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import type { Subject } from "@/server/core/subject";
 import { wholeList } from "@/shared/core/endpoint";
@@ -24,27 +24,27 @@ async function loadPlan(scope: Scope, userId: string, caseId: string, language: 
 
 export const negotiation: Subject = {
   routes: [
-    route(endpoints.listTips, async (call) => {
+    defineRoute(endpoints.listTips, async (call) => {
       const analysis = await loadAnalysis(call, call.user.id, call.query.caseId);
       return wholeList(listTips(planContent.tips, analysis?.facts ?? null, call.language));
     }),
-    route(endpoints.listRehearsals, async (call) => {
+    defineRoute(endpoints.listRehearsals, async (call) => {
       const analysis = await loadAnalysis(call, call.user.id, call.query.caseId);
       return wholeList(rehearsalScripts.map((script) => buildRehearsal(script, analysis, call.language)));
     }),
-    route(endpoints.getPlan, (call) => loadPlan(call, call.user.id, call.params.id, call.language)),
-    route(endpoints.getBrief, async (call) =>
+    defineRoute(endpoints.getPlan, (call) => loadPlan(call, call.user.id, call.params.id, call.language)),
+    defineRoute(endpoints.getBrief, async (call) =>
       renderBrief(
         await loadPlan(call, call.user.id, call.params.id, call.language),
         call.language,
         call.today,
       ),
     ),
-    route(endpoints.createOffer, (call) => createOffer(call, call.user.id, call.params.id, call.body)),
-    route(endpoints.updateOffer, (call) => updateOffer(call, call.user.id, call.params.id, call.body)),
-    route(endpoints.deleteOffer, (call) => deleteOffer(call, call.user.id, call.params.id)),
-    route(endpoints.listMarks, async (call) => wholeList(await listMarks(call, call.user.id))),
-    route(endpoints.changeMarks, async (call) =>
+    defineRoute(endpoints.createOffer, (call) => createOffer(call, call.user.id, call.params.id, call.body)),
+    defineRoute(endpoints.updateOffer, (call) => updateOffer(call, call.user.id, call.params.id, call.body)),
+    defineRoute(endpoints.deleteOffer, (call) => deleteOffer(call, call.user.id, call.params.id)),
+    defineRoute(endpoints.listMarks, async (call) => wholeList(await listMarks(call, call.user.id))),
+    defineRoute(endpoints.changeMarks, async (call) =>
       wholeList(await changeMarks(call, call.user.id, call.body.changes)),
     ),
   ],

@@ -1,5 +1,5 @@
 import { reauthenticateUser } from "@/server/accounts";
-import { route } from "@/server/core/route";
+import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { withdrawElectronicDelivery } from "@/server/insurance";
 import { wholeList } from "@/shared/core/endpoint";
@@ -10,22 +10,22 @@ import { exportData } from "./export-data";
 
 export const privacy: Subject = {
   routes: [
-    route(endpoints.getBroker, ({ services: { settings } }) => ({
+    defineRoute(endpoints.getBroker, ({ services: { settings } }) => ({
       name: settings.BROKER_NAME,
       companyId: settings.BROKER_COMPANY_ID,
       address: settings.BROKER_ADDRESS,
       email: settings.BROKER_EMAIL,
       phone: settings.BROKER_PHONE,
     })),
-    route(endpoints.listConsents, async (call) => wholeList(await listConsents(call))),
-    route(endpoints.withdrawElectronicDelivery, (call) =>
+    defineRoute(endpoints.listConsents, async (call) => wholeList(await listConsents(call))),
+    defineRoute(endpoints.withdrawElectronicDelivery, (call) =>
       withdrawElectronicDelivery(call, call.user.id, call.params.id),
     ),
-    route(endpoints.getDataSummary, (call) => getDataSummary(call, call.user.id)),
-    route(endpoints.exportData, async (call) => {
+    defineRoute(endpoints.getDataSummary, (call) => getDataSummary(call, call.user.id)),
+    defineRoute(endpoints.exportData, async (call) => {
       await reauthenticateUser(call, call.user.id, call.body);
       return exportData(call, call.user.id, call.language);
     }),
-    route(endpoints.deleteAccount, (call) => deleteAccount(call, call.user.id, call.body)),
+    defineRoute(endpoints.deleteAccount, (call) => deleteAccount(call, call.user.id, call.body)),
   ],
 };
