@@ -5,7 +5,7 @@ import { setRole } from "@/server/accounts";
 import { connectServices } from "@/server/core/connect-services";
 import { createDocumentReader } from "@/server/core/documents/document-reader";
 import { runDueWork } from "@/server/core/job-runner";
-import { inTransaction, type Services } from "@/server/core/services";
+import { runInTransaction, type Services } from "@/server/core/services";
 import { readSettings } from "@/server/core/settings";
 import { importAllRateCards } from "@/server/rate-cards";
 import { startServer } from "@/server/start";
@@ -80,11 +80,11 @@ export async function startStack({
       });
     },
     async makeAdviser({ user: { email } }) {
-      await inTransaction(services, (scope) => setRole(scope, email, "adviser"));
+      await runInTransaction(services, (scope) => setRole(scope, email, "adviser"));
       return actorOf(await call(accountEndpoints.login, { body: { email, password: PASSWORD } }));
     },
     loadRateCards: (directory = "dev/rate-cards") =>
-      inTransaction(services, (scope) => importAllRateCards(scope, directory)),
+      runInTransaction(services, (scope) => importAllRateCards(scope, directory)),
     moveTo(day) {
       clock.moveTo(day);
       return runDueWork(services, subjects);

@@ -5,7 +5,7 @@ import { connectServices, systemClock } from "./core/connect-services";
 import { migrateDatabase } from "./core/database";
 import { createDocumentReader } from "./core/documents/document-reader";
 import { outlineError } from "./core/log";
-import { inTransaction, type Scope } from "./core/services";
+import { runInTransaction, type Scope } from "./core/services";
 import { readSettings, SettingsError } from "./core/settings";
 import { syncRateCardWork } from "./insurance";
 import { releaseAllWork } from "./queue";
@@ -60,7 +60,7 @@ async function main([commandName, argument]: string[]): Promise<void> {
   );
   try {
     await migrateDatabase(services.database);
-    console.log(await inTransaction(services, (scope) => command.run(scope, argument)));
+    console.log(await runInTransaction(services, (scope) => command.run(scope, argument)));
   } finally {
     await services.database.close();
   }

@@ -2,7 +2,7 @@ import { hash, randomBytes, randomUUID } from "node:crypto";
 import { and, eq, gt, isNull, lt, ne, or } from "drizzle-orm";
 import { refreshTokens, sessions, type UserRow, users } from "@/drizzle/schema/accounts";
 import type { Caller } from "@/server/core/route";
-import { inTransaction, type Scope, type Services } from "@/server/core/services";
+import { runInTransaction, type Scope, type Services } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import type { SignedIn } from "@/shared/accounts";
 import { HOUR_MS } from "@/shared/core/days";
@@ -74,7 +74,7 @@ async function rotate(scope: Scope, tokenHash: string): Promise<SignedIn | undef
 
 /** A token that is used again was probably stolen, so its session ends. That has to commit before we refuse. */
 export async function refreshSession(services: Services, refreshToken: string): Promise<SignedIn> {
-  const signedIn = await inTransaction(services, (scope) => rotate(scope, digest(refreshToken)));
+  const signedIn = await runInTransaction(services, (scope) => rotate(scope, digest(refreshToken)));
   if (!signedIn) throw signedOut();
   return signedIn;
 }

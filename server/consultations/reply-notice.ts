@@ -5,7 +5,7 @@ import {
   consultations,
 } from "@/drizzle/schema/consultations";
 import { enqueue, type Job } from "@/server/core/jobs";
-import { inTransaction, type Scope } from "@/server/core/services";
+import { runInTransaction, type Scope } from "@/server/core/services";
 import { hasUnreadNotification, mailNotice, type Notice, notifyUser } from "@/server/notifications";
 import { TOPIC_NAMES } from "@/shared/consultations/consultation";
 import { HOUR_MS } from "@/shared/core/days";
@@ -50,7 +50,7 @@ async function isInMailCooldown(
 export const mailUnreadReplyJob: Job<{ consultationId: string; sequence: number }> = {
   name: "mail_unread_reply",
   run: (services, { consultationId, sequence }) =>
-    inTransaction(services, async (scope) => {
+    runInTransaction(services, async (scope) => {
       const filter = eq(consultations.id, consultationId);
       const [consultation] = await scope.db.select().from(consultations).where(filter).for("no key update");
       if (!consultation || sequence <= Math.max(consultation.readSequence, consultation.mailedSequence))

@@ -5,7 +5,7 @@ import { files } from "@/drizzle/schema/core";
 import type { DocumentSize } from "@/server/core/documents/types";
 import { loadFile, storeFile } from "@/server/core/files";
 import type { Call } from "@/server/core/route";
-import { inTransaction, type Scope } from "@/server/core/services";
+import { runInTransaction, type Scope } from "@/server/core/services";
 import type { contractEndpoints, PageImage } from "@/shared/contracts/endpoints";
 import { assertWithinUploadLimits } from "@/shared/contracts/limits";
 import type { FileContent } from "@/shared/core/endpoint";
@@ -69,16 +69,14 @@ export async function attachFiles(
   });
   for (const [index, { file, contentHash, pageCount, state }] of added.entries()) {
     const fileId = await storeFile(scope, contract.userId, file);
-    await scope.db
-      .insert(contractFiles)
-      .values({
-        fileId,
-        contractId: contract.id,
-        position: attached.length + index,
-        contentHash,
-        pageCount,
-        state,
-      });
+    await scope.db.insert(contractFiles).values({
+      fileId,
+      contractId: contract.id,
+      position: attached.length + index,
+      contentHash,
+      pageCount,
+      state,
+    });
   }
   await enqueueReading(scope, contract.id);
   const fileNames = [...contract.fileNames, ...added.map(({ file }) => file.name)];
@@ -88,7 +86,7 @@ export async function attachFiles(
 export async function uploadFiles(call: Call<typeof contractEndpoints.upload>): Promise<ContractRow> {
   await loadOwnContract(call);
   const uploads = await measureFiles(call, call.files);
-  return inTransaction(call.services, async (scope) =>
+  return runInTransaction(call.services, async (scope) =>
     attachFiles(scope, await lockOwnContract({ ...call, ...scope }), uploads),
   );
 }

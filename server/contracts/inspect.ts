@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { and, eq, inArray, lte } from "drizzle-orm";
 import { type InspectionInput, listFindings } from "@/content/contracts/rules";
 import { type ContractRow, contracts, inspectionReports } from "@/drizzle/schema/contracts";
-import { inTransaction, type Scope, scopeOf } from "@/server/core/services";
+import { runInTransaction, type Scope, scopeOf } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import { findFinances } from "@/server/health";
 import { dropReminders, notifyUser } from "@/server/notifications";
@@ -154,5 +154,5 @@ export const recheckDueContracts: DueWork = async (services) => {
     .select({ id: contracts.id })
     .from(contracts)
     .where(and(lte(contracts.recheckOn, today), inArray(contracts.inspectorStatus, ["review", "ready"])));
-  for (const { id } of dueContracts) await inTransaction(services, (scope) => recheckContract(scope, id));
+  for (const { id } of dueContracts) await runInTransaction(services, (scope) => recheckContract(scope, id));
 };

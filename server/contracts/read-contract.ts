@@ -3,7 +3,7 @@ import { and, eq } from "drizzle-orm";
 import { contractFiles, contractPages, type ContractRow } from "@/drizzle/schema/contracts";
 import { loadFile } from "@/server/core/files";
 import { enqueue, type Job } from "@/server/core/jobs";
-import { inTransaction, type Scope, scopeOf, type Services } from "@/server/core/services";
+import { runInTransaction, type Scope, scopeOf, type Services } from "@/server/core/services";
 import { isBeingRead } from "@/shared/contracts/contract";
 import { mergeExtraction } from "@/shared/contracts/corrections";
 import { countKeyFields, type Extraction } from "@/shared/contracts/field-source";
@@ -48,7 +48,7 @@ function updateWhileReading<Result>(
   contractId: string,
   callback: (scope: Scope, contract: ContractRow) => Promise<Result>,
 ): Promise<Result | undefined> {
-  return inTransaction(services, async (scope) => {
+  return runInTransaction(services, async (scope) => {
     const contract = await lockContract(scope, contractId);
     return contract && isBeingRead(contract) ? callback(scope, contract) : undefined;
   });

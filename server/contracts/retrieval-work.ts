@@ -3,7 +3,7 @@ import { retrievalRequests, type RetrievalRow } from "@/drizzle/schema/contracts
 import type { WorkRow } from "@/drizzle/schema/queue";
 import { loadFile } from "@/server/core/files";
 import { queueMail } from "@/server/core/mail";
-import { inTransaction, type Scope } from "@/server/core/services";
+import { runInTransaction, type Scope } from "@/server/core/services";
 import { notifyUser } from "@/server/notifications";
 import { finishWork, holdWork, markWorkAnswered, readWork, type WorkCall } from "@/server/queue";
 import { EMPTY_DETAILS } from "@/shared/contracts/details";
@@ -67,7 +67,7 @@ export async function sendRequest(call: WorkCall, email: string): Promise<Retrie
 
 export async function receiveContract(call: WorkCall, files: FileContent[]): Promise<RetrievalRequest> {
   const uploads = await measureFiles(call, files);
-  return inTransaction(call.services, async (scope) => {
+  return runInTransaction(call.services, async (scope) => {
     const { id, userId, provider, contractNumber } = await holdRequest({ ...call, ...scope }, "received");
     const contract = await createContract(scope, userId, {
       ...EMPTY_DETAILS,

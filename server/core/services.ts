@@ -33,7 +33,7 @@ export function scopeOf(services: Services, db: Db = services.database.db): Scop
   return { services, db, now, today: pragueDay(now) };
 }
 
-export function inTransaction<Result>(
+export function runInTransaction<Result>(
   services: Services,
   act: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {

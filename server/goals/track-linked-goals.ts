@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { inTransaction, scopeOf } from "@/server/core/services";
+import { runInTransaction, scopeOf } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import { accountValueCzk } from "@/server/invest";
 import { lockAndSyncGoals } from "./change-goals";
@@ -25,5 +25,5 @@ export const snapshotLinkedGoals: DueWork = async (services) => {
 export const markLinkedGoalsReached: DueWork = async (services) => {
   const { rows } = await services.database.db.execute<{ userId: string }>(sql`
     select distinct user_id as "userId" from ${linkedGoals} where status = 'active' and saved_czk >= target_czk`);
-  for (const { userId } of rows) await inTransaction(services, (scope) => lockAndSyncGoals(scope, userId));
+  for (const { userId } of rows) await runInTransaction(services, (scope) => lockAndSyncGoals(scope, userId));
 };

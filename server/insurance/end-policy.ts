@@ -5,7 +5,7 @@ import { loadUser, mailUser } from "@/server/accounts";
 import { reverseCashback } from "@/server/cashback";
 import { storeFile } from "@/server/core/files";
 import { renderPdf } from "@/server/core/pdf";
-import { inTransaction, type Scope, scopeOf } from "@/server/core/services";
+import { runInTransaction, type Scope, scopeOf } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import { finishWork } from "@/server/queue";
 import type { FileContent } from "@/shared/core/endpoint";
@@ -133,5 +133,5 @@ export const expireEndedTrips: DueWork = async (services) => {
     .from(policies)
     .where(and(lt(policies.endDate, today), sql`${policies.status} in ('pending', 'active')`));
   for (const { id, userId } of endedTrips)
-    await inTransaction(services, (scope) => expireTrip(scope, userId, id));
+    await runInTransaction(services, (scope) => expireTrip(scope, userId, id));
 };

@@ -2,7 +2,7 @@ import { and, between, eq, ne, notInArray, sql } from "drizzle-orm";
 import { rateCards } from "@/drizzle/schema/insurance";
 import { workItems } from "@/drizzle/schema/queue";
 import { defineRoute } from "@/server/core/route";
-import { inTransaction, type Scope } from "@/server/core/services";
+import { runInTransaction, type Scope } from "@/server/core/services";
 import type { Subject } from "@/server/core/subject";
 import { addWork, finishWork, readWork, type WorkActions, type WorkCall } from "@/server/queue";
 import { addDays } from "@/shared/core/days";
@@ -92,5 +92,5 @@ export const rateCardExpiry: Subject = {
       wholeList(await listExpiringCards(call, call.language)),
     ),
   ],
-  dueWork: [(services) => inTransaction(services, syncRateCardWork)],
+  dueWork: [(services) => runInTransaction(services, syncRateCardWork)],
 };

@@ -1,6 +1,6 @@
 import { and, eq, lt, sql } from "drizzle-orm";
 import { investmentAccounts } from "@/drizzle/schema/invest";
-import { inTransaction, type Scope } from "@/server/core/services";
+import { runInTransaction, type Scope } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import { type Notice, notifyAll } from "@/server/notifications";
 import { acquireExclusiveMoneyLock } from "@/server/payouts";
@@ -89,7 +89,7 @@ async function remindOfMissedPayments(scope: Scope): Promise<void> {
 }
 
 export const runScheduledWork: DueWork = (services) =>
-  inTransaction(services, async (scope) => {
+  runInTransaction(services, async (scope) => {
     await acquireExclusiveMoneyLock(scope);
     await bookDueDividends(scope);
     await scheduleRebalances(scope);

@@ -2,7 +2,7 @@ import { submitApplication } from "@/dev/mortgage/applications";
 import { findWorkItemId } from "@/dev/work-items";
 import { mortgage as cs } from "@/locales/cs/mortgage";
 import { mortgage as en } from "@/locales/en/mortgage";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { saveContractMortgage } from "@/server/mortgage";
 import { mortgageEndpoints } from "@/shared/mortgage";
 import { queueEndpoints } from "@/shared/queue";
@@ -86,7 +86,7 @@ test("a client with several cases", async ({ app, server, selectLanguage, captur
     body: { ...EXISTING_LOAN, provider: "Granát Banka", ratePct: 3.9 },
   });
   await client.call(mortgageEndpoints.create, { body: LOAN });
-  await inTransaction(server.services, (scope) =>
+  await runInTransaction(server.services, (scope) =>
     saveContractMortgage(scope, client.user.id, null, {
       provider: "Opuka Spořitelna",
       fixationEnd: "2027-05-01",

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Actor } from "@/dev/actor";
 import { addCashback, confirmCashback } from "@/server/cashback";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import type { TestServer } from "./test-server";
 
 /** Adds a policy's cashback entry without the policy, and returns its `sourceId`. */
@@ -13,7 +13,7 @@ export async function grantCashback(
 ) {
   const sourceId = randomUUID();
   const title = { cs: "Cestovní pojištění", en: "Travel insurance" };
-  await inTransaction(server.services, async (scope) => {
+  await runInTransaction(server.services, async (scope) => {
     await addCashback(scope, { userId: client.user.id, sourceType: "policy", sourceId, title, amountCzk });
     if (isConfirmed) await confirmCashback(scope, sourceId);
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import type { Actor } from "@/dev/actor";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { type Notice, notifyUser } from "@/server/notifications";
 import { notificationEndpoints } from "@/shared/notifications";
 import type { TestServer } from "./test-server";
@@ -16,7 +16,7 @@ export function sendNotice(server: TestServer, client: Actor, overrides: Partial
     path: "/cashback",
     ...overrides,
   };
-  return inTransaction(server.services, (scope) => notifyUser(scope, notice, options));
+  return runInTransaction(server.services, (scope) => notifyUser(scope, notice, options));
 }
 
 export function getInbox(client: Actor) {

@@ -1,6 +1,6 @@
 import { beforeAll, beforeEach, expect, test } from "vitest";
 import type { Actor } from "@/dev/actor";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { dropReminders } from "@/server/notifications";
 import { addDays } from "@/shared/core/days";
 import { notificationEndpoints as endpoints } from "@/shared/notifications";
@@ -75,6 +75,6 @@ test("dropReminders deletes only the future reminders of its path", async () => 
   await sendNotice(server, client);
   await sendNotice(server, client, { showOn: "2027-03-01" });
   await sendNotice(server, client, { showOn: "2027-03-01", path: "/goals" });
-  await inTransaction(server.services, (scope) => dropReminders(scope, client.user.id, "/cashback"));
+  await runInTransaction(server.services, (scope) => dropReminders(scope, client.user.id, "/cashback"));
   expect(await getInbox()).toMatchObject({ items: [{ path: "/cashback" }], upcoming: [{ path: "/goals" }] });
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 import type { Actor } from "@/dev/actor";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { addWorkItems, releaseAllWork } from "@/server/queue";
 import { accountEndpoints } from "@/shared/accounts";
 import { consultationEndpoints } from "@/shared/consultations";
@@ -37,7 +37,7 @@ async function addItems(overrides: object[]) {
     dueOn: FIRST_DAY,
     ...override,
   }));
-  await inTransaction(server.services, (scope) => addWorkItems(scope, items));
+  await runInTransaction(server.services, (scope) => addWorkItems(scope, items));
   return items.map(({ recordId }) => recordId);
 }
 
@@ -140,7 +140,9 @@ describe("claim", () => {
   test("releaseAllWork returns an adviser's active and parked items to the queue", async () => {
     await adviser.call(endpoints.park, { params: await addClaimedItem(), body: { until: "2027-01-14" } });
     await addClaimedItem();
-    expect(await inTransaction(server.services, (scope) => releaseAllWork(scope, adviser.user.id))).toBe(2);
+    expect(await runInTransaction(server.services, (scope) => releaseAllWork(scope, adviser.user.id))).toBe(
+      2,
+    );
     expect(await listItems()).toMatchObject(Array(2).fill({ status: "open", adviserId: null }));
   });
 });

@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 import { outlineError } from "@/server/core/log";
 import { queueMail } from "@/server/core/mail";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { readSettings } from "@/server/core/settings";
 import { healthEndpoints } from "@/shared/health";
 import { serverForFile } from "@/tests/api/server";
@@ -103,7 +103,7 @@ describe("mail", () => {
   test("messages of one thread are delivered in order", async () => {
     const to = newEmail();
 
-    await inTransaction(server.services, async (scope) => {
+    await runInTransaction(server.services, async (scope) => {
       for (const subject of ["1", "2", "3"])
         await queueMail(scope, { to, subject, text: "Text" }, { thread: "policy" });
     });
@@ -117,12 +117,12 @@ describe("mail", () => {
     const queueMessage = (scope, subject) =>
       queueMail(scope, { to, subject, text: "Text" }, { thread: "policy" });
 
-    const failedTransaction = inTransaction(server.services, async (scope) => {
+    const failedTransaction = runInTransaction(server.services, async (scope) => {
       await queueMessage(scope, "Rolled back");
       throw new Error("rollback");
     });
     await expect(failedTransaction).rejects.toThrow("rollback");
-    await inTransaction(server.services, (scope) => queueMessage(scope, "Committed"));
+    await runInTransaction(server.services, (scope) => queueMessage(scope, "Committed"));
 
     expect((await server.mailbox.take(to)).subject).toBe("Committed");
   });

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { runPayouts, simulateBankDay } from "@/dev/invest/bank";
 import { openInvestmentAccount } from "@/dev/invest/clients";
 import { createDividendFile, importMarketFile } from "@/dev/invest/market";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { anonymiseMoneyRecords, hasMoneyWithOperator } from "@/server/invest";
 import { investEndpoints } from "@/shared/invest";
 import { operator, runScheduledWorkOn, server } from "@/tests/api/money-server";
@@ -103,11 +103,11 @@ describe("the recurring deposit", () => {
 
 describe("account deletion", () => {
   function hasMoney({ user }) {
-    return inTransaction(server.services, (scope) => hasMoneyWithOperator(scope, user.id));
+    return runInTransaction(server.services, (scope) => hasMoneyWithOperator(scope, user.id));
   }
 
   async function deleteUser({ user }) {
-    await inTransaction(server.services, (scope) => anonymiseMoneyRecords(scope, user.id));
+    await runInTransaction(server.services, (scope) => anonymiseMoneyRecords(scope, user.id));
     await server.sql("delete from users where id = $1", [user.id]);
   }
 

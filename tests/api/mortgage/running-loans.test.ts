@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from "vitest";
 import type { Actor } from "@/dev/actor";
 import { startStack } from "@/dev/stack";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { deleteContractMortgage, saveContractMortgage } from "@/server/mortgage";
 import { cashbackEndpoints } from "@/shared/cashback";
 import { mortgageEndpoints as endpoints } from "@/shared/mortgage";
@@ -116,13 +116,13 @@ describe("the refinance prompt", () => {
 
 describe("a mortgage from a contract", () => {
   function saveFigures(client: Actor, caseId: string | null, figures) {
-    return inTransaction(server.services, (scope) =>
+    return runInTransaction(server.services, (scope) =>
       saveContractMortgage(scope, client.user.id, caseId, figures),
     );
   }
 
   async function deleteContract(client: Actor, caseId: string) {
-    await inTransaction(server.services, (scope) => deleteContractMortgage(scope, client.user.id, caseId));
+    await runInTransaction(server.services, (scope) => deleteContractMortgage(scope, client.user.id, caseId));
   }
 
   test("gets the prompt when only the fixation's end is known", async () => {

@@ -3,7 +3,7 @@ import type { Actor } from "@/dev/actor";
 import { runPayouts } from "@/dev/invest/bank";
 import { savePayoutAccount } from "@/dev/invest/clients";
 import { reverseCashback } from "@/server/cashback";
-import { inTransaction } from "@/server/core/services";
+import { runInTransaction } from "@/server/core/services";
 import { cashbackEndpoints } from "@/shared/cashback";
 import { HOUR_MS } from "@/shared/core/days";
 import { payoutEndpoints } from "@/shared/payouts";
@@ -27,7 +27,7 @@ function getCashback() {
 }
 
 function cancelPolicy(sourceId: string) {
-  return inTransaction(server.services, (scope) => reverseCashback(scope, sourceId));
+  return runInTransaction(server.services, (scope) => reverseCashback(scope, sourceId));
 }
 
 describe("the payout account", () => {
