@@ -48,7 +48,7 @@ function RelatedLinks({ contract, policy }: LinkedContractProps): ReactNode {
       (other) => other.id !== contract.id && isSameAgreement(contract, other),
     ) ?? [];
   const rows = [
-    policy?.source === "app" && (
+    policy && (
       <Row
         key="policy"
         icon="verified-user"
@@ -112,6 +112,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactNode {
   const { id, provider, isConfirmed } = contract;
   const price = useContractPrice(contract);
   const policy = useQuery(policiesQuery).data?.items.find((item) => item.id === contract.policyId);
+  const isInForce = isConfirmed && policy?.status !== "cancelled";
   const [openPage, pageSheet] = usePageSheet(contract);
   const mainAction = getMainAction(contract);
   const openForm = (): void => router.push(`/contracts/${id}/edit`);
@@ -152,7 +153,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactNode {
         />
       )}
       <InspectorStatusCard contract={contract} />
-      {isConfirmed && <ComparisonPrompt contract={contract} />}
+      {isInForce && <ComparisonPrompt contract={contract} />}
       <RelatedLinks contract={contract} policy={policy} />
       <Documents contract={contract} onOpenPage={openPage} />
       {(isConfirmed || needsConfirmation(contract)) && (
@@ -160,7 +161,7 @@ function ContractDetail({ contract }: { contract: Contract }): ReactNode {
           <FieldList contract={contract} onOpenPage={openPage} />
         </Section>
       )}
-      {isConfirmed && <NoticeDeadlineCard contract={contract} />}
+      {isInForce && <NoticeDeadlineCard contract={contract} />}
       {provider ? (
         <ContactInsurerButton
           provider={provider}
