@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { Dimensions, View } from "react-native";
 import type { IconName } from "./icon";
 import { Illustration } from "./illustration";
 import { Text } from "./text";
@@ -38,7 +38,8 @@ interface IntroProps {
 
 /** A screen's headline and its optional description. */
 export function Intro({ title, text, icon }: IntroProps): ReactNode {
-  const isWindowTall = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  // Measured once, so that the layout does not shift when the keyboard resizes the window.
+  const [isWindowTall] = useState(() => Dimensions.get("window").height >= MIN_ILLUSTRATED_WINDOW_HEIGHT);
   return (
     <View className="gap-1.5">
       {icon && isWindowTall && (

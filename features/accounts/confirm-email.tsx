@@ -31,7 +31,7 @@ function AddressForm({ email, onCodeSent }: { email: string; onCodeSent: () => v
   });
   return (
     <FormScreen brief form={form} submitLabel={t("code.send")}>
-      <Intro title={t("confirm.title")} text={t("confirm.why")} />
+      <Intro icon="alternate-email" title={t("confirm.title")} text={t("confirm.why")} />
       <TextField name="email" label={t("email")} hint={t("confirm.hint")} keyboard="email" />
       {form.values.email !== email && (
         <PasswordField name="password" label={t("password")} hint={t("reauthentication.hint")} />

@@ -23,7 +23,7 @@ export function PasswordScreen(): ReactNode {
   });
   return (
     <FormScreen brief form={form} submitLabel={t("security.savePassword")}>
-      <Intro title={t("code.newPassword.title")} text={t("security.passwordIntro")} />
+      <Intro icon="key" title={t("code.newPassword.title")} text={t("security.passwordIntro")} />
       <ReauthenticationFields passwordLabel={t("security.currentPassword")} />
       <PasswordField name="newPassword" label={t("newPassword")} hint={t("passwordHint")} isNew />
     </FormScreen>

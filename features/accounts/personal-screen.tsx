@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import * as z from "zod";
 import { FormScreen, useForm } from "@/components/forms";
-import { LoadedScreen, Text } from "@/components/ui";
+import { LoadedScreen, Notice } from "@/components/ui";
 import { useCommonText } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
 import { goBack } from "@/lib/go-back";
@@ -33,7 +33,7 @@ function PersonalForm({ user }: { user: User }): ReactNode {
   });
   return (
     <FormScreen form={form} title={t("profile.personal")} submitLabel={common("save")}>
-      <Text color="muted">{t("profile.personalWhy")}</Text>
+      <Notice icon="badge" text={t("profile.personalWhy")} />
       <PersonalFields />
     </FormScreen>
   );

@@ -12,6 +12,7 @@ test("a new user", async ({ app, server, selectLanguage, captureScreen }) => {
   await app.fill({ [t.age]: "34" });
   await app.tap(next);
   await app.fill({ [t.monthlyIncome]: "48000", [t.monthlyExpenses]: "36000" });
+  await captureScreen("health-onboarding-2");
   await app.tap(next);
   await app.fill({ [t.savings]: "499,90", [t.debts]: "2400000" });
   await app.tap(next);
@@ -29,6 +30,7 @@ test("a new user", async ({ app, server, selectLanguage, captureScreen }) => {
 test("a client with a history", async ({ app, seed, selectLanguage, captureScreen }) => {
   const t = selectLanguage({ cs, en });
   await app.openAs(seed.tereza);
+  await app.text(t.title).waitFor();
   await captureScreen("health-home");
   for (const area of AREAS) {
     await app.tap(new RegExp(`^${t.areas[area]}`));
