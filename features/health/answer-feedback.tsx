@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { Notice } from "@/components/ui";
-import { readAmount } from "@/shared/core/typed-text";
+import { healthEndpoints } from "@/shared/health";
 import { leftEachMonth, reserveTarget } from "@/shared/health/areas";
 import { AREA_ICONS } from "./icons";
 import { useText } from "./text";
+
+const fieldSchemas = healthEndpoints.saveProfile.body.shape;
 
 interface FeedbackProps {
   /** Unparsed form input. Nothing is rendered while a required amount is empty or invalid. */
@@ -12,8 +14,8 @@ interface FeedbackProps {
 
 export function MonthlyBalanceFeedback({ values }: FeedbackProps): ReactNode {
   const t = useText();
-  const monthlyIncome = readAmount(values.monthlyIncome);
-  const monthlyExpenses = readAmount(values.monthlyExpenses);
+  const monthlyIncome = fieldSchemas.monthlyIncome.safeParse(values.monthlyIncome).data;
+  const monthlyExpenses = fieldSchemas.monthlyExpenses.safeParse(values.monthlyExpenses).data;
   if (monthlyIncome === undefined || monthlyExpenses === undefined) return null;
 
   const balanceCzk = leftEachMonth({ monthlyIncome, monthlyExpenses });
@@ -30,8 +32,8 @@ export function MonthlyBalanceFeedback({ values }: FeedbackProps): ReactNode {
 
 export function ReserveFeedback({ values }: FeedbackProps): ReactNode {
   const t = useText();
-  const monthlyExpenses = readAmount(values.monthlyExpenses);
-  const savings = readAmount(values.savings);
+  const monthlyExpenses = fieldSchemas.monthlyExpenses.safeParse(values.monthlyExpenses).data;
+  const savings = fieldSchemas.savings.safeParse(values.savings).data;
   if (monthlyExpenses === undefined || savings === undefined) return null;
 
   const targetCzk = reserveTarget({ monthlyExpenses });

@@ -1,6 +1,7 @@
 import { expect, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { choose, fill, newClient, open, openAs, sees, settle, tap } from "./app";
+import { addUser } from "@/tests/fake-api/subjects/accounts";
+import { api, choose, fill, newClient, open, openAs, sees, settle, tap } from "./app";
 
 /** Queries by label, because a tab's role is "button" on iOS and "tab" on Android. */
 async function selectTab(label: string) {
@@ -42,4 +43,17 @@ test("acceptance check 11: a car without a policy is at risk and links to car in
   await settle();
 
   expect(screen).toHavePathname("/insurance/car/quote");
+});
+
+test.each([
+  ["30 000", /That leaves 20,000\sCZK a month/],
+  ["52 000", /You spend 2,000\sCZK more than you earn/],
+])("onboarding shows the balance of a 50,000 income and expenses of %s", async (expenses, expected) => {
+  await openAs(addUser(api));
+  await fill({ "Your age": "34" });
+  await tap("Continue");
+
+  await fill({ "Net monthly income": "50 000", "Monthly expenses": expenses });
+
+  await sees(expected);
 });
