@@ -32,7 +32,9 @@ function AdviserCard(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const t = useText();
-  useTabPrefetch();
+  const reportQuery = useQuery(healthQuery);
+  // The score request must not queue behind the prefetches.
+  useTabPrefetch(reportQuery.data !== undefined);
   const actions: QuickAction[] = [
     { label: t("actions.insure"), icon: "verified-user", onPress: () => router.navigate("/products") },
     {
@@ -53,7 +55,7 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      <Loaded query={useQuery(healthQuery)}>
+      <Loaded query={reportQuery}>
         {(report) => (
           <>
             <ScoreHero report={report} />

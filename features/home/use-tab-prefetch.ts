@@ -20,8 +20,9 @@ const TAB_ENDPOINTS = [
 ];
 
 /** Caches the other tabs' data, so that they open offline even if the user has not visited them. */
-export function useTabPrefetch(): void {
+export function useTabPrefetch(isEnabled: boolean): void {
   useEffect(() => {
+    if (!isEnabled) return;
     for (const endpoint of TAB_ENDPOINTS) void queryClient.prefetchQuery(apiQuery(endpoint));
-  }, []);
+  }, [isEnabled]);
 }

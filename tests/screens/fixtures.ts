@@ -39,9 +39,11 @@ export const test = browserTest.extend<Fixtures, { seed: SeedContext }>({
   captureScreen: ({ app }, provide, { project }) =>
     provide(async (name, { page } = app) => {
       await expect(page.getByRole("main", { includeHidden: true })).toBeAttached({ timeout: 90_000 });
-      await expect(page.getByRole("progressbar", { name: /^(Loading|Načítáme)$/ })).toHaveCount(0);
-      // Lets a sheet fade in.
+      const skeletons = page.getByRole("progressbar", { name: /^(Loading|Načítáme)$/ });
+      await expect(skeletons).toHaveCount(0);
+      // In this time a sheet fades in, or the screen's own skeleton replaces the router's.
       await page.waitForTimeout(400);
+      await expect(skeletons).toHaveCount(0);
       const viewport = page.viewportSize();
       const { hiddenHeight, overflowing } = await page.evaluate(measure);
       await page.setViewportSize({ ...viewport, height: Math.min(3000, viewport.height + hiddenHeight) });
