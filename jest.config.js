@@ -12,6 +12,8 @@ const UNCOMPILED = [
 module.exports = {
   testTimeout: 180_000,
   maxWorkers: 2,
+  // Each test file loads the whole app, and a worker retains much of it.
+  workerIdleMemoryLimit: "1GB",
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
