@@ -42,6 +42,7 @@ export default {
       "expo-image-picker",
       { cameraPermission: CAMERA_USAGE.en, photosPermission: false, microphonePermission: false },
     ],
+    "./plugins/without-push-entitlement",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#08708F" }],
     ["expo-localization", { supportedLocales: ["cs", "en"] }],
     ["expo-secure-store", { faceIDPermission: false }],
