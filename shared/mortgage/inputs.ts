@@ -38,7 +38,17 @@ export type PricedLoan = z.infer<typeof pricedLoanSchema>;
 /** Step 1 of an application. */
 export const loanInputSchema = pricedLoanSchema
   .extend({ purpose: z.enum(PURPOSES).default("buy"), purchaseDate: optional(day) })
-  .check(across(["amount", "propertyValue"], (loan) => findLtvProblem(loan.amount, loan.propertyValue)));
+  .check(
+    across(["amount", "propertyValue"], (loan) => findLtvProblem(loan.amount, loan.propertyValue)),
+    across(
+      ["fixationYears", "termYears"],
+      (loan) =>
+        loan.fixationYears > loan.termYears && {
+          cs: "Fixace nemůže být delší než doba splácení. Zkraťte fixaci, nebo prodlužte splácení.",
+          en: "The fixation cannot be longer than the term. Choose a shorter fixation or a longer term.",
+        },
+    ),
+  );
 export type LoanInput = z.infer<typeof loanInputSchema>;
 
 export const applicationInputSchema = loanInputSchema.safeExtend({

@@ -46,6 +46,15 @@ test("the instalment follows the term slider", async () => {
   await sees(/^13,305\sCZK$/);
 });
 
+test("a fixation longer than the term is blocked with an error", async () => {
+  await openAs(newClient(), "/mortgage/new");
+  await fill({ "Property value": "4000000", "Loan amount": "2500000" });
+  fireEvent(screen.getByLabelText("Term"), "valueChange", 4);
+  await tap("Save and continue");
+  await sees(/^The fixation cannot be longer than the term/);
+  expect(api.calls).not.toContain("POST /mortgages");
+});
+
 test("each saved step opens the next one until the application is sent", async () => {
   const client = newClient({}, { phone: "+420601123456" });
   const { id } = api.call(client, endpoints.create, { body: LOAN });

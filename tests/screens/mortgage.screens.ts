@@ -49,6 +49,15 @@ test("the five steps", async ({ app, server, selectLanguage, captureScreen }) =>
   await captureScreen("mortgage-submitted");
 });
 
+test("a fixation longer than the term", async ({ app, server, selectLanguage, captureScreen }) => {
+  const client = await server.client();
+  const { id } = await client.call(mortgageEndpoints.create, { body: { ...LOAN, termYears: 8 } });
+  await app.openAs(client, `/mortgage/${id}/edit`);
+  await app.choose(/^10/);
+  await app.tap(selectLanguage({ cs: "Uložit", en: "Save" }));
+  await captureScreen("mortgage-1-fixation-error");
+});
+
 test("a loan that no rate card covers", async ({ app, server, selectLanguage, captureScreen }) => {
   const t = selectLanguage({ cs, en });
   const client = await server.client();

@@ -54,6 +54,24 @@ describe("step 1", () => {
     });
   });
 
+  test("a fixation longer than the term is rejected on fixationYears", async () => {
+    await expect(createCase({ termYears: 4, fixationYears: 5 })).rejects.toMatchObject({
+      status: 422,
+      fields: { fixationYears: expect.stringContaining("cannot be longer than the term") },
+    });
+  });
+
+  test("a fixation as long as the term is accepted", async () => {
+    expect(await createCase({ termYears: 5, fixationYears: 5 })).toMatchObject({ status: "draft" });
+  });
+
+  test("a stored case with a fixation longer than its term still loads", async () => {
+    const { id } = await createCase({ fixationYears: 10 });
+    await server.sql("update mortgage_cases set term_years = 8 where id = $1", [id]);
+    const storedCase = await client.call(endpoints.get, { params: { id } });
+    expect(storedCase).toMatchObject({ termYears: 8, fixationYears: 10 });
+  });
+
   test("exactly 90 percent is accepted", async () => {
     expect(await createCase({ amount: 3_600_000 })).toMatchObject({ status: "draft", step: 2 });
   });
