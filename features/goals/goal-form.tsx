@@ -13,7 +13,7 @@ import {
   goalTermsSchema,
 } from "@/shared/goals/goal";
 import { findTargetDateError } from "@/shared/goals/limits";
-import { createPlanFromTerms, MAX_HORIZON_YEARS } from "@/shared/goals/plan";
+import { createPlanFromTerms, hasSamePlanInputs, MAX_HORIZON_YEARS } from "@/shared/goals/plan";
 import { PlanPreview } from "./plan-preview";
 import { ShareField } from "./share-field";
 import { useText } from "./text";
@@ -48,8 +48,9 @@ export function GoalForm({
   const form = useForm({ schema, initialValues, onSubmit });
   const { idea } = form.values;
   const { data: terms } = goalTermsSchema.safeParse(form.values);
-  const hasPlan = terms && !findTargetDateError(terms, list, today, editedGoal);
-  const monthlyPlanCzk = hasPlan ? createPlanFromTerms(terms, list, today).monthlyPlanCzk : 0;
+  const keepsPlan = terms && editedGoal && hasSamePlanInputs(terms, editedGoal);
+  const hasNewPlan = terms && !keepsPlan && !findTargetDateError(terms, list, today, editedGoal);
+  const monthlyPlanCzk = hasNewPlan ? createPlanFromTerms(terms, list, today).monthlyPlanCzk : 0;
 
   return (
     <FormScreen
@@ -84,9 +85,9 @@ export function GoalForm({
         hint={list.account ? t("form.savedHint") : undefined}
       />
       <ShareField list={list} editedGoal={editedGoal} />
-      {hasPlan && monthlyPlanCzk > 0 && <PlanPreview terms={terms} list={list} editedGoal={editedGoal} />}
-      {hasPlan && monthlyPlanCzk === 0 && <Notice tone="success" text={t("form.reached")} />}
-      {!hasPlan && <Notice tone="muted" icon="insights" text={t("form.incomplete")} />}
+      {hasNewPlan && monthlyPlanCzk > 0 && <PlanPreview terms={terms} list={list} editedGoal={editedGoal} />}
+      {hasNewPlan && monthlyPlanCzk === 0 && <Notice tone="success" text={t("form.reached")} />}
+      {!hasNewPlan && !keepsPlan && <Notice tone="muted" icon="insights" text={t("form.incomplete")} />}
     </FormScreen>
   );
 }

@@ -65,7 +65,7 @@ export const goals = {
     share: "Podíl z investic",
     shareHint: "Z investičního účtu se do cíle započítá {{amount, money}}.",
     shareTaken: "Celý investiční účet už máte rozdělený mezi ostatní cíle.",
-    replan: "Po uložení začne plán běžet znovu ode dneška.",
+    replan: "Když změníte částku nebo termín, začne plán běžet znovu ode dneška. Nový název ho nezmění.",
     incomplete: "Zadejte částku a termín nejdříve za měsíc a uvidíte svůj plán.",
     reached: "Celou částku už máte, cíl je tedy splněný.",
     summary: "Měsíčně odložíte {{amount, money}}",

@@ -65,7 +65,7 @@ export const goals = {
     share: "Share of investments",
     shareHint: "{{amount, money}} of your investment account counts towards this goal.",
     shareTaken: "Your other goals already take the whole investment account.",
-    replan: "Once you confirm a change, the plan restarts from today.",
+    replan: "Changing an amount or the date restarts the plan from today. A new name does not.",
     incomplete: "Enter an amount and a date at least a month away to see your plan.",
     reached: "You already have the whole amount, so this goal is reached.",
     summary: "You will put aside {{amount, money}} a month",

@@ -29,7 +29,7 @@ export const goalEndpoints = {
   }),
   update: endpoint({
     ...SINGLE_GOAL,
-    summary: "Edit a goal and restart its plan from today",
+    summary: "Edit a goal; a changed amount, share or date restarts its plan from today",
     method: "PUT",
     path: "/goals/:id",
     body: goalInputSchema,

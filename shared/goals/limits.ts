@@ -4,7 +4,7 @@ import { sum } from "@/shared/core/money";
 import { brokenRule } from "@/shared/core/refusal";
 import { filterActiveGoals } from "./describe";
 import type { Goal, GoalList, GoalTerms } from "./goal";
-import { createPlanFromTerms, MAX_HORIZON_YEARS } from "./plan";
+import { createPlanFromTerms, hasSamePlanInputs, MAX_HORIZON_YEARS } from "./plan";
 
 export const MAX_ACTIVE_GOAL_COUNT = 10;
 /** Includes reached and archived goals. It bounds `GET /goals`, which is not paged. */
@@ -51,13 +51,14 @@ export function assertShareIsAvailable(sharePercent: number, list: GoalList, edi
   }
 }
 
-/** A goal that stays reached may keep its `targetDate`, even a past one. */
+/** A goal that keeps its plan or stays reached may keep its `targetDate`, even a past one. */
 export function findTargetDateError(
   terms: GoalTerms,
   list: GoalList,
   today: Day,
   editedGoal?: Goal,
 ): Wording | undefined {
+  if (editedGoal && hasSamePlanInputs(terms, editedGoal)) return undefined;
   const isReached = createPlanFromTerms(terms, list, today).monthlyPlanCzk === 0;
   if (isReached && terms.targetDate === editedGoal?.targetDate) return undefined;
   if (countMonthsBetween(today, terms.targetDate) < 1)

@@ -37,6 +37,16 @@ export function createPlanFromTerms(terms: GoalTerms, { account }: GoalContext, 
   return createPlan(terms, calculateSavedCzk(terms.savedCzk, terms.accountSharePercent, account), today);
 }
 
+/** True if `terms` have the amounts, share and date of `goal`, so that an edit must not restart its plan. */
+export function hasSamePlanInputs(terms: GoalTerms, goal: Goal): boolean {
+  return (
+    terms.targetCzk === goal.targetCzk &&
+    terms.targetDate === goal.targetDate &&
+    terms.savedCzk === goal.recordedCzk &&
+    terms.accountSharePercent === goal.accountSharePercent
+  );
+}
+
 export function countElapsedMonths({ planStartDate }: Plan, date: Day): number {
   return Math.max(0, countMonthsBetween(planStartDate, date));
 }

@@ -9,7 +9,7 @@ import {
   assertShareIsAvailable,
   findTargetDateError,
 } from "./limits";
-import { createPlan, createPlanFromTerms } from "./plan";
+import { createPlan, createPlanFromTerms, hasSamePlanInputs } from "./plan";
 
 /** `list` holds all of the user's goals before the transition, `goal` included. */
 interface GoalState {
@@ -64,6 +64,7 @@ export function buildNewGoal(input: GoalInput, list: GoalList, today: Day): Goal
 
 export function applyEdit({ goal, list, today }: GoalState, input: GoalInput): GoalChanges {
   assertNotArchived(goal);
+  if (hasSamePlanInputs(input, goal)) return { name: input.name, idea: input.idea };
   return buildValues(input, list, today, goal);
 }
 

@@ -91,6 +91,18 @@ test("adding the remaining amount shows the celebration", async () => {
   await sees("You did it!");
 });
 
+test("a goal can be renamed in its last month", async () => {
+  const user = newClient();
+  const { id } = createGoal(user);
+  api.today = "2027-12-20";
+  await openAs(user, `/goals/${id}/edit`);
+
+  await fill({ Name: "Bathroom" });
+  await tap("Save goal");
+
+  expect(api.call(user, goalEndpoints.list).items).toMatchObject([{ name: "Bathroom" }]);
+});
+
 test("an archived goal can be restored", async () => {
   await openGoal();
   await tap("Archive");

@@ -70,11 +70,39 @@ describe("plan", () => {
     expect(await listNoticeTitles(client)).toContain("Time to review your goal");
   });
 
-  test("an edit restarts the plan from today", async () => {
+  test("a changed amount restarts the plan from today", async () => {
     const { client, goal } = await createClientWithGoal();
     server.clock.moveTo("2027-07-07");
     const editedGoal = await editGoal(client, goal, { savedCzk: 30_000 });
     expect(editedGoal).toMatchObject({ monthlyPlanCzk: 15_000, plannedCzk: 30_000 });
+  });
+
+  test("a rename keeps the plan", async () => {
+    const { client, goal } = await createClientWithGoal();
+    server.clock.moveTo("2027-07-07");
+    expect(await editGoal(client, goal, { name: "Bathroom" })).toMatchObject({
+      name: "Bathroom",
+      monthlyPlanCzk: 10_000,
+      planStartDate: "2027-01-07",
+      plannedCzk: 60_000,
+    });
+  });
+
+  test.each([
+    ["in the last month", "2027-12-20"],
+    ["after targetDate", "2028-02-01"],
+  ])("a rename %s needs no new date", async (_period, today) => {
+    const { client, goal } = await createClientWithGoal();
+    server.clock.moveTo(today);
+    expect((await editGoal(client, goal, { name: "Bathroom" })).name).toBe("Bathroom");
+  });
+
+  test("a changed amount in the last month needs a later date", async () => {
+    const { client, goal } = await createClientWithGoal();
+    server.clock.moveTo("2027-12-20");
+    await expect(editGoal(client, goal, { targetCzk: 150_000 })).rejects.toMatchObject({
+      fields: { targetDate: expect.stringContaining("move the date") },
+    });
   });
 
   test("a deleted goal sends no reminders", async () => {
@@ -165,6 +193,12 @@ describe("investment account link", () => {
     const client = await createInvestor(server, { depositCzk: 50_000 });
     const goal = await createGoal(client, { savedCzk: 4000, accountSharePercent: 40 });
     expect(goal).toMatchObject({ savedCzk: 24_000, recordedCzk: 4000, accountId: client.accountId });
+  });
+
+  test("a changed share restarts the plan", async () => {
+    const client = await createInvestor(server, { depositCzk: 50_000 });
+    const editedGoal = await editGoal(client, await createGoal(client), { accountSharePercent: 40 });
+    expect(editedGoal.planStartCzk).toBe(20_000);
   });
 
   test("parallel requests cannot allocate more than 100 percent", async () => {
