@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, Image } from "react-native";
-import { Icon, ListCard, Row, Section, Tappable, Text, TextButton } from "@/components/ui";
+import { Icon, Section, Tappable, Text, TextButton } from "@/components/ui";
 import { useOnline } from "@/hooks/use-connection";
-import { request } from "@/lib/api/request";
-import { type Contract, contractEndpoints } from "@/shared/contracts";
+import type { Contract } from "@/shared/contracts";
+import { RemovableFiles } from "./original-files";
 import type { PageLocation } from "./page-viewer";
 import { usePageImage } from "./queries";
 import { useText } from "./text";
-import { useDownload } from "./use-download";
 
 const THUMBNAIL_SIZE = { width: 96, height: 128 };
 
@@ -38,27 +37,6 @@ function Thumbnail({
         {label}
       </Text>
     </Tappable>
-  );
-}
-
-export function OriginalFiles({ contract: { id, fileNames } }: { contract: Contract }): ReactNode {
-  const t = useText();
-  const download = useDownload((index: number) =>
-    request(contractEndpoints.download, { params: { id }, query: { index } }),
-  );
-  if (fileNames.length === 0) return null;
-  return (
-    <ListCard>
-      {fileNames.map((name, index) => (
-        <Row
-          key={index}
-          icon="file-download"
-          title={name}
-          detail={t("detail.original")}
-          onPress={() => download.run(index)}
-        />
-      ))}
-    </ListCard>
   );
 }
 
@@ -94,7 +72,7 @@ export function Documents({
           )}
         />
       )}
-      <OriginalFiles contract={contract} />
+      <RemovableFiles contract={contract} />
     </Section>
   );
 }

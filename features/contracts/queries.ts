@@ -4,7 +4,7 @@ import { apiQuery } from "@/lib/api/queries";
 import { queryClient } from "@/lib/cache";
 import { type Contract, contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import { isBeingRead } from "@/shared/contracts/contract";
-import type { PageImage } from "@/shared/contracts/endpoints";
+import type { ContractFile, PageImage } from "@/shared/contracts/endpoints";
 import type { List } from "@/shared/core/endpoint";
 
 const READING_POLL_MS = 1500;
@@ -46,6 +46,22 @@ export function cacheContract(contract: Contract): void {
   );
 }
 
+/** The key holds `fileNames` and `pageCount`, so that the list is loaded again as reading adds pages. */
+export function useContractFiles({ id, fileNames, pageCount }: Contract): UseQueryResult<List<ContractFile>> {
+  const { queryKey, queryFn } = apiQuery(contractEndpoints.listFiles, { params: { id } });
+  return useQuery({
+    queryKey: [...queryKey, fileNames, pageCount],
+    queryFn,
+    gcTime: 60_000,
+    meta: { offline: false },
+  });
+}
+
+/** Removing a file renumbers the pages, so an image cached under a page number may show another page. */
+export function dropPageImages(contractId: string): void {
+  queryClient.removeQueries({ queryKey: [contractEndpoints.getPage.path, { params: { id: contractId } }] });
+}
+
 /** Page images are large, so they are not persisted and leave memory soon after use. */
 export function usePageImage(
   contract: Contract,
@@ -56,9 +72,9 @@ export function usePageImage(
     params: { id: contract.id, page },
     query: { size },
   });
-  // OCR straightens a page, so its image is loaded again when reading ends.
+  // OCR straightens a page and removing a file renumbers the rest, so either loads the image again.
   return useQuery({
-    queryKey: [...queryKey, isBeingRead(contract)],
+    queryKey: [...queryKey, isBeingRead(contract), contract.fileNames],
     queryFn,
     staleTime: Infinity,
     gcTime: 60_000,

@@ -154,6 +154,18 @@ export const contracts = {
     zoomIn: "Přiblížit",
     zoomOut: "Oddálit",
   },
+  files: {
+    pageRange: "Strany {{first}}–{{last}}",
+    download: "Stáhnout {{name}}",
+    removePageTitle: "Odebrat stranu {{page}}?",
+    removeFileTitle: "Odebrat celý soubor?",
+    removeMessage:
+      "Soubor „{{name}}“ smažeme a smlouvu zkontrolujeme znovu, poradce tedy připraví nový výsledek. Údaje, které jste potvrdili, zůstanou.",
+    removeLastMessage:
+      "Smažeme „{{name}}“, jediný soubor této smlouvy, i případný výsledek jeho kontroly. Údaje, které jste potvrdili, zůstanou.",
+    remove: "Odebrat",
+    removed: "Odebráno ze smlouvy",
+  },
   comparison: {
     title: "Porovnat cenu",
     answersText:

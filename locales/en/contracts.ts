@@ -145,6 +145,18 @@ export const contracts = {
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
   },
+  files: {
+    pageRange: "Pages {{first}}–{{last}}",
+    download: "Download {{name}}",
+    removePageTitle: "Remove page {{page}}?",
+    removeFileTitle: "Remove this whole file?",
+    removeMessage:
+      "We will delete “{{name}}” and check the contract again, so an adviser will prepare a new report. Details that you have confirmed stay.",
+    removeLastMessage:
+      "We will delete “{{name}}”, the contract’s only file, and any report made from it. Details that you have confirmed stay.",
+    remove: "Remove",
+    removed: "Removed from the contract",
+  },
   comparison: {
     title: "Compare the price",
     answersText:

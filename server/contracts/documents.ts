@@ -6,7 +6,7 @@ import type { DocumentSize } from "@/server/core/documents/types";
 import { loadFile, storeFile } from "@/server/core/files";
 import type { Call } from "@/server/core/route";
 import { runInTransaction, type Scope } from "@/server/core/services";
-import type { contractEndpoints, PageImage } from "@/shared/contracts/endpoints";
+import type { contractEndpoints, ContractFile, PageImage } from "@/shared/contracts/endpoints";
 import { assertWithinUploadLimits } from "@/shared/contracts/limits";
 import type { FileContent } from "@/shared/core/endpoint";
 import { sum } from "@/shared/core/money";
@@ -89,6 +89,24 @@ export async function uploadFiles(call: Call<typeof contractEndpoints.upload>): 
   return runInTransaction(call.services, async (scope) =>
     attachFiles(scope, await lockOwnContract({ ...call, ...scope }), uploads),
   );
+}
+
+export async function listFiles({ db }: Scope, contract: ContractRow): Promise<ContractFile[]> {
+  const storedFiles = await db
+    .select({ id: files.id, name: files.name })
+    .from(contractFiles)
+    .innerJoin(files, eq(files.id, contractFiles.fileId))
+    .where(eq(contractFiles.contractId, contract.id))
+    .orderBy(contractFiles.position);
+  const pages = await db
+    .select({ fileId: contractPages.fileId, pageNumber: contractPages.pageNumber })
+    .from(contractPages)
+    .where(eq(contractPages.contractId, contract.id))
+    .orderBy(contractPages.pageNumber);
+  return storedFiles.map((file) => ({
+    ...file,
+    pageNumbers: pages.filter(({ fileId }) => fileId === file.id).map(({ pageNumber }) => pageNumber),
+  }));
 }
 
 export async function downloadFile(call: Call<typeof contractEndpoints.download>): Promise<FileContent> {

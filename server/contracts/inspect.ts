@@ -15,7 +15,8 @@ import {
   getReplacementStart,
 } from "@/shared/contracts/deadlines";
 import { getContractTitle } from "@/shared/contracts/details";
-import { GOOD_CONTRACT_RULE } from "@/shared/contracts/report";
+import { renumberPage } from "@/shared/contracts/page-removal";
+import { GOOD_CONTRACT_RULE, type StoredFinding } from "@/shared/contracts/report";
 import { formats } from "@/shared/core/format";
 import { nextWorkingDay } from "@/shared/core/working-days";
 import type { Finances } from "@/shared/health";
@@ -25,6 +26,13 @@ import { compareWithMarket, findMarketRate } from "./market";
 import { lockContract, REPORT_WORK_KIND, updateContract } from "./records";
 
 type ReportDraft = Omit<typeof inspectionReports.$inferInsert, "id">;
+
+/** Equals no draft's `resultHash`, so the next inspection is always reviewed. */
+const WITHDRAWN_RESULT_HASH = "";
+
+function filterAdviserFindings(findings: StoredFinding[]): StoredFinding[] {
+  return findings.filter(({ rule }) => rule === null);
+}
 
 async function buildInput(
   scope: Scope,
@@ -106,7 +114,7 @@ export async function inspectContract(
   const isUnchanged = previous?.resultHash === draft.resultHash;
 
   if (!isUnchanged) {
-    const adviserFindings = previous?.findings.filter(({ rule }) => rule === null) ?? [];
+    const adviserFindings = filterAdviserFindings(previous?.findings ?? []);
     const report = { ...draft, findings: [...draft.findings, ...adviserFindings] };
     await db
       .insert(inspectionReports)
@@ -130,6 +138,30 @@ export async function inspectContract(
     recheckOn: getRecheckDay(details, today),
   });
   await scheduleReminder(scope, contract);
+}
+
+/**
+ * Withdraws the report, its work item and the reminder after `removedPages` were deleted. The findings that an
+ * adviser added are kept for the next draft.
+ */
+export async function withdrawInspection(
+  scope: Scope,
+  { id, userId }: ContractRow,
+  removedPages: number[],
+): Promise<void> {
+  const isContractReport = eq(inspectionReports.contractId, id);
+  const [report] = await scope.db.select().from(inspectionReports).where(isContractReport);
+  if (!report) return;
+  const findings = filterAdviserFindings(report.findings).map((finding) => ({
+    ...finding,
+    page: finding.page === null ? null : renumberPage(finding.page, removedPages),
+  }));
+  await scope.db
+    .update(inspectionReports)
+    .set({ findings, offers: [], savingsPerYear: 0, resultHash: WITHDRAWN_RESULT_HASH, publishedAt: null })
+    .where(isContractReport);
+  await finishWork(scope, REPORT_WORK_KIND, id);
+  await dropReminders(scope, userId, `/contracts/${id}`);
 }
 
 /** A contract that is still being read is inspected when its job finishes. */

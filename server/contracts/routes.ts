@@ -5,12 +5,13 @@ import type { Subject } from "@/server/core/subject";
 import { contractEndpoints, retrievalEndpoints, reviewEndpoints } from "@/shared/contracts";
 import { presentContract } from "@/shared/contracts/contract";
 import { wholeList } from "@/shared/core/endpoint";
-import { downloadFile, getPageImage, uploadFiles } from "./documents";
+import { downloadFile, getPageImage, listFiles, uploadFiles } from "./documents";
 import { confirmContract, deleteContract, saveRatingAnswers } from "./edit-contract";
 import { recheckDueContracts } from "./inspect";
 import { renderNoticeLetter } from "./letters";
 import { readContractJob } from "./read-contract";
 import { createContract, listContracts, loadOwnContract } from "./records";
+import { removeFile } from "./remove-file";
 import { correctDetails, editFindings, getPublishedReport, getReview } from "./reports";
 import {
   createRequest,
@@ -50,6 +51,12 @@ export const contracts: Subject = {
       },
     ),
     defineRoute(contractEndpoints.download, downloadFile),
+    defineRoute(contractEndpoints.listFiles, async (call) =>
+      wholeList(await listFiles(call, await loadOwnContract(call))),
+    ),
+    defineRoute(contractEndpoints.removeFile, async (call) =>
+      presentContract(await removeFile(call, call.params.fileId), call.today),
+    ),
     defineRoute(contractEndpoints.getPage, getPageImage),
     defineRoute(contractEndpoints.saveRatingAnswers, async (call) =>
       presentContract(await saveRatingAnswers(call, call.body.answers), call.today),

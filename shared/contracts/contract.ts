@@ -112,6 +112,15 @@ export function isBeingRead({ inspectorStatus }: Pick<Contract, "inspectorStatus
   return inspectorStatus === "queued" || inspectorStatus === "analysing";
 }
 
+/** The reader addresses pages by number, so they must not be renumbered while it runs. */
+export function assertIsNotBeingRead(contract: Pick<Contract, "inspectorStatus">): void {
+  if (!isBeingRead(contract)) return;
+  throw conflict("contract_being_read", {
+    cs: "Smlouvu právě čteme. Zkuste to prosím za chvíli.",
+    en: "We are reading the contract right now. Please try again in a moment.",
+  });
+}
+
 export function assertIsInReview({ inspectorStatus }: Pick<Contract, "inspectorStatus">): void {
   if (inspectorStatus === "review") return;
   throw conflict("not_in_review", {

@@ -14,6 +14,14 @@ const MAX_FINDING_COUNT = 30;
 const pageImageSchema = z.object({ dataUri: z.string(), aspectRatio: z.number() });
 export type PageImage = z.infer<typeof pageImageSchema>;
 
+const contractFileSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  /** Empty until the file is read, and for one that does not open. */
+  pageNumbers: z.array(z.int()),
+});
+export type ContractFile = z.infer<typeof contractFileSchema>;
+
 /** The findings are in `clientLanguage`, so that the adviser edits the text that the client will read. */
 const reviewSchema = z.object({
   contract: contractSchema,
@@ -72,6 +80,20 @@ export const contractEndpoints = {
     path: "/contracts/:id/file",
     query: z.object({ index: wholeNumber({ max: MAX_PAGE_COUNT }).default(0) }),
     output: "file",
+  }),
+  listFiles: endpoint({
+    ...clientRecord,
+    summary: "A contract's files with their pages, in the order of `fileNames`",
+    path: "/contracts/:id/files",
+    output: listOf(contractFileSchema),
+  }),
+  removeFile: endpoint({
+    ...clientRecord,
+    summary: "Delete one file with its pages, withdraw the report and read the remaining files again",
+    method: "DELETE",
+    path: "/contracts/:id/files/:fileId",
+    params: byId.extend({ fileId: z.uuid() }),
+    output: contractSchema,
   }),
   getPage: endpoint({
     ...clientRecord,

@@ -76,6 +76,27 @@ test("several photos become the pages of one contract", async () => {
   expect(api.call(client, contractEndpoints.list).items).toMatchObject([{ pageCount: 2 }]);
 });
 
+async function startRemovingFirstOfTwoPages() {
+  const { client, id } = createClientWithContract();
+  api.call(client, contractEndpoints.upload, { params: { id } });
+  await openAs(client, `/contracts/${id}`);
+  await tap("Remove File 1");
+  await sees("Remove page 1?");
+}
+
+test("a page is removed after the confirmation", async () => {
+  await startRemovingFirstOfTwoPages();
+  await tap("Remove");
+  await sees("File 2");
+  doesNotSee("File 1");
+});
+
+test("cancelling the confirmation keeps the page", async () => {
+  await startRemovingFirstOfTwoPages();
+  await tap("Cancel");
+  await sees("File 1");
+});
+
 test("a HEIC file is converted to JPEG on the phone", async () => {
   mockPickedFile("IMG_0412.HEIC", "image/heic");
   await openAs(newClient(), "/contracts/add");

@@ -83,6 +83,21 @@ test("confirming a contract", async ({ app, server, selectLanguage, captureScree
   await app.text(t.comparison.saved).waitFor();
 });
 
+test("removing a page", async ({ app, server, selectLanguage, captureScreen }) => {
+  const t = selectLanguage({ cs, en });
+  const client = await server.client();
+  const photos = await photographDocument(await renderSample("flat", FIRST_DAY), 1);
+  const { id } = await uploadContract(client, photos);
+  await app.openAs(client, `/contracts/${id}`);
+  await captureScreen("contracts-detail-photos");
+  await app.tap(t.add.removeFile.replace("{{name}}", photos[0].name));
+  await captureScreen("contracts-remove-page");
+  await app.tap(t.files.remove);
+  await app.text(t.files.removed).waitFor();
+  await app.text(t.progress.review.title).waitFor();
+  await captureScreen("contracts-detail-page-removed");
+});
+
 test("published reports and the list", async ({ app, server, captureScreen }) => {
   const { client, contract, adviser, item } = await createClaimedCase(server);
   await adviser.call(queueEndpoints.publish, item);

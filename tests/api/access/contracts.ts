@@ -41,6 +41,12 @@ export const accessCases = [
   defineAccessCase(contractEndpoints.getNoticeLetter, createContractRequest),
   defineAccessCase(contractEndpoints.download, createUploadedRequest),
   defineAccessCase(contractEndpoints.getPage, createUploadedRequest),
+  defineAccessCase(contractEndpoints.listFiles, createContractRequest),
+  defineAccessCase(contractEndpoints.removeFile, async (owner) => {
+    const { params } = await createUploadedRequest(owner);
+    const { items } = await owner.call(contractEndpoints.listFiles, { params });
+    return { params: { id: params.id, fileId: items[0].id } };
+  }),
   defineAccessCase(contractEndpoints.confirm, async (owner) => ({
     ...(await createContractRequest(owner)),
     body: DETAILS,

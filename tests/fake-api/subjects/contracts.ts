@@ -5,6 +5,7 @@ import { assertIsInReview, presentContract, type StoredContract } from "@/shared
 import { applyCorrections, EMPTY_FIELD_STATE, mergeExtraction } from "@/shared/contracts/corrections";
 import { getNoticeTerms } from "@/shared/contracts/deadlines";
 import type { Extraction } from "@/shared/contracts/field-source";
+import { removePagesFromFields } from "@/shared/contracts/page-removal";
 import { localizeFinding } from "@/shared/contracts/report";
 import type { RetrievalRequest } from "@/shared/contracts/retrieval";
 import { wholeList } from "@/shared/core/endpoint";
@@ -13,7 +14,7 @@ import { queueEndpoints } from "@/shared/queue";
 import { type FakeApi, fakeRoute, getOwnRow } from "@/tests/fake-api/fake-api";
 import { addWork, finishWork, holdWork, readWork } from "./queue";
 
-type FakeContract = StoredContract & { userId: string };
+type FakeContract = StoredContract & { userId: string; fileIds: string[] };
 
 /** What the stub inspector reads from any file. */
 const STUB_EXTRACTION: Extraction = {
@@ -89,6 +90,7 @@ export const routes = [
       inspectorStatus: "none",
       failureCause: null,
       fileNames: [],
+      fileIds: [],
       pageCount: 0,
       policyId: null,
       mortgageCaseId: null,
@@ -106,6 +108,22 @@ export const routes = [
       ...mergeExtraction(contract, STUB_EXTRACTION),
       pageCount,
       fileNames: [...contract.fileNames, `File ${pageCount}`],
+      fileIds: [...contract.fileIds, randomUUID()],
+    });
+  }),
+  fakeRoute(contractEndpoints.listFiles, (call) => {
+    const { fileIds, fileNames } = getOwnRow(call, "contracts");
+    return wholeList(fileIds.map((id, index) => ({ id, name: fileNames[index], pageNumbers: [index + 1] })));
+  }),
+  fakeRoute(contractEndpoints.removeFile, (call) => {
+    const contract = getOwnRow(call, "contracts");
+    const fileId = found(contract.fileIds.find((id) => id === call.params.fileId));
+    const position = contract.fileIds.indexOf(fileId);
+    return queueReview(call, {
+      ...mergeExtraction(removePagesFromFields(contract, [position + 1]), STUB_EXTRACTION),
+      pageCount: contract.pageCount - 1,
+      fileNames: contract.fileNames.toSpliced(position, 1),
+      fileIds: contract.fileIds.toSpliced(position, 1),
     });
   }),
   fakeRoute(contractEndpoints.confirm, (call) =>
