@@ -1,16 +1,22 @@
 import { accounts } from "./accounts";
 import { cashback, cashbackSource } from "./cashback";
 import { consultationActions, consultations } from "./consultations";
-import { contractActions, contractPolicyListener, contracts } from "./contracts";
+import { contractActions, contractMortgageListener, contractPolicyListener, contracts } from "./contracts";
 import { forgetOldKeys } from "./core/idempotency";
 import { forgetOldAttempts } from "./core/rate-limit";
 import type { Subject } from "./core/subject";
 import { goals } from "./goals";
 import { health } from "./health";
-import { createUploadedPoliciesSubject, insurance, rateCardActions, rateCardExpiry } from "./insurance";
+import {
+  createOfferListSubject,
+  createUploadedPoliciesSubject,
+  insurance,
+  rateCardActions,
+  rateCardExpiry,
+} from "./insurance";
 import { invest } from "./invest";
 import { learn } from "./learn";
-import { mortgage } from "./mortgage";
+import { createMortgageSubject, listApplicationOffers } from "./mortgage";
 import { negotiation } from "./negotiation";
 import { notifications } from "./notifications";
 import { createPayoutsSubject } from "./payouts";
@@ -29,9 +35,10 @@ export const subjects: Subject[] = [
   consultations,
   learn,
   insurance,
+  createOfferListSubject(listApplicationOffers),
   createUploadedPoliciesSubject(contractPolicyListener),
   rateCardExpiry,
-  mortgage,
+  createMortgageSubject(contractMortgageListener),
   negotiation,
   contracts,
   invest,

@@ -41,7 +41,7 @@ function LatestOffersNotice({ category }: { category: Category }): ReactNode {
   const t = useText();
   const today = useToday();
   const cheapest = useQuery(apiQuery(insuranceEndpoints.listOffers, { query: { category } })).data?.items[0];
-  if (!cheapest) return null;
+  if (cheapest?.category !== category) return null;
   return (
     <Notice
       icon="history"

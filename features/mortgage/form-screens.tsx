@@ -6,8 +6,7 @@ import { useToday } from "@/hooks/use-connection";
 import { useCommonText } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
 import { goBack } from "@/lib/go-back";
-import type { Day } from "@/shared/core/days";
-import { getRunningLoan, type MortgageCase, mortgageEndpoints } from "@/shared/mortgage";
+import { getRemainingLoan, type MortgageCase, mortgageEndpoints } from "@/shared/mortgage";
 import { CaseLoader, UnavailableStepScreen } from "./case-loader";
 import { ExistingForm } from "./existing-form";
 import { LoanForm } from "./loan-form";
@@ -71,15 +70,6 @@ export function ExistingMortgageScreen({
       )}
     </ProfileFiguresLoader>
   );
-}
-
-/** Today's balance and remaining term. Falls back to the stored values if a figure is missing. */
-function getRemainingLoan(
-  mortgageCase: MortgageCase,
-  today: Day,
-): Pick<MortgageCase, "amount" | "termYears"> {
-  const loan = getRunningLoan(mortgageCase, today);
-  return loan ? { amount: loan.amount, termYears: Math.max(1, Math.round(loan.months / 12)) } : mortgageCase;
 }
 
 function EditForm({ mortgageCase }: { mortgageCase: MortgageCase }): ReactNode {

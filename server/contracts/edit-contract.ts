@@ -38,7 +38,7 @@ export async function saveDetails(
   };
   const links =
     contract.isConfirmed &&
-    (await saveLinkedRecords(scope, { ...contract, ...changes }, { policyId, assetId }));
+    (await saveLinkedRecords(scope, { ...contract, ...changes }, contract.details, { policyId, assetId }));
   return updateContract(scope, contract.id, { ...changes, ...links });
 }
 

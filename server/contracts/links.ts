@@ -9,6 +9,7 @@ import { type ContractDetails, getLimits } from "@/shared/contracts/details";
 import { isSameContract } from "@/shared/contracts/matching";
 import { brokenRule, found } from "@/shared/core/refusal";
 import { type Policy, type UploadedPolicyInput, uploadedPolicySchema } from "@/shared/insurance";
+import { toMortgageFigures } from "./mortgage-figures";
 import { findInstitution } from "./reading/provider";
 
 // A confirmed contract is mirrored as a policy or a mortgage case. Several contracts can share one.
@@ -116,17 +117,14 @@ async function savePolicy(scope: Scope, contract: ContractRow, choice: LinkChoic
   return policy.id;
 }
 
-async function saveMortgage(scope: Scope, { userId, mortgageCaseId, details }: ContractRow): Promise<string> {
-  const { provider, loanAmount, interestRate, instalment, startDate, fixationEnd } = details;
-  const figures = {
-    provider,
-    amount: loanAmount,
-    ratePct: interestRate,
-    instalmentCzk: instalment,
-    startDate,
-    fixationEnd,
-  };
-  return (await saveContractMortgage(scope, userId, mortgageCaseId, figures)).id;
+async function saveMortgage(
+  scope: Scope,
+  { userId, mortgageCaseId, details }: ContractRow,
+  previousDetails: ContractDetails,
+): Promise<string> {
+  const figures = toMortgageFigures(details);
+  const previousFigures = toMortgageFigures(previousDetails);
+  return (await saveContractMortgage(scope, userId, mortgageCaseId, figures, previousFigures)).id;
 }
 
 /** Deletes each of the contract's linked records that is not in `keptLinks` and that no other contract shares. */
@@ -154,12 +152,13 @@ export async function removeLinkedRecords(
 export async function saveLinkedRecords(
   scope: Scope,
   contract: ContractRow,
+  previousDetails: ContractDetails,
   choice: LinkChoice,
 ): Promise<Links> {
   const { type } = contract.details;
   const links = {
     policyId: type === "insurance" ? await savePolicy(scope, contract, choice) : null,
-    mortgageCaseId: type === "mortgage" ? await saveMortgage(scope, contract) : null,
+    mortgageCaseId: type === "mortgage" ? await saveMortgage(scope, contract, previousDetails) : null,
   };
   await removeLinkedRecords(scope, contract, links);
   return links;

@@ -2,6 +2,7 @@ export { createQuote, priceAnswers } from "./create-quote";
 export { formatPolicyTitle } from "./describe-policy";
 export { cancelPolicy } from "./end-policy";
 export { importRateCards } from "./import-rate-cards";
+export { createOfferListSubject } from "./offer-list-route";
 export { loadOffers } from "./offers";
 export { rateCardActions, rateCardExpiry, syncRateCardWork } from "./rate-card-expiry";
 export { listRateCards } from "./rate-cards";

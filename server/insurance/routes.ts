@@ -14,7 +14,7 @@ import {
 } from "./applications";
 import { repriceOffer, requestQuote } from "./create-quote";
 import { cancelPolicy, expireEndedTrips, withdrawFromPolicy } from "./end-policy";
-import { getOfferDetail, getQuote, listLatestOffers, loadOffer } from "./offers";
+import { getOfferDetail, getQuote, loadOffer } from "./offers";
 import { placeOrder } from "./place-order";
 import { listPlans } from "./plans";
 import { listPolicies, loadDocument, loadPolicy } from "./policies";
@@ -28,9 +28,6 @@ export const insurance: Subject = {
       transaction: false,
     }),
     defineRoute(endpoints.getQuote, (call) => getQuote(call, call.user.id, call.params.id, call.language)),
-    defineRoute(endpoints.listOffers, async (call) =>
-      wholeList(await listLatestOffers(call, call.user.id, call.query.category)),
-    ),
     defineRoute(endpoints.getOffer, async (call) =>
       getOfferDetail(call, await loadOffer(call, call.user.id, call.params.id), call.language),
     ),

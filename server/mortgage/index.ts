@@ -1,4 +1,4 @@
 export { loadMortgageCase, presentCaseRow } from "./cases";
-export { loadMortgageCards } from "./offers";
-export { mortgage } from "./routes";
-export { deleteContractMortgage, saveContractMortgage } from "./running-loans";
+export { listApplicationOffers, loadMortgageCards } from "./offers";
+export { createMortgageSubject } from "./routes";
+export { deleteContractMortgage, type MortgageListener, saveContractMortgage } from "./running-loans";

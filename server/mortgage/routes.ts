@@ -9,7 +9,12 @@ import { createApplication, submitApplication, withdrawApplication } from "./app
 import { listMortgageCases, loadMortgageCase, lockCase, updateCase } from "./cases";
 import { approveApplication, closeApplication, reviewApplication, signApplication } from "./decisions";
 import { listOffers, loadMortgageCards } from "./offers";
-import { createExistingMortgage, deleteCase, updateExistingMortgage } from "./running-loans";
+import {
+  createExistingMortgage,
+  deleteCase,
+  type MortgageListener,
+  updateExistingMortgage,
+} from "./running-loans";
 
 async function saveStep(
   call: Scope & { user: Caller; params: { id: string } },
@@ -19,36 +24,40 @@ async function saveStep(
   return updateCase(call, current.id, getChange(current));
 }
 
-export const mortgage: Subject = {
-  routes: [
-    defineRoute(endpoints.cards, async (call) => wholeList(await loadMortgageCards(call))),
-    defineRoute(endpoints.list, async (call) => wholeList(await listMortgageCases(call, call.user.id))),
-    defineRoute(endpoints.get, (call) => loadMortgageCase(call, call.user.id, call.params.id)),
-    defineRoute(endpoints.offers, async (call) =>
-      wholeList(await listOffers(call, call.user.id, call.params.id)),
-    ),
-    defineRoute(endpoints.create, (call) => createApplication(call, call.user.id, call.body)),
-    defineRoute(endpoints.createExisting, (call) => createExistingMortgage(call, call.user.id, call.body)),
-    defineRoute(endpoints.updateExisting, (call) =>
-      updateExistingMortgage(call, call.user.id, call.params.id, call.body),
-    ),
-    defineRoute(endpoints.saveLoan, (call) => saveStep(call, (current) => changeLoan(current, call.body))),
-    defineRoute(endpoints.saveIncome, (call) =>
-      saveStep(call, (current) => changeIncome(current, call.body)),
-    ),
-    defineRoute(endpoints.saveOffer, async (call) => {
-      const cards = await loadMortgageCards(call);
-      return saveStep(call, (current) => changeOffer(current, call.body.offer, cards, call.today));
-    }),
-    defineRoute(endpoints.saveDocuments, (call) =>
-      saveStep(call, (current) => changeDocuments(current, call.body)),
-    ),
-    defineRoute(endpoints.submit, (call) => submitApplication(call, call.user.id, call.params.id, call.body)),
-    defineRoute(endpoints.withdraw, (call) => withdrawApplication(call, call.user.id, call.params.id)),
-    defineRoute(endpoints.remove, (call) => deleteCase(call, call.user.id, call.params.id)),
-    defineRoute(endpoints.review, reviewApplication),
-    defineRoute(endpoints.approve, approveApplication),
-    defineRoute(endpoints.sign, (call) => signApplication(call, call.body)),
-    defineRoute(endpoints.close, (call) => closeApplication(call, call.body.reason)),
-  ],
-};
+export function createMortgageSubject(listener: MortgageListener): Subject {
+  return {
+    routes: [
+      defineRoute(endpoints.cards, async (call) => wholeList(await loadMortgageCards(call))),
+      defineRoute(endpoints.list, async (call) => wholeList(await listMortgageCases(call, call.user.id))),
+      defineRoute(endpoints.get, (call) => loadMortgageCase(call, call.user.id, call.params.id)),
+      defineRoute(endpoints.offers, async (call) =>
+        wholeList(await listOffers(call, call.user.id, call.params.id)),
+      ),
+      defineRoute(endpoints.create, (call) => createApplication(call, call.user.id, call.body)),
+      defineRoute(endpoints.createExisting, (call) => createExistingMortgage(call, call.user.id, call.body)),
+      defineRoute(endpoints.updateExisting, (call) =>
+        updateExistingMortgage(call, call.user.id, call.params.id, call.body, listener),
+      ),
+      defineRoute(endpoints.saveLoan, (call) => saveStep(call, (current) => changeLoan(current, call.body))),
+      defineRoute(endpoints.saveIncome, (call) =>
+        saveStep(call, (current) => changeIncome(current, call.body)),
+      ),
+      defineRoute(endpoints.saveOffer, async (call) => {
+        const cards = await loadMortgageCards(call);
+        return saveStep(call, (current) => changeOffer(current, call.body.offer, cards, call.today));
+      }),
+      defineRoute(endpoints.saveDocuments, (call) =>
+        saveStep(call, (current) => changeDocuments(current, call.body)),
+      ),
+      defineRoute(endpoints.submit, (call) =>
+        submitApplication(call, call.user.id, call.params.id, call.body),
+      ),
+      defineRoute(endpoints.withdraw, (call) => withdrawApplication(call, call.user.id, call.params.id)),
+      defineRoute(endpoints.remove, (call) => deleteCase(call, call.user.id, call.params.id, listener)),
+      defineRoute(endpoints.review, reviewApplication),
+      defineRoute(endpoints.approve, approveApplication),
+      defineRoute(endpoints.sign, (call) => signApplication(call, call.body)),
+      defineRoute(endpoints.close, (call) => closeApplication(call, call.body.reason)),
+    ],
+  };
+}

@@ -3,18 +3,27 @@ import { mortgageCases } from "@/drizzle/schema/mortgage";
 import { lockUser } from "@/server/accounts";
 import type { Scope } from "@/server/core/services";
 import type { MortgageCase } from "@/shared/mortgage";
+import {
+  type ContractFigures,
+  mapContractEdit,
+  mapContractFigures,
+} from "@/shared/mortgage/contract-figures";
 import type { ExistingInput } from "@/shared/mortgage/inputs";
 import {
   assertCaseLimit,
   buildExistingMortgage,
   changeRunningLoan,
-  type ContractFigures,
-  mapContractFigures,
   mapExistingInput,
 } from "@/shared/mortgage/new-cases";
 import { assertDeletable, type CaseChange } from "@/shared/mortgage/transitions";
 import { insertCase, listMortgageCases, lockCase, updateCase } from "./cases";
 import { cancelRefinancePrompt, scheduleRefinancePrompt } from "./notices";
+
+/** Runs in the request's transaction, under the owner's lock, when the client changes a mortgage. */
+export interface MortgageListener {
+  afterUpdate: (scope: Scope, previous: MortgageCase, updated: MortgageCase) => Promise<void>;
+  beforeDelete: (scope: Scope, caseId: string) => Promise<void>;
+}
 
 async function insertRunningLoan(scope: Scope, userId: string, figures: CaseChange): Promise<MortgageCase> {
   const created = await insertCase(scope, userId, buildExistingMortgage(figures));
@@ -48,15 +57,33 @@ export async function updateExistingMortgage(
   userId: string,
   id: string,
   input: ExistingInput,
+  listener: MortgageListener,
 ): Promise<MortgageCase> {
   const current = await lockCase(scope, userId, id);
-  return updateRunningLoan(scope, userId, current, changeRunningLoan(current, input, scope.today));
+  const updated = await updateRunningLoan(
+    scope,
+    userId,
+    current,
+    changeRunningLoan(current, input, scope.today),
+  );
+  await listener.afterUpdate(scope, current, updated);
+  return updated;
 }
 
-export async function deleteCase(scope: Scope, userId: string, id: string): Promise<void> {
-  assertDeletable(await lockCase(scope, userId, id));
+async function deleteCaseRow(scope: Scope, userId: string, id: string): Promise<void> {
   await scope.db.delete(mortgageCases).where(eq(mortgageCases.id, id));
   await cancelRefinancePrompt(scope, userId, id);
+}
+
+export async function deleteCase(
+  scope: Scope,
+  userId: string,
+  id: string,
+  listener: MortgageListener,
+): Promise<void> {
+  assertDeletable(await lockCase(scope, userId, id));
+  await listener.beforeDelete(scope, id);
+  await deleteCaseRow(scope, userId, id);
 }
 
 /** The form and the signing always set `fixationStart`; a contract never does. */
@@ -66,13 +93,15 @@ function isDerivedFromContract({ kind, status, fixationStart }: MortgageCase): b
 
 /**
  * Creates or updates the case of a confirmed contract. A running case with the same `fixationEnd` is
- * reused, so that the user gets one prompt. A case that the user or an adviser filled in is not changed.
+ * reused, so that the user gets one prompt. A case that the user or an adviser filled in is not changed
+ * when a contract joins it. After that it takes the figures that differ from `previousFigures`.
  */
 export async function saveContractMortgage(
   scope: Scope,
   userId: string,
   caseId: string | null,
   figures: ContractFigures,
+  previousFigures = figures,
 ): Promise<MortgageCase> {
   await lockUser(scope, userId);
   const change = mapContractFigures(figures, scope.today);
@@ -81,10 +110,18 @@ export async function saveContractMortgage(
     cases.find(({ id }) => id === caseId) ??
     cases.find(({ status, fixationEnd }) => status === "signed" && fixationEnd === change.fixationEnd);
   if (!current) return insertRunningLoan(scope, userId, change);
-  return isDerivedFromContract(current) ? updateRunningLoan(scope, userId, current, change) : current;
+  if (isDerivedFromContract(current)) return updateRunningLoan(scope, userId, current, change);
+  if (current.id !== caseId || current.status !== "signed") return current;
+  return updateRunningLoan(
+    scope,
+    userId,
+    current,
+    mapContractEdit(current, previousFigures, figures, scope.today),
+  );
 }
 
 /** Keeps a case that the user or an adviser filled in. */
 export async function deleteContractMortgage(scope: Scope, userId: string, caseId: string): Promise<void> {
-  if (isDerivedFromContract(await lockCase(scope, userId, caseId))) await deleteCase(scope, userId, caseId);
+  if (isDerivedFromContract(await lockCase(scope, userId, caseId)))
+    await deleteCaseRow(scope, userId, caseId);
 }

@@ -6,7 +6,7 @@ import { day, longText, text } from "@/shared/core/fields";
 import { says } from "@/shared/core/problems";
 import { quoteRequestSchema } from "./answers";
 import { CATEGORIES } from "./cover";
-import { offerDetailSchema, offerSchema, planSchema, quoteSchema } from "./offer";
+import { listedMortgageOfferSchema, offerDetailSchema, offerSchema, planSchema, quoteSchema } from "./offer";
 import { orderSchema } from "./order";
 import { DOCUMENT_KINDS, policySchema } from "./policy";
 import { uploadedPolicySchema } from "./uploaded-policy";
@@ -72,10 +72,10 @@ export const insuranceEndpoints = {
   }),
   listOffers: endpoint({
     ...clientRead,
-    summary: "The offers of the latest quote in a category",
+    summary: "The offers of the latest quote in a category, or of the newest unsigned mortgage application",
     path: "/offers",
-    query: z.object({ category: z.enum(CATEGORIES) }),
-    output: listOf(offerSchema),
+    query: z.object({ category: z.enum([...CATEGORIES, "mortgage"]) }),
+    output: listOf(z.discriminatedUnion("category", [offerSchema, listedMortgageOfferSchema])),
   }),
   getOffer: endpoint({
     ...clientRead,

@@ -15,7 +15,7 @@ export {
 } from "./cover";
 export type { DraftAnswers } from "./definition";
 export { insuranceEndpoints } from "./endpoints";
-export { type Offer, offerSchema, type Quote } from "./offer";
+export { getEndOfPragueDay, type ListedMortgageOffer, type Offer, offerSchema, type Quote } from "./offer";
 export { CONSENT_TEXTS, type ConsentKind } from "./order";
 export { calculateYearlyTotal, isPolicyOpen, type Policy, policySchema } from "./policy";
 export { type RateCardBase, rateCardBaseSchema } from "./rate-card";

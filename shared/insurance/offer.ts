@@ -30,6 +30,29 @@ export const offerSchema = planSchema.extend({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
+/** A mortgage offer in the list of offers by category. It is priced on request and is not stored. */
+export const listedMortgageOfferSchema = z.object({
+  /** Stable for one application and plan. No endpoint takes it. */
+  id: z.string(),
+  category: z.literal("mortgage"),
+  /** The application that was priced. `PUT /mortgages/:id/offer` chooses an offer by `provider` and `plan`. */
+  mortgageId: z.uuid(),
+  provider: z.string(),
+  plan: z.string(),
+  /** Per cent a year, like `apr`. */
+  rate: z.number(),
+  apr: z.number(),
+  monthlyPayment: z.int(),
+  /** Always empty, since a loan has no cover. */
+  limits: limitsSchema,
+  /** `cashbackCzk` as a percentage of the loan. */
+  cashbackPct: z.number(),
+  cashbackCzk: z.int(),
+  /** The end of the last day for which the offer holds if it is chosen today. */
+  validUntil: instant,
+});
+export type ListedMortgageOffer = z.infer<typeof listedMortgageOfferSchema>;
+
 const needSchema = z.object({ key: limitKeySchema, minLimit: z.int(), reason: z.string() });
 export type LocalizedNeed = z.infer<typeof needSchema>;
 
@@ -65,7 +88,7 @@ export const offerDetailSchema = offerSchema.extend({
 });
 export type OfferDetail = z.infer<typeof offerDetailSchema>;
 
-function getEndOfPragueDay(day: Day): Date {
+export function getEndOfPragueDay(day: Day): Date {
   const winterEnd = new Date(`${day}T23:59:59.999+01:00`);
   return pragueDay(winterEnd) === day ? winterEnd : new Date(`${day}T23:59:59.999+02:00`);
 }

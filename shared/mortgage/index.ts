@@ -1,6 +1,7 @@
 export { type Affordability, assessAffordability, YOUNG_APPLICANT_AGE } from "./affordability";
 export { findThreshold } from "./bisection";
 export { getCaseTitle } from "./case-title";
+export { type ContractFigures, getEditedFigures } from "./contract-figures";
 export { calculateApr, calculateCost, type LoanCosts, roundRate } from "./cost";
 export { mortgageEndpoints } from "./endpoints";
 export { MAX_RATE_PCT } from "./inputs";
@@ -12,7 +13,7 @@ export {
   type Loan,
 } from "./loan";
 export { calculateLtvExcess, calculateLtvPct, getLtvBand, LTV_BANDS, WARNING_LTV_PCT } from "./loan-to-value";
-export { getLoanRequest, getRunningLoan, type MortgageCase } from "./mortgage-case";
+export { getLoanRequest, getRemainingLoan, getRunningLoan, type MortgageCase } from "./mortgage-case";
 export {
   getFixationMonths,
   isEnergyEfficient,

@@ -106,6 +106,15 @@ export function getRunningLoan(mortgageCase: MortgageCase, day: Day): Loan | nul
   return { amount: calculateBalance(loan, paidMonths), ratePct, months: loan.months - paidMonths };
 }
 
+/** Today's balance and remaining term, as forms show them. Falls back to the stored values if a figure is missing. */
+export function getRemainingLoan(
+  mortgageCase: MortgageCase,
+  today: Day,
+): Pick<MortgageCase, "amount" | "termYears"> {
+  const loan = getRunningLoan(mortgageCase, today);
+  return loan ? { amount: loan.amount, termYears: Math.max(1, Math.round(loan.months / 12)) } : mortgageCase;
+}
+
 export function getApplicationRequest(application: PricedLoan & Pick<Application, "kind">): LoanRequest {
   const { kind, amount, propertyValue, termYears, fixationYears, energyClass } = application;
   const isRefinancing = kind === "refinancing";

@@ -1,16 +1,8 @@
 import { type Day, daysBetween } from "@/shared/core/days";
-import { clamp } from "@/shared/core/money";
 import { conflict } from "@/shared/core/refusal";
-import { assertFixationIsRunning, type ExistingInput, type LoanInput, MAX_RATE_PCT } from "./inputs";
-import { calculateTermMonths } from "./loan";
+import { assertFixationIsRunning, type ExistingInput, type LoanInput } from "./inputs";
 import { type MortgageCase, STEPS, type StoredCase } from "./mortgage-case";
-import {
-  DEFAULT_FIXATION_YEARS,
-  FIXATION_YEARS,
-  type FixationYears,
-  MAX_LOAN_CZK,
-  MAX_TERM_YEARS,
-} from "./rate-card";
+import { DEFAULT_FIXATION_YEARS, FIXATION_YEARS, type FixationYears } from "./rate-card";
 import { assertStatus, type CaseChange } from "./transitions";
 
 export type NewCase = Omit<StoredCase, "id">;
@@ -99,33 +91,4 @@ export function changeRunningLoan(current: MortgageCase, input: ExistingInput, t
   if (current.kind === "existing") return change;
   const { loanAmount, signedOn } = current;
   return { ...change, loanAmount, signedOn, propertyValue: input.propertyValue ?? current.propertyValue };
-}
-
-/** What a stored contract states about a mortgage. */
-export interface ContractFigures {
-  provider?: string | null;
-  /** The amount borrowed on `startDate`; without `startDate` it is taken as today's balance. */
-  amount?: number | null;
-  ratePct?: number | null;
-  instalmentCzk?: number | null;
-  startDate?: Day | null;
-  fixationEnd?: Day | null;
-}
-
-/** Omits unknown and out-of-range figures, so an update keeps what the user entered. */
-export function mapContractFigures(figures: ContractFigures, today: Day): CaseChange {
-  const { provider, amount, ratePct, instalmentCzk, startDate, fixationEnd } = figures;
-  const change: CaseChange = {};
-  if (provider) change.provider = provider;
-  if (fixationEnd) change.fixationEnd = fixationEnd;
-  if (startDate) change.signedOn = startDate;
-  if (ratePct && ratePct > 0 && ratePct <= MAX_RATE_PCT) change.ratePct = ratePct;
-  if (amount && amount > 0 && amount <= MAX_LOAN_CZK) change.loanAmount = Math.round(amount);
-  if (!change.loanAmount || !change.ratePct || !instalmentCzk) return change;
-
-  // `amount`, `termYears` and `balanceOn` are only meaningful together.
-  const months = calculateTermMonths(change.loanAmount, change.ratePct, instalmentCzk);
-  if (months === null) return change;
-  const termYears = clamp(Math.round(months / 12), 1, MAX_TERM_YEARS);
-  return { ...change, amount: change.loanAmount, termYears, balanceOn: startDate ?? today };
 }

@@ -19,6 +19,11 @@ const PRICED_FIELDS = pricedLoanSchema.keyof().options;
 
 export type OfferChoice = Pick<MortgageOffer, "provider" | "plan">;
 
+/** The last day on which an offer that is chosen on `chosenOn` holds. */
+export function getOfferLastDay(chosenOn: Day): Day {
+  return addDays(chosenOn, OFFER_VALIDITY_DAYS);
+}
+
 /** A step is available once every earlier step is done. */
 export function isStepAvailable({ doneSteps }: MortgageCase, step: Step): boolean {
   return STEPS.slice(0, STEPS.indexOf(step)).every((earlierStep) => doneSteps.includes(earlierStep));
@@ -81,7 +86,7 @@ export function changeOffer(
       en: "This offer is no longer available. Please choose another.",
     });
   }
-  return { offer: { ...offer, validUntil: addDays(today, OFFER_VALIDITY_DAYS) }, doneSteps };
+  return { offer: { ...offer, validUntil: getOfferLastDay(today) }, doneSteps };
 }
 
 /** Without `isDone`, the ticks are saved and the step keeps its state. */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { assessRefinancing, calculateBreakEvenRate, compareSwitch, getRunningLoan } from "@/shared/mortgage";
-import { mapContractFigures } from "@/shared/mortgage/new-cases";
+import { mapContractFigures } from "@/shared/mortgage/contract-figures";
 import { createCard, createExistingCase, TODAY } from "@/tests/support/mortgage";
 
 // Expected values come from a month-by-month calculation in decimal arithmetic.
