@@ -75,10 +75,20 @@ function toPolicyEntry(policy: Policy, today: Day): OverviewEntry {
   };
 }
 
-/** Unconfirmed figures may be misread or repeat a policy, so they count towards neither the total nor the deadline. */
-function toContractEntry(contract: Contract, policy: Policy | undefined, today: Day): OverviewEntry {
+/**
+ * Unconfirmed figures may be misread or repeat a policy, and a refinanced mortgage is repaid, so they count towards
+ * neither the total nor the deadline.
+ */
+function toContractEntry(
+  contract: Contract,
+  policy: Policy | undefined,
+  mortgageCase: MortgageCase | undefined,
+  today: Day,
+): OverviewEntry {
   const { id, type, category, provider, contractNumber } = contract;
-  const isCounted = policy ? policy.status === "active" : contract.isConfirmed;
+  const isCounted = policy
+    ? policy.status === "active"
+    : contract.isConfirmed && mortgageCase?.status !== "closed";
   const yearlyCostCzk = policy ? calculateYearlyTotal([policy]) : contract.yearlyCostCzk;
   return {
     id,
@@ -109,6 +119,7 @@ export function buildOverview(
       toContractEntry(
         contract,
         policies.find(({ id }) => id === contract.policyId),
+        mortgageCases.find(({ id }) => id === contract.mortgageCaseId),
         today,
       ),
     );

@@ -149,6 +149,12 @@ describe("the overview", () => {
     expect(buildOverview([storedContract], [], [mortgageCase], TODAY)).toMatchObject([{ id: "contract" }]);
   });
 
+  test("does not count the contract of a refinanced mortgage", () => {
+    const mortgageCase = { ...createExistingCase(), status: "closed" };
+    const storedContract = { ...contract, policyId: null, mortgageCaseId: mortgageCase.id };
+    expect(buildOverview([storedContract], [], [mortgageCase], TODAY)).toMatchObject([{ yearlyCostCzk: 0 }]);
+  });
+
   test("omits an unsigned mortgage application", () => {
     expect(buildOverview([], [], [createDraftCase()], TODAY)).toEqual([]);
   });
