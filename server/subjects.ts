@@ -20,7 +20,7 @@ import { createMortgageSubject, listApplicationOffers } from "./mortgage";
 import { negotiation } from "./negotiation";
 import { notifications } from "./notifications";
 import { createPayoutsSubject } from "./payouts";
-import { privacy } from "./privacy";
+import { deletionActions, privacy } from "./privacy";
 import { createQueueSubject } from "./queue";
 
 /** Every subject, in order. Where an earlier one must call a later one, the function is handed in here. */
@@ -28,7 +28,7 @@ export const subjects: Subject[] = [
   { routes: [], dueWork: [forgetOldKeys, forgetOldAttempts] },
   accounts,
   notifications,
-  createQueueSubject({ ...consultationActions, ...contractActions, ...rateCardActions }),
+  createQueueSubject({ ...consultationActions, ...contractActions, ...rateCardActions, ...deletionActions }),
   createPayoutsSubject(cashbackSource),
   cashback,
   health,

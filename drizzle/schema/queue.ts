@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { bigint, boolean, date, index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { moment, primaryId } from "@/drizzle/columns";
 import type { Wording } from "@/shared/core/language";
-import type { WorkStatus } from "@/shared/queue";
+import type { NoteKind, WorkStatus } from "@/shared/queue";
 import { users } from "./accounts";
 
 export const workItems = pgTable(
@@ -48,10 +48,13 @@ export const workNotes = pgTable(
       .notNull()
       .references(() => workItems.id, { onDelete: "cascade" }),
     adviserId: uuid().references(() => users.id, { onDelete: "set null" }),
+    /** A "takeover" logs that `adviserId` took the item from `previousAdviserId`, and `text` is the reason. */
+    kind: text().$type<NoteKind>().notNull().default("note"),
+    previousAdviserId: uuid().references(() => users.id, { onDelete: "set null" }),
     text: text().notNull(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.workItemId), index().on(table.adviserId)],
+  (table) => [index().on(table.workItemId), index().on(table.adviserId), index().on(table.previousAdviserId)],
 );
 
 /** Each time an adviser reads a client's data. It has no foreign keys, so that it outlives both accounts. */

@@ -5,6 +5,7 @@ import { contractWork } from "@/features/contracts";
 import { insuranceWork, rateCardWork } from "@/features/insurance";
 import { investWork } from "@/features/invest";
 import { mortgageWork } from "@/features/mortgage";
+import { deletionWork } from "@/features/privacy";
 import { DeskScreen, ItemScreen, type WorkKinds } from "@/features/queue";
 
 /** Each subject's kind of work, handed to the queue. */
@@ -15,6 +16,7 @@ const KINDS: WorkKinds = {
   ...contractWork,
   ...investWork,
   ...rateCardWork,
+  ...deletionWork,
 };
 
 export function StaffScreen(): ReactNode {

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { FormScope, NOT_SAVED, SubmitButton, TextField, useForm } from "@/components/forms";
 import { Button, Fact, ListCard, Loaded, Notice } from "@/components/ui";
 import type { WorkPanelProps } from "@/features/queue";
@@ -10,6 +10,7 @@ import { request } from "@/lib/api/request";
 import { ask } from "@/lib/dialog";
 import { formatAccountNumber } from "@/shared/core/bank-account";
 import { operationsEndpoints, type UnmatchedPayment } from "@/shared/invest/operations";
+import { RedirectRefundSheet } from "./redirect-refund-sheet";
 import { useOperationsText } from "./text";
 
 function PaymentActions({ itemId, payment }: { itemId: string; payment: UnmatchedPayment }): ReactNode {
@@ -47,7 +48,7 @@ function PaymentActions({ itemId, payment }: { itemId: string; payment: Unmatche
         hint={t(payment.suggestedSymbol ? "payment.suggestedHint" : "payment.targetHint")}
         keyboard="digits"
       />
-      <SubmitButton label={t("payment.assign")} />
+      <SubmitButton label={t("payment.assign")} variant={payment.isRefundReturned ? "soft" : undefined} />
       {payment.counterpartyIban && (
         <Button
           needsNetwork
@@ -58,7 +59,7 @@ function PaymentActions({ itemId, payment }: { itemId: string; payment: Unmatche
           onPress={refund.run}
         />
       )}
-      {payment.reason === "unknownSymbol" && (
+      {payment.canKeep && (
         <Button
           needsNetwork
           variant="soft"
@@ -72,11 +73,31 @@ function PaymentActions({ itemId, payment }: { itemId: string; payment: Unmatche
   );
 }
 
-function PaymentStatus({ kind, isReversed, reason }: UnmatchedPayment): ReactNode {
+function RedirectRefundButton({ itemId, amountHaler }: { itemId: string; amountHaler: number }): ReactNode {
+  const t = useOperationsText();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  return (
+    <>
+      <Button
+        needsNetwork
+        icon="alt-route"
+        label={t("payment.redirect.title")}
+        onPress={() => setSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <RedirectRefundSheet itemId={itemId} amountHaler={amountHaler} onClose={() => setSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function PaymentStatus({ kind, isReversed, isRefundReturned, reason }: UnmatchedPayment): ReactNode {
   const t = useOperationsText();
   if (isReversed) return <Notice tone="muted" text={t("payment.outcomes.reversed")} />;
   if (kind === "deposit" || kind === "refunded" || kind === "operator")
     return <Notice tone="success" text={t(`payment.outcomes.${kind}`)} />;
+  if (isRefundReturned)
+    return <Notice tone="error" title={t("payment.returned.title")} text={t("payment.returned.text")} />;
   return <Notice tone="warning" title={t(`payment.reasons.${reason}`)} />;
 }
 
@@ -98,6 +119,9 @@ export function PaymentPanel({ item, held }: WorkPanelProps): ReactNode {
             />
             <Fact label={t("payment.symbol")} value={payment.variableSymbol ?? missingText} />
           </ListCard>
+          {held && payment.isRefundReturned && (
+            <RedirectRefundButton itemId={item.id} amountHaler={payment.amountHaler} />
+          )}
           {held && <PaymentActions itemId={item.id} payment={payment} />}
         </>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Badge, IconButton, ListCard, Notice, Row, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
 import { formatPhone } from "@/shared/core/contact-fields";
-import type { OpenedItem } from "@/shared/queue/endpoints";
+import type { Note, OpenedItem } from "@/shared/queue/endpoints";
 import { ItemActions } from "./item-actions";
 import { useText } from "./text";
 import { WorkBadges } from "./work-badges";
@@ -37,6 +37,25 @@ function ClientCard({
   );
 }
 
+function NoteCard({ kind, text, adviserName, previousAdviserName, createdAt }: Note): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const isTakeover = kind === "takeover";
+  const takeoverTitle = t("takeover.logged", { name: previousAdviserName || t("takeover.unknownAdviser") });
+  return (
+    <Notice
+      tone={isTakeover ? "primary" : "warning"}
+      icon={isTakeover ? "swap-horiz" : "lock-outline"}
+      title={isTakeover ? takeoverTitle : undefined}
+      text={text}
+    >
+      <Text variant="caption" color="muted">
+        {[adviserName, format.instant(createdAt)].filter(Boolean).join(" · ")}
+      </Text>
+    </Notice>
+  );
+}
+
 /** The parts that every kind of item has: status, client, actions, notes and the client's figures. */
 export function ItemDetails({
   item,
@@ -44,18 +63,13 @@ export function ItemDetails({
   kinds,
   ClientFinances,
 }: WorkPanelProps & DeskExtensions): ReactNode {
-  const format = useFormat();
   return (
     <>
       <WorkBadges item={item} />
       {item.client && <ClientCard {...item.client} />}
       <ItemActions item={item} held={held} kind={kinds[item.kind]} />
-      {item.notes.map(({ id, text, adviserName, createdAt }) => (
-        <Notice key={id} tone="warning" icon="lock-outline" text={text}>
-          <Text variant="caption" color="muted">
-            {[adviserName, format.instant(createdAt)].filter(Boolean).join(" · ")}
-          </Text>
-        </Notice>
+      {item.notes.map((note) => (
+        <NoteCard key={note.id} {...note} />
       ))}
       {item.client && <ClientFinances itemId={item.id} />}
     </>

@@ -2,11 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { Button, Chips, NotLoaded, Screen, type ScreenProps, Text } from "@/components/ui";
-import { useAction } from "@/hooks/use-action";
+import { Chips, NotLoaded, Screen, type ScreenProps, Text } from "@/components/ui";
 import { apiQuery } from "@/lib/api/queries";
-import { request } from "@/lib/api/request";
 import { type OpenedItem, queueEndpoints } from "@/shared/queue/endpoints";
+import { ClaimButton } from "./claim-button";
 import { ItemDetails } from "./item-details";
 import { useText } from "./text";
 import { useHeld } from "./work-badges";
@@ -98,24 +97,19 @@ type ItemScreenProps = ItemLayoutProps & Pick<ScreenProps, "kind" | "onBack"> & 
 
 export function ItemScreen({ id, kind, onBack, ...layout }: ItemScreenProps): ReactNode {
   const t = useText();
-  const input = { params: { id } };
   const query = useQuery({
-    ...apiQuery(queueEndpoints.open, input),
+    ...apiQuery(queueEndpoints.open, { params: { id } }),
     refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
   });
-  const claim = useAction(() => request(queueEndpoints.claim, input));
   const item = query.data;
+  const held = useHeld(item);
   return (
     <Screen
       kind={kind}
       onBack={onBack}
       title={item ? <ItemTitle item={item} /> : t("item")}
       scrolls={!item}
-      footer={
-        item?.status === "open" && (
-          <Button needsNetwork label={t("claim")} busy={claim.busy} onPress={claim.run} />
-        )
-      }
+      footer={item && item.status !== "done" && !held && <ClaimButton item={item} />}
     >
       {item ? <ItemContent item={item} {...layout} /> : <NotLoaded query={query} />}
     </Screen>

@@ -52,6 +52,29 @@ export function ParkSheet({ itemId, onClose }: ItemSheetProps): ReactNode {
   );
 }
 
+export function TakeoverSheet({
+  itemId,
+  previousAdviserId,
+  onClose,
+}: ItemSheetProps & { previousAdviserId: string }): ReactNode {
+  const t = useText();
+  const form = useForm({
+    schema: queueEndpoints.takeOver.body,
+    initialValues: { previousAdviserId, reason: "" },
+    async onSubmit(body) {
+      await request(queueEndpoints.takeOver, { params: { id: itemId }, body });
+      toast(t("takeover.done"));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet onClose={onClose} form={form} title={t("takeover.title")} submitLabel={t("takeover.submit")}>
+      <Text color="muted">{t("takeover.text")}</Text>
+      <TextField name="reason" autoFocus label={t("takeover.reason")} hint={t("takeover.hint")} />
+    </FormSheet>
+  );
+}
+
 /** Submits one text, as a private note or as a message to the client. */
 export function TextSheet({
   itemId,

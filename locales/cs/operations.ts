@@ -105,6 +105,17 @@ export const operations = {
     assign: "Přiřadit jako vklad",
     refund: "Vrátit plátci",
     keep: "Jsou to naše peníze",
+    returned: {
+      title: "Vrácení platby neprošlo",
+      text: "Účet plátce peníze nepřijal. Dokud nerozhodnete, znovu je nepošleme. Zjistěte u plátce nebo jeho banky jiný účet.",
+    },
+    redirect: {
+      title: "Vrátit na jiný účet",
+      account: "Číslo účtu plátce nebo IBAN",
+      note: "Jak jste účet ověřili?",
+      noteHint: "Zůstane v poznámkách k úkolu i s vaším jménem.",
+      submit: "Vrátit na tento účet",
+    },
     confirmTitle: "{{action}}?",
     confirmText: "Platbu {{amount, haler}} tím vyřídíte a nepůjde to vzít zpět.",
     outcomes: {

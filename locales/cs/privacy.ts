@@ -83,6 +83,19 @@ export const privacy = {
       action: "Přejít na investice",
     },
   },
+  work: {
+    title: "Klient smazal svůj účet",
+    text: "Jeho údaje i poznámky k úkolu jsme smazali a jeho souhlasy už neplatí.",
+    received: "Požadavek přijat",
+    steps: {
+      title: "Co zbývá udělat",
+      banks: "Vezměte zpět vše, co jste poslali bance",
+      banksText: "Žádosti o pojištění rušíme u pojišťovny automaticky.",
+      copies: "Smažte své kopie",
+      copiesText: "Stažené soubory, e-maily a poznámky mimo Oporu.",
+      finish: "Označte úkol jako vyřízený",
+    },
+  },
   broker: {
     title: "Váš makléř",
     operatedBy: "Oporu provozuje",

@@ -63,6 +63,17 @@ export const queue = {
     until: "Do",
     note: "Na co čekáte?",
   },
+  takeover: {
+    handledBy: "Vyřizuje {{name}}",
+    unknownAdviser: "jiný poradce",
+    title: "Převzít od kolegy",
+    text: "Použijte, když kolega není k zastižení a klient by neměl čekat. Kolegovi dáme vědět.",
+    reason: "Důvod",
+    hint: "Zůstane v poznámkách k úkolu. Klient ho neuvidí.",
+    submit: "Převzít úkol",
+    done: "Úkol je váš",
+    logged: "Převzato od kolegy: {{name}}",
+  },
   addNote: {
     title: "Interní poznámka",
     label: "Text poznámky",

@@ -104,6 +104,17 @@ export const operations = {
     assign: "Assign as a deposit",
     refund: "Refund to the payer",
     keep: "It is our own money",
+    returned: {
+      title: "The refund came back",
+      text: "The payer’s account did not accept it. Nothing more is sent until you decide. Ask the payer or their bank for another account.",
+    },
+    redirect: {
+      title: "Refund to another account",
+      account: "The payer’s account number or IBAN",
+      note: "How did you verify the account?",
+      noteHint: "It stays in the item’s notes, with your name.",
+      submit: "Refund to this account",
+    },
     confirmTitle: "{{action}}?",
     confirmText: "This settles the payment of {{amount, haler}} and cannot be undone.",
     outcomes: {

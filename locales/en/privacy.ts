@@ -80,6 +80,19 @@ export const privacy = {
       action: "Go to Invest",
     },
   },
+  work: {
+    title: "The client has deleted their account",
+    text: "Their details and this item’s notes are gone, and their consents no longer apply.",
+    received: "Request received",
+    steps: {
+      title: "What is left to do",
+      banks: "Withdraw anything that you sent to a bank",
+      banksText: "We cancel insurance applications with the insurer automatically.",
+      copies: "Delete your own copies",
+      copiesText: "Downloaded files, e-mails and notes outside Opora.",
+      finish: "Finish this item",
+    },
+  },
   broker: {
     title: "Your broker",
     operatedBy: "Opora is run by",

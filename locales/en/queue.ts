@@ -52,6 +52,17 @@ export const queue = {
     until: "Until",
     note: "What are you waiting for?",
   },
+  takeover: {
+    handledBy: "Handled by {{name}}",
+    unknownAdviser: "another adviser",
+    title: "Take over from a colleague",
+    text: "Do this when your colleague is away and the client should not wait. We will let them know.",
+    reason: "Reason",
+    hint: "It stays in the item’s notes. The client does not see it.",
+    submit: "Take over",
+    done: "The item is yours",
+    logged: "Taken over from {{name}}",
+  },
   addNote: {
     title: "Private note",
     label: "Note",

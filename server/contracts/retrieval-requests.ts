@@ -5,7 +5,7 @@ import { lockUser } from "@/server/accounts";
 import { prepared } from "@/server/core/database";
 import { storeFile } from "@/server/core/files";
 import type { Scope } from "@/server/core/services";
-import { addWork, finishWork } from "@/server/queue";
+import { addWork, type AdviserMessage, finishWork, mailAdviserOfRecord } from "@/server/queue";
 import { requireAdult } from "@/shared/accounts";
 import { assertCanRequest, type RetrievalInput, type RetrievalRequest } from "@/shared/contracts/retrieval";
 import { found } from "@/shared/core/refusal";
@@ -14,6 +14,14 @@ import { renderConsent } from "./letters";
 import type { RecordCall } from "./records";
 
 export const RETRIEVAL_WORK_KIND = "retrieval";
+
+const WITHDRAWAL_MESSAGE: AdviserMessage = {
+  subject: { cs: "Klient zrušil vyžádání smlouvy", en: "A client has withdrawn a contract request" },
+  text: {
+    cs: "Plná moc už neplatí. Pokud pojišťovna smlouvu přesto pošle, smažte ji.",
+    en: "The power of attorney no longer applies. If the insurer still sends the contract, delete it.",
+  },
+};
 
 export function presentRequest(row: RetrievalRow): RetrievalRequest {
   const { id, provider, contractNumber, status, sentOn, failureReason, contractId } = row;
@@ -83,5 +91,6 @@ export async function deleteRequest(call: RecordCall): Promise<void> {
   const { id, consentFileId } = await loadOwnRequest(call);
   // The request is deleted by the cascade from its consent.
   await call.db.delete(files).where(eq(files.id, consentFileId));
+  await mailAdviserOfRecord(call, RETRIEVAL_WORK_KIND, id, WITHDRAWAL_MESSAGE);
   await finishWork(call, RETRIEVAL_WORK_KIND, id);
 }

@@ -1,20 +1,32 @@
-import { eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { bankMovements, investmentAccounts } from "@/drizzle/schema/invest";
 import { anonymiseCashback } from "@/server/cashback";
+import { isAnyOf } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
 import { acquireSharedMoneyLock, anonymisePayouts } from "@/server/payouts";
 import { NO_RECURRING_DEPOSIT } from "./account-actions";
 
-/** Matches the bank movements that carry one of the user's symbols, or a bank account that the user has used. */
+/**
+ * Matches the bank movements that carry one of the user's symbols, those from a bank account that the user has
+ * used, and the refunds of both. A bank account can be shared, so another user's symbol excludes a movement.
+ */
 function isMovementOfUser(userId: string): SQL {
-  const hasOwnSymbol = sql`account_id in (select id from investment_accounts where user_id = ${userId})`;
-  return sql`(${hasOwnSymbol}
-    or variable_symbol in (select symbol::text from payouts where user_id = ${userId})
-    or counterparty_iban in (
-      select iban from payout_accounts where user_id = ${userId}
-      union select iban from payouts where user_id = ${userId}
-      union select counterparty_iban from bank_movements where ${hasOwnSymbol}))`;
+  const hasAccountSymbol = sql`account_id in (select id from investment_accounts where user_id = ${userId})`;
+  const hasPayoutSymbol = sql`variable_symbol in (select symbol::text from payouts where user_id = ${userId})`;
+  const hasOtherUsersSymbol = sql`(
+    account_id in (select id from investment_accounts where user_id <> ${userId})
+    or variable_symbol in (select symbol::text from payouts where user_id <> ${userId}))`;
+  const hasUsedBankAccount = sql`counterparty_iban in (
+    select iban from payout_accounts where user_id = ${userId}
+    union select iban from payouts where user_id = ${userId}
+    union select counterparty_iban from bank_movements where ${hasAccountSymbol})`;
+  const isOwn = sql`(${hasAccountSymbol} or ${hasPayoutSymbol}
+    or (${hasUsedBankAccount} and kind <> 'custodian' and ${hasOtherUsersSymbol} is not true))`;
+  return sql`(${isOwn} or variable_symbol in (
+    select symbol::text from payouts where source_id in (select id from bank_movements where ${isOwn})))`;
 }
+
+const NO_COUNTERPARTY = { counterpartyIban: null, counterpartyName: null };
 
 /**
  * Whether the user's money is invested, waits for a trade or an adviser, is owed as a dividend, or is in an
@@ -44,7 +56,7 @@ export async function hasMoneyWithOperator(scope: Scope, userId: string): Promis
 export async function anonymiseMoneyRecords(scope: Scope, userId: string): Promise<void> {
   const movements = await scope.db
     .update(bankMovements)
-    .set({ counterpartyIban: null, counterpartyName: null })
+    .set(NO_COUNTERPARTY)
     .where(isMovementOfUser(userId))
     .returning({ id: bankMovements.id });
   await anonymisePayouts(
@@ -57,4 +69,17 @@ export async function anonymiseMoneyRecords(scope: Scope, userId: string): Promi
     .update(investmentAccounts)
     .set({ ...NO_RECURRING_DEPOSIT, status: "closed", isClosing: false })
     .where(eq(investmentAccounts.userId, userId));
+}
+
+/**
+ * A payout's debit or return can be imported after its payee's account is deleted. A sent payout has no `iban`
+ * only if it was anonymised.
+ */
+export async function anonymiseLateMovements({ db }: Scope, movementIds: string[]): Promise<void> {
+  const isOfAnonymisedPayout = sql`variable_symbol in (
+    select symbol::text from payouts where iban is null and due_on is not null)`;
+  await db
+    .update(bankMovements)
+    .set(NO_COUNTERPARTY)
+    .where(and(isAnyOf(bankMovements.id, movementIds), isOfAnonymisedPayout));
 }

@@ -12,22 +12,18 @@ import {
   settleLatePayouts,
 } from "@/server/payouts";
 import { addWorkItems } from "@/server/queue";
-import { formats } from "@/shared/core/format";
 import { found } from "@/shared/core/refusal";
-import { nextWorkingDay } from "@/shared/core/working-days";
 import { isAccountOpen, MIN_DEPOSIT_CZK, type operationsEndpoints } from "@/shared/invest";
-import {
-  MOVEMENT_KINDS,
-  type MovementKind,
-  PAYMENT_WORK_KIND,
-  type StatementReport,
-} from "@/shared/invest/operations";
+import { MOVEMENT_KINDS, type MovementKind, type StatementReport } from "@/shared/invest/operations";
 import { calculateTotal, convertToHaler } from "@/shared/payouts";
+import { anonymiseLateMovements } from "./account-deletion";
 import { applyReversals, bookDeposits } from "./deposits";
 import { createFileError } from "./file-error";
 import { type IdentifiedRow, registerStatement } from "./identify-rows";
 import { parseStatements, type Statement } from "./parse-statement";
+import { syncReturnedRefunds } from "./returned-refunds";
 import { listCoveredPeriods, listGaps, listUnpaidPayouts } from "./statement-coverage";
+import { buildPaymentWork } from "./unmatched-payments";
 
 interface Movement extends IdentifiedRow {
   kind: MovementKind;
@@ -48,23 +44,6 @@ function classifyRow(
     isAccountOpen(account) &&
     row.amountHaler >= convertToHaler(MIN_DEPOSIT_CZK);
   return isDeposit ? "deposit" : "unmatched";
-}
-
-function queueUnmatchedPayments(scope: Scope, movements: Movement[]): Promise<void> {
-  const dueOn = nextWorkingDay(scope.today);
-  return addWorkItems(
-    scope,
-    movements.map(({ id, account, amountHaler }) => ({
-      kind: PAYMENT_WORK_KIND,
-      recordId: id,
-      clientId: account?.userId ?? null,
-      title: {
-        cs: `Nespárovaná platba ${formats.cs.haler(amountHaler)}`,
-        en: `Unmatched payment of ${formats.en.haler(amountHaler)}`,
-      },
-      dueOn,
-    })),
-  );
 }
 
 /** Returns the new movements. */
@@ -91,15 +70,20 @@ async function bookStatement(scope: Scope, statement: Statement): Promise<Moveme
     bankMovements,
     movements.map(({ account, ...movement }) => ({ ...movement, accountId: account?.id })),
   );
+  await anonymiseLateMovements(scope, [...payoutKinds.keys()]);
   await bookDeposits(
     scope,
     movements.flatMap(({ id, kind, account, amountHaler, bookedOn }) =>
       kind === "deposit" && account ? { movementId: id, account, amountHaler, date: bookedOn } : [],
     ),
   );
-  await queueUnmatchedPayments(
+  await addWorkItems(
     scope,
-    movements.filter((movement) => movement.kind === "unmatched"),
+    movements.flatMap(({ id, kind, account, amountHaler }) =>
+      kind === "unmatched"
+        ? buildPaymentWork(scope, { id, amountHaler, clientId: account?.userId ?? null })
+        : [],
+    ),
   );
   return movements;
 }
@@ -114,6 +98,7 @@ async function bookStatements(scope: Scope, statements: Statement[]): Promise<St
   // These two cancel retries, so they follow every release.
   await settleLatePayouts(scope, cashbackSource);
   await applyReversals(scope);
+  await syncReturnedRefunds(scope);
 
   const { openingOn, openingHaler } = found(statements[0]);
   const { closingOn, closingHaler } = found(statements.at(-1));

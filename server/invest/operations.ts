@@ -13,9 +13,13 @@ const TRADE_HISTORY_DAYS = 14;
 
 type Counters = Omit<OperationsOverview, "hasBankAccount" | "lastStatement" | "gaps">;
 
+/** A refund that the bank executes after its payment was assigned or kept was not owed either. */
+const isPayoutOwed = sql`status = 'paid' and not (kind = 'refund' and exists (
+  select from bank_movements where id = source_id and kind in ('deposit', 'operator')))`;
+
 const discrepanciesHaler = sql`json_build_object(
   'duplicatePayout', (
-    select coalesce(sum(amount_haler * (debit_count - (status = 'paid')::integer)), 0)
+    select coalesce(sum(amount_haler * (debit_count - (${isPayoutOwed})::integer)), 0)
     from payouts where debit_count > 0),
   'undebitedPayout', (
     select coalesce(sum(amount_haler), 0) from payouts

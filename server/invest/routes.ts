@@ -8,7 +8,7 @@ import { downloadOrders, getOperationsOverview } from "./operations";
 import { findPortfolio, listTransactions } from "./portfolio";
 import { getProposal, saveAnswers } from "./proposal";
 import { runScheduledWork } from "./scheduled-work";
-import { assignPayment, getPayment, keepPayment, refundPayment } from "./unmatched-payments";
+import { assignPayment, getPayment, keepPayment, redirectRefund, refundPayment } from "./unmatched-payments";
 
 export const invest: Subject = {
   routes: [
@@ -28,6 +28,7 @@ export const invest: Subject = {
     defineRoute(operationsEndpoints.getPayment, getPayment),
     defineRoute(operationsEndpoints.assignPayment, assignPayment),
     defineRoute(operationsEndpoints.refundPayment, refundPayment),
+    defineRoute(operationsEndpoints.redirectRefund, redirectRefund),
     defineRoute(operationsEndpoints.keepPayment, keepPayment),
   ],
   dueWork: [runScheduledWork],

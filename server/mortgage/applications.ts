@@ -1,7 +1,7 @@
 import { lockUser, updateUser } from "@/server/accounts";
 import { addCashback, reverseCashback } from "@/server/cashback";
 import type { Scope } from "@/server/core/services";
-import { addWork, finishWork } from "@/server/queue";
+import { addWork, finishWork, mailAdviserOfRecord } from "@/server/queue";
 import { found } from "@/shared/core/refusal";
 import { nextWorkingDay } from "@/shared/core/working-days";
 import { getCaseTitle, type MortgageCase } from "@/shared/mortgage";
@@ -11,6 +11,7 @@ import { assertCaseLimit, buildApplication, buildRefinancing } from "@/shared/mo
 import { submitCase } from "@/shared/mortgage/steps";
 import { closeCase, type Closure } from "@/shared/mortgage/transitions";
 import { insertCase, listMortgageCases, lockCase, updateCase } from "./cases";
+import { WITHDRAWAL_MESSAGE } from "./notices";
 
 export async function createApplication(
   scope: Scope,
@@ -65,5 +66,6 @@ export async function closeUnsigned(
 
 export async function withdrawApplication(scope: Scope, userId: string, id: string): Promise<MortgageCase> {
   const current = await lockCase(scope, userId, id);
+  await mailAdviserOfRecord(scope, MORTGAGE_WORK_KIND, id, WITHDRAWAL_MESSAGE);
   return closeUnsigned(scope, current, { cause: "withdrawn", reason: null, closedOn: scope.today });
 }

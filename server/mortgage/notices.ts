@@ -1,5 +1,6 @@
 import type { Scope } from "@/server/core/services";
 import { dropReminders, type Notice, notifyUser } from "@/server/notifications";
+import type { AdviserMessage } from "@/server/queue";
 import type { Day } from "@/shared/core/days";
 import { getRefinancePromptDay, isInPromptPeriod } from "@/shared/mortgage/refinancing";
 import type { MortgageCase } from "@/shared/mortgage";
@@ -19,6 +20,14 @@ export const SIGNING_MESSAGE: Message = {
   body: {
     cs: "Blahopřejeme. Půl roku před koncem fixace se vám připomeneme.",
     en: "Congratulations. We will remind you six months before the fixation ends.",
+  },
+};
+
+export const WITHDRAWAL_MESSAGE: AdviserMessage = {
+  subject: { cs: "Klient vzal zpět žádost o hypotéku", en: "A client has withdrawn a mortgage application" },
+  text: {
+    cs: "Tím odvolal i souhlas s předáním údajů bankám. Pokud už žádost některá banka má, vezměte ji zpět. Úkol najdete mezi vyřízenými.",
+    en: "This also withdraws their consent to share data with banks. If a bank has the application, withdraw it there. The item is under Finished.",
   },
 };
 

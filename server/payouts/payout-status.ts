@@ -86,7 +86,15 @@ export async function markPayoutsPaid(
   await notifyPayees(scope, rows, createPaidNotice);
 }
 
-/** Ends these attempts and returns their amounts to waiting. Cashback waits as entries, so it needs no new row. */
+/**
+ * Cashback waits as entries, so it needs no new row. A returned refund has no client who could correct its
+ * account, so it goes back to the advisers' queue instead.
+ */
+function needsRetry({ kind }: PayoutRow, status: FailedPayoutStatus): boolean {
+  return kind === "withdrawal" || (kind === "refund" && status !== "returned");
+}
+
+/** Ends these attempts and returns their amounts to waiting. */
 export async function releasePayouts(
   scope: Scope,
   cashback: CashbackSource,
@@ -95,7 +103,7 @@ export async function releasePayouts(
 ): Promise<void> {
   await setPayoutStatus(scope, cashback, rows, status);
   const retries = rows
-    .filter((row) => row.kind !== "cashback")
+    .filter((row) => needsRetry(row, status))
     .map(({ kind, sourceId, userId, amountHaler, iban }) => ({
       kind,
       sourceId,

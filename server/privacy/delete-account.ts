@@ -2,9 +2,7 @@ import { and, count, eq, inArray, sql, type SQL } from "drizzle-orm";
 import { files } from "@/drizzle/schema/core";
 import { policies } from "@/drizzle/schema/insurance";
 import { mortgageCases } from "@/drizzle/schema/mortgage";
-import { workItems } from "@/drizzle/schema/queue";
 import { deleteUser, lockUser, reauthenticateUser } from "@/server/accounts";
-import { deleteStoredResponses } from "@/server/core/idempotency";
 import type { Scope } from "@/server/core/services";
 import { cancelPolicy } from "@/server/insurance";
 import { anonymiseMoneyRecords, hasMoneyWithOperator } from "@/server/invest";
@@ -13,6 +11,7 @@ import type { Reauthentication } from "@/shared/accounts";
 import { found } from "@/shared/core/refusal";
 import type { Policy } from "@/shared/insurance";
 import { createDeletionBlockedError, type DataSummary } from "@/shared/privacy";
+import { anonymiseClientWork } from "./client-work";
 
 function matchPolicies(userId: string, status: Policy["status"]): SQL | undefined {
   return and(eq(policies.userId, userId), eq(policies.status, status));
@@ -49,16 +48,6 @@ async function cancelPendingPolicies(scope: Scope, userId: string): Promise<void
   for (const { id } of rows) await cancelPolicy(scope, userId, id);
 }
 
-/** An adviser's idempotency key stores the work item that was returned, including its `clientName`. */
-async function deleteAdviserResponses(scope: Scope, userId: string): Promise<void> {
-  const items = await scope.db
-    .select({ id: workItems.id })
-    .from(workItems)
-    .where(eq(workItems.clientId, userId));
-  const itemIds = items.map(({ id }) => id);
-  await deleteStoredResponses(scope, "/adviser/queue", itemIds);
-}
-
 export async function deleteAccount(
   scope: Scope,
   userId: string,
@@ -68,9 +57,10 @@ export async function deleteAccount(
   if (await hasMoneyWithOperator(scope, userId)) throw createDeletionBlockedError();
   await reauthenticateUser(scope, userId, credentials);
   await lockUser(scope, userId);
+  // This precedes the cancellations, which would finish the items unannounced.
+  await anonymiseClientWork(scope, userId);
   await cancelPendingPolicies(scope, userId);
   await anonymiseMoneyRecords(scope, userId);
-  await deleteAdviserResponses(scope, userId);
   await releaseAllWork(scope, userId);
   await deleteUser(scope, userId);
 }

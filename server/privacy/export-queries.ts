@@ -9,7 +9,7 @@ const OWNER_COLUMNS = ["user_id", "client_id"];
 const OMITTED_TABLES = ["sessions", "idempotency_keys", "outbox", "work_notes"];
 
 /** Hashes, and the ids of other people. Binary columns are omitted by the catalog query. */
-const OMITTED_COLUMN_PATTERN = /hash$|^adviser_id$/;
+const OMITTED_COLUMN_PATTERN = /hash$|^fingerprint$|adviser_id$/;
 
 /** These keep an inspector's draft, and the offers that it found, out of the export until it is published. */
 const ROW_FILTERS: Record<string, string> = {
@@ -21,6 +21,22 @@ const ROW_FILTERS: Record<string, string> = {
       select (offer ->> 'id')::uuid
       from inspection_reports report, jsonb_array_elements(report.offers) offer
       where published_at is not null and contract_id in (select id from contracts where user_id = $1)))`,
+};
+
+/** A payout's debit has no account, and is linked to its user only by the payout's symbol. */
+const OWNER_CONDITIONS: Record<string, string> = {
+  users: "id = $1",
+  bank_movements: `(account_id in (select id from investment_accounts where user_id = $1)
+    or variable_symbol in (select symbol::text from payouts where user_id = $1))`,
+};
+
+const IS_OWN_BANK_ACCOUNT = `counterparty_iban in (
+  select iban from payout_accounts where user_id = $1 union select iban from payouts where user_id = $1)`;
+
+/** Anyone can pay with the user's symbol. These columns are null in a row that fails their condition. */
+const COLUMN_FILTERS: Record<string, string> = {
+  counterparty_iban: IS_OWN_BANK_ACCOUNT,
+  counterparty_name: IS_OWN_BANK_ACCOUNT,
 };
 
 const SELECT_TABLES = `
@@ -57,7 +73,7 @@ interface Catalog {
 
 /** Matches the user's rows by an owner column, or else through a parent table. Undefined for shared data. */
 function buildOwnerCondition(table: Table, catalog: Catalog): string | undefined {
-  if (table.name === "users") return "id = $1";
+  if (table.name in OWNER_CONDITIONS) return OWNER_CONDITIONS[table.name];
   const ownerColumn = table.columns.find((column) => OWNER_COLUMNS.includes(column));
   if (ownerColumn) return `${ownerColumn} = $1`;
 
@@ -77,6 +93,12 @@ function buildRowCondition(table: Table, catalog: Catalog): string | undefined {
   return ownerCondition && rowFilter ? `${ownerCondition} and (${rowFilter})` : ownerCondition;
 }
 
+function buildSelectItem(column: string): string {
+  const name = escapeIdentifier(column);
+  const columnFilter = COLUMN_FILTERS[column];
+  return columnFilter ? `case when ${columnFilter} then ${name} end as ${name}` : name;
+}
+
 /** Returns a query for each table with personal data. It selects the user's rows as one JSON text, or null. */
 export async function listExportQueries(pool: Pool): Promise<{ tableName: string; text: string }[]> {
   const { rows: tables } = await pool.query<Table>(SELECT_TABLES, [OMITTED_TABLES]);
@@ -87,7 +109,7 @@ export async function listExportQueries(pool: Pool): Promise<{ tableName: string
     const columns = table.columns.filter((column) => !OMITTED_COLUMN_PATTERN.test(column));
     const text = `
       select jsonb_pretty(jsonb_agg(exported)) as json from (
-        select ${columns.map(escapeIdentifier).join()} from ${escapeIdentifier(table.name)}
+        select ${columns.map(buildSelectItem).join()} from ${escapeIdentifier(table.name)}
         where ${rowCondition}
       ) exported`;
     return [{ tableName: table.name, text }];

@@ -1,1 +1,2 @@
+export { deletionActions } from "./client-work";
 export { privacy } from "./routes";

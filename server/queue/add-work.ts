@@ -1,14 +1,14 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
-import { workItems, type WorkRow } from "@/drizzle/schema/queue";
+import { workItems, workNotes, type WorkRow } from "@/drizzle/schema/queue";
 import { insertRows } from "@/server/core/bulk";
 import type { Scope } from "@/server/core/services";
 import type { Day } from "@/shared/core/days";
 
 /** The title is shown in the list, so it holds nothing about the client. */
-type NewWork = Pick<WorkRow, "kind" | "recordId" | "clientId" | "title" | "dueOn"> &
+export type NewWork = Pick<WorkRow, "kind" | "recordId" | "clientId" | "title" | "dueOn"> &
   Partial<Pick<WorkRow, "phone">>;
 
-function matchRecord(kind: string, recordId: string): SQL | undefined {
+export function matchRecord(kind: string, recordId: string): SQL | undefined {
   return and(eq(workItems.kind, kind), eq(workItems.recordId, recordId));
 }
 
@@ -63,4 +63,29 @@ export async function markWorkAnswered(
 
 export async function resumeWork({ db }: Scope, itemId: string): Promise<void> {
   await db.update(workItems).set({ parkedUntil: null }).where(eq(workItems.id, itemId));
+}
+
+/**
+ * Turns an item into an urgent one of another `kind`, which has no client, record or notes and so outlives the
+ * client's account. It keeps its id and its adviser.
+ */
+export async function anonymiseWork(
+  { db, today }: Scope,
+  itemId: string,
+  { kind, title }: Pick<WorkRow, "kind" | "title">,
+): Promise<void> {
+  await db
+    .update(workItems)
+    .set({
+      kind,
+      title,
+      recordId: itemId,
+      clientId: null,
+      phone: null,
+      dueOn: today,
+      parkedUntil: null,
+      hasUpdate: true,
+    })
+    .where(eq(workItems.id, itemId));
+  await db.delete(workNotes).where(eq(workNotes.workItemId, itemId));
 }

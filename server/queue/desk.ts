@@ -5,14 +5,17 @@ import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import type { OpenedItem, queueEndpoints } from "@/shared/queue/endpoints";
 import {
+  assertCanTakeOver,
   assertParkDateIsValid,
+  isHeldBy,
   requireClaimable,
   requireHeld,
   type WorkItem,
 } from "@/shared/queue/work-item";
 import { lockWork, matchRequestedItem, readWork } from "./access";
+import { type AdviserMessage, mailAdviser } from "./adviser-mail";
 import { getItem, type ItemCall } from "./find-items";
-import { addNote, listNotes } from "./notes";
+import { addNote, insertNote, listNotes } from "./notes";
 import type { WorkActions } from "./work-actions";
 
 const RELEASED = { status: "open", adviserId: null, parkedUntil: null } as const;
@@ -42,6 +45,29 @@ async function updateClaimedItem(call: ItemCall, changes: Partial<WorkRow>): Pro
 export async function claimItem(call: ItemCall): Promise<WorkItem> {
   requireClaimable(await lockWork(call), call.user.id);
   return updateItem(call, { status: "claimed", adviserId: call.user.id, hasUpdate: false });
+}
+
+/** The reason is left out, since it may name the client. */
+function buildTakeoverMessage(adviserName: string): AdviserMessage {
+  return {
+    subject: { cs: "Váš úkol převzal jiný poradce", en: "A colleague has taken over your item" },
+    text: {
+      cs: `Úkol teď vyřizuje ${adviserName}. Důvod najdete v poznámkách k úkolu.`,
+      en: `${adviserName} is handling it now. The reason is in the item’s notes.`,
+    },
+  };
+}
+
+export async function takeOverItem(call: Call<typeof queueEndpoints.takeOver>): Promise<WorkItem> {
+  const { previousAdviserId, reason } = call.body;
+  const item = await lockWork(call);
+  // A repeated request must not log a second takeover.
+  if (isHeldBy(item, call.user.id)) return getItem(call);
+  assertCanTakeOver(item, previousAdviserId);
+  await insertNote(call, { kind: "takeover", previousAdviserId, text: reason });
+  const { fullName, email } = await loadUser(call, call.user.id);
+  await mailAdviser(call, item, buildTakeoverMessage(fullName || email));
+  return updateItem(call, { adviserId: call.user.id, parkedUntil: null, hasUpdate: false });
 }
 
 export function releaseItem(call: ItemCall): Promise<WorkItem> {

@@ -1,5 +1,15 @@
 export { holdWork, readWork, type WorkCall } from "./access";
-export { addWork, addWorkItems, finishWork, markWorkAnswered, resumeWork } from "./add-work";
+export {
+  addWork,
+  addWorkItems,
+  anonymiseWork,
+  finishWork,
+  markWorkAnswered,
+  type NewWork,
+  resumeWork,
+} from "./add-work";
+export { type AdviserMessage, mailAdviser, mailAdviserOfRecord } from "./adviser-mail";
 export { releaseAllWork } from "./desk";
+export { insertNote } from "./notes";
 export { createQueueSubject } from "./routes";
 export type { WorkActions } from "./work-actions";

@@ -1,7 +1,7 @@
 import { defineRoute } from "@/server/core/route";
 import type { Subject } from "@/server/core/subject";
 import { queueEndpoints as endpoints } from "@/shared/queue";
-import { claimItem, openItem, parkItem, releaseItem, resumeItem } from "./desk";
+import { claimItem, openItem, parkItem, releaseItem, resumeItem, takeOverItem } from "./desk";
 import { countItems, listItems } from "./find-items";
 import { addNote } from "./notes";
 import { finishItem, runItemAction, type WorkActions } from "./work-actions";
@@ -13,6 +13,7 @@ export function createQueueSubject(actions: WorkActions): Subject {
       defineRoute(endpoints.count, countItems),
       defineRoute(endpoints.open, (call) => openItem(call, actions)),
       defineRoute(endpoints.claim, claimItem),
+      defineRoute(endpoints.takeOver, takeOverItem),
       defineRoute(endpoints.release, releaseItem),
       defineRoute(endpoints.park, parkItem),
       defineRoute(endpoints.resume, resumeItem),

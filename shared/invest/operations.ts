@@ -1,6 +1,7 @@
 import * as z from "zod";
+import { bankAccountSchema } from "@/shared/core/bank-account";
 import { byId, endpoint } from "@/shared/core/endpoint";
-import { day, text } from "@/shared/core/fields";
+import { day, longText, text } from "@/shared/core/fields";
 import { totalSchema } from "@/shared/payouts";
 
 export const PAYMENT_WORK_KIND = "payment";
@@ -80,6 +81,10 @@ const unmatchedPaymentSchema = z.object({
   kind: z.enum(MOVEMENT_KINDS),
   isReversed: z.boolean(),
   reason: z.enum(["unknownSymbol", "belowMinimum", "closedAccount"]),
+  /** A refund of this payment came back from the bank. */
+  isRefundReturned: z.boolean(),
+  /** It may be booked as the operator's own money. */
+  canKeep: z.boolean(),
   bookedOn: z.iso.date(),
   amountHaler: z.int(),
   variableSymbol: z.string().nullable(),
@@ -146,6 +151,12 @@ export const operationsEndpoints = {
     ...paymentAction,
     summary: "Return an unmatched payment with the next payout run",
     path: "/adviser/queue/:id/payment/refund",
+  }),
+  redirectRefund: endpoint({
+    ...paymentAction,
+    summary: "Send a refund that came back to another account of the payer",
+    path: "/adviser/queue/:id/payment/redirect",
+    body: z.object({ iban: bankAccountSchema, note: longText(500) }),
   }),
   keepPayment: endpoint({
     ...paymentAction,

@@ -3,7 +3,7 @@ export { findThreshold } from "./bisection";
 export { getCaseTitle } from "./case-title";
 export { type ContractFigures, getEditedFigures } from "./contract-figures";
 export { calculateApr, calculateCost, type LoanCosts, roundRate } from "./cost";
-export { mortgageEndpoints } from "./endpoints";
+export { MORTGAGE_WORK_KIND, mortgageEndpoints } from "./endpoints";
 export { MAX_RATE_PCT } from "./inputs";
 export {
   calculateBalance,

@@ -1,6 +1,9 @@
 import * as z from "zod";
 import { conflict, type Refusal } from "@/shared/core/refusal";
 
+/** An item that was unfinished when its client deleted their account. */
+export const DELETION_WORK_KIND = "accountDeletion";
+
 export const dataSummarySchema = z.object({
   fileCount: z.int(),
   fileByteCount: z.int(),

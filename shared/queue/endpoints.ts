@@ -26,12 +26,22 @@ const kindCountsSchema = z.object({
 });
 export type KindCounts = z.infer<typeof kindCountsSchema>;
 
+const noteSchema = z.object({
+  id: z.uuid(),
+  /** A "takeover" logs that the adviser took the item from `previousAdviserName`, and `text` is the reason. */
+  kind: z.enum(["note", "takeover"]),
+  text: z.string(),
+  adviserName: z.string().nullable(),
+  previousAdviserName: z.string().nullable(),
+  createdAt: instant,
+});
+export type Note = z.infer<typeof noteSchema>;
+export type NoteKind = Note["kind"];
+
 const openedItemSchema = workItemSchema.extend({
   client: userSchema.pick({ fullName: true, email: true, emailConfirmed: true, phone: true }).nullable(),
   /** Newest first. */
-  notes: z.array(
-    z.object({ id: z.uuid(), text: z.string(), adviserName: z.string().nullable(), createdAt: instant }),
-  ),
+  notes: z.array(noteSchema),
   /** False for a kind that ends only with a decision, such as a policy application. */
   canFinish: z.boolean(),
 });
@@ -64,6 +74,12 @@ export const queueEndpoints = {
     output: openedItemSchema,
   }),
   claim: endpoint({ ...onItem, summary: "Take an item", path: "/adviser/queue/:id/claim" }),
+  takeOver: endpoint({
+    ...onItem,
+    summary: "Take an item from the adviser who claimed it, and log the reason",
+    path: "/adviser/queue/:id/take-over",
+    body: z.object({ previousAdviserId: z.uuid(), reason: longText(500) }),
+  }),
   answer: endpoint({
     ...onItem,
     summary: "Answer an item's client",

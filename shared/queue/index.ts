@@ -1,2 +1,2 @@
-export { queueEndpoints } from "./endpoints";
+export { type NoteKind, queueEndpoints } from "./endpoints";
 export { type WorkItem, workItemSchema, type WorkStatus } from "./work-item";

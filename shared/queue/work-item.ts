@@ -47,6 +47,16 @@ export function requireHeld(item: Holding, adviserId: string): void {
     throw conflict("work_unclaimed", { cs: "Nejdříve úkol převezměte.", en: "Claim this item first." });
 }
 
+/** Refuses if the item has left `previousAdviserId`, so that nobody takes it from a colleague unknowingly. */
+export function assertCanTakeOver(item: Holding, previousAdviserId: string): void {
+  requireClaimable(item, previousAdviserId);
+  if (isHeldBy(item, previousAdviserId)) return;
+  throw conflict("work_released", {
+    cs: "Tento úkol je mezitím volný. Můžete ho převzít běžným způsobem.",
+    en: "This item has been released in the meantime. You can claim it.",
+  });
+}
+
 export const MAX_PARK_DAYS = 90;
 
 export function assertParkDateIsValid(until: Day, today: Day): void {

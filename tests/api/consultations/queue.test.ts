@@ -147,6 +147,66 @@ describe("claim", () => {
   });
 });
 
+describe("takeover", () => {
+  const REASON = "On sick leave";
+
+  function takeOver(params: { id: string }, caller = otherAdviser, reason = REASON) {
+    return caller.call(endpoints.takeOver, { params, body: { previousAdviserId: adviser.user.id, reason } });
+  }
+
+  test("assigns the item to the caller and ends its parking", async () => {
+    const params = await addClaimedItem();
+    await adviser.call(endpoints.park, { params, body: { until: "2027-01-14" } });
+    expect(await takeOver(params)).toMatchObject({
+      status: "claimed",
+      adviserName: "Eva Malá",
+      parkedUntil: null,
+    });
+  });
+
+  test("is logged once with both advisers and the reason, also when repeated", async () => {
+    const params = await addClaimedItem();
+    await takeOver(params);
+    await takeOver(params);
+    expect((await adviser.call(endpoints.open, { params })).notes).toMatchObject([
+      { kind: "takeover", adviserName: "Eva Malá", previousAdviserName: adviser.user.fullName, text: REASON },
+    ]);
+  });
+
+  test("is mailed to the previous adviser", async () => {
+    await server.confirmEmail(adviser);
+    await takeOver(await addClaimedItem());
+    expect((await server.mailbox.take(adviser.user.email, /převzal|taken over/)).text).toContain("Eva Malá");
+  });
+
+  test("stops the previous adviser's actions", async () => {
+    const params = await addClaimedItem();
+    await takeOver(params);
+    await expect(adviser.call(endpoints.release, { params })).rejects.toMatchObject({ code: "work_taken" });
+  });
+
+  test("needs a reason", async () => {
+    await expect(takeOver(await addClaimedItem(), otherAdviser, " ")).rejects.toMatchObject({ status: 422 });
+  });
+
+  test("is refused once a third adviser has the item", async () => {
+    const params = await addClaimedItem();
+    await takeOver(params, await server.adviser());
+    await expect(takeOver(params)).rejects.toMatchObject({ code: "work_taken" });
+  });
+
+  test("is refused for a released item", async () => {
+    const params = await addClaimedItem();
+    await adviser.call(endpoints.release, { params });
+    await expect(takeOver(params)).rejects.toMatchObject({ code: "work_released" });
+  });
+
+  test("gives 404 for the caller's own item", async () => {
+    const { itemParams } = await createClaimedConsultation(server, otherAdviser, adviser);
+    await expect(takeOver(itemParams)).rejects.toMatchObject({ status: 404 });
+  });
+});
+
 describe("an adviser's own item", () => {
   test("is neither listed nor counted", async () => {
     await createConsultation(server, adviser);

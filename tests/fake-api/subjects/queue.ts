@@ -5,7 +5,12 @@ import { fold } from "@/shared/core/language";
 import { found } from "@/shared/core/refusal";
 import { queueEndpoints as endpoints, type WorkItem } from "@/shared/queue";
 import { parseSearchTerms } from "@/shared/queue/search";
-import { assertParkDateIsValid, requireClaimable, requireHeld } from "@/shared/queue/work-item";
+import {
+  assertCanTakeOver,
+  assertParkDateIsValid,
+  requireClaimable,
+  requireHeld,
+} from "@/shared/queue/work-item";
 import { type FakeApi, fakeRoute } from "@/tests/fake-api/fake-api";
 
 const RELEASED = { status: "open", adviserId: null, adviserName: null, parkedUntil: null };
@@ -63,6 +68,28 @@ function getViews(item: WorkItem, { user, today }) {
   return item.adviserId === user.id ? ["active", "mine"] : ["active"];
 }
 
+function addNote(call, note: { text: string; kind?: string; previousAdviserName?: string }) {
+  const item = readWork(call);
+  item.notes.unshift({
+    id: randomUUID(),
+    kind: "note",
+    adviserName: call.user.fullName,
+    previousAdviserName: null,
+    createdAt: call.api.now,
+    ...note,
+  });
+  return item;
+}
+
+function assignToCaller(call) {
+  return Object.assign(readWork(call), {
+    status: "claimed",
+    adviserId: call.user.id,
+    adviserName: call.user.fullName,
+    parkedUntil: null,
+  });
+}
+
 export const routes = [
   fakeRoute(endpoints.list, (call) => {
     const { view, kind } = call.query;
@@ -82,11 +109,13 @@ export const routes = [
   fakeRoute(endpoints.open, readWork),
   fakeRoute(endpoints.claim, (call) => {
     requireClaimable(readWork(call), call.user.id);
-    return Object.assign(readWork(call), {
-      status: "claimed",
-      adviserId: call.user.id,
-      adviserName: call.user.fullName,
-    });
+    return assignToCaller(call);
+  }),
+  fakeRoute(endpoints.takeOver, (call) => {
+    const item = readWork(call);
+    assertCanTakeOver(item, call.body.previousAdviserId);
+    addNote(call, { kind: "takeover", text: call.body.reason, previousAdviserName: item.adviserName });
+    return assignToCaller(call);
   }),
   fakeRoute(endpoints.release, (call) => Object.assign(holdWork(call), RELEASED)),
   fakeRoute(endpoints.finish, (call) => {
@@ -98,14 +127,5 @@ export const routes = [
     return Object.assign(holdWork(call), { parkedUntil: call.body.until });
   }),
   fakeRoute(endpoints.resume, (call) => Object.assign(holdWork(call), { parkedUntil: null })),
-  fakeRoute(endpoints.addNote, (call) => {
-    const item = readWork(call);
-    item.notes.unshift({
-      id: randomUUID(),
-      ...call.body,
-      adviserName: call.user.fullName,
-      createdAt: call.api.now,
-    });
-    return item;
-  }),
+  fakeRoute(endpoints.addNote, (call) => addNote(call, call.body)),
 ];

@@ -1,0 +1,1 @@
+export { deletionWork } from "./deletion-work";
