@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { IconButton, Sheet } from "@/components/ui";
-import { useToday } from "@/hooks/use-connection";
 import { useCommonText } from "@/hooks/use-language";
 import { isDay } from "@/shared/core/days";
 import { readDay } from "@/shared/core/typed-text";
@@ -16,7 +15,6 @@ function asWritten(text: string): string {
 /** A day that is typed or picked. `min` and `max` limit the calendar; the schema has the last word. */
 export function DayField({ min, max, ...field }: FieldProps & Pick<CalendarProps, "min" | "max">): ReactNode {
   const t = useCommonText();
-  const today = useToday();
   const { value, set } = useField<string | null>(field.name);
   const [picking, setPicking] = useState(false);
   const read = readDay(value ?? "");
@@ -32,7 +30,7 @@ export function DayField({ min, max, ...field }: FieldProps & Pick<CalendarProps
           <IconButton
             icon="calendar-today"
             color="primary"
-            label={t("form.calendar")}
+            label={t("calendar.open")}
             onPress={() => setPicking(true)}
             className="-mr-3"
           />
@@ -41,7 +39,7 @@ export function DayField({ min, max, ...field }: FieldProps & Pick<CalendarProps
       {picking && (
         <Sheet title={field.label} onClose={() => setPicking(false)}>
           <Calendar
-            day={"day" in read ? read.day : (min ?? max ?? today)}
+            selectedDay={"day" in read ? read.day : undefined}
             min={min}
             max={max}
             onPick={(day) => {

@@ -41,9 +41,16 @@ export const common = {
     fewer: "Ubrat: {{label}}",
     showPassword: "Ukázat, co píšu",
     hidePassword: "Skrýt, co píšu",
-    calendar: "Otevřít kalendář",
     dayShape: "D. M. RRRR",
     czk: "Kč",
+  },
+  calendar: {
+    open: "Otevřít kalendář",
+    previousMonth: "Předchozí měsíc",
+    nextMonth: "Další měsíc",
+    previousYears: "Dřívější roky",
+    nextYears: "Pozdější roky",
+    chooseYear: "{{month, monthAndYear}}, vybrat rok",
   },
   leave: {
     title: "Odejít bez uložení?",

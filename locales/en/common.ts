@@ -41,9 +41,16 @@ export const common = {
     fewer: "Fewer: {{label}}",
     showPassword: "Show what I type",
     hidePassword: "Hide what I type",
-    calendar: "Open the calendar",
     dayShape: "D. M. YYYY",
     czk: "CZK",
+  },
+  calendar: {
+    open: "Open the calendar",
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
+    previousYears: "Earlier years",
+    nextYears: "Later years",
+    chooseYear: "{{month, monthAndYear}}, choose a year",
   },
   leave: {
     title: "Leave without saving?",

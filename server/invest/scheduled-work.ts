@@ -4,7 +4,7 @@ import { runInTransaction, type Scope } from "@/server/core/services";
 import type { DueWork } from "@/server/core/subject";
 import { type Notice, notifyAll } from "@/server/notifications";
 import { acquireExclusiveMoneyLock } from "@/server/payouts";
-import { addDays, type Day } from "@/shared/core/days";
+import { addDays, type Day, getMonthStart } from "@/shared/core/days";
 import { formats } from "@/shared/core/format";
 import { MODELS } from "@/shared/invest";
 import { getFreeHoldings } from "@/shared/invest/instructions";
@@ -20,7 +20,7 @@ const PAYMENT_GRACE_DAYS = 5;
 /** Checks each account once per calendar month. */
 async function scheduleRebalances(scope: Scope): Promise<void> {
   const { id, modelId, status, isClosing, driftCheckedOn } = investmentAccounts;
-  const firstDayOfMonth = `${scope.today.slice(0, 8)}01`;
+  const firstDayOfMonth = getMonthStart(scope.today);
   const accounts = await scope.db
     .update(investmentAccounts)
     .set({ driftCheckedOn: scope.today })

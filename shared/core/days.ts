@@ -46,6 +46,16 @@ export function addYears(day: Day, years: number): Day {
   return addMonths(day, years * 12);
 }
 
+export function getMonthStart(day: Day): Day {
+  return `${day.slice(0, 8)}01`;
+}
+
+/** Six weeks from the Monday on or before `monthStart`, which is enough for any month. */
+export function listMonthGridDays(monthStart: Day): Day[] {
+  const daysSinceMonday = (dayjs.utc(monthStart).day() + 6) % 7;
+  return Array.from({ length: 6 * 7 }, (_, index) => addDays(monthStart, index - daysSinceMonday));
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return dayjs.utc(to).diff(dayjs.utc(from), "day");
 }

@@ -29,6 +29,8 @@ export interface Format {
   dayAndMonth: (day: Day) => string;
   /** 20. 3. 2027 · 20 Mar 2027 */
   shortDay: (day: Day) => string;
+  /** po · Mon */
+  weekday: (day: Day) => string;
   /** bře · Mar */
   month: (day: Day) => string;
   /** březen 2027 · March 2027 */
@@ -88,6 +90,7 @@ function createFormat(language: Language): Format {
     day: days({ day: "numeric", month: "long", year: "numeric" }),
     dayAndMonth: days({ day: "numeric", month: "long" }),
     shortDay: days({ day: "numeric", month: language === "cs" ? "numeric" : "short", year: "numeric" }),
+    weekday: days({ weekday: "short" }),
     month: days({ month: "short" }),
     monthAndYear: days({ month: "long", year: "numeric" }),
     instant: instants({ day: "numeric", month: "long", year: "numeric" }),

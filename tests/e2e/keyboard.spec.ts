@@ -24,7 +24,7 @@ test("a goal can be created with the keyboard alone", async ({ app, server }) =>
   await expect(page.getByRole("radio", { name: "Car" })).toBeChecked();
 
   await tabToAndPress(app.button("Open the calendar"), "Enter");
-  await tabToAndPress(app.button("15"), "Enter");
+  await tabToAndPress(app.button(/^15\s/), "Enter");
   await expect(app.field("Target date")).toHaveValue(/^15\./);
   await expect(app.button("Open the calendar")).toBeFocused();
 

@@ -32,4 +32,6 @@ test("profile", async ({ app, server, selectLanguage, captureScreen }) => {
   await captureScreen("accounts-personal");
   await app.tap(selectLanguage({ cs: "Otevřít kalendář", en: "Open the calendar" }));
   await captureScreen("accounts-calendar");
+  await app.tap(selectLanguage({ cs: /vybrat rok$/, en: /choose a year$/ }));
+  await captureScreen("accounts-calendar-years");
 });

@@ -1,5 +1,11 @@
 import { expect, test } from "vitest";
-import { addMonths, countMonthsBetween, pragueDay, yearsBetween } from "@/shared/core/days";
+import {
+  addMonths,
+  countMonthsBetween,
+  listMonthGridDays,
+  pragueDay,
+  yearsBetween,
+} from "@/shared/core/days";
 import { nextWorkingDay } from "@/shared/core/working-days";
 
 test.each([
@@ -32,4 +38,11 @@ test("an age increments on the birthday", () => {
 
 test("the next working day skips the Easter holidays and the weekend", () => {
   expect(nextWorkingDay("2027-03-25")).toBe("2027-03-30");
+});
+
+test.each([
+  ["2027-02-01", "2027-02-01"],
+  ["2027-08-01", "2027-07-26"],
+])("the grid of the month that starts on %s starts on Monday %s", (monthStart, expectedMonday) => {
+  expect(listMonthGridDays(monthStart)[0]).toBe(expectedMonday);
 });
