@@ -42,19 +42,19 @@ export const AMOUNT_TERMS: Term<AmountRole>[] = [
   ],
   [
     "loanAmount",
-    /(vyse|vysi|castka|objem|limit) (\w+ )?(uveru|pujcky|hypoteky)|(uver|pujck[au]|hypotek[au]|prostredky)\b((?!spla[tc]).){0,60} (ve|do) (celkove )?vys[ie]|jistin[au]|(pujcujeme|pujcime|pujcujete|pujcena castka|(poskytnut|schvalen)\w+ (uver|castk))|uverovy (ramec|limit)/,
+    /(vyse|vysi|castka|objem|limit) (\w+ )?(uveru|pujcky|hypoteky)|(uver|pujck[au]|hypotek[au]|prostredky)\b((?!spla[tc]).){0,60} (ve|do) (celkove )?vys[ie]|jistin[au]|(pujcuje|pujcime|pujcena castka|(poskytnut|schvalen)\w+ (uver|castk))|uverovy (ramec|limit)/,
   ],
   [
     "sum",
-    /poj(istn\w+|\.) ?castk\w+|limit\w*( pojistneho)?|(hranic\w+|vyse) (pojistneho )?plneni|vyplatime|uhradime|\baz do\b|do vyse|vyse kryti/,
+    /poj(istn\w+|\.) ?cast[kc]\w+|limit\w*( pojistneho)?|(hranic\w+|vyse) (pojistneho )?plneni|vyplatime|uhradime|\baz do\b|do vyse|vyse kryti|\b(pojist(en|uj)\w*|kry[tj]\w*|sjednan[aoy]?) (na|do)( castk[uy])?$/,
   ],
   [
     "premium",
-    /pojistne(ho|m)?\b(?! (plneni|castk|udalost|podmin|smlouv|nebezpec|kryti|dob|rizik|hodnot|obdobi))|za pojistne obdobi|cena (za |vaseho |celeho )?pojisteni/,
+    /pojistne(ho|m)?\b(?! (plneni|cast[kc]|udalost|podmin|smlouv|nebezpec|kryti|dob|rizik|hodnot|obdobi))|za pojistne obdobi|cena (za |vaseho |celeho )?pojisteni/,
   ],
   [
     "payment",
-    /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite?\b|splacet|splacite|\bstoji\b|hradite|vychazi na|predpis\b/,
+    /splatk(a|y|u|ou|ach|ami)\b|splatek|anuit\w+|k uhrade|k zaplaceni|k platbe|\bplatba\b|(vyse|castka) (\w+ )?platby|platite?\b|\bplati$|splacet|splaci(te)?\b|\bstoji\b|hradite|vychazi na|predpis\b/,
   ],
   ["total", /celkem|soucet|po sleve|po slevach|\bcena\b|^rocne:?$/, WEAK],
   ["loanAmount", /^(\w+ )?(uver|pujcka|hypoteka):?$/, WEAK],
@@ -72,6 +72,9 @@ export const PREMIUM_QUALIFIERS = {
 /** An adjective directly before the name of a payment, as in "mesicni splatka". */
 export const PAYMENT_ADJECTIVE =
   /\w+ni(ch|ho|mi?)?\)? (anuitni\w* |bezne\w* |celkove )?(pojistne\b(?! obdobi)|splat|platb|prispev)/g;
+
+/** An adverb directly before an amount, as in "plati se pololetne ve vysi". */
+export const PAYMENT_ADVERB = /\w+ne(?=,? (a to )?(ve vysi|castkou|po|vzdy)$)/;
 
 /** Phrases whose frequency word does not describe the amount after them. */
 export const SCHEDULE_PHRASE = /pri .{0,30}(platbe|placeni)|obdobi (je|cini) \w+( rok| mesic\w*)?/g;

@@ -10,7 +10,7 @@ export const COVER_TERMS: Term<CoverRole>[] = [
   ],
   [
     "other",
-    /asisten|storno|pravni (ochran|pomoc)|uraz|garaz|odtah|nahradni voz|neschopnost|hospitaliz|stavebni soucasti|elektronik|jizdni kol|vandal|prepeti|zivel|odcizeni|\bstret/,
+    /asisten|storno|pravni (ochran|pomoc)|uraz|garaz|odtah|nahradni\w* voz|neschopnost|hospitaliz|stavebni soucasti|elektronik|jizdni kol|vandal|prepeti|zivel|odcizeni|\bstret/,
     WEAK,
   ],
   ["liability", /odpovednost.{0,60}|povinne\w* ruceni/],

@@ -22,10 +22,13 @@ export const DATE_TERMS: Term<DateRole>[] = [
     /(pocat(ek|ku|kem)|zacat(ek|ku|kem)|zacina|pocina\w*|vznik\w*|ucinnost\w*)\b|(plati|trva|platnost\w*|platna|ucinna|sjednava( se)?|pojisten\w*|kryti|chranime( vas)?|neurcitou) ode?( dne)?:?$|odjezd|\bod ?[/-] ?do:?$/,
   ],
   ["end", /\bkon(ec|ce|ci|cem)\b|(plati|platnost|pojisten\w*) do:?$|navrat/],
-  ["signed", /sjednani|sjednan[oa] dne|uzavreni|uzavren[ao]|podpis\w*|podepsan\w*|\bve? .{2,30} dne:?$/],
+  [
+    "signed",
+    /sjednani|sjednan[oa] dne|uzavreni|uzavren[ao]|(uzav(rel|ira)|podepsal).* dne$|podpis\w*|podepsan\w*|\bve? .{2,30} dne:?$/,
+  ],
   [
     "other",
-    /naroz\w+|\bnar\.|splatn\w+.*|splatk\w+.*|uhrad\w+.*|zaplat\w+.*|registrac\w+|provozu:?$|vystaven\w+|tisk\w*|cerpani.*|vydan\w+/,
+    /naroz\w+|\bnar\.|splatn\w+.*|splatk\w+.*|uhrad\w+.*|zaplat\w+.*|registrac\w+|provozu:?$|vystaven\w+|tisk\w*|(uzavr|podeps)\w+ do$|cerpani.*|vydan\w+/,
   ],
   ["start", /\bode?( dne)?:?$|(pojistna doba|doba pojisteni|doba trvani|termin|platnost)[a-z ]*:?$/, WEAK],
   ["end", /\bdo:?$|^([/-]|az)$/, WEAK],

@@ -7,3 +7,4 @@ export * from "./dates";
 export * from "./keywords";
 export * from "./numbers";
 export * from "./term";
+export * from "./vocabulary";

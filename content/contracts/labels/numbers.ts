@@ -9,7 +9,7 @@ export const NUMBER_TERMS: Term<"contractNumber" | "other">[] = [
   ["other", /(zakon|vyhlas[kc]|narizeni|smernic|podmink)\w* (\(\w+\) )?(c\.|cislo)$/],
   [
     "contractNumber",
-    /(cislo|\bc\.) ?(navrhu ?\/? ?|nabidky |vasi |nove )?(pojistne |poj\. ?|uverove |penzijni )?(smlouvy|pojistky)( o [a-z ]+| dps| ?[(/][a-z /]+\)?| je)?[:. ]*$/,
+    /(cislo|cislem|\bc\.) ?(navrhu ?\/? ?|nabidky |vasi |nove )?(pojistne |poj\. ?|uverove |penzijni )?(smlouvy|pojistky)( o [a-z ]+| dps| ?[(/][a-z /]+\)?| je)?[:. ]*$/,
     STRONG,
   ],
   ["contractNumber", /(smlouv[ayue]|pojistk[ayu])\b.{0,60}\b(c\.?|cislo|cislem)[:. ]*$/, 4],
@@ -37,7 +37,11 @@ export const PERCENT_TERMS: Term<"interestRate" | "deductible" | "discount" | "o
     "other",
     /(rpsn|sazb\w+ nakladu|prodleni|sankc|referencni|pribor|bez slev|pred slev|(zakladni|vyhlasen\w+|standardni) (\w+ )?sazb).*/,
   ],
-  ["interestRate", /(vysledn|konecn)\w+ (\w+ ){0,2}sazb\w+|sazb\w+ (po|vcetne|se) (\w+ )?slev\w*/, STRONG],
+  [
+    "interestRate",
+    /(vysledn|konecn)\w+ (\w+ ){0,2}sazb\w+|sazb\w+ (po|vcetne|se) (\w+ )?slev\w*|\b(po|se) (\w+ )?slev.* sazb.*/,
+    STRONG,
+  ],
   ["other", /(zvys|navys|sniz|zvyhodn).* o$/],
   ["discount", /(slev|bonus)\w*( (z|na|za) .*)?/],
   ["interestRate", /sazb[aouy]|\burok(em)?\b|urocen/],

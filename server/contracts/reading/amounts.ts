@@ -6,15 +6,15 @@ import {
   NEW_VALUE_HEADER,
   NORMAL,
   PAYMENT_ADJECTIVE,
+  PAYMENT_ADVERB,
   SCHEDULE_PHRASE,
 } from "@/content/contracts/labels";
 import type { DocumentLayout } from "./blocks";
 import { type Candidate, createCandidate } from "./candidates";
-import { getCellsAbove, getCellsToLeft, getCellsToRight } from "./layout";
+import { findOwnCover } from "./cover-context";
+import { getCellsToRight } from "./layout";
 import { findLabel, matchTerms, type Token } from "./tokens";
 import { findAmounts, parseFrequency } from "./values";
-
-const MAX_HEADER_LENGTH = 50;
 
 /** An amount with what its label says about it. */
 export interface Amount extends Token<number> {
@@ -26,37 +26,16 @@ export interface Amount extends Token<number> {
   periodMonths?: number;
 }
 
-/** The cover that the label, table row or column of `token` names. */
-export function findOwnCover({
-  prefix,
-  suffix,
-  rowLabels,
-  columnLabel,
-  sentence,
-}: Token<unknown>): CoverRole | undefined {
-  const purpose = /^(pro|na|za|u|pri|v pripade) [^,]*?(?= a |,|$)/.exec(suffix)?.[0] ?? "";
-  const header = /[a-z]:/.test(prefix) || columnLabel.length > MAX_HEADER_LENGTH ? "" : columnLabel;
-  return matchTerms([purpose, prefix, ...rowLabels, sentence, header], COVER_TERMS)?.role;
-}
-
-/** The cover that the nearest heading above the label of `token` names. */
-export function findSectionCover({ cell, prefix, rowLabels }: Token<unknown>): CoverRole | undefined {
-  // A row of values only has its heading above its first cell.
-  const rowCell = getCellsToLeft(cell).at(rowLabels.length > 0 ? 0 : -1);
-  const labelCell = /[a-z]{4}.*:/.test(prefix) ? cell : (rowCell ?? cell);
-  const headings = getCellsAbove(labelCell).slice(0, 8);
-  return matchTerms(
-    headings.map(({ key }) => key),
-    COVER_TERMS,
-  )?.role;
-}
-
-function findPeriodMonths({ suffix, leftLabel, cell }: Token<number>, label: string): number | undefined {
+function findPeriodMonths(
+  { prefix, suffix, leftLabel, cell }: Token<number>,
+  label: string,
+): number | undefined {
   const unit = /^\(?(\/ ?\w+\.?|(za|kazd\w) \w+|\w+e\b)/.exec(suffix)?.[0];
   const adjectives = label.match(PAYMENT_ADJECTIVE)?.reverse() ?? [];
   const unitCell = leftLabel && !suffix ? getCellsToRight(cell)[0] : undefined;
   return [
     unit,
+    PAYMENT_ADVERB.exec(prefix)?.[0],
     ...adjectives,
     label.replace(SCHEDULE_PHRASE, ""),
     unitCell?.words.length === 1 ? unitCell.key : "",

@@ -12,6 +12,9 @@ const CERTAIN_SCORE = 2;
 const REPEAT_BONUS = 0.3;
 const MAX_COUNTED_REPEATS = 3;
 const PROSE_PENALTY = 0.5;
+/** A value in a sentence with qualifiers loses to one in a plain sentence. With more than the maximum it never wins. */
+const QUALIFIER_PENALTY = 1;
+const MAX_QUALIFIER_COUNT = 2;
 
 export interface Candidate<Value> {
   value: Value;
@@ -33,22 +36,60 @@ function getConfidence({ token }: Candidate<unknown>): number {
     : Math.max(...token.words.map(({ confidence }) => confidence));
 }
 
-/** Picks the best-supported value. Returns nothing if it is illegible or another value is equally well supported. */
+/** A value with the evidence of all its mentions. */
+interface RankedValue<Value> extends Candidate<Value> {
+  isRepeated: boolean;
+  qualifierCount: number;
+}
+
+function compareScores(left: Candidate<unknown>, right: Candidate<unknown>): number {
+  return right.score - left.score;
+}
+
+/** One entry for each distinct value, with its best mention, ordered by score. */
+function rankValues<Value>(candidates: Candidate<Value>[]): RankedValue<Value>[] {
+  const mentionsByValue = new Map<Value, [Candidate<Value>, ...Candidate<Value>[]]>();
+  const mentions = candidates
+    .filter(({ score }) => score > 0)
+    .map((mention) => ({
+      ...mention,
+      score: mention.score - (mention.token.qualifierCount > 0 ? QUALIFIER_PENALTY : 0),
+    }))
+    .sort(compareScores);
+  for (const mention of mentions) {
+    const group = mentionsByValue.get(mention.value);
+    if (group) group.push(mention);
+    else mentionsByValue.set(mention.value, [mention]);
+  }
+  return [...mentionsByValue.values()]
+    .map(([best, ...repeats]) => ({
+      ...best,
+      score: best.score + REPEAT_BONUS * Math.min(repeats.length, MAX_COUNTED_REPEATS),
+      isRepeated: repeats.length > 0,
+      qualifierCount: Math.min(...[best, ...repeats].map(({ token }) => token.qualifierCount)),
+    }))
+    .sort(compareScores);
+}
+
+/**
+ * A contract has many amounts and rates under the same labels, so a single mention of one needs a plain sentence.
+ * Dates and contract numbers have more specific labels.
+ */
+function isPossibleSpecialCase({ value, isRepeated, qualifierCount }: RankedValue<unknown>): boolean {
+  return qualifierCount > (typeof value === "number" && !isRepeated ? 0 : MAX_QUALIFIER_COUNT);
+}
+
+/** Picks the best-supported value. Returns nothing if it is illegible, may be a special case, or has a close rival. */
 export function selectValue<Value>(candidates: Candidate<Value>[]): Selection<Value> | undefined {
-  const ranked = candidates.filter(({ score }) => score > 0).sort((left, right) => right.score - left.score);
-  const [best, rival] = ranked
-    .filter((candidate) => ranked.find(({ value }) => value === candidate.value) === candidate)
-    .map((candidate) => {
-      const repeatCount = ranked.filter(({ value }) => value === candidate.value).length - 1;
-      const score = candidate.score + REPEAT_BONUS * Math.min(repeatCount, MAX_COUNTED_REPEATS);
-      // OCR rarely makes the same mistake twice, so a repeated value counts as legible.
-      return { ...candidate, score, confidence: repeatCount > 0 ? 100 : getConfidence(candidate) };
-    })
-    .sort((left, right) => right.score - left.score);
-  const margin = best && rival ? best.score - rival.score : Infinity;
-  if (!best || margin < MIN_MARGIN || best.confidence < MIN_CONFIDENCE) return undefined;
+  const [best, rival] = rankValues(candidates);
+  if (!best || isPossibleSpecialCase(best)) return undefined;
+  const isQualified = best.qualifierCount > 0;
+  const margin = best.score - (rival?.score ?? -Infinity);
+  // OCR rarely makes the same mistake twice, so a repeated value counts as legible.
+  const confidence = best.isRepeated ? 100 : getConfidence(best);
+  if (margin < (isQualified ? CERTAIN_MARGIN : MIN_MARGIN) || confidence < MIN_CONFIDENCE) return undefined;
   const isUncertain =
-    best.confidence < CERTAIN_CONFIDENCE || best.score < CERTAIN_SCORE || margin < CERTAIN_MARGIN;
+    isQualified || confidence < CERTAIN_CONFIDENCE || best.score < CERTAIN_SCORE || margin < CERTAIN_MARGIN;
   return { value: best.value, token: best.token, isUncertain };
 }
 

@@ -1,10 +1,17 @@
-import { COVER_TERMS, NO_DEDUCTIBLE, NOT_COVERED, PERCENT_TERMS } from "@/content/contracts/labels";
+import {
+  COVER_TERMS,
+  NO_DEDUCTIBLE,
+  NOT_COVERED,
+  PERCENT_TERMS,
+  WHOLE_CONTRACT,
+} from "@/content/contracts/labels";
 import { CONTRACT_LIMITS, DEDUCTIBLE_COVERS, type LimitField } from "@/shared/contracts/details";
 import type { Category } from "@/shared/insurance";
-import { type Amount, findOwnCover, findSectionCover, getAmountCandidates } from "./amounts";
+import { type Amount, getAmountCandidates } from "./amounts";
 import type { DocumentLayout } from "./blocks";
 import { type Candidate, findCandidates, type Selection, selectValue } from "./candidates";
-import { findAgreedTokens, matchTerms } from "./tokens";
+import { findOwnCover, findSectionCover } from "./cover-context";
+import { findAgreedTokens, matchTerms, type Token } from "./tokens";
 import { findPercentages } from "./values";
 
 type CoverFields = Partial<Record<LimitField | "deductible" | "deductiblePercent", Selection<number>>>;
@@ -77,17 +84,26 @@ function omitSublimits(candidates: Candidate<number>[]): Candidate<number>[] {
   );
 }
 
+function scoreDeductible(token: Token<unknown>, category: Category): number {
+  const ownCover = findOwnCover(token);
+  const cover = ownCover ?? findSectionCover(token);
+  const rank = DEDUCTIBLE_COVERS[category].findIndex((name) => name === cover);
+  // Each add-on has a deductible of its own, which must not even rival that of the main cover.
+  if (!ownCover && token.qualifierCount > 0) return 0;
+  if (rank >= 0) return 6 - 2 * rank;
+  // A sentence continues the subject of the text before it, whereas the rows of a form are independent.
+  const continuesOtherCover = token.isInProse && cover !== undefined;
+  // A car contract has no deductible that its covers share.
+  const isShared = category !== "car" && WHOLE_CONTRACT.test(token.sentence);
+  return ownCover || (continuesOtherCover && !isShared) ? 0 : 2;
+}
+
 function selectDeductible(
   candidates: Candidate<number>[],
   category: Category,
 ): Selection<number> | undefined {
   return selectValue(
-    candidates.map((candidate) => {
-      const ownCover = findOwnCover(candidate.token);
-      const cover = ownCover ?? findSectionCover(candidate.token);
-      const rank = DEDUCTIBLE_COVERS[category].findIndex((name) => name === cover);
-      return { ...candidate, score: rank >= 0 ? 6 - 2 * rank : ownCover ? 0 : 2 };
-    }),
+    candidates.map((candidate) => ({ ...candidate, score: scoreDeductible(candidate.token, category) })),
   );
 }
 

@@ -165,7 +165,12 @@ export function findPremium(
     layout,
   );
   const partialAmounts = findPartialAmounts(candidates);
-  const totals = candidates.filter(({ token }) => !partialAmounts.has(token));
+  const hasSeveralCovers = new Set(amounts.flatMap(({ cover }) => cover ?? [])).size > 1;
+  // A sentence that names one of several covers prices only that cover.
+  const totals = candidates.filter(
+    ({ token, isTotal }) =>
+      !partialAmounts.has(token) && !(hasSeveralCovers && token.isInProse && token.cover && !isTotal),
+  );
   return selectValue(
     totals.map((candidate) => {
       // An instalment supports the stated yearly premium that it rounds to.

@@ -59,7 +59,7 @@ export function findInstitution(name: string): Institution | undefined {
 function parseUnknownName(text: string): string | undefined {
   const name = /(?:\p{Lu}[\p{L}&-]* ?)+(?:\p{Ll}+ ?){0,3}(?:\p{Lu}[\p{L}&-]* ?)*$/u.exec(
     text.replace(
-      /^.*(pojistitel\p{L}*|věřitel\p{L}*|poskytovatel\p{L}*|společností|mezi|\bje|\bu|\bse?) (?=\p{Lu})/iu,
+      /^.*(pojistitel\p{L}*|věřitel\p{L}*|poskytovatel\p{L}*|společností|mezi|uzav\p{L}+|\p{Ll}+uje|\bjsme|\bje|\bu|\bse?) (?=\p{Lu})/iu,
       "",
     ),
   );

@@ -1,5 +1,6 @@
 import {
   CHECKED_BOX,
+  EXAMPLE_INTRODUCTION,
   GENERAL_CLAUSES,
   NORMAL,
   NOT_COVERED,
@@ -11,11 +12,16 @@ import {
 import type { Word } from "@/shared/core/word";
 import type { Block, DocumentLayout } from "./blocks";
 import { type Cell, getCellsAbove, getCellsToLeft, getCellsToRight } from "./layout";
+import { countQualifiers } from "./qualifiers";
 
 const MAX_CONTEXT_LENGTH = 200;
+const MAX_PARAGRAPH_LENGTH = 400;
+const MAX_HEADING_LENGTH = 50;
 const MIN_PROSE_LENGTH = 80;
-/** A full stop after a short word is an abbreviation, as in "č." or "min.". */
-const SENTENCE_END = /(?<=\p{L}{4}|Kč|\d|\)|a\. ?s)[.;!?] (?=\p{Lu}(?!č|ZK)|\d+[.)] \p{Lu})|; | [•·|] /gu;
+const SHORT_SENTENCE = /^\p{Lu}[^:]{30,}\.$/u;
+/** A full stop after a short word may mark an abbreviation, as in "č." or "min.". */
+const SENTENCE_END =
+  /(?<=\p{L}{4}|\p{Ll}{3}(?<!min|max|poj|tzv)|Kč|%|\d|\)|a\. ?s)[.;!?] (?=(?!Kč|CZK)\p{Lu}|\d+[.)] \p{Lu})|; | [•·|] /gu;
 
 /** A value found in the text, with the normalised words around it that may be its label. */
 export interface Token<Value> {
@@ -36,6 +42,12 @@ export interface Token<Value> {
   columnLabel: string;
   /** Part of a paragraph, as opposed to a form or table. */
   isInProse: boolean;
+  /** In prose, the heading directly above the paragraph. */
+  heading: string;
+  /** In prose, the sentences of the paragraph before `sentence`. */
+  precedingText: string;
+  /** In prose, how many words of the sentence may restrict the value to a special case. */
+  qualifierCount: number;
 }
 
 interface Label<Role> {
@@ -89,8 +101,20 @@ function getSentenceRange(text: string, start: number, end: number): [start: num
   ];
 }
 
+function isProse({ text }: Block): boolean {
+  return text.length >= MIN_PROSE_LENGTH || SHORT_SENTENCE.test(text);
+}
+
+/** The short line directly above `firstCell`, unless it ends a sentence or belongs to a form or table. */
+function getHeading(firstCell: Cell): string {
+  const [cell, secondCell] = firstCell.pageLines[firstCell.lineIndex - 1] ?? [];
+  return cell && !secondCell && cell.key.length <= MAX_HEADING_LENGTH && !/\.$|: /.test(cell.key)
+    ? cell.key
+    : "";
+}
+
 /** Finds each match of the global `pattern` for which `parse` returns a value. `parse` also gets the original text. */
-export function findTokens<Value>(
+function findMatches<Value>(
   { blocks, getBlockKey }: DocumentLayout,
   pattern: RegExp,
   parse: (match: RegExpExecArray, text: string) => Value | undefined,
@@ -116,6 +140,9 @@ export function findTokens<Value>(
       const leftLabel = leftCell && !isValueCell(leftCell) ? toLabel(getBlockKey(leftCell)) : "";
       const headerCell = cellsAbove.find((otherCell) => !isValueCell(otherCell));
       const hasHeader = headerCell && !(leftLabel && isRowLabel(headerCell));
+      const isInProse = isProse(block);
+      const textBefore = block.text.slice(sentenceStart, start);
+      const paragraphStart = Math.max(0, sentenceStart - MAX_PARAGRAPH_LENGTH);
       return {
         value,
         words,
@@ -126,10 +153,22 @@ export function findTokens<Value>(
         leftLabel,
         rowLabels: leftCells.filter((otherCell) => !isValueCell(otherCell)).map(getBlockKey),
         columnLabel: hasHeader ? toLabel(getBlockKey(headerCell)) : "",
-        isInProse: block.text.length >= MIN_PROSE_LENGTH,
+        isInProse,
+        heading: isInProse ? getHeading(firstCell) : "",
+        precedingText: isInProse ? block.key.slice(paragraphStart, sentenceStart) : "",
+        qualifierCount: isInProse ? countQualifiers(textBefore, block.text.slice(end, sentenceEnd)) : 0,
       };
     });
   });
+}
+
+/** Finds names and keywords, which mean the same in any sentence and therefore have no qualifiers. */
+export function findTokens<Value>(...args: Parameters<typeof findMatches<Value>>): Token<Value>[] {
+  return findMatches(...args).map((token) => ({ ...token, qualifierCount: 0 }));
+}
+
+function isExample({ heading, precedingText, sentence }: Token<unknown>): boolean {
+  return [heading, precedingText, sentence].some((text) => EXAMPLE_INTRODUCTION.test(text));
 }
 
 function isUncheckedOption({ sentence, rowLabels }: Token<unknown>): boolean {
@@ -141,11 +180,12 @@ function isSupersededValue({ rowLabels, columnLabel }: Token<unknown>): boolean 
   return rowLabels.length > 0 && PREVIOUS_VALUE_HEADER.test(columnLabel);
 }
 
-/** Like `findTokens`, without the values of general clauses, unchecked options and superseded columns. */
-export function findAgreedTokens<Value>(...args: Parameters<typeof findTokens<Value>>): Token<Value>[] {
-  return findTokens(...args).filter(
+/** Finds values, without those of general clauses, examples, unchecked options and superseded columns. */
+export function findAgreedTokens<Value>(...args: Parameters<typeof findMatches<Value>>): Token<Value>[] {
+  return findMatches(...args).filter(
     (token) =>
       !GENERAL_CLAUSES.some((pattern) => pattern.test(token.sentence)) &&
+      !isExample(token) &&
       !isUncheckedOption(token) &&
       !isSupersededValue(token),
   );

@@ -1,5 +1,5 @@
 import { Decimal } from "decimal.js";
-import { FREQUENCY_WORDS } from "@/content/contracts/labels";
+import { FREQUENCY_WORDS, RANGE_START } from "@/content/contracts/labels";
 import type { Day } from "@/shared/core/days";
 import { wholeCzk } from "@/shared/core/money";
 import { readDay, readDecimal } from "@/shared/core/typed-text";
@@ -48,16 +48,22 @@ function parseAmount({ groups = {}, index, input, 0: text }: RegExpExecArray): n
   return wholeCzk(Decimal.min(...amounts).times(multiplier));
 }
 
+function isExactValue({ sentence }: Token<number>): boolean {
+  return !RANGE_START.test(sentence);
+}
+
 /** Amounts in whole CZK. Of a pair of limits such as "70/50 mil.", the lower one is returned. */
 export function findAmounts(layout: DocumentLayout): Token<number>[] {
-  return findAgreedTokens(layout, AMOUNT, parseAmount);
+  return findAgreedTokens(layout, AMOUNT, parseAmount).filter(isExactValue);
 }
 
 /** A decimal number without a percent sign counts where its label has the sign. */
 export function findPercentages(layout: DocumentLayout): Token<number>[] {
-  return findAgreedTokens(layout, PERCENT, ([text]) => readDecimal(text)).filter(
-    ({ words, leftLabel, columnLabel }) => `${words.at(-1)?.text} ${leftLabel || columnLabel}`.includes("%"),
-  );
+  return findAgreedTokens(layout, PERCENT, ([text]) => readDecimal(text))
+    .filter(isExactValue)
+    .filter(({ words, leftLabel, columnLabel }) =>
+      `${words.at(-1)?.text} ${leftLabel || columnLabel}`.includes("%"),
+    );
 }
 
 /** Durations in months. */
