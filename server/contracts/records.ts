@@ -1,8 +1,8 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq } from "drizzle-orm";
 import { type ContractRow, contracts } from "@/drizzle/schema/contracts";
 import { workItems } from "@/drizzle/schema/queue";
 import { lockUser } from "@/server/accounts";
-import { prepared } from "@/server/core/database";
+import { batchByUser, isInUserBatch } from "@/server/core/batch";
 import type { Caller } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { readWork } from "@/server/queue";
@@ -16,17 +16,17 @@ export const REPORT_WORK_KIND = "report";
 /** A call whose `params.id` names a record. */
 export type RecordCall = Scope & { user: Caller; params: { id: string } };
 
-const contractsQuery = prepared((db) =>
+const loadContractRows = batchByUser((db) =>
   db
     .select()
     .from(contracts)
-    .where(eq(contracts.userId, sql.placeholder("userId")))
+    .where(isInUserBatch(contracts.userId))
     .orderBy(desc(contracts.createdAt))
     .prepare("contracts"),
 );
 
 export function listContracts({ db }: Scope, userId: string): Promise<ContractRow[]> {
-  return contractsQuery(db).execute({ userId });
+  return loadContractRows(db, userId);
 }
 
 export async function findContract({ db }: Scope, id: string): Promise<ContractRow | undefined> {

@@ -1,4 +1,6 @@
 import { setImmediate } from "node:timers/promises";
+import { type Column, type SQL, sql } from "drizzle-orm";
+import { type Db, prepared } from "./database";
 
 /**
  * Merges the lookups of one event loop iteration into one call of `loadValues`. Nothing is cached: that call
@@ -15,4 +17,30 @@ export function batchLookups<Key, Value>(
     pendingKeys.push(key);
     return (await pendingValues).get(key);
   };
+}
+
+interface UserQuery<Row> {
+  execute: (placeholders: { userIds: unknown[] }) => Promise<Row[]>;
+}
+
+export function isInUserBatch(userIdColumn: Column): SQL {
+  return sql`${userIdColumn} = any(${sql.placeholder("userIds")})`;
+}
+
+/**
+ * Returns a loader of one user's rows, for a query that filters with `isInUserBatch`. Concurrent requests share a
+ * round trip, which is a large part of a read's CPU time. A transaction shares none with other requests.
+ */
+export function batchByUser<Row extends { userId: string | null }>(
+  buildQuery: (db: Db) => UserQuery<Row>,
+): (db: Db, userId: string) => Promise<Row[]> {
+  const getLoader = prepared((db) => {
+    const query = buildQuery(db);
+    return batchLookups<string | null, Row[]>(async (userIds) => {
+      const rowsByUser = new Map<string | null, Row[]>(userIds.map((userId) => [userId, []]));
+      for (const row of await query.execute({ userIds })) rowsByUser.get(row.userId)?.push(row);
+      return rowsByUser;
+    });
+  });
+  return async (db, userId) => (await getLoader(db)(userId)) ?? [];
 }

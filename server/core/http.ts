@@ -57,10 +57,9 @@ export function createApiRouter(services: Services, routes: Route[], authenticat
     api.use(cors({ origin: ALLOWED_ORIGINS, exposedHeaders: [TODAY_HEADER, "content-disposition"] }));
   api.use(createRequestLimiter(REQUESTS_PER_MINUTE));
   const parseJson = json({ limit: "200kb" });
-  // Express tries routes in order, and the most frequent requests have no path parameters.
-  const staticRoutes = routes.filter(({ endpoint }) => !endpoint.params);
-  const parameterizedRoutes = routes.filter(({ endpoint }) => endpoint.params);
-  for (const route of [...staticRoutes, ...parameterizedRoutes]) {
+  // Express tries routes in order, and the most frequent requests are reads without path parameters.
+  const getRank = ({ endpoint }: Route): number => (endpoint.params ? 2 : endpoint.method === "GET" ? 0 : 1);
+  for (const route of routes.toSorted((left, right) => getRank(left) - getRank(right))) {
     const { method, path, body } = route.endpoint;
     const verb = method.toLowerCase() as Lowercase<Endpoint["method"]>;
     api[verb](path, ...(body ? [parseJson] : []), serveRoute(services, authenticate, route));

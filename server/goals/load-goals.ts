@@ -1,7 +1,7 @@
 import { and, desc, eq, lt, sql } from "drizzle-orm";
 import { users } from "@/drizzle/schema/accounts";
 import { goalEntries, goalSnapshots } from "@/drizzle/schema/goals";
-import { prepared } from "@/server/core/database";
+import { batchByUser, isInUserBatch } from "@/server/core/batch";
 import type { Scope } from "@/server/core/services";
 import { accountValueCzk } from "@/server/invest";
 import { type List, PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
@@ -12,33 +12,33 @@ import { type FinancialProfile, leftEachMonth } from "@/shared/health";
 
 const MAX_CHART_POINT_COUNT = 120;
 
-const getGoalsQuery = prepared((db) => {
-  const userId = sql.placeholder("userId");
-  return db
+const loadGoalRows = batchByUser((db) =>
+  db
     .select({
+      userId: users.id,
       records: sql<GoalRecord[]>`(
         select coalesce(json_agg(goal), '[]') from (
           select id, name, idea, status, target_czk as "targetCzk", target_date as "targetDate",
             recorded_czk as "recordedCzk", account_id as "accountId",
             account_share_percent as "accountSharePercent", monthly_plan_czk as "monthlyPlanCzk",
             plan_start_date as "planStartDate", plan_start_czk as "planStartCzk"
-          from goals where user_id = ${userId} order by target_date, created_at) goal)`,
+          from goals where user_id = users.id order by target_date, created_at) goal)`,
       budget: sql<Pick<FinancialProfile, "monthlyIncome" | "monthlyExpenses"> | null>`(
         select json_build_object('monthlyIncome', monthly_income, 'monthlyExpenses', monthly_expenses)
-        from financial_profiles where user_id = ${userId})`,
+        from financial_profiles where user_id = users.id)`,
       assessment: sql<GoalContext["assessment"]>`(
-        select json_build_object('modelId', model_id) from risk_assessments where user_id = ${userId})`,
+        select json_build_object('modelId', model_id) from risk_assessments where user_id = users.id)`,
       account: sql<GoalContext["account"]>`(
         select json_build_object('id', id, 'modelId', model_id, 'valueCzk', ${accountValueCzk})
-        from investment_accounts where user_id = ${userId} and status <> 'closed')`,
+        from investment_accounts where user_id = users.id and status <> 'closed')`,
     })
     .from(users)
-    .where(eq(users.id, userId))
-    .prepare("goals");
-});
+    .where(isInUserBatch(users.id))
+    .prepare("goals"),
+);
 
 export async function loadGoals({ db, today }: Scope, userId: string): Promise<GoalList> {
-  const [row] = await getGoalsQuery(db).execute({ userId });
+  const [row] = await loadGoalRows(db, userId);
   const { records, budget, assessment, account } = found(row);
   return describeGoals(
     records,

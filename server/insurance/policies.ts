@@ -1,7 +1,7 @@
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns } from "drizzle-orm";
 import { policies, type PolicyRow } from "@/drizzle/schema/insurance";
 import { lockUser } from "@/server/accounts";
-import { prepared } from "@/server/core/database";
+import { batchByUser, isInUserBatch } from "@/server/core/batch";
 import { loadFile } from "@/server/core/files";
 import type { Scope } from "@/server/core/services";
 import { saveSnapshot } from "@/server/health";
@@ -14,13 +14,13 @@ export const POLICY_WORK_KIND = "policy";
 /** Keeps `GET /policies` small enough to be returned without paging. */
 const MAX_POLICY_COUNT = 500;
 
-const { position, userId: ownerId, application: _application, ...LISTED_COLUMNS } = getTableColumns(policies);
+const { position, application: _application, ...LISTED_COLUMNS } = getTableColumns(policies);
 
-const getListQuery = prepared((db) =>
+const loadListedRows = batchByUser((db) =>
   db
     .select(LISTED_COLUMNS)
     .from(policies)
-    .where(eq(ownerId, sql.placeholder("userId")))
+    .where(isInUserBatch(policies.userId))
     .orderBy(desc(position))
     .prepare("list_policies"),
 );
@@ -32,7 +32,7 @@ export function presentPolicy({ position, userId, application, fileIds, ...field
 }
 
 export async function listPolicies({ db }: Scope, userId: string): Promise<Policy[]> {
-  return (await getListQuery(db).execute({ userId })).map(presentPolicy);
+  return (await loadListedRows(db, userId)).map(presentPolicy);
 }
 
 export async function loadPolicy({ db }: Scope, userId: string, id: string): Promise<PolicyRow> {

@@ -1,6 +1,6 @@
 import { desc, eq, type SQL, sql } from "drizzle-orm";
 import { investmentAccounts } from "@/drizzle/schema/invest";
-import { prepared } from "@/server/core/database";
+import { batchByUser, isInUserBatch } from "@/server/core/batch";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { type List, PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
@@ -31,8 +31,9 @@ const history = sql<PortfolioState["history"]>`(
       from portfolio_valuations where account_id = investment_accounts.id) as sampling
     where account_id = investment_accounts.id and (week_index - first_week) % step = 0) as point)`;
 
-const getPortfolioQuery = prepared((db) => {
+const loadPortfolioRows = batchByUser((db) => {
   const {
+    userId,
     id,
     modelId,
     status,
@@ -44,7 +45,8 @@ const getPortfolioQuery = prepared((db) => {
     withdrawnHaler,
   } = investmentAccounts;
   return db
-    .select({
+    .selectDistinctOn([userId], {
+      userId,
       id,
       modelId,
       status,
@@ -76,9 +78,8 @@ const getPortfolioQuery = prepared((db) => {
       ),
     })
     .from(investmentAccounts)
-    .where(eq(investmentAccounts.userId, sql.placeholder("userId")))
-    .orderBy(eq(status, "closed"), desc(investmentAccounts.createdAt))
-    .limit(1)
+    .where(isInUserBatch(userId))
+    .orderBy(userId, eq(status, "closed"), desc(investmentAccounts.createdAt))
     .prepare("portfolio");
 });
 
@@ -87,9 +88,9 @@ export async function findPortfolioState(
   { db, services }: Scope,
   userId: string,
 ): Promise<PortfolioState | null> {
-  const [row] = await getPortfolioQuery(db).execute({ userId });
+  const [row] = await loadPortfolioRows(db, userId);
   if (!row) return null;
-  const { pending, ...state } = row;
+  const { pending, userId: _userId, ...state } = row;
   return {
     pendingInstructions: pending.map(({ instruction }) => instruction),
     depositIban: services.settings.BANK_ACCOUNT_IBAN ?? null,

@@ -1,50 +1,44 @@
-import { and, desc, eq, gt, isNull, lte, type SQL, sql } from "drizzle-orm";
-import { unionAll } from "drizzle-orm/pg-core";
+import { and, eq, isNull, lte, type SQL, sql } from "drizzle-orm";
+import { users } from "@/drizzle/schema/accounts";
 import { notifications } from "@/drizzle/schema/notifications";
 import { prepared } from "@/server/core/database";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
-import { notFound } from "@/shared/core/refusal";
-import type { Inbox, notificationEndpoints } from "@/shared/notifications";
+import { found, notFound } from "@/shared/core/refusal";
+import type { Inbox, Notification, notificationEndpoints } from "@/shared/notifications";
 
 type Endpoints = typeof notificationEndpoints;
 
 /** iOS keeps at most 64 scheduled notifications. */
 const MAX_UPCOMING_COUNT = 50;
 
+/** A JSON array of the user's notifications that `clauses` select. Drizzle maps separate rows much more slowly. */
+function selectNotifications(clauses: SQL): SQL<Notification[]> {
+  const language = sql.placeholder("language");
+  return sql`(
+    select coalesce(json_agg(notification), '[]') from (
+      select id, topic, path, show_on as "showOn", title ->> ${language} as title, body ->> ${language} as body,
+        read_at is not null as read
+      from notifications where user_id = users.id and ${clauses}) as notification)`;
+}
+
 const getInboxQuery = prepared((db) => {
-  const { id, topic, path, showOn, position } = notifications;
-  const [language, today, cursor] = [
-    sql.placeholder("language"),
-    sql.placeholder("today"),
-    sql.placeholder("cursor"),
-  ];
-  const columns = {
-    id,
-    topic,
-    path,
-    showOn,
-    title: sql<string>`${notifications.title} ->> ${language}`,
-    body: sql<string>`${notifications.body} ->> ${language}`,
-    read: sql<boolean>`${notifications.readAt} is not null`,
-  };
-  const isOwn = eq(notifications.userId, sql.placeholder("userId"));
-  const afterCursor = sql`(${cursor}::uuid is null or (${showOn}, ${position}) < (select show_on, position from notifications where id = ${cursor}))`;
-  return unionAll(
-    db
-      .select(columns)
-      .from(notifications)
-      .where(and(isOwn, lte(showOn, today), afterCursor))
-      .orderBy(desc(showOn), desc(position))
-      .limit(PAGE_SIZE + 1),
-    db
-      .select(columns)
-      .from(notifications)
-      .where(and(isOwn, gt(showOn, today)))
-      .orderBy(showOn)
-      .limit(MAX_UPCOMING_COUNT),
-  ).prepare("inbox");
+  const [today, cursor] = [sql.placeholder("today"), sql.placeholder("cursor")];
+  const isAfterCursor = sql`(${cursor}::uuid is null
+    or (show_on, position) < (select show_on, position from notifications where id = ${cursor}))`;
+  return db
+    .select({
+      due: selectNotifications(
+        sql`show_on <= ${today} and ${isAfterCursor} order by show_on desc, position desc limit ${sql.raw(String(PAGE_SIZE + 1))}`,
+      ),
+      upcoming: selectNotifications(
+        sql`show_on > ${today} order by show_on limit ${sql.raw(String(MAX_UPCOMING_COUNT))}`,
+      ),
+    })
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId")))
+    .prepare("inbox");
 });
 
 export async function readInbox({
@@ -54,14 +48,14 @@ export async function readInbox({
   today,
   language,
 }: Call<Endpoints["inbox"]>): Promise<Inbox> {
-  const rows = await getInboxQuery(db).execute({
+  const [row] = await getInboxQuery(db).execute({
     userId: user.id,
     cursor: query.cursor ?? null,
     today,
     language,
   });
-  const due = rows.filter((row) => row.showOn <= today);
-  return { ...pageOf(due, (last) => last.id), upcoming: rows.filter((row) => row.showOn > today) };
+  const { due, upcoming } = found(row);
+  return { upcoming, ...pageOf(due, (last) => last.id) };
 }
 
 /** Marks the due notifications of `userId` that match `filter` as read, and returns their ids. */

@@ -8,6 +8,7 @@ export type Day = string;
 
 export const PRAGUE = "Europe/Prague";
 export const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 
 const pragueCalendar = new Intl.DateTimeFormat("en-GB", {
   timeZone: PRAGUE,
@@ -29,7 +30,7 @@ export function isDay(text: string): boolean {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return toDay(dayjs.utc(day).add(days, "day"));
+  return toDay(new Date(Date.parse(day) + days * DAY_MS));
 }
 
 /** Keeps the day of the month, or takes the month's last. Count a series from its first day. */

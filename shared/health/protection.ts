@@ -67,7 +67,6 @@ export function protectionOf(asset: Asset, covers: Cover[]): ProtectedAsset {
   const homeScore = gapCzk ? share(coverCzk ?? 0, needCzk ?? 0) : 100;
 
   return {
-    ...asset,
     state: active.length > 0 ? "active" : shown ? "pending" : "none",
     policyId: shown?.id ?? null,
     provider: shown?.provider ?? null,
@@ -76,6 +75,8 @@ export function protectionOf(asset: Asset, covers: Cover[]): ProtectedAsset {
     lacksCollision,
     lacksContents: !isCar && lacks("contents"),
     score: active.length === 0 ? 0 : isCar ? carScore : homeScore,
+    // Last, because V8 adds properties after a spread several times more slowly.
+    ...asset,
   };
 }
 

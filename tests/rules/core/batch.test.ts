@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { expect, test, vi } from "vitest";
-import { batchLookups } from "@/server/core/batch";
+import { batchByUser, batchLookups } from "@/server/core/batch";
 
 function createLoader() {
   return vi.fn(async (keys: string[]) => new Map(keys.map((key) => [key, key.toUpperCase()])));
@@ -28,4 +28,24 @@ test("a failed load does not affect later lookups", async () => {
   await expect(findValue("a")).rejects.toThrow("Connection lost");
 
   expect(await findValue("a")).toBe("A");
+});
+
+test("each user receives only their own rows of a shared query", async () => {
+  const rows = [{ userId: "a" }, { userId: "b" }, { userId: "a" }];
+  const loadRows = batchByUser(() => ({ execute: async () => rows }));
+  const db = {};
+
+  const rowsByUser = await Promise.all(["a", "b", "c"].map((userId) => loadRows(db, userId)));
+
+  expect(rowsByUser).toEqual([[rows[0], rows[2]], [rows[1]], []]);
+});
+
+test("a transaction does not share a query with the pool", async () => {
+  const execute = vi.fn(async () => []);
+  const loadRows = batchByUser(() => ({ execute }));
+  const [poolDb, transactionDb] = [{}, {}];
+
+  await Promise.all([loadRows(poolDb, "a"), loadRows(transactionDb, "b")]);
+
+  expect(execute.mock.calls).toEqual([[{ userIds: ["a"] }], [{ userIds: ["b"] }]]);
 });
