@@ -134,7 +134,7 @@ export function AddContractScreen(): ReactNode {
     const isGranted = await requestCameraAccess();
     setCameraDenied(!isGranted);
     if (!isGranted) return pickDocuments();
-    const photo = await takePhoto(t("pages.page", { page: files.length + 1 }));
+    const photo = await takePhoto(t("add.photoName", { number: files.length + 1 }));
     return photo ? [photo] : [];
   }
 

@@ -93,11 +93,17 @@ function Overview({ contracts, policies }: { contracts: Contract[]; policies: Po
   const mortgageCases = useQuery(mortgageCasesQuery).data?.items;
   const entries = buildOverview(contracts, policies, mortgageCases ?? [], useToday());
   if (entries.length === 0)
-    return <EmptyState icon="description" title={t("list.emptyTitle")} text={t("list.emptyText")} />;
+    return (
+      <>
+        <PendingRequests />
+        <EmptyState icon="description" title={t("list.emptyTitle")} text={t("list.emptyText")} />
+      </>
+    );
   return (
     <>
       <TotalHero entries={entries} />
       <NextDeadline entries={entries} />
+      <PendingRequests />
       <EntryList entries={entries} />
     </>
   );
@@ -125,7 +131,6 @@ export function ContractsScreen(): ReactNode {
       ) : (
         <NotLoaded query={contracts.data ? policies : contracts} />
       )}
-      <PendingRequests />
     </Screen>
   );
 }

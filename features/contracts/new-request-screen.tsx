@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { type Choice, useForm, Wizard, type WizardStep } from "@/components/forms";
 import { Bullet, Card, LoadedScreen } from "@/components/ui";
@@ -28,14 +28,24 @@ function ConsentText({ provider }: { provider: string }): ReactNode {
   );
 }
 
+/** The option that stands for `provider`, which a repeated request takes from the route. */
+function getInsurerValue(provider: string, insurerOptions: Choice[]): string {
+  if (!provider) return "";
+  return insurerOptions.some(({ value }) => value === provider) ? provider : OTHER_INSURER;
+}
+
 function RequestWizard({ user, insurerOptions }: { user: User; insurerOptions: Choice[] }): ReactNode {
   const t = useText();
+  const { provider = "", contractNumber = "" } = useLocalSearchParams<{
+    provider?: string;
+    contractNumber?: string;
+  }>();
   const form = useForm({
     schema: retrievalInputSchema.safeExtend({ insurer: retrievalInputSchema.shape.provider }),
     initialValues: {
-      insurer: "",
-      provider: "",
-      contractNumber: "",
+      insurer: getInsurerValue(provider, insurerOptions),
+      provider,
+      contractNumber,
       fullName: user.fullName,
       birthDate: user.birthDate ?? "",
       signature: [],
@@ -89,7 +99,13 @@ function RequestWizard({ user, insurerOptions }: { user: User; insurerOptions: C
       fields: [
         { type: "custom", name: "consent", content: <ConsentText provider={form.values.provider} /> },
         { type: "custom", name: "signature", content: <SignatureField name="signature" /> },
-        { type: "text", name: "typedSignature", autoComplete: "off", label: t("retrieval.typedSignature") },
+        {
+          type: "text",
+          name: "typedSignature",
+          autoComplete: "off",
+          label: t("retrieval.typedSignature"),
+          hint: t("retrieval.typedSignatureHint", { name: form.values.fullName }),
+        },
       ],
     },
   ];

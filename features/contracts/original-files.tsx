@@ -99,7 +99,7 @@ export function RemovableFiles({ contract }: { contract: Contract }): ReactNode 
           </View>
         );
         return (
-          <Row key={index} title={name} detail={describePages(file?.pageNumbers ?? [])} trailing={actions} />
+          <Row key={index} title={describePages(file?.pageNumbers ?? [])} detail={name} trailing={actions} />
         );
       })}
     </ListCard>

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Bullet, Button, Card, Illustration, ListCard, LoadedScreen, Notice, Screen } from "@/components/ui";
+import { AdviserActions } from "@/features/consultations";
 import { useAction } from "@/hooks/use-action";
 import { useCommonText, useFormat } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
@@ -29,7 +30,7 @@ function RequestDetail({ retrieval }: { retrieval: RetrievalRequest }): ReactNod
   const t = useText();
   const common = useCommonText();
   const format = useFormat();
-  const { id, status, sentOn, contractId, failureReason } = retrieval;
+  const { id, provider, contractNumber, status, sentOn, contractId, failureReason } = retrieval;
   const isOpen = isRequestOpen(retrieval);
   const download = useDownload(() => request(retrievalEndpoints.getConsent, { params: { id } }));
   const deletion = useAction(async () => {
@@ -49,7 +50,12 @@ function RequestDetail({ retrieval }: { retrieval: RetrievalRequest }): ReactNod
       <Button
         needsNetwork
         label={t("retrieval.tryAgain")}
-        onPress={() => router.replace("/contracts/requests/new")}
+        onPress={() =>
+          router.replace({
+            pathname: "/contracts/requests/new",
+            params: { provider, contractNumber: contractNumber ?? "" },
+          })
+        }
       />
     )
   );
@@ -61,7 +67,10 @@ function RequestDetail({ retrieval }: { retrieval: RetrievalRequest }): ReactNod
         <RequestRow retrieval={retrieval} />
       </ListCard>
       {failureReason ? (
-        <Notice tone="error" text={failureReason} />
+        <>
+          <Notice tone="error" title={t("retrieval.failureTitle")} text={failureReason} />
+          <AdviserActions topic="contract" context={t("retrieval.context", { provider })} />
+        </>
       ) : (
         <Card>
           <Step

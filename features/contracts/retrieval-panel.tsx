@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import * as z from "zod";
-import { FileField, TextField, useForm } from "@/components/forms";
+import { TextField, useForm } from "@/components/forms";
 import { FormSheet } from "@/components/forms/form-sheet";
 import { Button, Fact, ListCard, Loaded, Notice } from "@/components/ui";
 import type { WorkPanelProps } from "@/features/queue";
@@ -13,24 +13,35 @@ import { retrievalEndpoints } from "@/shared/contracts";
 import type { RetrievalRequest } from "@/shared/contracts/retrieval";
 import { REQUIRED, says } from "@/shared/core/problems";
 import { insurersQuery } from "./queries";
+import { ReplyFilesField } from "./reply-files-field";
 import { RequestRow } from "./request-parts";
 import { useText } from "./text";
 import { useDownload } from "./use-download";
 
-const replySchema = z.object({ file: z.custom<PickedFile>(Boolean, says(REQUIRED)) });
+const replySchema = z.object({
+  files: z.array(z.custom<PickedFile>()).refine((files) => files.length > 0, says(REQUIRED)),
+});
 
 interface ActionSheetProps {
   params: { id: string };
   onClose: () => void;
 }
 
-function SendSheet({ params, onClose, knownEmail }: ActionSheetProps & { knownEmail: string }): ReactNode {
+interface SendSheetProps extends ActionSheetProps {
+  knownEmail: string;
+  onSent: (email: string) => void;
+}
+
+function SendSheet({ params, onClose, knownEmail, onSent }: SendSheetProps): ReactNode {
   const t = useText();
   const form = useForm({
     schema: retrievalEndpoints.send.body,
     initialValues: { email: knownEmail },
-    onSubmit: (body, idempotencyKey) =>
-      request(retrievalEndpoints.send, { params, body, idempotencyKey }).then(onClose),
+    async onSubmit(body, idempotencyKey) {
+      await request(retrievalEndpoints.send, { params, body, idempotencyKey });
+      onSent(body.email);
+      onClose();
+    },
   });
   return (
     <FormSheet form={form} title={t("staff.send")} submitLabel={t("staff.send")} onClose={onClose}>
@@ -43,12 +54,12 @@ function ReceiveSheet({ params, onClose }: ActionSheetProps): ReactNode {
   const t = useText();
   const form = useForm({
     schema: replySchema,
-    initialValues: { file: null },
-    onSubmit: ({ file }) => request(retrievalEndpoints.receive, { params, files: [file] }).then(onClose),
+    initialValues: { files: [] },
+    onSubmit: ({ files }) => request(retrievalEndpoints.receive, { params, files }).then(onClose),
   });
   return (
     <FormSheet form={form} title={t("staff.receive")} submitLabel={t("staff.receive")} onClose={onClose}>
-      <FileField name="file" label={t("staff.reply")} />
+      <ReplyFilesField name="files" />
     </FormSheet>
   );
 }
@@ -76,11 +87,13 @@ function RetrievalActions({
 }): ReactNode {
   const t = useText();
   const [openSheet, setOpenSheet] = useState<"send" | "receive" | "fail">();
+  const [sentEmail, setSentEmail] = useState<string>();
   const insurer = useQuery(insurersQuery).data?.items.find(({ name }) => name === retrieval.provider);
   const sheetProps = { params, onClose: () => setOpenSheet(undefined) };
   const isSent = retrieval.status === "sent";
   return (
     <>
+      {sentEmail && <Notice tone="success" text={t("staff.sent", { email: sentEmail })} />}
       {isSent && (
         <Button icon="upload-file" label={t("staff.receive")} onPress={() => setOpenSheet("receive")} />
       )}
@@ -91,7 +104,9 @@ function RetrievalActions({
         onPress={() => setOpenSheet("send")}
       />
       <Button variant="danger" label={t("staff.fail")} onPress={() => setOpenSheet("fail")} />
-      {openSheet === "send" && <SendSheet {...sheetProps} knownEmail={insurer?.email ?? ""} />}
+      {openSheet === "send" && (
+        <SendSheet {...sheetProps} knownEmail={sentEmail ?? insurer?.email ?? ""} onSent={setSentEmail} />
+      )}
       {openSheet === "receive" && <ReceiveSheet {...sheetProps} />}
       {openSheet === "fail" && <FailSheet {...sheetProps} />}
     </>

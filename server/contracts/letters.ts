@@ -1,5 +1,5 @@
 import { loadUser } from "@/server/accounts";
-import { renderPdf } from "@/server/core/pdf";
+import { type PdfBlock, renderPdf } from "@/server/core/pdf";
 import type { Scope } from "@/server/core/services";
 import { getNoticeTerms } from "@/shared/contracts/deadlines";
 import {
@@ -69,6 +69,14 @@ function drawSignature(page: PDFKit.PDFDocument, strokes: Stroke[]): void {
   page.y += SIGNATURE_SIZE.height * SIGNATURE_SCALE;
 }
 
+/** A client who both drew and typed gets both, as the form showed them. */
+function listSignatureBlocks({ signature, typedSignature }: RetrievalInput): PdfBlock[] {
+  const blocks: PdfBlock[] = [];
+  if (signature.length > 0) blocks.push({ draw: (page) => drawSignature(page, signature) });
+  if (typedSignature) blocks.push({ paragraph: `${typedSignature} (podepsáno napsáním jména)` });
+  return blocks;
+}
+
 export function renderConsent(
   { services: { settings }, now }: Scope,
   input: RetrievalInput,
@@ -94,9 +102,7 @@ export function renderConsent(
       },
       { bullets: getConsentClauses(input.provider).map(({ cs }) => cs) },
       { heading: "Podpis zmocnitele" },
-      input.typedSignature
-        ? { paragraph: `${input.typedSignature} (podepsáno napsáním jména)` }
-        : { draw: (page) => drawSignature(page, input.signature) },
+      ...listSignatureBlocks(input),
       { note: `Podepsáno elektronicky v aplikaci Opora ${formats.cs.instant(now)}.` },
     ],
   });

@@ -1,6 +1,6 @@
-import { confirmContract } from "@/dev/contracts/actions";
+import { claimRecord, confirmContract, requestContract } from "@/dev/contracts/actions";
 import { renderSample } from "@/dev/contracts/samples";
-import { contractEndpoints } from "@/shared/contracts";
+import { contractEndpoints, retrievalEndpoints } from "@/shared/contracts";
 import { drawSignature } from "@/tests/support/contracts-browser";
 import { FIRST_DAY } from "@/tests/support/test-server";
 import { expect, test } from "./fixtures";
@@ -71,4 +71,40 @@ test("a request to obtain a contract is sent only with a signature", async ({ ap
   await app.tap("Done");
   await app.tap("Send the request");
   await expect(app.text("Request received")).toBeVisible();
+});
+
+test("an adviser uploads the insurer's reply as several files", async ({ app, server }) => {
+  const [client, adviser] = await Promise.all([server.client(), server.adviser()]);
+  const item = await claimRecord(server, adviser, (await requestContract(client)).id);
+  await app.openAs(adviser, `/staff/item/${item.params.id}`);
+  await app.tap("Mail the consent");
+  await app.fill({ "Insurer’s e-mail": "smlouvy@vltavin.example" });
+  await app.tap("Mail the consent");
+  await app.text("The consent is on its way to smlouvy@vltavin.example").waitFor();
+
+  await app.tap("Upload the contract");
+  const contractPdf = await renderSample("flat", FIRST_DAY);
+  const amendmentPdf = { ...(await renderSample("flat", FIRST_DAY, { premium: 5000 })), name: "Dodatek.pdf" };
+  await app.chooseFile("Add files", contractPdf);
+  await app.chooseFile("Add files", amendmentPdf);
+  await app.text(amendmentPdf.name).waitFor();
+  await app.tap("Upload the contract");
+  await app.text("Contract obtained").waitFor();
+
+  const { items } = await client.call(contractEndpoints.list);
+  expect(items).toMatchObject([{ fileNames: [contractPdf.name, amendmentPdf.name] }]);
+});
+
+test("a failed request is repeated with its insurer and number", async ({ app, server }) => {
+  const [client, adviser] = await Promise.all([server.client(), server.adviser()]);
+  const { id } = await requestContract(client, {
+    provider: "Direct pojišťovna",
+    contractNumber: "4410027781",
+  });
+  const item = await claimRecord(server, adviser, id);
+  await adviser.call(retrievalEndpoints.fail, { ...item, body: { reason: "The number is unknown." } });
+  await app.openAs(client, `/contracts/requests/${id}`);
+  await app.tap("Make a new request");
+  await expect(app.button("Insurer: Direct pojišťovna")).toBeVisible();
+  await expect(app.field(/^Contract number/)).toHaveValue("4410027781");
 });

@@ -5,7 +5,7 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-pic
 import { contractEndpoints } from "@/shared/contracts";
 import { queueEndpoints } from "@/shared/queue";
 import { addUser } from "@/tests/fake-api/subjects/accounts";
-import { api, choose, doesNotSee, newClient, openAs, restart, sees, tap } from "./app";
+import { api, choose, doesNotSee, fill, newClient, openAs, restart, sees, tap } from "./app";
 import { phone } from "./phone";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -133,6 +133,15 @@ test("a signature drawn by touch is sent with the request", async () => {
   fireEvent(pad, "responderGrant", { nativeEvent: { locationX: 20, locationY: 100 } });
   fireEvent(pad, "responderMove", { nativeEvent: { locationX: 400, locationY: 60 } });
   await tap("Done");
+  await tap("Send the request");
+  await sees("Request received");
+});
+
+test("a typed name signs the request", async () => {
+  const client = newClient({}, { birthDate: "1990-05-17" });
+  await openAs(client, "/contracts/requests/new?provider=Pojišťovna Vltavín");
+  await tap("Continue");
+  await fill({ "Cannot draw? Sign by typing your full name": client.fullName });
   await tap("Send the request");
   await sees("Request received");
 });

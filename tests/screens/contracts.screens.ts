@@ -138,6 +138,39 @@ test("requesting a contract", async ({ app, server, selectLanguage, captureScree
   await captureScreen("contracts-request");
 });
 
+test("a request with a typed signature that fails", async ({
+  app,
+  server,
+  selectLanguage,
+  captureScreen,
+}) => {
+  const { retrieval: t } = selectLanguage({ cs, en });
+  const common = selectLanguage({ cs: commonCs, en: commonEn });
+  const [client, adviser] = await Promise.all([server.client(), server.adviser()]);
+  await app.openAs(client, "/contracts/requests/new?provider=Direct pojišťovna");
+  await app.fill({ [t.birthDate]: "17. 5. 1990" });
+  await app.tap(common.continue);
+  await app.fill({ [t.typedSignature]: client.user.fullName });
+  await captureScreen("contracts-request-typed");
+  await app.tap(t.submit);
+  await app.text(t.waiting).waitFor();
+
+  const [{ id }] = (await client.call(retrievalEndpoints.list)).items;
+  const reason = selectLanguage({
+    cs: "Pojišťovna na toto jméno žádnou smlouvu nevede.",
+    en: "The insurer has no contract under this name.",
+  });
+  await adviser.call(retrievalEndpoints.fail, {
+    ...(await claimRecord(server, adviser, id)),
+    body: { reason },
+  });
+  await app.open("/contracts");
+  await app.text(t.statuses.failed).waitFor();
+  await captureScreen("contracts-empty-with-request");
+  await app.tap(new RegExp(t.statuses.failed));
+  await captureScreen("contracts-request-failed");
+});
+
 test("the adviser's panels", async ({ app, anotherApp, server, selectLanguage, captureScreen }) => {
   const { client, adviser, item } = await createClaimedCase(server);
   const retrievalItem = await claimRecord(
@@ -155,6 +188,10 @@ test("the adviser's panels", async ({ app, anotherApp, server, selectLanguage, c
   await captureScreen("contracts-staff-finding");
   await app.open(`/staff/item/${retrievalItem.params.id}`);
   await captureScreen("contracts-staff-retrieval");
+  const { staff: t } = selectLanguage({ cs, en });
+  await app.tap(t.receive);
+  await app.chooseFile(t.addFiles, await renderSample("flat", FIRST_DAY));
+  await captureScreen("contracts-staff-reply");
 
   const wideApp = await anotherApp(WIDE_WINDOW);
   await wideApp.openAs(adviser, `/staff?item=${item.params.id}`);

@@ -226,6 +226,17 @@ describe("retrieval", () => {
     expect(await readPdfText(bytes)).toContain("Jana Nováková (podepsáno napsáním jména)");
   });
 
+  test("a drawn signature stays in the consent when the name is typed too", async () => {
+    async function getConsentByteCount(overrides) {
+      const { id } = await requestContract(client, { typedSignature: "Jana Nováková", ...overrides });
+      return (await client.call(retrievalEndpoints.getConsent, { params: { id } })).bytes.length;
+    }
+    // The 120 points of the sample signature take several hundred bytes.
+    expect((await getConsentByteCount({})) - (await getConsentByteCount({ signature: [] }))).toBeGreaterThan(
+      200,
+    );
+  });
+
   test("a typed signature that is not the policyholder's name is refused", async () => {
     await expect(requestContract(client, { signature: [], typedSignature: "x" })).rejects.toMatchObject({
       status: 422,
