@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { ListCard, Loaded, Row, Screen } from "@/components/ui";
+import { ListCard, Loaded, Notice, Row, Screen } from "@/components/ui";
 import type { Goal, GoalDetail, GoalList } from "@/shared/goals";
 import { calculateCatchUpCzk } from "@/shared/goals/plan";
 import { EntryList } from "./entry-list";
@@ -34,30 +34,40 @@ function AccountLink({ goal, hasAccount }: { goal: GoalDetail; hasAccount: boole
   );
 }
 
+function PlanDetails({ goalId, account }: { goalId: string; account: GoalList["account"] }): ReactNode {
+  const t = useText();
+  const detailQuery = useQuery(getGoalQuery(goalId));
+  // The goal above comes from the cached list, so the full offline state would contradict it.
+  if (detailQuery.isPaused && !detailQuery.data)
+    return <Notice tone="muted" icon="cloud-off" text={t("detail.offline")} />;
+  return (
+    <Loaded query={detailQuery}>
+      {(detail) => (
+        <>
+          <ProgressSection goal={detail} />
+          {detail.strategy && (
+            <StrategySection
+              strategy={detail.strategy}
+              targetCzk={detail.targetCzk}
+              catchUpCzk={calculateCatchUpCzk(detail)}
+              linkedModelId={detail.accountId ? account?.modelId : undefined}
+            />
+          )}
+          <AccountLink goal={detail} hasAccount={account !== null} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
 function GoalContent({ goal, account }: { goal: Goal; account: GoalList["account"] }): ReactNode {
-  const detailQuery = useQuery(getGoalQuery(goal.id));
   return (
     // The key resets the scroll position on a status change, which brings the celebration into view.
     <Screen key={goal.status} title={goal.name} footer={<PrimaryAction goal={goal} />}>
       <GoalHero goal={goal} />
       {goal.status === "active" && <NextStep goal={goal} />}
       <SecondaryActions goal={goal} />
-      <Loaded query={detailQuery}>
-        {(detail) => (
-          <>
-            <ProgressSection goal={detail} />
-            {detail.strategy && (
-              <StrategySection
-                strategy={detail.strategy}
-                targetCzk={detail.targetCzk}
-                catchUpCzk={calculateCatchUpCzk(detail)}
-                linkedModelId={detail.accountId ? account?.modelId : undefined}
-              />
-            )}
-            <AccountLink goal={detail} hasAccount={account !== null} />
-          </>
-        )}
-      </Loaded>
+      <PlanDetails goalId={goal.id} account={account} />
       <EntryList goalId={goal.id} />
     </Screen>
   );

@@ -63,6 +63,8 @@ export function MortgageScreen(): ReactNode {
   const t = useText();
   const casesQuery = useQuery(mortgageCasesQuery);
   const cardsQuery = useQuery(mortgageCardsQuery);
+  // The full offline state in place of the hero would contradict the cached cases below it.
+  const areCardsUnavailable = cardsQuery.isPaused && !cardsQuery.data;
   return (
     <Screen
       title={t("title")}
@@ -71,7 +73,9 @@ export function MortgageScreen(): ReactNode {
       <Loaded query={casesQuery}>
         {({ items: cases }) => (
           <>
-            <Loaded query={cardsQuery}>{({ items: cards }) => <MarketHero cards={cards} />}</Loaded>
+            {!areCardsUnavailable && (
+              <Loaded query={cardsQuery}>{({ items: cards }) => <MarketHero cards={cards} />}</Loaded>
+            )}
             <CaseList cases={cases} />
             <ListCard>
               <Row

@@ -13,6 +13,7 @@ import {
   TextButton,
 } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
+import { useOnline } from "@/hooks/use-connection";
 import { request } from "@/lib/api/request";
 import { groupBy } from "@/shared/core/group-by";
 import { type Inbox, type Notification, notificationEndpoints } from "@/shared/notifications";
@@ -60,6 +61,7 @@ function PermissionNotice(): ReactNode {
 
 function InboxContent({ items, upcoming }: Inbox): ReactNode {
   const t = useText();
+  const isOnline = useOnline();
   const markAllRead = useAction(() => request(notificationEndpoints.markRead, { body: {} }));
   if (items.length + upcoming.length === 0)
     return <EmptyState icon="notifications-none" title={t("empty.title")} text={t("empty.text")} />;
@@ -73,7 +75,13 @@ function InboxContent({ items, upcoming }: Inbox): ReactNode {
       <NotificationSection
         title={t("sections.unread")}
         notifications={items.filter(({ read }) => !read)}
-        aside={<TextButton label={t("markAllRead")} disabled={markAllRead.busy} onPress={markAllRead.run} />}
+        aside={
+          <TextButton
+            label={t("markAllRead")}
+            disabled={!isOnline || markAllRead.busy}
+            onPress={markAllRead.run}
+          />
+        }
       />
       {upcoming.length > 0 && (
         <Section title={t("sections.upcoming")}>

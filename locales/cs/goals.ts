@@ -109,6 +109,7 @@ export const goals = {
   },
   detail: {
     deadline: "z {{targetCzk, money}} do {{targetDate, shortDay}}",
+    offline: "Graf, strategii a pohyby načteme, jakmile budete zase online.",
     reachedTitle: "Dokázali jste to!",
     reachedText: "Poslední kámen je na místě. Našetřili jste {{targetCzk, money}}.",
     progress: "Plán a skutečnost",

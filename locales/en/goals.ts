@@ -108,6 +108,7 @@ export const goals = {
   },
   detail: {
     deadline: "of {{targetCzk, money}} by {{targetDate, shortDay}}",
+    offline: "The chart, strategy and entries will load once you are back online.",
     reachedTitle: "You did it!",
     reachedText: "The keystone is in place. You saved {{targetCzk, money}}.",
     progress: "Plan and progress",

@@ -66,3 +66,14 @@ test("a client with goals in every state", async ({ app, server, selectLanguage,
   await app.tap(t.addMoney);
   await captureScreen("goals-add-money");
 });
+
+test("a goal that is first opened offline", async ({ app, server, selectLanguage, captureScreen }) => {
+  const client = await server.client();
+  const { name } = await createGoal(client);
+  await app.openAs(client, "/goals");
+  await app.text(name).waitFor();
+  await app.goOffline();
+  await app.tap(new RegExp(`^${name}`));
+  await app.text(selectLanguage({ cs, en }).detail.offline).waitFor();
+  await captureScreen("goals-detail-offline");
+});
