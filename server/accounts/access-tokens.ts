@@ -1,7 +1,7 @@
 import { and, gt, sql } from "drizzle-orm";
 import { createSigner, createVerifier } from "fast-jwt";
 import { sessions } from "@/drizzle/schema/accounts";
-import { batchLookups } from "@/server/core/batch";
+import { batchLookups, isInBatch } from "@/server/core/batch";
 import type { Authenticate, Caller } from "@/server/core/route";
 import type { Services } from "@/server/core/services";
 import type { Settings } from "@/server/core/settings";
@@ -27,7 +27,7 @@ export function createAuthenticator({ settings, database }: Services): Authentic
   const activeSessionsQuery = database.db
     .select({ id: sessions.id, userId: sessions.userId })
     .from(sessions)
-    .where(and(sql`${sessions.id} = any(${sql.placeholder("ids")})`, gt(sessions.expiresAt, sql`now()`)))
+    .where(and(isInBatch(sessions.id), gt(sessions.expiresAt, sql`now()`)))
     .prepare("active_sessions");
   // Concurrent requests share one query, because its round trip is a large part of a read's CPU time.
   const findSessionUserId = batchLookups(async (ids: string[]) => {

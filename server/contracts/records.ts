@@ -2,7 +2,7 @@ import { and, desc, eq } from "drizzle-orm";
 import { type ContractRow, contracts } from "@/drizzle/schema/contracts";
 import { workItems } from "@/drizzle/schema/queue";
 import { lockUser } from "@/server/accounts";
-import { batchByUser, isInUserBatch } from "@/server/core/batch";
+import { batchByUser, isInBatch } from "@/server/core/batch";
 import type { Caller } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { readWork } from "@/server/queue";
@@ -20,7 +20,7 @@ const loadContractRows = batchByUser((db) =>
   db
     .select()
     .from(contracts)
-    .where(isInUserBatch(contracts.userId))
+    .where(isInBatch(contracts.userId))
     .orderBy(desc(contracts.createdAt))
     .prepare("contracts"),
 );

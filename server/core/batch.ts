@@ -20,15 +20,16 @@ export function batchLookups<Key, Value>(
 }
 
 interface UserQuery<Row> {
-  execute: (placeholders: { userIds: unknown[] }) => Promise<Row[]>;
+  execute: (placeholders: { ids: unknown[] }) => Promise<Row[]>;
 }
 
-export function isInUserBatch(userIdColumn: Column): SQL {
-  return sql`${userIdColumn} = any(${sql.placeholder("userIds")})`;
+/** Matches the uuids in the placeholder `ids`. Without the subquery, PostgreSQL replans for each short array. */
+export function isInBatch(column: Column): SQL {
+  return sql`${column} = any((select ${sql.placeholder("ids")}::uuid[])::uuid[])`;
 }
 
 /**
- * Returns a loader of one user's rows, for a query that filters with `isInUserBatch`. Concurrent requests share a
+ * Returns a loader of one user's rows, for a query that filters with `isInBatch`. Concurrent requests share a
  * round trip, which is a large part of a read's CPU time. A transaction shares none with other requests.
  */
 export function batchByUser<Row extends { userId: string | null }>(
@@ -38,7 +39,7 @@ export function batchByUser<Row extends { userId: string | null }>(
     const query = buildQuery(db);
     return batchLookups<string | null, Row[]>(async (userIds) => {
       const rowsByUser = new Map<string | null, Row[]>(userIds.map((userId) => [userId, []]));
-      for (const row of await query.execute({ userIds })) rowsByUser.get(row.userId)?.push(row);
+      for (const row of await query.execute({ ids: userIds })) rowsByUser.get(row.userId)?.push(row);
       return rowsByUser;
     });
   });

@@ -1,7 +1,7 @@
 import { and, desc, eq, lt, sql } from "drizzle-orm";
 import { users } from "@/drizzle/schema/accounts";
 import { goalEntries, goalSnapshots } from "@/drizzle/schema/goals";
-import { batchByUser, isInUserBatch } from "@/server/core/batch";
+import { batchByUser, isInBatch } from "@/server/core/batch";
 import type { Scope } from "@/server/core/services";
 import { accountValueCzk } from "@/server/invest";
 import { type List, PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
@@ -33,7 +33,7 @@ const loadGoalRows = batchByUser((db) =>
         from investment_accounts where user_id = users.id and status <> 'closed')`,
     })
     .from(users)
-    .where(isInUserBatch(users.id))
+    .where(isInBatch(users.id))
     .prepare("goals"),
 );
 

@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from "drizzle-orm";
 import { assets, financialProfiles, healthSnapshots } from "@/drizzle/schema/health";
 import { policies } from "@/drizzle/schema/insurance";
-import { batchByUser, isInUserBatch } from "@/server/core/batch";
+import { batchByUser, isInBatch } from "@/server/core/batch";
 import type { Scope } from "@/server/core/services";
 import { yearsBetween } from "@/shared/core/days";
 import { type Asset, type Cover, type Finances, type HealthReport, profileNeeded } from "@/shared/health";
@@ -29,7 +29,7 @@ const loadFinanceRows = batchByUser((db) => {
           select date, score from ${healthSnapshots} where user_id = financial_profiles.user_id order by date desc limit 100) found)`,
     })
     .from(financialProfiles)
-    .where(isInUserBatch(userId))
+    .where(isInBatch(userId))
     .prepare("finances");
 });
 

@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns } from "drizzle-orm";
 import { policies, type PolicyRow } from "@/drizzle/schema/insurance";
 import { lockUser } from "@/server/accounts";
-import { batchByUser, isInUserBatch } from "@/server/core/batch";
+import { batchByUser, isInBatch } from "@/server/core/batch";
 import { loadFile } from "@/server/core/files";
 import type { Scope } from "@/server/core/services";
 import { saveSnapshot } from "@/server/health";
@@ -20,7 +20,7 @@ const loadListedRows = batchByUser((db) =>
   db
     .select(LISTED_COLUMNS)
     .from(policies)
-    .where(isInUserBatch(policies.userId))
+    .where(isInBatch(policies.userId))
     .orderBy(desc(position))
     .prepare("list_policies"),
 );

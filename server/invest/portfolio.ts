@@ -1,6 +1,6 @@
 import { desc, eq, type SQL, sql } from "drizzle-orm";
 import { investmentAccounts } from "@/drizzle/schema/invest";
-import { batchByUser, isInUserBatch } from "@/server/core/batch";
+import { batchByUser, isInBatch } from "@/server/core/batch";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
 import { type List, PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
@@ -78,7 +78,7 @@ const loadPortfolioRows = batchByUser((db) => {
       ),
     })
     .from(investmentAccounts)
-    .where(isInUserBatch(userId))
+    .where(isInBatch(userId))
     .orderBy(userId, eq(status, "closed"), desc(investmentAccounts.createdAt))
     .prepare("portfolio");
 });

@@ -47,5 +47,5 @@ test("a transaction does not share a query with the pool", async () => {
 
   await Promise.all([loadRows(poolDb, "a"), loadRows(transactionDb, "b")]);
 
-  expect(execute.mock.calls).toEqual([[{ userIds: ["a"] }], [{ userIds: ["b"] }]]);
+  expect(execute.mock.calls).toEqual([[{ ids: ["a"] }], [{ ids: ["b"] }]]);
 });
