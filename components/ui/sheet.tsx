@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCommonText } from "@/hooks/use-language";
+import { resumeToast } from "@/lib/toast";
 import { Button, IconButton } from "./button";
 import { AboveKeyboard } from "./keyboard";
 import { Text } from "./text";
@@ -40,6 +41,8 @@ export function Sheet({ title, onClose, footer, hasUnsavedInput, children }: She
   const t = useCommonText();
   const insets = useSafeAreaInsets();
   const [isConfirmingClose, setConfirmingClose] = useState(false);
+  // The sheet's `ToastHost` unmounts with it, often just after a save has shown a toast there.
+  useEffect(() => resumeToast, []);
 
   function requestClose(): void {
     if (!hasUnsavedInput) return onClose();
