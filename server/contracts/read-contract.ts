@@ -127,8 +127,8 @@ async function finishReading(
   extraction: Extraction,
 ): Promise<void> {
   await updateWhileReading(services, contractId, async (scope, contract) => {
-    // A file that arrived after `files` was listed has queued its own job.
-    if (contract.fileNames.length > files.length) return;
+    // Adding or removing a file after `files` was listed has queued its own job.
+    if (contract.fileNames.length !== files.length) return;
     if (countKeyFields(extraction) > 0 || contract.isConfirmed) {
       const fields = mergeExtraction(contract, extraction);
       // New values reach the policy only after the client has confirmed them too.
