@@ -18,7 +18,7 @@ export function QuickActions({ actions }: { actions: QuickAction[] }): ReactNode
         <Tappable
           key={label}
           aria-label={label}
-          className="min-h-[66px] flex-1 items-center justify-center gap-1 rounded-card bg-primary-soft px-1 py-2.5"
+          className="min-h-[66px] flex-1 items-center gap-1 rounded-card bg-primary-soft px-1 py-2.5"
           {...props}
         >
           <Icon name={icon} size={24} color="primary" />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useCopy } from "@/hooks/use-copy";
 import { useCommonText } from "@/hooks/use-language";
+import { classes } from "@/lib/classes";
 import { IconButton } from "./button";
 import { Icon, type IconName, IconTile } from "./icon";
 import { Tappable } from "./tappable";
@@ -83,22 +84,25 @@ export function Fact({ label, value, color, total, copies }: FactProps): ReactNo
   const copy = useCopy();
   return (
     <View className="min-h-11 flex-row items-center gap-3 py-2.5">
-      <Text
-        variant="detail"
-        color={total ? "foreground" : "muted"}
-        strong={total}
-        className="min-w-[30%] flex-1"
-      >
-        {label}
-      </Text>
-      <Text
-        variant={total ? "body" : "detail"}
-        strong
-        color={color}
-        className="max-w-[64%] shrink text-right"
-      >
-        {value}
-      </Text>
+      {/* A value to copy, such as an account number, moves under its label instead of breaking. */}
+      <View className={classes("flex-1 flex-row items-center gap-x-3", Boolean(copies) && "flex-wrap")}>
+        <Text
+          variant="detail"
+          color={total ? "foreground" : "muted"}
+          strong={total}
+          className={copies ? "grow" : "min-w-[30%] flex-1"}
+        >
+          {label}
+        </Text>
+        <Text
+          variant={total ? "body" : "detail"}
+          strong
+          color={color}
+          className={copies ? "shrink" : "max-w-[64%] shrink text-right"}
+        >
+          {value}
+        </Text>
+      </View>
       {copies ? (
         <IconButton
           icon="content-copy"
