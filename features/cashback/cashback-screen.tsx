@@ -3,12 +3,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import {
   Bullet,
+  Button,
   Card,
   Divider,
   EmptyState,
   Figure,
   Hero,
-  ListCard,
   Loaded,
   Notice,
   Screen,
@@ -16,9 +16,10 @@ import {
   Stats,
   Text,
 } from "@/components/ui";
+import { payoutAccountQuery } from "@/features/payouts";
 import { useFormat } from "@/hooks/use-language";
 import { type CashbackOverview, CZK_PER_MILLION, MOST_CASHBACK_PCT, REVERSAL_DAYS } from "@/shared/cashback";
-import { EntryRow } from "./entry-row";
+import { EntryGroups } from "./entry-groups";
 import { PayoutConditions } from "./payout-conditions";
 import { cashbackQuery } from "./queries";
 import { useText } from "./text";
@@ -56,31 +57,55 @@ function Overview({ balanceCzk, pendingCzk, paidCzk, owedCzk, items }: CashbackO
       {owedCzk > 0 && <Notice tone="warning" text={t("owed", { amount: owedCzk })} />}
       <PayoutConditions balanceCzk={balanceCzk} />
       <Section title={t("entries")}>
-        <ListCard>
-          {items.map((entry) => (
-            <EntryRow key={entry.id} entry={entry} />
-          ))}
-        </ListCard>
+        <EntryGroups entries={items} />
       </Section>
     </>
   );
 }
 
-export function CashbackScreen(): ReactNode {
+function CashbackRules(): ReactNode {
   const t = useText();
   return (
-    <Screen title={t("title")}>
-      <Loaded query={useQuery({ ...cashbackQuery, staleTime: 0 })}>
-        {(overview) => <Overview {...overview} />}
-      </Loaded>
-      <Section title={t("how.title")}>
-        <Card>
-          <Bullet icon="payments" text={t("how.earn", { percent: MOST_CASHBACK_PCT })} />
-          <Bullet icon="home" text={t("how.mortgage", { amount: CZK_PER_MILLION })} />
-          <Bullet text={t("how.confirm")} />
-          <Bullet icon="undo" tone="muted" text={t("how.reverse", { days: REVERSAL_DAYS })} />
-        </Card>
-      </Section>
+    <Section title={t("how.title")}>
+      <Card>
+        <Bullet
+          icon="verified-user"
+          text={t("how.policy", { percent: MOST_CASHBACK_PCT })}
+          detail={t("how.policyDetail")}
+        />
+        <Bullet
+          icon="home"
+          text={t("how.mortgage", { amount: CZK_PER_MILLION })}
+          detail={t("how.mortgageDetail")}
+        />
+        <Bullet text={t("how.confirm")} detail={t("how.confirmDetail")} />
+        <Bullet
+          icon="undo"
+          tone="muted"
+          text={t("how.reverse")}
+          detail={t("how.reverseDetail", { days: REVERSAL_DAYS })}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function CashbackScreen(): ReactNode {
+  const t = useText();
+  const query = useQuery({ ...cashbackQuery, staleTime: 0 });
+  const account = useQuery(payoutAccountQuery).data;
+  const needsAccount = account === null && Boolean(query.data?.items.length);
+  return (
+    <Screen
+      title={t("title")}
+      footer={
+        needsAccount && (
+          <Button label={t("payout.addAccount")} onPress={() => router.push("/profile/payout-account")} />
+        )
+      }
+    >
+      <Loaded query={query}>{(overview) => <Overview {...overview} />}</Loaded>
+      <CashbackRules />
     </Screen>
   );
 }

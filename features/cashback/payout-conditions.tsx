@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { ListCard, Notice, ProgressBar, Row, Section } from "@/components/ui";
+import { ListCard, ProgressBar, Row, Section } from "@/components/ui";
 import { PayoutAccountRow, payoutAccountQuery, PayoutHoldNotice } from "@/features/payouts";
 import { MIN_PAYOUT_CZK } from "@/shared/cashback";
 import { useText } from "./text";
@@ -15,12 +15,16 @@ export function PayoutConditions({ balanceCzk }: { balanceCzk: number }): ReactN
   const minimumLabel = t("payout.minimum", { amount: MIN_PAYOUT_CZK });
   return (
     <Section title={t("payout.title")}>
-      {hasMinimum && account && !account.heldUntil && (
-        <Notice tone="success" text={t("payout.ready", { amount: balanceCzk })} />
-      )}
-      {account === null && <Notice tone="warning" text={t("payout.noAccount")} />}
       <PayoutHoldNotice />
       <ListCard>
+        {hasMinimum && account && !account.heldUntil && (
+          <Row
+            icon="check-circle"
+            tone="success"
+            title={t("payout.ready")}
+            detail={t("payout.readyDetail", { amount: balanceCzk })}
+          />
+        )}
         <PayoutAccountRow />
         {!hasMinimum && (
           <Row

@@ -29,7 +29,7 @@ const POLL_INTERVAL_MS = 10_000;
 
 const STATUS_BADGES = {
   open: { tone: "warning", icon: "hourglass-top" },
-  claimed: { tone: "primary", icon: "support-agent" },
+  claimed: { tone: "muted", icon: "support-agent" },
   done: { tone: "success", icon: "check" },
 } as const;
 
@@ -58,9 +58,7 @@ function ConsultationRow({ consultation }: { consultation: ConsultationSummary }
           {preview ?? context ?? t("callRequest")}
         </Text>
         <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-          {isUnread && (
-            <Badge tone="error" icon="mark-chat-unread" label={t("unread", { count: unreadCount })} />
-          )}
+          {isUnread && <Badge icon="mark-chat-unread" label={t("unread", { count: unreadCount })} />}
           <Badge {...STATUS_BADGES[status]} label={statusLabel} />
         </View>
       </View>

@@ -24,7 +24,7 @@ export function AreaList({ report: { areas, risks } }: { report: HealthReport })
             >
               <IconTile name={AREA_ICONS[area]} tone={tone} />
               <View className="flex-1 gap-2">
-                <View className="flex-row items-center gap-2">
+                <View className="flex-row items-start gap-2">
                   <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
                     <Text strong className="text-[15px]">
                       {t(`areas.${area}`)}

@@ -1,32 +1,26 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Fact, ListCard, Section, Text, TextButton } from "@/components/ui";
-import { useFormat, useLanguage } from "@/hooks/use-language";
-import {
-  type Area,
-  assetName,
-  CAR_LIABILITY_CZK,
-  COLLISION_ABOVE_CZK,
-  type HealthReport,
-} from "@/shared/health";
+import { Bullet, Card, Fact, ListCard, Section, TextButton } from "@/components/ui";
+import { useFormat } from "@/hooks/use-language";
+import { type Area, CAR_LIABILITY_CZK, COLLISION_ABOVE_CZK, type HealthReport } from "@/shared/health";
 import {
   debtScores,
   leftEachMonth,
   otherDebt,
   reserveTarget,
   savingTarget,
+  WEIGHTS,
   yearsToReplace,
 } from "@/shared/health/areas";
 import { useText } from "./text";
 
-interface Working {
-  lines: [label: string, value: string][];
-  rule: string;
+interface Calculation {
+  lines: { label: string; value: string; total?: boolean }[];
+  rules: string[];
 }
 
-function useWorking(area: Area, { profile, life, assets }: HealthReport): Working {
+function useCalculation(area: Area, { profile, life }: HealthReport): Calculation {
   const t = useText();
-  const language = useLanguage();
   const { money } = useFormat();
   const years = yearsToReplace(profile);
   const debt = debtScores(profile);
@@ -34,71 +28,83 @@ function useWorking(area: Area, { profile, life, assets }: HealthReport): Workin
     case "reserve":
       return {
         lines: [
-          [t("sum.expenses"), money(profile.monthlyExpenses)],
-          [t("sum.reserveTarget"), money(reserveTarget(profile))],
-          [t("sum.savings"), money(profile.savings)],
+          { label: t("sum.expenses"), value: money(profile.monthlyExpenses) },
+          { label: t("sum.reserveTarget"), value: money(reserveTarget(profile)), total: true },
+          { label: t("sum.savings"), value: money(profile.savings) },
         ],
-        rule: t("sum.reserveRule"),
+        rules: [t("rules.reserve")],
       };
     case "incomeProtection":
       return {
         lines: [
-          [t("sum.debts"), money(profile.debts)],
-          [
-            years ? t("sum.years", { count: years }) : t("sum.noYears"),
-            money(12 * years * profile.monthlyIncome),
-          ],
-          [t("sum.lessSavings"), money(-profile.savings)],
-          [t("sum.need"), money(life.needCzk)],
-          [t("sum.cover"), money(life.coverCzk)],
+          { label: t("sum.debts"), value: money(profile.debts) },
+          {
+            label: years ? t("sum.years", { count: years }) : t("sum.noYears"),
+            value: money(12 * years * profile.monthlyIncome),
+          },
+          { label: t("sum.lessSavings"), value: money(-profile.savings) },
+          { label: t("sum.need"), value: money(life.needCzk), total: true },
+          { label: t("sum.cover"), value: money(life.coverCzk) },
         ],
-        rule: t("sum.incomeRule"),
+        rules: [t("rules.lifeShare"), t(years ? "rules.lifeYears" : "rules.lifeNoYears")],
       };
     case "propertyProtection":
       return {
-        lines: assets.map((asset) => [assetName(asset, language), String(asset.score)]),
-        rule: t("sum.propertyRule", { limit: CAR_LIABILITY_CZK, value: COLLISION_ABOVE_CZK }),
+        // `AssetList` already shows each asset's figures and score.
+        lines: [],
+        rules: [
+          t("rules.weakestAsset"),
+          t("rules.home"),
+          t("rules.car", { limit: CAR_LIABILITY_CZK, value: COLLISION_ABOVE_CZK }),
+        ],
       };
     case "debt":
       return {
         lines: [
-          [t("sum.yearlyIncome"), money(12 * profile.monthlyIncome)],
-          [t("sum.mortgage", { score: debt.mortgage }), money(profile.mortgageDebt)],
-          [t("sum.otherDebt", { score: debt.other }), money(otherDebt(profile))],
+          { label: t("sum.yearlyIncome"), value: money(12 * profile.monthlyIncome) },
+          { label: t("sum.mortgage", { score: debt.mortgage }), value: money(profile.mortgageDebt) },
+          { label: t("sum.otherDebt", { score: debt.other }), value: money(otherDebt(profile)) },
         ],
-        rule: t("sum.debtRule"),
+        rules: [t("rules.lowerDebtScore"), t("rules.mortgage"), t("rules.otherDebt")],
       };
     case "savings":
       return {
         lines: [
-          [t("sum.income"), money(profile.monthlyIncome)],
-          [t("sum.expenses"), money(-profile.monthlyExpenses)],
-          [t("sum.left"), money(leftEachMonth(profile))],
-          [t("sum.savingTarget"), money(savingTarget(profile))],
+          { label: t("sum.income"), value: money(profile.monthlyIncome) },
+          { label: t("sum.expenses"), value: money(-profile.monthlyExpenses) },
+          { label: t("sum.left"), value: money(leftEachMonth(profile)), total: true },
+          { label: t("sum.savingTarget"), value: money(savingTarget(profile)) },
         ],
-        rule: t("sum.savingsRule"),
+        rules: [t("rules.savings")],
       };
   }
 }
 
-/** The sum behind an area's score, in the user's own figures. */
+/** The calculation behind an area's score, in the user's own figures. */
 export function AreaSum({ area, report }: { area: Area; report: HealthReport }): ReactNode {
   const t = useText();
-  const { lines, rule } = useWorking(area, report);
-  const change = area !== "propertyProtection" && (
-    <TextButton label={t("sum.change")} onPress={() => router.push("/profile/finances")} />
-  );
+  const { lines, rules } = useCalculation(area, report);
+  const hasLines = lines.length > 0;
   return (
-    <Section title={t("sum.title")} aside={change}>
-      <ListCard>
-        {lines.map(([label, value], place) => (
-          <Fact key={place} label={label} value={value} />
+    <Section
+      title={t("sum.title")}
+      aside={
+        hasLines && <TextButton label={t("sum.change")} onPress={() => router.push("/profile/finances")} />
+      }
+    >
+      {hasLines && (
+        <ListCard>
+          {lines.map((line) => (
+            <Fact key={line.label} {...line} />
+          ))}
+        </ListCard>
+      )}
+      <Card>
+        {rules.map((rule) => (
+          <Bullet key={rule} icon="info-outline" tone="muted" text={rule} />
         ))}
-        <Fact total label={t("sum.score")} value={`${report.areas[area]} ${t("outOf")}`} />
-      </ListCard>
-      <Text variant="detail" color="muted">
-        {rule}
-      </Text>
+        <Bullet icon="pie-chart-outline" tone="muted" text={t("weight", { weight: WEIGHTS[area] })} />
+      </Card>
     </Section>
   );
 }

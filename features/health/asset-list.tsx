@@ -1,17 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import {
-  Badge,
-  Card,
-  Divider,
-  IconButton,
-  IconTile,
-  Section,
-  Stats,
-  Text,
-  TextButton,
-} from "@/components/ui";
+import { Badge, IconButton, IconTile, ListCard, Section, Stats, Text, TextButton } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { assetName } from "@/shared/health";
 import { isUnderinsured, type ProtectedAsset } from "@/shared/health/protection";
@@ -20,13 +10,17 @@ import { useText } from "./text";
 
 const TONES = { none: "error", pending: "warning", short: "warning", active: "success" } as const;
 
-function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
+function AssetRow({ asset }: { asset: ProtectedAsset }): ReactNode {
   const t = useText();
   const { shortMoney } = useFormat();
   const name = assetName(asset, useLanguage());
   const { id, kind, valueCzk, coverCzk, gapCzk, policyId } = asset;
   const state = isUnderinsured(asset) ? "short" : asset.state;
-  const formatAmount = (czk: number | null): string => (czk === null ? t("assets.unknown") : shortMoney(czk));
+  const knownAmounts = [
+    { label: t("assets.value"), amountCzk: valueCzk },
+    { label: t(kind === "car" ? "assets.limit" : "assets.sumInsured"), amountCzk: coverCzk },
+    { label: t("assets.gap"), amountCzk: gapCzk || null },
+  ].flatMap(({ label, amountCzk }) => (amountCzk === null ? [] : { label, value: shortMoney(amountCzk) }));
   const openEditor = (): void => router.push(`/owned/${id}`);
   const notes = [
     asset.lacksCollision && t("assets.noCollision"),
@@ -34,11 +28,18 @@ function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
     asset.state === "active" && coverCzk === null && t("assets.askLimit"),
   ].filter(Boolean);
   return (
-    <Card>
+    <View className="gap-3 py-3">
       <View className="flex-row items-center gap-3">
         <IconTile name={ASSET_ICONS[kind]} tone={TONES[state]} />
         <View className="flex-1 gap-1">
-          <Text strong>{name}</Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text strong className="shrink">
+              {name}
+            </Text>
+            <Text variant="detail" color="muted" tabular>
+              {`${asset.score} ${t("outOf")}`}
+            </Text>
+          </View>
           <Badge tone={TONES[state]} label={t(`assets.state.${state}`)} />
         </View>
         <IconButton
@@ -49,14 +50,7 @@ function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
           className="-mr-2"
         />
       </View>
-      <Divider />
-      <Stats
-        items={[
-          { label: t("assets.value"), value: formatAmount(valueCzk) },
-          { label: t(kind === "car" ? "assets.limit" : "assets.sumInsured"), value: formatAmount(coverCzk) },
-          { label: t("assets.gap"), value: gapCzk === 0 ? t("assets.noGap") : formatAmount(gapCzk) },
-        ]}
-      />
+      {knownAmounts.length > 0 && <Stats items={knownAmounts} />}
       {notes.length > 0 && (
         <Text variant="detail" color="muted">
           {notes.join(" ")}
@@ -70,7 +64,7 @@ function AssetCard({ asset }: { asset: ProtectedAsset }): ReactNode {
           )}
         </View>
       )}
-    </Card>
+    </View>
   );
 }
 
@@ -88,9 +82,13 @@ export function AssetList({ assets }: { assets: ProtectedAsset[] }): ReactNode {
           {t("assets.none")}
         </Text>
       )}
-      {assets.map((asset) => (
-        <AssetCard key={asset.id} asset={asset} />
-      ))}
+      {assets.length > 0 && (
+        <ListCard>
+          {assets.map((asset) => (
+            <AssetRow key={asset.id} asset={asset} />
+          ))}
+        </ListCard>
+      )}
     </Section>
   );
 }

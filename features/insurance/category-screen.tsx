@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { MissingScreen } from "@/components/shell/fallback-screens";
 import {
-  Badge,
   Bullet,
   Button,
   Card,
@@ -72,16 +72,18 @@ function PlanRow({ plan }: { plan: Plan }): ReactNode {
       <Row
         leading={<Monogram name={plan.provider} />}
         title={formatPlanName(plan)}
-        detail={mainCover}
         onPress={() => setOpen(true)}
       >
-        {plan.cashbackPct > 0 && (
-          <Badge
-            tone="success"
-            className="mt-1"
-            label={t("category.cashback", { percent: plan.cashbackPct })}
-          />
-        )}
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="detail" color="muted">
+            {mainCover}
+          </Text>
+          {plan.cashbackPct > 0 && (
+            <Text variant="detail" color="success" strong>
+              {t("category.cashback", { percent: plan.cashbackPct })}
+            </Text>
+          )}
+        </View>
       </Row>
       {isOpen && (
         <Sheet title={formatPlanName(plan)} onClose={() => setOpen(false)}>
@@ -100,18 +102,6 @@ function CategoryGuide({ category }: { category: Category }): ReactNode {
   const language = useLanguage();
   return (
     <>
-      <Section title={t("category.covers")}>
-        <ListCard>
-          {LIMIT_KEYS[category].map((key) => (
-            <Row
-              key={key}
-              icon={LIMIT_ICONS[key]}
-              title={LIMIT_LABELS[key][language]}
-              detail={t(`covers.${key}`)}
-            />
-          ))}
-        </ListCard>
-      </Section>
       <Section title={t("category.audience")}>
         <Card>
           <Bullet text={t(`guides.${category}.audience`)} />
@@ -123,6 +113,18 @@ function CategoryGuide({ category }: { category: Category }): ReactNode {
             onPress={() => router.push(`/policies/elsewhere?category=${category}`)}
           />
         </Card>
+      </Section>
+      <Section title={t("category.covers")}>
+        <ListCard>
+          {LIMIT_KEYS[category].map((key) => (
+            <Row
+              key={key}
+              icon={LIMIT_ICONS[key]}
+              title={LIMIT_LABELS[key][language]}
+              detail={t(`covers.${key}`)}
+            />
+          ))}
+        </ListCard>
       </Section>
     </>
   );

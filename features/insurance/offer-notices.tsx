@@ -2,22 +2,19 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Button, Notice } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
-import { useToday } from "@/hooks/use-connection";
-import { useFormat } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
 import { insuranceEndpoints } from "@/shared/insurance";
-import { formatPlanName, isOfferExpired, type Offer } from "@/shared/insurance/offer";
+import { formatPlanName, type Offer } from "@/shared/insurance/offer";
 import { cacheQuote } from "./queries";
 import { useText } from "./text";
 
 export function RecommendationShortcut({ offer }: { offer: Offer }): ReactNode {
   const t = useText();
-  const format = useFormat();
   return (
     <Notice
       icon="check-circle"
-      title={t("offers.shortcut")}
-      text={`${formatPlanName(offer)} · ${format.money(offer.yearlyPremium)}`}
+      title={t("offers.shortcut", { premium: offer.yearlyPremium })}
+      text={formatPlanName(offer)}
       onPress={() => router.push(`/offers/${offer.id}`)}
     />
   );
@@ -30,22 +27,16 @@ async function repriceQuote(offerId: string): Promise<void> {
   router.setParams({ id: quote.id });
 }
 
-export function ExpiredOffersNotice({ offers }: { offers: Offer[] }): ReactNode {
+export function RepriceQuoteButton({ offerId }: { offerId: string }): ReactNode {
   const t = useText();
-  const today = useToday();
-  const repricing = useAction(repriceQuote);
-  const expiredOffer = offers.find((offer) => isOfferExpired(offer, today));
-  if (!expiredOffer) return null;
+  const repricing = useAction(() => repriceQuote(offerId));
   return (
-    <Notice tone="warning" title={t("offers.expired")} text={t("offer.expiredText")}>
-      <Button
-        needsNetwork
-        icon="refresh"
-        className="mt-2 min-h-11"
-        label={t("offer.reprice")}
-        busy={repricing.busy}
-        onPress={() => repricing.run(expiredOffer.id)}
-      />
-    </Notice>
+    <Button
+      needsNetwork
+      icon="refresh"
+      label={t("offer.reprice")}
+      busy={repricing.busy}
+      onPress={repricing.run}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Button, Figure, LoadedScreen, Monogram, Notice, Screen, Section, Text } from "@/components/ui";
+import { Button, LoadedScreen, Notice, Screen, Section, Text } from "@/components/ui";
 import { AdviserActions } from "@/features/consultations";
 import { useAction } from "@/hooks/use-action";
 import { useToday } from "@/hooks/use-connection";
@@ -11,7 +10,8 @@ import { CATEGORY_NAMES, isPolicyOpen } from "@/shared/insurance";
 import { formatPlanName, getLastValidDay, isOfferExpired, type OfferDetail } from "@/shared/insurance/offer";
 import { CoverList } from "./cover-list";
 import { OfferDocuments } from "./documents";
-import { OfferBadges, usePremiumUnit, useQuoteSummary } from "./offer-parts";
+import { OfferHero } from "./offer-hero";
+import { usePremiumUnit, useQuoteSummary } from "./offer-parts";
 import { ClaimExamples, Exclusions, NeedChecks, PriceBreakdown } from "./offer-sections";
 import { getOfferQuery, policiesQuery } from "./queries";
 import { useText } from "./text";
@@ -58,7 +58,7 @@ function Validity({ offer }: { offer: OfferDetail }): ReactNode {
     return <Notice tone="warning" title={t("offer.expiredTitle")} text={t("offer.expiredText")} />;
   }
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" className="-mt-1.5 text-center">
       {t("offer.validUntil", { day: getLastValidDay(offer) })}
     </Text>
   );
@@ -72,23 +72,11 @@ function OfferDetails({ offer }: { offer: OfferDetail }): ReactNode {
   const summary = useQuoteSummary(offer);
   return (
     <Screen title={title} footer={<MainAction offer={offer} />}>
-      <View className="flex-row items-center gap-3">
-        <Monogram name={offer.provider} />
-        <View className="flex-1">
-          <Text variant="section">{formatPlanName(offer)}</Text>
-          <Text variant="detail" color="muted">
-            {summary}
-          </Text>
-        </View>
-      </View>
-      <View className="gap-2">
-        <Figure value={premium} unit={unit} />
-        <OfferBadges offer={offer} />
-        {!offer.policyId && <Validity offer={offer} />}
-      </View>
+      <OfferHero offer={offer} />
+      {!offer.policyId && <Validity offer={offer} />}
       <NeedChecks offer={offer} />
-      <ClaimExamples offer={offer} />
       <CoverList terms={offer} />
+      <ClaimExamples offer={offer} />
       <Exclusions offer={offer} />
       <PriceBreakdown offer={offer} />
       <Section title={t("documents.title")}>

@@ -1,38 +1,54 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Bullet, Card, Fact, ListCard, ProgressBar, Section, Text } from "@/components/ui";
+import { Bullet, Card, Fact, Icon, ListCard, Notice, Section, Text } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { formatLimit, LIMIT_LABELS } from "@/shared/insurance";
-import { calculateNetPremium, type OfferDetail } from "@/shared/insurance/offer";
+import { calculateNetPremium, listUnmetChecks, type OfferDetail } from "@/shared/insurance/offer";
 import { useText } from "./text";
 
 interface OfferSectionProps {
   offer: OfferDetail;
 }
 
-export function NeedChecks({ offer }: OfferSectionProps): ReactNode {
+function NeedCheck({
+  offer,
+  check: { key, minLimit, isMet },
+}: OfferSectionProps & { check: OfferDetail["checks"][number] }): ReactNode {
   const t = useText();
   const language = useLanguage();
   return (
+    <View className="flex-row items-start gap-3 py-3">
+      <Icon name={isMet ? "check-circle" : "warning-amber"} size={20} color={isMet ? "success" : "warning"} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="detail" strong>
+            {LIMIT_LABELS[key][language]}
+          </Text>
+          <Text variant="detail" strong color={isMet ? "foreground" : "warning"}>
+            {formatLimit(key, offer.limits[key], language)}
+          </Text>
+        </View>
+        <Text variant="detail">{t("offer.need", { limit: formatLimit(key, minLimit, language) })}</Text>
+        <Text variant="caption" color="muted">
+          {offer.needs.find((need) => need.key === key)?.reason}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Lists the unmet needs, or all needs if `offer` meets them. */
+export function NeedChecks({ offer }: OfferSectionProps): ReactNode {
+  const t = useText();
+  if (offer.checks.length === 0) return <Notice text={t("wizard.noNeeds")} />;
+  const checks = offer.fits ? offer.checks : listUnmetChecks(offer);
+  return (
     <Section title={t(offer.fits ? "offer.whyFits" : "offer.whatLacks")}>
-      <Card>
-        {offer.checks.length === 0 && <Bullet text={t("wizard.noNeeds")} />}
-        {offer.checks.map(({ key, minLimit, isMet }) => (
-          <Bullet
-            key={key}
-            icon={isMet ? "check-circle" : "warning-amber"}
-            tone={isMet ? "success" : "warning"}
-            text={t("offer.check", {
-              cover: LIMIT_LABELS[key][language],
-              limit: formatLimit(key, offer.limits[key], language),
-            })}
-            detail={t("offer.need", {
-              limit: formatLimit(key, minLimit, language),
-              reason: offer.needs.find((need) => need.key === key)?.reason,
-            })}
-          />
+      <ListCard>
+        {checks.map((check) => (
+          <NeedCheck key={check.key} offer={offer} check={check} />
         ))}
-      </Card>
+      </ListCard>
     </Section>
   );
 }
@@ -40,6 +56,7 @@ export function NeedChecks({ offer }: OfferSectionProps): ReactNode {
 function ClaimExample({ title, lossCzk, paidCzk, reduction }: OfferDetail["claims"][number]): ReactNode {
   const t = useText();
   const format = useFormat();
+  const isShortfall = Boolean(reduction) && reduction !== "deductible";
   const notes = [
     lossCzk && t("offer.loss", { amount: lossCzk }),
     reduction && t(`offer.reductions.${reduction}`),
@@ -57,11 +74,10 @@ function ClaimExample({ title, lossCzk, paidCzk, reduction }: OfferDetail["claim
         )}
       </View>
       {lossCzk !== null && (
-        <ProgressBar
-          percent={(100 * paidCzk) / lossCzk}
-          tone={paidCzk > 0 ? "success" : "error"}
-          label={t("offer.insurerPays")}
-        />
+        <View aria-hidden className="h-1.5 flex-row overflow-hidden rounded-full">
+          <View className="bg-success" style={{ flexGrow: paidCzk }} />
+          <View className={isShortfall ? "bg-error" : "bg-muted"} style={{ flexGrow: lossCzk - paidCzk }} />
+        </View>
       )}
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <View>
@@ -77,7 +93,7 @@ function ClaimExample({ title, lossCzk, paidCzk, reduction }: OfferDetail["claim
             <Text variant="caption" color="muted">
               {t("offer.youPay")}
             </Text>
-            <Text strong color={reduction && reduction !== "deductible" ? "error" : "foreground"}>
+            <Text strong color={isShortfall ? "error" : "foreground"}>
               {format.shortMoney(lossCzk - paidCzk)}
             </Text>
           </View>
@@ -131,11 +147,16 @@ export function PriceBreakdown({ offer }: OfferSectionProps): ReactNode {
           />
         ))}
         <Fact total label={t("offer.total")} value={format.money(offer.yearlyPremium)} />
-        <Fact
-          label={t("offers.byNetPremium")}
-          value={format.money(calculateNetPremium(offer))}
-          color="success"
-        />
+        {offer.cashbackCzk > 0 && (
+          <Fact
+            label={t("offer.cashbackRate", { percent: offer.cashbackPct })}
+            value={format.money(-offer.cashbackCzk)}
+            color="success"
+          />
+        )}
+        {offer.cashbackCzk > 0 && (
+          <Fact label={t("offers.byNetPremium")} value={format.money(calculateNetPremium(offer))} />
+        )}
       </ListCard>
     </Section>
   );

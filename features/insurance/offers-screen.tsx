@@ -9,15 +9,17 @@ import {
   EmptyState,
   IconButton,
   LoadedScreen,
+  Notice,
   Screen,
   Text,
   TextButton,
 } from "@/components/ui";
 import { PagedItems } from "@/components/ui/paged-items";
 import { AdviserActions } from "@/features/consultations";
+import { useToday } from "@/hooks/use-connection";
 import { useCommonText, useLanguage } from "@/hooks/use-language";
 import { CATEGORY_NAMES } from "@/shared/insurance";
-import type { Offer, Quote } from "@/shared/insurance/offer";
+import { isOfferExpired, type Offer, type Quote } from "@/shared/insurance/offer";
 import {
   EMPTY_FILTER,
   filterOffers,
@@ -25,7 +27,7 @@ import {
   sortByNetPremium,
 } from "@/shared/insurance/offer-filter";
 import { OfferCard, type OfferSelection } from "./offer-card";
-import { ExpiredOffersNotice, RecommendationShortcut } from "./offer-notices";
+import { RecommendationShortcut, RepriceQuoteButton } from "./offer-notices";
 import { useQuoteSummary } from "./offer-parts";
 import { FilterSheet, RankingSheet } from "./offer-sheets";
 import { getQuoteQuery } from "./queries";
@@ -67,11 +69,34 @@ function CompareFooter({ selectedIds, onChange }: CompareFooterProps): ReactNode
   );
 }
 
+function editAnswers({ id }: Quote): void {
+  router.push(`/quotes/${id}/edit`);
+}
+
+function NoOffers({ quote }: { quote: Quote }): ReactNode {
+  const t = useText();
+  const title = CATEGORY_NAMES[quote.category][useLanguage()];
+  const summary = useQuoteSummary(quote);
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={t("offers.editAnswers")} onPress={() => editAnswers(quote)} />}
+    >
+      <Text variant="detail" color="muted">
+        {summary}
+      </Text>
+      <EmptyState icon="search-off" title={t("offers.noOffersTitle")} text={t("offers.noOffersText")} />
+      <AdviserActions topic="insurance" context={`${title}: ${summary}`} />
+    </Screen>
+  );
+}
+
 function OfferList({ quote }: { quote: Quote }): ReactNode {
   const t = useText();
   const common = useCommonText();
   const title = CATEGORY_NAMES[quote.category][useLanguage()];
   const summary = useQuoteSummary(quote);
+  const today = useToday();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isSortedByNet, setSortedByNet] = useState(false);
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
@@ -81,7 +106,8 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
   const offers = isSortedByNet ? sortByNetPremium(matchingOffers) : matchingOffers;
   const hiddenCount = quote.offers.length - offers.length;
   const recommended = quote.offers.find(({ fits }) => fits);
-  const emptyReason = hiddenCount > 0 ? "noMatch" : "noOffers";
+  const isRecommendedBelowFold = recommended && offers.indexOf(recommended) >= INITIALLY_VISIBLE_COUNT;
+  const expiredOffer = quote.offers.find((offer) => isOfferExpired(offer, today));
 
   function buildSelection({ id }: Offer): OfferSelection | undefined {
     if (!selectedIds) return undefined;
@@ -102,7 +128,11 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
         )
       }
       footer={
-        quote.offers.length > 1 && <CompareFooter selectedIds={selectedIds} onChange={setSelectedIds} />
+        expiredOffer ? (
+          <RepriceQuoteButton offerId={expiredOffer.id} />
+        ) : (
+          quote.offers.length > 1 && <CompareFooter selectedIds={selectedIds} onChange={setSelectedIds} />
+        )
       }
     >
       <View className="gap-1">
@@ -110,13 +140,13 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
           <Text variant="title" className="shrink">
             {t("offers.count", { count: offers.length })}
           </Text>
-          <TextButton label={common("edit")} onPress={() => router.push(`/quotes/${quote.id}/edit`)} />
+          <TextButton label={common("edit")} className="items-end" onPress={() => editAnswers(quote)} />
         </View>
         <Text variant="detail" color="muted">
           {summary}
         </Text>
       </View>
-      <ExpiredOffersNotice offers={quote.offers} />
+      {expiredOffer && <Notice tone="warning" title={t("offers.expired")} text={t("offer.expiredText")} />}
       {quote.offers.length > 1 && (
         <>
           <ChipRow>
@@ -149,13 +179,9 @@ function OfferList({ quote }: { quote: Quote }): ReactNode {
         </>
       )}
       {offers.length === 0 && (
-        <EmptyState
-          icon="search-off"
-          title={t(`offers.${emptyReason}Title`)}
-          text={t(`offers.${emptyReason}Text`)}
-        />
+        <EmptyState icon="search-off" title={t("offers.noMatchTitle")} text={t("offers.noMatchText")} />
       )}
-      {recommended && !selectedIds && offers.indexOf(recommended) >= INITIALLY_VISIBLE_COUNT && (
+      {isRecommendedBelowFold && !selectedIds && !expiredOffer && (
         <RecommendationShortcut offer={recommended} />
       )}
       <PagedItems items={offers}>
@@ -185,7 +211,9 @@ export function OffersScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <LoadedScreen title={t("products.insurance")} query={useQuery(getQuoteQuery(id))}>
-      {(quote) => <OfferList key={quote.id} quote={quote} />}
+      {(quote) =>
+        quote.offers.length > 0 ? <OfferList key={quote.id} quote={quote} /> : <NoOffers quote={quote} />
+      }
     </LoadedScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { TextField, useForm } from "@/components/forms";
 import { FormSheet } from "@/components/forms/form-sheet";
 import { Button, Card, Fact, ListCard, Notice, Text } from "@/components/ui";
@@ -53,7 +54,14 @@ export function CancelButton({ policy }: { policy: Policy }): ReactNode {
     if (isConfirmed) await request(insuranceEndpoints.cancelPolicy, { params: { id: policy.id } });
   });
   return (
-    <Button needsNetwork variant="plain" label={label} busy={cancellation.busy} onPress={cancellation.run} />
+    <Button
+      needsNetwork
+      variant={policy.source === "uploaded" ? "soft" : "danger"}
+      icon="event-busy"
+      label={label}
+      busy={cancellation.busy}
+      onPress={cancellation.run}
+    />
   );
 }
 
@@ -126,12 +134,17 @@ export function WithdrawalCard({ policy }: { policy: Policy }): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <Card>
-      <Text variant="detail" color="muted">
-        {t("withdrawal.deadline", { day: policy.withdrawalDeadline })}
-      </Text>
+      <View className="gap-1">
+        <Text strong role="heading">
+          {t("withdrawal.title")}
+        </Text>
+        <Text variant="detail" color="muted">
+          {t("withdrawal.deadline", { day: policy.withdrawalDeadline })}
+        </Text>
+      </View>
       <Button
         needsNetwork
-        variant="danger"
+        variant="soft"
         icon="undo"
         label={t("withdrawal.start")}
         onPress={() => setOpen(true)}

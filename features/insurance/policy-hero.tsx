@@ -6,6 +6,7 @@ import { useFormat, useLanguage } from "@/hooks/use-language";
 import { formatLimit, getNextAnniversary, LIMIT_KEYS, LIMIT_LABELS, type Policy } from "@/shared/insurance";
 import { formatPlanName } from "@/shared/insurance/offer";
 import { useText } from "./text";
+import { useStatusLabel } from "./use-status-label";
 
 /** The main limit and the nearest date that matters, where they are known. */
 function KeyFacts({
@@ -26,7 +27,9 @@ function KeyFacts({
       value: formatLimit(mainKey, limits[mainKey], language),
     });
   }
-  if (startDate && (startDate > today || status === "pending")) {
+  if (startDate && status === "pending") {
+    items.push({ label: t("policy.requestedStart"), value: format.shortDay(startDate) });
+  } else if (startDate && startDate > today) {
     items.push({ label: t("policy.coverStarts"), value: format.shortDay(startDate) });
   } else if (endDate) {
     items.push({ label: t("policy.end"), value: format.shortDay(endDate) });
@@ -50,6 +53,7 @@ export function PolicyHero({ policy }: { policy: Policy }): ReactNode {
   const t = useText();
   const format = useFormat();
   const language = useLanguage();
+  const statusLabel = useStatusLabel(policy);
   return (
     <Hero>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -59,7 +63,7 @@ export function PolicyHero({ policy }: { policy: Policy }): ReactNode {
         <Badge
           tone="on-hero"
           icon={policy.status === "active" ? "verified-user" : "hourglass-top"}
-          label={t(`statuses.${policy.status}`)}
+          label={statusLabel}
         />
       </View>
       {policy.premium !== null && (

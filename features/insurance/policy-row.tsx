@@ -8,6 +8,7 @@ import { formatPlanName } from "@/shared/insurance/offer";
 import type { Policy, PolicyStatus } from "@/shared/insurance/policy";
 import { CATEGORY_ICONS } from "./icons";
 import { useText } from "./text";
+import { useStatusLabel } from "./use-status-label";
 
 const STATUS_TONES: Record<PolicyStatus, Tone> = {
   pending: "warning",
@@ -17,12 +18,14 @@ const STATUS_TONES: Record<PolicyStatus, Tone> = {
   expired: "muted",
 };
 
-function StatusAndPremium({ policy: { status, premium, endDate } }: { policy: Policy }): ReactNode {
+function StatusAndPremium({ policy }: { policy: Policy }): ReactNode {
   const t = useText();
   const format = useFormat();
+  const statusLabel = useStatusLabel(policy);
+  const { status, premium, endDate } = policy;
   return (
     <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+      <Badge tone={STATUS_TONES[status]} label={statusLabel} />
       {premium !== null && (
         <Text variant="detail" strong>
           {`${format.money(premium)} ${t(endDate ? "perTrip" : "perYear")}`}

@@ -12,17 +12,12 @@ import { canWithdraw } from "@/shared/insurance/termination";
 import { ContactInsurerButton } from "./contact-insurer";
 import { CoverList } from "./cover-list";
 import { DocumentRow } from "./documents";
+import { OrderProgress } from "./order-progress";
 import { CancelButton, DeleteButton, WithdrawalCard } from "./policy-actions";
 import { PolicyHero } from "./policy-hero";
 import { PolicyLoader } from "./policy-loader";
 import { PolicySummary } from "./policy-row";
-import {
-  PaymentDetails,
-  PendingNotice,
-  PolicyFacts,
-  PolicyShortcuts,
-  TerminationNotice,
-} from "./policy-sections";
+import { PaymentDetails, PolicyFacts, PolicyShortcuts, TerminationNotice } from "./policy-sections";
 import { useText } from "./text";
 
 /** Lists the newest document first. */
@@ -84,19 +79,23 @@ function PolicyDetails({ policy, ContractLinks }: PolicyScreenProps & { policy: 
       footer={isOpen ? contactButton : offersButton}
     >
       {isOpen ? <PolicyHero policy={policy} /> : <PolicySummary policy={policy} />}
-      {isPending && <PendingNotice policy={policy} />}
+      {isPending && <OrderProgress policy={policy} />}
       <TerminationNotice policy={policy} />
       <PolicyShortcuts policy={policy} />
       <ContractLinks policyId={policy.id} />
       {!isOpen && documents}
       <PaymentDetails policy={policy} />
-      {isWithdrawable && <WithdrawalCard policy={policy} />}
       {(isPending || isWithdrawable) && <ConfirmEmailNotice />}
+      {isWithdrawable && <WithdrawalCard policy={policy} />}
       <CoverList terms={policy} />
       <PolicyFacts policy={policy} />
       {isOpen ? documents : contactButton}
       {isPending && <AdviserActions topic="insurance" context={`${title}: ${formatPlanName(policy)}`} />}
-      {isOpen && <CancelButton policy={policy} />}
+      {isOpen && (
+        <Section title={t("cancel.heading")}>
+          <CancelButton policy={policy} />
+        </Section>
+      )}
       {isUploaded && <DeleteButton policy={policy} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Bullet, Card, Fact, ListCard, Notice, Row, Section } from "@/components/ui";
+import { Fact, ListCard, Notice, Row, Section } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
 import { formatPhone } from "@/shared/core/contact-fields";
@@ -11,37 +11,6 @@ import { useText } from "./text";
 
 interface PolicySectionProps {
   policy: Policy;
-}
-
-function OrderProgress({ policy }: PolicySectionProps): ReactNode {
-  const t = useText();
-  const format = useFormat();
-  const steps = [
-    { name: "ordered", completedOn: policy.createdOn },
-    { name: "sent", completedOn: policy.sentOn },
-    { name: "confirmed", completedOn: policy.concludedOn },
-  ] as const;
-  return (
-    <Card>
-      {steps.map(({ name, completedOn }) =>
-        completedOn ? (
-          <Bullet key={name} text={t(`policy.progress.${name}`)} detail={format.day(completedOn)} />
-        ) : (
-          <Bullet key={name} text={t(`policy.progress.${name}`)} icon="radio-button-unchecked" tone="muted" />
-        ),
-      )}
-    </Card>
-  );
-}
-
-export function PendingNotice({ policy }: PolicySectionProps): ReactNode {
-  const t = useText();
-  return (
-    <>
-      <Notice tone="warning" title={t("policy.pendingTitle")} text={t("policy.pendingText")} />
-      <OrderProgress policy={policy} />
-    </>
-  );
 }
 
 export function TerminationNotice({ policy }: PolicySectionProps): ReactNode {
@@ -86,7 +55,8 @@ export function PolicyShortcuts({ policy }: PolicySectionProps): ReactNode {
         <Row
           icon="payments"
           tone="success"
-          title={t(cashbackKey, { amount: policy.cashbackCzk })}
+          title={t("policy.cashback", { amount: policy.cashbackCzk })}
+          detail={t(cashbackKey)}
           onPress={() => router.push("/cashback")}
         />
       )}
@@ -122,6 +92,8 @@ export function PolicyFacts({
   const t = useText();
   const format = useFormat();
   const today = useToday();
+  // `PolicyHero` already shows the start of a pending policy, which has no contract number yet.
+  if (status === "pending" && !endDate) return null;
   if (!contractNumber && !startDate && !endDate) return null;
   const isRenewing = status === "active" && endDate === null && startDate !== null && startDate <= today;
   return (

@@ -37,7 +37,7 @@ test("acceptance check 11: a car without a policy is at risk and links to car in
   await expect(app.text("At risk: property protection")).toBeVisible();
 
   await app.tap(/^Property protection/);
-  await app.page.getByRole("button", { name: "Compare offers" }).first().click();
+  await app.tap("Compare car insurance");
 
   await expect(app.page).toHaveURL(/\/insurance\/car\/quote/);
 });

@@ -97,7 +97,7 @@ test("a new user insures their car, an adviser activates it, and cashback and sc
   await signUpWithCar(app);
   await expect(app.text(/^80$/)).toBeVisible();
   await app.tap(/We know of no policy for your car/);
-  await app.page.getByRole("button", { name: "Compare offers" }).first().click();
+  await app.tap("Compare car insurance");
   await completeCarWizard(app);
 
   await app.tap("Compare side by side");
@@ -108,7 +108,7 @@ test("a new user insures their car, an adviser activates it, and cashback and sc
   await app.tap("Take it out");
   await fillOrderForm(app);
   await submitOrder(app);
-  await expect(app.text("Cashback of 467 CZK is pending")).toBeVisible();
+  await expect(app.button(/Cashback 467\sCZK.*Pending/)).toBeVisible();
 
   await app.page.waitForURL(/\/policies\//);
   const policyId = new URL(app.page.url()).pathname.replace("/policies/", "");
@@ -154,8 +154,9 @@ test("acceptance 3: ordering 2,400 CZK at 10 % gives a pending policy and 240 CZ
   await submitOrder(app);
 
   await expect(app.text("You are not covered yet")).toBeVisible();
-  await app.tap(/Cashback of 240\sCZK is pending/);
-  await expect(app.button(/Liability insurance.*Vltavín/)).toContainText(/(?=.*Pending)(?=.*240\sCZK)/);
+  await app.tap(/Cashback 240\sCZK.*Pending/);
+  await expect(app.text("Yours once the insurer activates the policy.")).toBeVisible();
+  await expect(app.button(/Liability insurance.*Vltavín/)).toContainText(/240\sCZK/);
 });
 
 test("an offer that expires on the order form is repriced and the form keeps its values", async ({
@@ -204,7 +205,7 @@ test("edited answers replace the offer list", async ({ app, server }) => {
   await app.choose("Yes", "A dog or another pet");
   for (const label of ["Continue", "Continue", "Show offers"]) await app.tap(label);
 
-  await expect(app.text("Pets: not covered, and you need it.")).toBeVisible();
+  await expect(app.text(/Cover you need: .*pets/)).toBeVisible();
 });
 
 test("the advice record opens before ordering", async ({ app, server }) => {

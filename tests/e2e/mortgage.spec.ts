@@ -58,7 +58,8 @@ test("acceptance check 6: signing 2,500,000 confirms a cashback of 6,000", async
   });
 
   await app.open("/cashback");
-  await expect(app.button(/Home purchase mortgage.*6,000\sCZK.*Confirmed/)).toBeVisible();
+  await expect(app.text(/^Confirmed$/)).toBeVisible();
+  await expect(app.button(/Home purchase mortgage.*6,000\sCZK/)).toBeVisible();
 });
 
 test("the refinance prompt leads to a prefilled refinancing case", async ({ app, server }) => {

@@ -39,8 +39,7 @@ test("acceptance check 11: a car without a policy is at risk and links to car in
   await sees(/At risk: property protection/i);
 
   await tap(/Property protection/);
-  fireEvent.press(screen.getAllByRole("button", { name: "Compare offers" })[0]);
-  await settle();
+  await tap("Compare car insurance");
 
   expect(screen).toHavePathname("/insurance/car/quote");
 });

@@ -92,8 +92,8 @@ test("acceptance 3: ordering 2,400 CZK at 10 % gives a pending policy and 240 CZ
   await tap("Order with obligation to pay");
   await sees("You are not covered yet");
 
-  await tap(/Cashback of 240\sCZK is pending/);
-  await sees("Waits for the insurer to activate the policy.");
+  await tap(/Cashback 240\sCZK/);
+  await sees("Yours once the insurer activates the policy.");
   await sees(/^240\sCZK$/);
 });
 
@@ -143,6 +143,25 @@ test("a policy under notice keeps its assistance number", async () => {
   await openAs(user, `/policies/${policy.id}`);
 
   await sees("Assistance line");
+});
+
+test("an active policy is not labelled Active before its start date", async () => {
+  const user = newClient();
+  const policy = addPolicy(api, user.id, { status: "active", startDate: START_DATE });
+  await openAs(user, `/policies/${policy.id}`);
+
+  await sees("Arranged");
+});
+
+test("a quote without offers links to its answers", async () => {
+  const user = newClient();
+  const quote = api.call(user, insuranceEndpoints.createQuote, {
+    body: createSampleRequest("life", START_DATE, { age: 90 }),
+  });
+  await openAs(user, `/quotes/${quote.id}`);
+  await tap("Edit answers");
+
+  expect(screen).toHavePathname(`/quotes/${quote.id}/edit`);
 });
 
 test("the offer of a cancelled order can be priced again", async () => {

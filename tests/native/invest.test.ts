@@ -99,6 +99,6 @@ test("the Cashback screen names both missing conditions of a payout", async () =
 
   await openAs(user, "/cashback");
 
-  await sees("We need your bank account before we can pay you.");
+  await sees("Add a payout account");
   await sees(/You need 60\sCZK more/);
 });
