@@ -4,8 +4,7 @@ import { FormScreen, useForm } from "@/components/forms";
 import { Hero, ListCard, Loaded, Notice, Row, Stats, Text } from "@/components/ui";
 import { ReauthenticationFields } from "@/features/accounts";
 import { useFormat } from "@/hooks/use-language";
-import { request } from "@/lib/api/request";
-import { shareFile } from "@/lib/device/share-file";
+import { shareDownload } from "@/lib/device/share-download";
 import { goBack } from "@/lib/go-back";
 import { type DataSummary, privacyEndpoints } from "@/shared/privacy";
 import { dataSummaryQuery } from "./queries";
@@ -41,7 +40,7 @@ export function ExportScreen(): ReactNode {
     schema: privacyEndpoints.exportData.body,
     initialValues: { password: "", code: "" },
     async onSubmit(body) {
-      await shareFile(await request(privacyEndpoints.exportData, { body }));
+      await shareDownload(privacyEndpoints.exportData, { body });
       goBack();
     },
     changesData: false,

@@ -1,4 +1,4 @@
-import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from "axios";
+import { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from "axios";
 import { useConnection } from "@/lib/connection";
 import { apiOrigin } from "@/lib/device/api-origin";
 import type { PickedFile } from "@/lib/device/pick-file";
@@ -18,6 +18,8 @@ export interface Extras {
   /** How much of an upload is sent, from 0 to 1. */
   onProgress?: (part: number) => void;
   idempotencyKey?: string;
+  /** Replaces the default adapter, which holds the whole response in memory. */
+  adapter?: AxiosAdapter;
 }
 
 /** A large transfer on a slow connection takes long, so it times out only after `TIMEOUT_MS` without progress. */
@@ -93,6 +95,7 @@ export async function callEndpoint(
     method: endpoint.method,
     url: addressOf(endpoint, input),
     data: input.body,
+    adapter: input.adapter,
     responseType: endpoint.output === "file" ? "arraybuffer" : "json",
     headers: {
       "accept-language": chosenLanguage(),

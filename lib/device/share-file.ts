@@ -9,9 +9,14 @@ function sharedFolder(): Directory {
 
 keepWithSession({ forget: () => sharedFolder().exists && sharedFolder().delete() });
 
+/** A file that is deleted at sign-out. It need not exist yet. */
+export function getSharedFile(name: string): File {
+  return new File(sharedFolder(), name.replace(/[/\\:*?"<>|#%[\]]/g, "-"));
+}
+
 /** Hands a file to the system's sheet, which can show, save or send it. */
 export async function shareFile({ name, mediaType, bytes }: FileContent): Promise<void> {
-  const file = new File(sharedFolder(), name.replace(/[/\\:*?"<>|#%[\]]/g, "-"));
+  const file = getSharedFile(name);
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   await shareAsync(file.uri, { mimeType: mediaType });

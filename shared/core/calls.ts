@@ -16,11 +16,13 @@ export function addressOf({ path }: Endpoint, { params = {}, query = {} }: AnyIn
   return given.length > 0 ? `${filled}?${new URLSearchParams(given)}` : filled;
 }
 
-export function downloadedFile(header: (name: string) => unknown, content: ArrayBuffer): FileContent {
-  const disposition = String(header("content-disposition"));
+/** Reads the file name from a `Content-Disposition` header. */
+export function parseFileName(disposition: string): string {
   const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
-  const name = encoded
-    ? decodeURIComponent(encoded)
-    : (/filename="?([^"]+)/.exec(disposition)?.[1] ?? "Opora");
+  return encoded ? decodeURIComponent(encoded) : (/filename="?([^"]+)/.exec(disposition)?.[1] ?? "Opora");
+}
+
+export function downloadedFile(header: (name: string) => unknown, content: ArrayBuffer): FileContent {
+  const name = parseFileName(String(header("content-disposition")));
   return { name, mediaType: String(header("content-type")), bytes: new Uint8Array(content) };
 }

@@ -30,6 +30,9 @@ export interface Endpoint {
   creates?: true;
 }
 
+/** Takes a body and answers with a file. */
+export type FileEndpoint = Endpoint & { body: z.ZodType; output: "file" };
+
 export function endpoint<const Declared extends Endpoint>(declared: Declared): Declared {
   return declared;
 }

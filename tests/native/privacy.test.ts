@@ -1,11 +1,14 @@
-import { expect, jest, test } from "@jest/globals";
+import { beforeEach, describe, expect, jest, test } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { setStringAsync } from "expo-clipboard";
 import { shareAsync } from "expo-sharing";
+import { fetch } from "expo/fetch";
+import { getSharedFile } from "@/lib/device/share-file";
 import { addInvestmentAccount } from "@/tests/fake-api/subjects/invest";
 import { api, doesNotSee, fill, newClient, open, openAs, sees, tap } from "./app";
 import { phone } from "./phone";
 
+jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-mail-composer", () => ({ isAvailableAsync: async () => false }));
@@ -46,13 +49,83 @@ test("invested money replaces the deletion with the steps to withdraw it", async
   doesNotSee("Continue to deletion");
 });
 
-test("the export opens the share sheet", async () => {
-  await openAs(createClient(), "/profile/export");
+describe("the export", () => {
+  const ZIP_HEADERS = {
+    "content-type": "application/zip",
+    "content-disposition": 'attachment; filename="opora.zip"',
+  };
 
-  await fill({ Password: PASSWORD });
-  await tap("Download");
+  /** `chunks` are read in order, and an `Error` among them fails the stream. */
+  function mockDownload(chunks: (Uint8Array | Error)[]) {
+    const body = new ReadableStream({
+      pull(controller) {
+        const chunk = chunks.shift();
+        if (chunk instanceof Error) controller.error(chunk);
+        else if (chunk) controller.enqueue(chunk);
+        else controller.close();
+      },
+    });
+    jest
+      .mocked(fetch)
+      .mockResolvedValue({ ok: true, status: 200, headers: new Headers(ZIP_HEADERS), body } as never);
+  }
 
-  expect(shareAsync).toHaveBeenCalledTimes(1);
+  async function submitExport() {
+    await openAs(createClient(), "/profile/export");
+    await fill({ Password: PASSWORD });
+    await tap("Download");
+  }
+
+  beforeEach(() => void jest.mocked(shareAsync).mockClear());
+
+  test("is requested with the token and the password", async () => {
+    mockDownload([]);
+
+    await submitExport();
+
+    expect(fetch).toHaveBeenLastCalledWith(
+      expect.stringMatching(/\/api\/me\/export$/),
+      expect.objectContaining({
+        method: "POST",
+        headers: expect.objectContaining({ authorization: expect.stringMatching(/^Bearer /) }),
+        body: expect.stringContaining(PASSWORD),
+      }),
+    );
+  });
+
+  test("is written to a file chunk by chunk and shared", async () => {
+    mockDownload([Uint8Array.of(1, 2), Uint8Array.of(3)]);
+
+    await submitExport();
+
+    const file = getSharedFile("opora.zip");
+    expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: "application/zip" });
+    expect([...(await file.bytes())]).toEqual([1, 2, 3]);
+  });
+
+  test("leaves no partial file after a lost connection", async () => {
+    mockDownload([Uint8Array.of(1, 2), new Error("Connection reset")]);
+
+    await submitExport();
+
+    expect(getSharedFile("opora.zip").exists).toBe(false);
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  test("shows the server's refusal beside the password", async () => {
+    const message = "The password is wrong.";
+    const error = { code: "wrong_password", message, fields: { password: message } };
+    jest.mocked(fetch).mockResolvedValue({
+      ok: false,
+      status: 422,
+      headers: new Headers({ "content-type": "application/json" }),
+      arrayBuffer: async () => new TextEncoder().encode(JSON.stringify({ error })).buffer,
+    } as never);
+
+    await submitExport();
+
+    await sees(message);
+  });
 });
 
 test("a user without a password sets one with a code", async () => {
