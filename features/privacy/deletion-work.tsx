@@ -29,7 +29,12 @@ function DeletionPanel({ item }: WorkPanelProps): ReactNode {
             text={t("work.steps.copies")}
             detail={t("work.steps.copiesText")}
           />
-          <Bullet icon="check" tone="primary" text={t("work.steps.finish")} />
+          <Bullet
+            icon="check"
+            tone="primary"
+            text={t("work.steps.finish")}
+            detail={t("work.steps.finishText")}
+          />
         </Card>
       </Section>
     </>

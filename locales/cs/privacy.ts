@@ -86,7 +86,7 @@ export const privacy = {
   work: {
     title: "Klient smazal svůj účet",
     text: "Jeho údaje i poznámky k úkolu jsme smazali a jeho souhlasy už neplatí.",
-    received: "Požadavek přijat",
+    received: "Úkol přijat",
     steps: {
       title: "Co zbývá udělat",
       banks: "Vezměte zpět vše, co jste poslali bance",
@@ -94,6 +94,7 @@ export const privacy = {
       copies: "Smažte své kopie",
       copiesText: "Stažené soubory, e-maily a poznámky mimo Oporu.",
       finish: "Označte úkol jako vyřízený",
+      finishText: "Tlačítko najdete mezi akcemi úkolu.",
     },
   },
   broker: {

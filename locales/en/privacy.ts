@@ -91,6 +91,7 @@ export const privacy = {
       copies: "Delete your own copies",
       copiesText: "Downloaded files, e-mails and notes outside Opora.",
       finish: "Finish this item",
+      finishText: "The button is among the item’s actions.",
     },
   },
   broker: {
