@@ -22,7 +22,7 @@ export const headlines: HeadlineEntry[] = [
     amount: "moveLossCzk",
     isApplicable: ({ shouldStay }) => shouldStay,
     cs: {
-      title: "Sazbu {currentRate} si nechte. Přechod by stál",
+      title: "Nechte si {currentRate}. Přechod by stál",
       text: "navíc za {period}, včetně poplatků",
     },
     en: { title: "Keep your {currentRate}. Moving would cost", text: "more over {period}, fees included" },
@@ -33,7 +33,7 @@ export const headlines: HeadlineEntry[] = [
     isApplicable: ({ moveLossCzk }) => moveLossCzk !== undefined,
     cs: {
       title: "Přechod se nevyplatí. Sazba {targetRate} místo {startRate} u vaší banky ušetří",
-      text: "na úrocích za {period}, pokud banka kývne",
+      text: "na úrocích za {period}, pokud uspějete",
     },
     en: {
       title: "Moving does not pay. A cut from {startRate} to {targetRate} at your own bank saves",
@@ -46,7 +46,7 @@ export const headlines: HeadlineEntry[] = [
     isApplicable: ({ startSource }) => startSource === "median",
     cs: {
       title: "Sazba {targetRate} místo běžných {startRate} ušetří",
-      text: "na úrocích za {period}, pokud banka kývne",
+      text: "na úrocích za {period}, pokud uspějete",
     },
     en: {
       title: "Getting {targetRate}, not a typical {startRate}, saves",
@@ -58,7 +58,7 @@ export const headlines: HeadlineEntry[] = [
     amount: "rateGapCzk",
     cs: {
       title: "Sazba {targetRate} místo {startRate} ušetří",
-      text: "na úrocích za {period}, pokud banka kývne",
+      text: "na úrocích za {period}, pokud uspějete",
     },
     en: {
       title: "Going from {startRate} to {targetRate} saves",
@@ -69,11 +69,11 @@ export const headlines: HeadlineEntry[] = [
     id: "no-rates",
     cs: {
       title: "Zatím nemáme s čím srovnávat",
-      text: "Pro tento úvěr nemáme žádný ceník ani vaši platnou srovnatelnou nabídku s fixací na {fixation}. Sazbu si vymýšlet nebudeme: zadejte takovou nabídku se sazbou bez pojištění a spočítáme, o kolik si říct.",
+      text: "Pro tento úvěr nemáme ceník. Zadejte platnou nabídku s fixací na {fixation} a sazbou bez pojištění a spočítáme, o kolik si říct.",
     },
     en: {
       title: "Nothing to compare with yet",
-      text: "We have no price list for this loan, and no valid comparable offer of yours fixed for {fixation}. We will not make up a rate: enter such an offer, with its rate without insurance, and we will work out what to ask for.",
+      text: "No price list covers this loan. Add a valid offer fixed for {fixation}, with its rate without insurance, and we will work out what to ask for.",
     },
   },
 ];

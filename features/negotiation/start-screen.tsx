@@ -2,14 +2,14 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { Button, Chips, Hero, Icon, ListCard, Loaded, Row, Screen, Section, Text } from "@/components/ui";
+import { Button, Hero, Icon, ListCard, Loaded, Row, Screen, Section, Text } from "@/components/ui";
 import { mortgageCasesQuery } from "@/features/mortgage";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { getCaseTitle, type MortgageCase } from "@/shared/mortgage";
 import { AuthorshipNote } from "./authorship-note";
-import { HiddenWhileTyping } from "./hidden-while-typing";
 import { useOfflineContent } from "./queries";
 import { RehearsalsTab } from "./rehearsal/rehearsals-tab";
+import { TabStrip } from "./tab-strip";
 import { useText } from "./text";
 import { TipsTab } from "./tips/tips-tab";
 
@@ -113,14 +113,8 @@ export function StartScreen(): ReactNode {
   );
   return (
     <Screen title={t("title")} footer={tab === "plan" && footer}>
-      <HiddenWhileTyping>
-        <StartHero />
-      </HiddenWhileTyping>
-      <Chips
-        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <TabStrip tabs={TABS} selectedTab={tab} onSelect={setTab} />
+      {tab === "plan" && <StartHero />}
       {tab === "plan" && <Loaded query={query}>{(cases) => <PlanPicker cases={cases} />}</Loaded>}
       {tab === "tips" && <TipsTab />}
       {tab === "rehearse" && <RehearsalsTab />}

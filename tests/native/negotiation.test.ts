@@ -1,8 +1,7 @@
 import { expect, jest, test } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { composeAsync, isAvailableAsync } from "expo-mail-composer";
-import { DeviceEventEmitter } from "react-native";
 import { mortgageEndpoints } from "@/shared/mortgage";
 import { negotiationEndpoints } from "@/shared/negotiation";
 import { REFIXING_LOAN, RIVAL_OFFER } from "@/tests/support/negotiation";
@@ -37,11 +36,25 @@ test("tips can be searched without a case", async () => {
   doesNotSee("Do not bluff");
 });
 
-test("the hero is hidden while the keyboard is open", async () => {
+test("expanding a topic lists its tips", async () => {
   await openAs(newClient(), "/negotiation");
-  await sees("What to ask for");
-  await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height: 300 } }));
-  doesNotSee("What to ask for");
+  await choose("Tips");
+  await tap(/^In the meeting/);
+  await sees("Do not bluff");
+});
+
+test("the timeline shows its later events on request", async () => {
+  await openPlan();
+  await sees("Collect offers");
+  doesNotSee("The fixation ends");
+  await tap("All dates");
+  await sees("The fixation ends");
+});
+
+test("expanding a rate shows its reason", async () => {
+  await openPlan();
+  await tap(/^Open with/);
+  await sees(/Two tenths below your aim/);
 });
 
 test("an English reader can copy a tip's Czech words", async () => {

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge, Card, Divider, IconButton, Monogram, Stats, Text, TextButton } from "@/components/ui";
+import { Badge, Card, Divider, IconButton, Monogram, Text, TextButton } from "@/components/ui";
+import { ExpandableRow } from "@/features/negotiation/expandable-row";
 import { openOfferForm } from "@/features/negotiation/navigation";
 import { useDurationFormat, useText } from "@/features/negotiation/text";
 import { useCommonText, useFormat } from "@/hooks/use-language";
 import type { RankedOffer } from "@/shared/negotiation/offer-ranking";
 import type { Plan } from "@/shared/negotiation/plan";
-import { CounterofferHint, InsuranceVerdict, RoundHistory } from "./offer-details";
+import { CounterofferHint, InsuranceVerdict, OfferTerms, RoundHistory } from "./offer-details";
 
 function OfferBadges({ offer }: { offer: RankedOffer }): ReactNode {
   const t = useText();
@@ -20,15 +21,13 @@ function OfferBadges({ offer }: { offer: RankedOffer }): ReactNode {
       {!offer.isLikeForLike && (
         <Badge tone="warning" icon="warning-amber" label={t("offers.notLikeForLike")} />
       )}
-      {offer.isOwnBank && <Badge label={t("offers.ownBank")} />}
-      {offer.requiresAccount && <Badge tone="muted" label={t("offers.requiresAccount")} />}
-      {isExpired && validUntil === null && <Badge tone="error" label={t("offers.outdated")} />}
-      {validUntil !== null && (
+      {isExpired && (
         <Badge
-          tone={isExpired ? "error" : "muted"}
-          label={t(isExpired ? "offers.expired" : "offers.validUntil", { day: validUntil })}
+          tone="error"
+          label={validUntil === null ? t("offers.outdated") : t("offers.expired", { day: validUntil })}
         />
       )}
+      {offer.isOwnBank && <Badge label={t("offers.ownBank")} />}
     </View>
   );
 }
@@ -58,33 +57,26 @@ export function OfferCard({ offer, plan }: { offer: RankedOffer; plan: Plan }): 
         />
       </View>
       <View>
-        <Text variant="caption" color="muted">
-          {t("offers.trueCost")}
+        <Text variant="detail" color="muted">
+          {t("offers.trueCost", { period: formatDuration(plan.basis.periodMonths) })}
         </Text>
-        <Text className="font-inter-bold text-[22px] leading-[28px]">{format.money(offer.costCzk)}</Text>
-        {offer.exitCostCzk > 0 && (
-          <Text variant="caption" color="muted">
-            {t("offers.exitCost", { amount: offer.exitCostCzk })}
-          </Text>
-        )}
+        <Text variant="title" role={undefined}>
+          {format.money(offer.costCzk)}
+        </Text>
       </View>
       <OfferBadges offer={offer} />
-      <Divider />
-      <Stats
-        items={[
-          { label: t("offers.apr"), value: format.rate(offer.aprPct) },
-          { label: t("offers.instalment"), value: format.money(offer.instalmentCzk) },
-          { label: t("offers.upfrontFees"), value: format.money(offer.upfrontFeesCzk) },
-        ]}
-      />
-      {!offer.isLikeForLike && (
-        <Text variant="detail" color="muted">
-          {t("offers.otherFixation", { fixation: formatDuration(plan.fixationYears * 12) })}
-        </Text>
-      )}
       <InsuranceVerdict insurance={offer.insurance} />
-      <RoundHistory offer={offer} caseId={caseId} />
       <CounterofferHint counteroffer={offer.counteroffer} />
+      <View>
+        <Divider />
+        <ExpandableRow title={t("offers.details")} isInitiallyExpanded={offer.isBest}>
+          <View className="gap-3 pb-3">
+            <OfferTerms offer={offer} planFixationYears={plan.fixationYears} />
+            <RoundHistory offer={offer} caseId={caseId} />
+          </View>
+        </ExpandableRow>
+        <Divider />
+      </View>
       <TextButton
         label={t("offers.newRound")}
         onPress={() => openOfferForm({ caseId, previousId: offer.id })}

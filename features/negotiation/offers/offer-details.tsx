@@ -1,10 +1,50 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Bullet, Icon, Tappable, Text } from "@/components/ui";
+import { Bullet, Icon, Stats, Tappable, Text } from "@/components/ui";
 import { openOfferForm } from "@/features/negotiation/navigation";
-import { useText } from "@/features/negotiation/text";
+import { useDurationFormat, useText } from "@/features/negotiation/text";
 import { useFormat } from "@/hooks/use-language";
 import type { RankedOffer } from "@/shared/negotiation/offer-ranking";
+
+export function OfferTerms({
+  offer,
+  planFixationYears,
+}: {
+  offer: RankedOffer;
+  planFixationYears: number;
+}): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const formatDuration = useDurationFormat();
+  const { validUntil, isExpired, exitCostCzk } = offer;
+  return (
+    <>
+      <Stats
+        items={[
+          { label: t("offers.apr"), value: format.rate(offer.aprPct) },
+          { label: t("offers.instalment"), value: format.money(offer.instalmentCzk) },
+          { label: t("offers.upfrontFees"), value: format.money(offer.upfrontFeesCzk) },
+        ]}
+      />
+      {validUntil !== null && !isExpired && (
+        <Bullet icon="event" tone="muted" text={t("offers.validUntil", { day: validUntil })} />
+      )}
+      {offer.requiresAccount && (
+        <Bullet icon="account-balance-wallet" tone="muted" text={t("offers.requiresAccount")} />
+      )}
+      {exitCostCzk > 0 && (
+        <Bullet icon="logout" tone="muted" text={t("offers.exitCost", { amount: exitCostCzk })} />
+      )}
+      {!offer.isLikeForLike && (
+        <Bullet
+          icon="warning-amber"
+          tone="warning"
+          text={t("offers.otherFixation", { fixation: formatDuration(planFixationYears * 12) })}
+        />
+      )}
+    </>
+  );
+}
 
 export function InsuranceVerdict({ insurance }: Pick<RankedOffer, "insurance">): ReactNode {
   const t = useText();

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, ListCard, Row } from "@/components/ui";
+import { Icon, ListCard, Text } from "@/components/ui";
+import { ExpandableRow } from "@/features/negotiation/expandable-row";
 import { useText } from "@/features/negotiation/text";
 import type { Plan } from "@/shared/negotiation/plan";
 
@@ -10,21 +11,26 @@ const EFFECT_ICONS = {
   opportunity: { name: "lightbulb", color: "primary" },
 } as const;
 
+/** Only the factors that the user can act on start expanded. */
 export function FactorList({ factors }: Pick<Plan, "factors">): ReactNode {
   const t = useText();
   return (
     <ListCard>
       {factors.map(({ id, title, text, effect }) => (
-        <Row
+        <ExpandableRow
           key={id}
           title={title}
-          detail={text}
+          isInitiallyExpanded={effect !== "strong"}
           leading={
             <View accessible role="img" aria-label={t(`plan.effects.${effect}`)}>
               <Icon {...EFFECT_ICONS[effect]} />
             </View>
           }
-        />
+        >
+          <Text variant="detail" color="muted" className="-mt-2.5 pb-3 pl-[34px]">
+            {text}
+          </Text>
+        </ExpandableRow>
       ))}
     </ListCard>
   );

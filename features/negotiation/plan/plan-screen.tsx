@@ -2,24 +2,22 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { type ScrollView, View } from "react-native";
-import { Button, Chips, EmptyState, IconButton, LoadedScreen, Screen } from "@/components/ui";
+import { Button, EmptyState, IconButton, LoadedScreen, Screen } from "@/components/ui";
 import { openConsultationForm } from "@/features/consultations";
 import { AuthorshipNote } from "@/features/negotiation/authorship-note";
-import { HiddenWhileTyping } from "@/features/negotiation/hidden-while-typing";
 import { openLoanForm, openOfferForm } from "@/features/negotiation/navigation";
 import { OffersTab } from "@/features/negotiation/offers/offers-tab";
 import { getPlanQuery, useOfflineContent } from "@/features/negotiation/queries";
 import { RehearsalsTab } from "@/features/negotiation/rehearsal/rehearsals-tab";
+import { type Tab, TabStrip } from "@/features/negotiation/tab-strip";
 import { useText } from "@/features/negotiation/text";
 import { TipsTab } from "@/features/negotiation/tips/tips-tab";
 import { isRefusal } from "@/lib/api/failure";
 import type { Plan } from "@/shared/negotiation/plan";
-import { PlanHero } from "./plan-hero";
 import { PlanTab } from "./plan-tab";
 import { useBriefButton } from "./use-brief-button";
 
 const TABS = ["plan", "tips", "offers", "rehearse"] as const;
-type Tab = (typeof TABS)[number];
 
 function PlanFooter({ plan, onRehearse }: { plan: Plan; onRehearse: () => void }): ReactNode {
   const t = useText();
@@ -70,14 +68,7 @@ function PlanTabs({ plan }: { plan: Plan }): ReactNode {
       actions={<IconButton icon="ios-share" label={t("plan.sharePdf")} {...briefButton} />}
       footer={footers[tab]}
     >
-      <HiddenWhileTyping>
-        <PlanHero plan={plan} />
-      </HiddenWhileTyping>
-      <Chips
-        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <TabStrip tabs={TABS} selectedTab={tab} onSelect={setTab} />
       {tab === "plan" && <PlanTab plan={plan} onShowTips={() => jumpToTab("tips")} />}
       {tab === "tips" && <TipsTab caseId={caseId} />}
       {tab === "offers" && <OffersTab plan={plan} />}

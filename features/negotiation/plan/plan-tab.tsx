@@ -9,8 +9,9 @@ import type { Plan } from "@/shared/negotiation/plan";
 import { DiscountSlider } from "./discount-slider";
 import { FactorList } from "./factor-list";
 import { LettersSheet } from "./letters-sheet";
+import { PlanHero } from "./plan-hero";
 import { RateList } from "./rate-list";
-import { Timeline } from "./timeline";
+import { TimelineSection } from "./timeline";
 import { useBriefButton } from "./use-brief-button";
 
 function TakeAlongActions({ plan }: { plan: Plan }): ReactNode {
@@ -58,33 +59,32 @@ function LoanLinks({ plan }: { plan: Plan }): ReactNode {
 
 export function PlanTab({ plan, onShowTips }: { plan: Plan; onShowTips: () => void }): ReactNode {
   const t = useText();
-  const { caseId, rates, baseRatePct, timeline } = plan;
+  const { caseId, headline, rates, baseRatePct, timeline } = plan;
+  // A discount would contradict the advice to leave the rate alone.
+  const canAskForDiscount = baseRatePct !== null && headline.id !== "stay";
   return (
     <>
+      <PlanHero plan={plan} />
       <PhraseCard label={t("plan.sayFirst")} phrase={plan.opening} />
       <TakeAlongActions plan={plan} />
-      <Section title={t("plan.factors")}>
-        <FactorList factors={plan.factors} />
-      </Section>
+      {timeline.length > 0 && <TimelineSection events={timeline} />}
       <Section
         title={t("plan.topTips")}
         aside={<TextButton label={t("plan.allTips")} onPress={onShowTips} />}
       >
         <TipList tips={plan.topTips} caseId={caseId} />
       </Section>
+      <Section title={t("plan.factors")}>
+        <FactorList factors={plan.factors} />
+      </Section>
       {rates.length > 0 && (
         <Section title={t("plan.rates")}>
           <RateList rates={rates} basis={plan.basis} />
         </Section>
       )}
-      {baseRatePct !== null && (
+      {canAskForDiscount && (
         <Section title={t("slider.title")}>
           <DiscountSlider basis={plan.basis} baseRatePct={baseRatePct} />
-        </Section>
-      )}
-      {timeline.length > 0 && (
-        <Section title={t("plan.timeline")}>
-          <Timeline events={timeline} />
         </Section>
       )}
       <Section title={t("plan.basis")}>

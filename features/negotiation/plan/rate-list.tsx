@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { type IconName, ListCard, Row, Text, type Tone } from "@/components/ui";
+import { type IconName, ListCard, Text, type Tone } from "@/components/ui";
+import { ExpandableRow } from "@/features/negotiation/expandable-row";
 import { useText } from "@/features/negotiation/text";
 import { useFormat } from "@/hooks/use-language";
 import { calculateInstalment } from "@/shared/mortgage";
@@ -21,16 +21,16 @@ export function RateList({ rates, basis }: Pick<Plan, "rates" | "basis">): React
   return (
     <ListCard>
       {rates.map(({ id, title, text, ratePct }) => (
-        <View key={id} className="pb-3">
-          <Row
-            {...RATE_STYLES[id]}
-            title={`${title} ${format.rate(ratePct)}`}
-            detail={t("plan.instalment", { amount: calculateInstalment(createLoan(basis, ratePct)) })}
-          />
-          <Text variant="detail" className="-mt-1">
+        <ExpandableRow
+          key={id}
+          {...RATE_STYLES[id]}
+          title={`${title} ${format.rate(ratePct)}`}
+          detail={t("plan.instalment", { amount: calculateInstalment(createLoan(basis, ratePct)) })}
+        >
+          <Text variant="detail" className="-mt-1 pb-3">
             {text}
           </Text>
-        </View>
+        </ExpandableRow>
       ))}
     </ListCard>
   );

@@ -1,11 +1,13 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { Badge, Card, Text } from "@/components/ui";
+import { Badge, Card, Section, Text, TextButton } from "@/components/ui";
 import { useText } from "@/features/negotiation/text";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
 import { classes } from "@/lib/classes";
 import type { Plan } from "@/shared/negotiation/plan";
+
+const COLLAPSED_EVENT_COUNT = 2;
 
 interface TimelineRowProps {
   event: Plan["timeline"][number];
@@ -31,7 +33,7 @@ function TimelineRow({
         {!isLast && <View className="mt-1 w-0.5 flex-1 bg-border" />}
       </View>
       <View className={classes("flex-1 gap-0.5", !isLast && "pb-4")}>
-        <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+        <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
           <Text variant="caption" color="primary" strong>
             {endDay ? `${format.shortDay(day)} – ${format.shortDay(endDay)}` : format.day(day)}
           </Text>
@@ -49,20 +51,33 @@ function TimelineRow({
   );
 }
 
-export function Timeline({ events }: { events: Plan["timeline"] }): ReactNode {
+/** While collapsed, it starts at the current event. */
+export function TimelineSection({ events }: { events: Plan["timeline"] }): ReactNode {
+  const t = useText();
   const today = useToday();
-  const startedCount = events.filter((event) => event.day <= today).length;
+  const [isExpanded, setExpanded] = useState(false);
+  const currentIndex = events.filter(({ day }) => day <= today).length - 1;
+  const nearestEvents = events.slice(Math.max(0, currentIndex)).slice(0, COLLAPSED_EVENT_COUNT);
+  const visibleEvents = isExpanded ? events : nearestEvents;
+  const toggleButton = nearestEvents.length < events.length && (
+    <TextButton
+      label={t(isExpanded ? "plan.fewerDates" : "plan.allDates")}
+      onPress={() => setExpanded(!isExpanded)}
+    />
+  );
   return (
-    <Card className="gap-0">
-      {events.map((event, index) => (
-        <TimelineRow
-          key={event.id}
-          event={event}
-          hasStarted={index < startedCount}
-          isCurrent={index === startedCount - 1}
-          isLast={index === events.length - 1}
-        />
-      ))}
-    </Card>
+    <Section title={t("plan.timeline")} aside={toggleButton}>
+      <Card className="gap-0">
+        {visibleEvents.map((event) => (
+          <TimelineRow
+            key={event.id}
+            event={event}
+            hasStarted={event.day <= today}
+            isCurrent={event === events[currentIndex]}
+            isLast={event === visibleEvents.at(-1)}
+          />
+        ))}
+      </Card>
+    </Section>
   );
 }

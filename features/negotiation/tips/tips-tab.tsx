@@ -1,51 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useDeferredValue, useState } from "react";
-import { Chips, EmptyState, NotLoaded, SearchBox, Section, Text } from "@/components/ui";
+import { Chips, EmptyState, NotLoaded, SearchBox } from "@/components/ui";
 import { useMarks } from "@/features/negotiation/marks";
 import { getTipsQuery } from "@/features/negotiation/queries";
 import { useText } from "@/features/negotiation/text";
-import { useProgressiveItems } from "@/hooks/use-progressive-items";
-import { searchTips, type Tip, TIP_GROUPS, type TipGroup } from "@/shared/negotiation/tips";
+import { searchTips, type Tip } from "@/shared/negotiation/tips";
 import { TipList } from "./tip-list";
+import { TipTopics } from "./tip-topics";
 
-const MARK_FILTERS = ["all", "saved", "open"] as const;
-type Filter = (typeof MARK_FILTERS)[number] | TipGroup;
-
-function TipSection({ title, tips, caseId }: { title: string; tips: Tip[]; caseId?: string }): ReactNode {
-  const t = useText();
-  const doneIds = useMarks("done").markedIds;
-  const progress = t("tips.progress", {
-    done: tips.filter((tip) => doneIds.has(tip.id)).length,
-    total: tips.length,
-  });
-  return (
-    <Section
-      title={title}
-      aside={
-        <Text variant="detail" color="muted">
-          {progress}
-        </Text>
-      }
-    >
-      <TipList tips={tips} caseId={caseId} />
-    </Section>
-  );
-}
-
-function TipSections({ tips, caseId }: { tips: Tip[]; caseId?: string }): ReactNode {
-  const t = useText();
-  const generalTips = tips.filter((tip) => tip.worthCzk === null && tip.isApplicable !== false);
-  const sections = [
-    { title: t("tips.mostValuable"), tips: tips.filter((tip) => tip.worthCzk !== null) },
-    ...TIP_GROUPS.map((group) => ({
-      title: t(`tips.groups.${group}`),
-      tips: generalTips.filter((tip) => tip.group === group),
-    })),
-    { title: t("tips.otherSituations"), tips: tips.filter((tip) => tip.isApplicable === false) },
-  ].filter((section) => section.tips.length > 0);
-  const visibleSections = useProgressiveItems(sections, 1);
-  return visibleSections.map((section) => <TipSection key={section.title} {...section} caseId={caseId} />);
-}
+const FILTERS = ["all", "saved", "open"] as const;
+type Filter = (typeof FILTERS)[number];
 
 export function TipsTab({ caseId }: { caseId?: string }): ReactNode {
   const t = useText();
@@ -57,10 +21,9 @@ export function TipsTab({ caseId }: { caseId?: string }): ReactNode {
   const deferredSearchText = useDeferredValue(searchText);
   if (!query.data) return <NotLoaded query={query} />;
 
-  function matchesFilter({ id, group }: Tip): boolean {
+  function matchesFilter({ id }: Tip): boolean {
     if (filter === "saved") return savedIds.has(id);
-    if (filter === "open") return !doneIds.has(id);
-    return filter === "all" || filter === group;
+    return filter === "all" || !doneIds.has(id);
   }
 
   function clearFilters(): void {
@@ -69,16 +32,18 @@ export function TipsTab({ caseId }: { caseId?: string }): ReactNode {
   }
 
   const tips = searchTips(query.data.items.filter(matchesFilter), deferredSearchText);
-  const filterOptions = [
-    ...MARK_FILTERS.map((value) => ({ value, label: t(`tips.filters.${value}`) })),
-    ...TIP_GROUPS.map((value) => ({ value, label: t(`tips.groups.${value}`) })),
-  ];
+  // Collapsed topics would hide the few tips that the user is looking for.
+  const Results = filter === "saved" || deferredSearchText.trim() !== "" ? TipList : TipTopics;
   return (
     <>
       <SearchBox value={searchText} onChange={setSearchText} label={t("tips.search")} />
-      <Chips<Filter> options={filterOptions} value={filter} onChange={setFilter} />
+      <Chips
+        options={FILTERS.map((value) => ({ value, label: t(`tips.filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
       {tips.length > 0 ? (
-        <TipSections tips={tips} caseId={caseId} />
+        <Results tips={tips} caseId={caseId} />
       ) : (
         <EmptyState
           icon="search"
