@@ -24,7 +24,8 @@ export const learnTools = {
   loss: "Ztráta",
   worstFall: "Nejhlubší propad",
   illustration: "Jde o ukázku, ne o předpověď. Investice mohou ztratit hodnotu.",
-  historyFootnote: "Minulé výnosy nezaručují budoucí. {{historyCredit}}",
+  dataSource: "Odkud jsou data",
+  historyFootnote: "Minulé výnosy nezaručují budoucí.",
   inflation: {
     label: "Kupní síla za {{duration}}",
     interest: "Úrok po zdanění",
@@ -42,6 +43,7 @@ export const learnTools = {
     target: "Cílová rezerva",
     shortfall: "Chybí",
     complete: "Rezervu máte hotovou. Na vzdálenější cíle vám zbývá {{surplusCzk, money}}.",
+    exact: "Rezervu máte hotovou. Další úspory už mohou jít na vzdálenější cíle.",
     incomplete: "Do cíle chybí {{shortfallCzk, money}}. Tímto tempem tam budete za {{duration}}.",
     footnote: "Každý sloupec je jeden měsíc výdajů. Úroky nepočítáme.",
   },
@@ -68,7 +70,7 @@ export const learnTools = {
     sentence:
       "Z {{initialCzk, money}} bylo za {{duration}} v nejhorším případě {{worstCzk, money}} a v nejlepším {{bestCzk, money}}.",
     footnote:
-      "Sloupec ukazuje celkový výnos před inflací podle roku, kdy jste začali. Budoucnost může být horší. {{historyCredit}}",
+      "Sloupec ukazuje celkový výnos před inflací podle roku, kdy jste začali. Budoucnost může být horší.",
   },
   compounding: {
     label: "Za {{duration}}",
@@ -169,7 +171,7 @@ export const learnTools = {
     within: "Tento propad by se do vaší hranice {{limitCzk, money}} vešel. Příští může být hlubší.",
     beyond: "Ztráta by vaši hranici překročila o {{excessCzk, money}}. Zkuste jiný podíl akcií.",
     footnote:
-      "Počítáme, že odkládáte {{monthlyCzk, money}} měsíčně. Propady měříme ke konci roku, během roku bývaly hlubší. {{historyCredit}}",
+      "Počítáme, že odkládáte {{monthlyCzk, money}} měsíčně. Propady měříme ke konci roku, během roku bývaly hlubší.",
   },
   timeMachine: {
     label: "Na konci roku {{lastYear}}",
@@ -184,7 +186,7 @@ export const learnTools = {
     drawdown: "Cestou tato směs klesla až o {{maxDrawdownPercent, percent}}.",
     noDrawdown: "Žádný rok neskončil ztrátou, což je štěstí, ne pravidlo.",
     footnote:
-      "Zbytek tvoří dluhopisy a poměr se každý rok obnovuje. Pravidelné vklady počítáme vždy v lednu za celý rok a propady ke konci roku. Minulé výnosy nezaručují budoucí. {{historyCredit}}",
+      "Zbytek tvoří dluhopisy a poměr se každý rok obnovuje. Pravidelné vklady počítáme vždy v lednu za celý rok a propady ke konci roku. Minulé výnosy nezaručují budoucí.",
   },
   lumpSum: {
     midYear: "Trh za půl roku",
@@ -342,7 +344,7 @@ export const learnTools = {
       sentence:
         "Dokonalý odhad ({{skippedYears, list}}) by přinesl {{differenceCzk, money}} navíc. Museli byste ho ale mít předem.",
     },
-    footnote: "Oranžové roky trávíte v neúročené hotovosti. {{historyCredit}}",
+    footnote: "Oranžové roky trávíte v neúročené hotovosti.",
   },
   speculation: {
     label: "Dopad na celé portfolio",

@@ -21,7 +21,8 @@ export const learnTools = {
   loss: "Lost",
   worstFall: "Worst fall",
   illustration: "An illustration, not a forecast. Investments can lose value.",
-  historyFootnote: "Past returns are no promise of future ones. {{historyCredit}}",
+  dataSource: "Where the data comes from",
+  historyFootnote: "Past returns are no promise of future ones.",
   inflation: {
     label: "Buying power after {{duration}}",
     interest: "Interest after tax",
@@ -39,6 +40,7 @@ export const learnTools = {
     target: "Target reserve",
     shortfall: "Still missing",
     complete: "Your reserve is complete, with {{surplusCzk, money}} left for more distant goals.",
+    exact: "Your reserve is complete. Whatever you save next can go to more distant goals.",
     incomplete: "You are {{shortfallCzk, money}} short. At this pace you will get there in {{duration}}.",
     footnote: "Each column is one month of expenses. Interest is left out.",
   },
@@ -65,7 +67,7 @@ export const learnTools = {
     sentence:
       "After {{duration}}, {{initialCzk, money}} had become {{worstCzk, money}} at worst and {{bestCzk, money}} at best.",
     footnote:
-      "Each column is the total return before inflation, by the year you started. The future could be worse. {{historyCredit}}",
+      "Each column is the total return before inflation, by the year you started. The future could be worse.",
   },
   compounding: {
     label: "After {{duration}}",
@@ -167,7 +169,7 @@ export const learnTools = {
       "This fall would have stayed within your limit of {{limitCzk, money}}. The next one could be deeper.",
     beyond: "The loss would have passed your limit by {{excessCzk, money}}. Try a different mix.",
     footnote:
-      "We assume that you save {{monthlyCzk, money}} a month. Falls are measured at year ends and were deeper in between. {{historyCredit}}",
+      "We assume that you save {{monthlyCzk, money}} a month. Falls are measured at year ends and were deeper in between.",
   },
   timeMachine: {
     label: "At the end of {{lastYear}}",
@@ -182,7 +184,7 @@ export const learnTools = {
     drawdown: "On the way, this mix fell by as much as {{maxDrawdownPercent, percent}}.",
     noDrawdown: "No year ended in a loss, which is luck rather than a rule.",
     footnote:
-      "The rest is in bonds, rebalanced yearly. Recurring deposits go in each January for the whole year, and falls are measured at year ends. Past returns are no promise of future ones. {{historyCredit}}",
+      "The rest is in bonds, rebalanced yearly. Recurring deposits go in each January for the whole year, and falls are measured at year ends. Past returns are no promise of future ones.",
   },
   lumpSum: {
     midYear: "Market in six months",
@@ -341,7 +343,7 @@ export const learnTools = {
       sentence:
         "Dodging {{skippedYears, list}} would have added {{differenceCzk, money}}. But you would have had to know in advance.",
     },
-    footnote: "You spend the orange years in cash that earns nothing. {{historyCredit}}",
+    footnote: "You spend the orange years in cash that earns nothing.",
   },
   speculation: {
     label: "Effect on the whole portfolio",

@@ -73,13 +73,24 @@ export function listPlanWarnings(
   return warnings;
 }
 
+interface ChartPart {
+  label: string;
+  size: number;
+  value: string;
+}
+
 interface PlanDocument {
   title: string;
   subtitle: string;
   warnings: { heading: string; items: string[] };
-  allocation: { heading: string; parts: { label: string; size: number; value: string }[] };
+  allocation: { heading: string; parts: ChartPart[] };
+  /** The screen draws this in place of the PDF's `tables`. */
+  outlook: { heading: string; amounts: ChartPart[]; drawdownPercent: number };
   tables: { heading: string; rows: [label: string, value: string][] }[];
   rules: { heading: string; items: string[] };
+  caveat: string;
+  assumptions: string[];
+  /** `caveat` and `assumptions` in one paragraph. */
   disclaimer: string;
 }
 
@@ -122,6 +133,26 @@ export function buildPlanDocument(
     horizonYears === 1 ? "year" : "years",
   );
   const rules = listPlanRules(answers, savedOn, format).map((rule) => rule[language]);
+  const outlook = {
+    heading: selectText("S čím počítám", "What I expect"),
+    amounts: [
+      { label: selectText("Celkem vložím", "Paid in"), size: paidInCzk },
+      { label: selectText("Při slabém vývoji", "If markets are weak"), size: weak.valueCzk },
+      { label: selectText("Při dobrém vývoji", "If markets are good"), size: good.valueCzk },
+    ].map((amount) => ({ ...amount, value: money(amount.size) })),
+    drawdownPercent,
+  };
+  const caveat = selectText(
+    "Jde o ilustraci v dnešních cenách, ne o předpověď ani investiční doporučení. Výsledek může být i horší.",
+    "This is an illustration in today’s prices, not a forecast or investment advice. The outcome can be worse.",
+  );
+  const assumptions = [
+    selectText(
+      `Částky předpokládají, že vklad zvyšujete s inflací. Počítají s ročním výnosem ${percent(weak.returnPercent)} a ${percent(good.returnPercent)} po poplatcích a inflaci. Propad je měřen ke konci roku.`,
+      `The amounts assume that you raise your deposit with inflation. They use yearly returns of ${percent(weak.returnPercent)} and ${percent(good.returnPercent)} after fees and inflation. The fall is measured between year ends.`,
+    ),
+    reference.historyCredit[language],
+  ];
 
   return {
     title: selectText("Můj investiční plán", "My investment plan"),
@@ -131,12 +162,13 @@ export function buildPlanDocument(
       items: listPlanWarnings(answers, profile, format).map((warning) => warning[language]),
     },
     allocation: {
-      heading: selectText("Moje směs", "My mix"),
+      heading: selectText("Moje portfolio", "My mix"),
       parts: [
         { label: selectText("Akcie", "Shares"), size: equityPercent },
         { label: selectText("Dluhopisy", "Bonds"), size: 100 - equityPercent },
       ].map((part) => ({ ...part, value: percent(part.size) })),
     },
+    outlook,
     tables: [
       {
         heading: selectText("Co a proč", "What and why"),
@@ -152,11 +184,9 @@ export function buildPlanDocument(
         ],
       },
       {
-        heading: selectText("S čím počítám", "What I expect"),
+        heading: outlook.heading,
         rows: [
-          [selectText("Celkem vložím", "Paid in"), money(paidInCzk)],
-          [selectText("Při slabém vývoji", "If markets are weak"), money(weak.valueCzk)],
-          [selectText("Při dobrém vývoji", "If markets are good"), money(good.valueCzk)],
+          ...outlook.amounts.map(({ label, value }): [string, string] => [label, value]),
           [
             selectText(`Nejhorší propad od roku ${firstYear}`, `Worst fall since ${firstYear}`),
             percent(-drawdownPercent),
@@ -172,9 +202,8 @@ export function buildPlanDocument(
       heading: selectText("Moje pravidla", "My rules"),
       items: answers.note ? [...rules, answers.note] : rules,
     },
-    disclaimer: selectText(
-      `Částky jsou v dnešních cenách a předpokládají, že vklad zvyšujete s inflací. Počítají s ročním výnosem ${percent(weak.returnPercent)} a ${percent(good.returnPercent)} po poplatcích a inflaci. Jde o ilustraci, ne o předpověď ani investiční doporučení; výsledek může být i horší. Propad je měřen ke konci roku. ${reference.historyCredit.cs}`,
-      `Amounts are in today’s prices and assume that you raise your deposit with inflation. They use yearly returns of ${percent(weak.returnPercent)} and ${percent(good.returnPercent)} after fees and inflation. This is an illustration, not a forecast or investment advice, and the outcome can be worse. The fall is measured between year ends. ${reference.historyCredit.en}`,
-    ),
+    caveat,
+    assumptions,
+    disclaimer: [caveat, ...assumptions].join(" "),
   };
 }

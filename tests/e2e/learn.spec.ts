@@ -62,6 +62,7 @@ test("an unopened lesson is read offline and syncs after reconnecting", async ({
   await expect(app.text("The whole course is saved on this device")).toBeVisible();
   await app.goOffline();
 
+  await app.tap(/How money grows/);
   await app.tap(new RegExp(title));
   await advanceSteps(app, cards.length);
   for (const { prompt } of quiz) {

@@ -64,6 +64,13 @@ test("tapping a term opens its definition", async () => {
   await sees(/How much your money can buy/);
 });
 
+test("a card's source is shown on request", async () => {
+  const cardIndex = lesson.cards.findIndex(({ sourceIds }) => sourceIds?.includes("marketHistory"));
+  await openAs(newClient(), `${LESSON_PATH}?step=${cardIndex}`);
+  await tap(/^Sources?$/);
+  await sees(/Czech Statistical Office/);
+});
+
 test("a glossary entry opens the card that explains it", async () => {
   await openAs(newClient(), "/learn/glossary");
   await tap(/^Accumulating fund/);

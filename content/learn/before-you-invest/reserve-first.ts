@@ -253,7 +253,7 @@ export const reserveFirst: LessonSource = {
       id: "first-bonus",
       kind: "choice",
       prompt: {
-        cs: "Nemáte úspory ani dluhy a dostanete odměnu 40 000 Kč. Akcie zrovna rostou. Kam s ní?",
+        cs: "Nemáte úspory ani dluhy a dostanete odměnu 40 000 Kč. Akcie zrovna rostou. Kam s odměnou?",
         en: "You have no savings and no debt, and get a 40,000 CZK bonus. Shares are rising. Where should it go?",
       },
       options: [

@@ -78,8 +78,8 @@ export const bonds: LessonSource = {
       toolId: "bond-price",
       title: { cs: "Zahýbejte sazbami", en: "Move the rates yourself" },
       text: {
-        cs: "Zvedněte úrok nových dluhopisů a sledujte cenu toho svého. Pak zkraťte dobu do splatnosti a udělejte totéž znovu. Který dluhopis byste chtěli držet, kdybyste peníze potřebovali za dva roky?",
-        en: "Raise the rate on new bonds and watch the price of yours. Then shorten the time to maturity and do it again. Which bond would you rather hold if you needed the money in two years?",
+        cs: "Zvedněte úrok nových dluhopisů a sledujte cenu toho svého. Pak zkraťte dobu do splatnosti a udělejte totéž znovu.\n\nKterý dluhopis byste chtěli držet, kdybyste peníze potřebovali za dva roky?",
+        en: "Raise the rate on new bonds and watch the price of yours. Then shorten the time to maturity and do it again.\n\nWhich bond would you rather hold if you needed the money in two years?",
       },
     },
     {

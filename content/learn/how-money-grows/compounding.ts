@@ -129,8 +129,8 @@ export const compounding: LessonSource = {
       toolId: "compounding",
       title: { cs: "Nejtěžší práci udělá čas", en: "Time does the heavy lifting" },
       text: {
-        cs: "Přidávejte roky a sledujte, jak se nůžky rozevírají. Velká čísla ale berte střízlivě: {finalCzk} bude mít za pětadvacet let při inflaci 2,5 % hodnotu dnešních {finalRealCzk}.",
-        en: "Add more years and watch the gap open. Stay sober about the big numbers, though: after twenty-five years of 2.5% inflation, {finalCzk} will buy what {finalRealCzk} buys today.",
+        cs: "Přidávejte roky a sledujte, jak se nůžky rozevírají.\n\nVelká čísla ale berte střízlivě: Klářiných {finalCzk} bude mít za pětadvacet let při inflaci 2,5 % hodnotu dnešních {finalRealCzk}.",
+        en: "Add more years and watch the gap open.\n\nStay sober about the big numbers, though: after twenty-five years of 2.5% inflation, Klára’s {finalCzk} will buy what {finalRealCzk} buys today.",
       },
     },
     {

@@ -145,8 +145,8 @@ export const fees: LessonSource = {
       toolId: "fees",
       title: { cs: "Váš vlastní účet", en: "Your own bill" },
       text: {
-        cs: "Dosaďte poplatek fondu, který máte nebo který vám nabízejí. Pak ho snižte o jediný procentní bod. Platit za službu není chyba. Poradce, který vás v krizi udrží od prodeje, si svou odměnu zaslouží. Jen máte vědět, kolik vás ta služba stojí v korunách, a říct si, jestli byste mu stejnou částku poslali i složenkou.",
-        en: "Put in the fee of a fund you own or have been offered. Then lower it by a single percentage point. Paying for a service is no mistake. An adviser who stops you selling in a crisis has earned their keep. You should just know the price in koruna, and ask whether you would pay the same sum if it came as a bill.",
+        cs: "Dosaďte poplatek fondu, který máte nebo který vám nabízejí. Pak ho snižte o jediný procentní bod.\n\nPlatit za službu není chyba. Poradce, který vás v krizi udrží od prodeje, si svou odměnu zaslouží. Jen máte vědět, kolik vás ta služba stojí v korunách, a říct si, jestli byste mu stejnou částku poslali i složenkou.",
+        en: "Put in the fee of a fund you own or have been offered. Then lower it by a single percentage point.\n\nPaying for a service is no mistake. An adviser who stops you selling in a crisis has earned their keep. You should just know the price in koruna, and ask whether you would pay the same sum if it came as a bill.",
       },
     },
     {

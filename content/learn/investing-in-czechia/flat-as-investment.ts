@@ -51,8 +51,8 @@ export const flatAsInvestment: LessonSource = {
       toolId: "rental-yield",
       title: { cs: "Spočítejte byt ze své ulice", en: "Try a flat in your own street" },
       text: {
-        cs: "Zadejte cenu a nájem, jaké znáte ze svého okolí. Potom zkuste špatný rok, kdy nájemník čtyři měsíce neplatí. Zálohy na vodu a energie do nájmu nepočítejte, ty jen posíláte dál. K ceně bytu naopak přičtěte právníka, vybavení a opravy před prvním pronájmem. Výsledek si nakonec porovnejte s tím, co by stejné peníze bez práce nesly na spořicím účtu.",
-        en: "Enter a price and a rent you know from your area. Then try a bad year in which the tenant misses four months. Leave payments for water and energy out of the rent, since you only pass them on. Do add the lawyer, furniture and first repairs to the price. Finally, compare the result with what the same money would earn in a savings account, with no work.",
+        cs: "Zadejte cenu a nájem, jaké znáte ze svého okolí. Potom zkuste špatný rok, kdy nájemník čtyři měsíce neplatí.\n\nZálohy na vodu a energie do nájmu nepočítejte, ty jen posíláte dál. K ceně bytu naopak přičtěte právníka, vybavení a opravy před prvním pronájmem. Výsledek si nakonec porovnejte s tím, co by stejné peníze bez práce nesly na spořicím účtu.",
+        en: "Enter a price and a rent you know from your area. Then try a bad year in which the tenant misses four months.\n\nLeave payments for water and energy out of the rent, since you only pass them on. Do add the lawyer, furniture and first repairs to the price. Finally, compare the result with what the same money would earn in a savings account, with no work.",
       },
     },
     {

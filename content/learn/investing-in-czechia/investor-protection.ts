@@ -119,8 +119,8 @@ export const investorProtection: LessonSource = {
       toolId: "protection",
       title: { cs: "Stejné peníze na třech místech", en: "The same money in three places" },
       text: {
-        cs: "Přepínejte, kde vaše úspory leží, a zvyšujte částku, dokud se neobjeví červená. U obchodníka vidíte nejhorší případ, kdy by váš majetek opravdu zmizel. I proto si jednou ročně stáhněte výpis, kterým doložíte, co vám patří.",
-        en: "Switch where your savings are held, and raise the amount until red appears. For a broker you are seeing the worst case, in which your assets really have gone. That is a good reason to download a statement once a year as proof of what you own.",
+        cs: "Přepínejte, kde vaše úspory leží, a zvyšujte částku, dokud se neobjeví červená.\n\nU obchodníka vidíte nejhorší případ, kdy by váš majetek opravdu zmizel. I proto si jednou ročně stáhněte výpis, kterým doložíte, co vám patří.",
+        en: "Switch where your savings are held, and raise the amount until red appears.\n\nFor a broker you are seeing the worst case, in which your assets really have gone. That is a good reason to download a statement once a year as proof of what you own.",
       },
       sourceIds: ["bankingAct", "capitalMarketAct"],
     },

@@ -65,8 +65,8 @@ export const pensionSavings: LessonSource = {
       toolId: "pension-top-up",
       title: { cs: "Kolik přidá stát vám", en: "What the state adds for you" },
       text: {
-        cs: "Začněte na Šárčiných třech stovkách a pomalu přidávejte. Najdete schod, kde podpora začíná, i místo, odkud už neroste? Potom vypněte placení daně. Příspěvek zůstane, takže z penzijka má užitek i student nebo rodič na rodičovské.",
-        en: "Start at Šárka’s three hundred and move up slowly. Can you find the step where support begins, and the point where it stops growing? Then switch off paying tax. The top-up stays, so a student or a parent on leave benefits too.",
+        cs: "Začněte na Šárčiných třech stovkách a pomalu přidávejte. Najdete schod, kde podpora začíná, i místo, odkud už neroste?\n\nPotom vypněte placení daně. Příspěvek zůstane, takže z penzijka má užitek i student nebo rodič na rodičovské.",
+        en: "Start at Šárka’s three hundred and move up slowly. Can you find the step where support begins, and the point where it stops growing?\n\nThen switch off paying tax. The top-up stays, so a student or a parent on leave benefits too.",
       },
       sourceIds: ["pensionAct", "retirementDeduction"],
     },

@@ -92,8 +92,8 @@ export const tax: LessonSource = {
       sourceIds: ["taxExemptions", "taxRates"],
       title: { cs: "Daní se tento prodej?", en: "Is this sale taxed?" },
       text: {
-        cs: "Najděte měsíc, ve kterém daň zmizí. Potom zkuste malý prodej a přidejte k němu další prodeje z téhož roku. Limit není sleva: jakmile ho překročíte, hodnotový test padá celý.",
-        en: "Find the month in which the tax disappears. Then try a small sale and add other sales from the same year. The limit is not an allowance: once you pass it, the value test fails altogether.",
+        cs: "Najděte měsíc, ve kterém daň zmizí. Potom zkuste malý prodej a přidejte k němu další prodeje z téhož roku.\n\nLimit není sleva: jakmile ho překročíte, hodnotový test padá celý.",
+        en: "Find the month in which the tax disappears. Then try a small sale and add other sales from the same year.\n\nThe limit is not an allowance: once you pass it, the value test fails altogether.",
       },
     },
     {

@@ -94,8 +94,8 @@ export const riskAndReturn: LessonSource = {
       toolId: "risk-return",
       title: { cs: "Přidávejte akcie", en: "Turn up the shares" },
       text: {
-        cs: "Zvyšujte podíl akcií a sledujte dvě čísla zároveň: průměrný výnos a nejhorší rok. Všimněte si, které z nich se ke konci mění rychleji. Posledních pár desítek procent akcií přidalo v tomto období jen málo výnosu, zato hodně nepříjemných chvil. Nemusíte tedy volit mezi vším a ničím.",
-        en: "Raise the part held in shares and watch two numbers at once: the average return and the worst year. Notice which of them changes faster towards the end. In this period the last stretch added little return and plenty of discomfort. You do not have to choose between all and nothing.",
+        cs: "Zvyšujte podíl akcií a sledujte dvě čísla zároveň: průměrný výnos a nejhorší rok. Všimněte si, které z nich se ke konci mění rychleji.\n\nPosledních pár desítek procent akcií přidalo v tomto období jen málo výnosu, zato hodně nepříjemných chvil. Nemusíte tedy volit mezi vším a ničím.",
+        en: "Raise the part held in shares and watch two numbers at once: the average return and the worst year. Notice which of them changes faster towards the end.\n\nIn this period the last stretch added little return and plenty of discomfort. You do not have to choose between all and nothing.",
       },
     },
     {

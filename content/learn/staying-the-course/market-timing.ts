@@ -89,8 +89,8 @@ export const marketTiming: LessonSource = {
       toolId: "missed-years",
       title: { cs: "Když chybíte v nesprávný rok", en: "Away in the wrong year" },
       text: {
-        cs: "Velká část celého výnosu vznikla v několika málo letech. Vynechte je a sledujte výsledek. Poctivě zkuste i opak: vyhnout se nejhorším rokům by bylo skvělé. Předem ale nevíte, který druh roku právě vynecháváte, a ziskových bylo mnohem víc.",
-        en: "Much of the whole return came in just a few years. Leave them out and watch the result. To be fair, try the opposite too: dodging the worst years would have been wonderful. But you never know in advance which kind you are sitting out, and there were far more good ones.",
+        cs: "Velká část celého výnosu vznikla v několika málo letech. Vynechte je a sledujte výsledek.\n\nPoctivě zkuste i opak: vyhnout se nejhorším rokům by bylo skvělé. Předem ale nevíte, který druh roku právě vynecháváte, a ziskových bylo mnohem víc.",
+        en: "Much of the whole return came in just a few years. Leave them out and watch the result.\n\nTo be fair, try the opposite too: dodging the worst years would have been wonderful. But you never know in advance which kind you are sitting out, and there were far more good ones.",
       },
     },
     {

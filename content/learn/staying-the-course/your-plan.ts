@@ -92,8 +92,8 @@ export const yourPlan: LessonSource = {
       kind: "plan",
       title: { cs: "Teď vy", en: "Your turn" },
       text: {
-        cs: "Odpovědi jsme předvyplnili podle vašeho profilu, ale jsou jen výchozím bodem, ne doporučením. Upravte je tak, abyste se pod ně podepsali i ve špatném roce. Hotový plán můžete kdykoli otevřít, změnit nebo poslat jako PDF někomu, kdo vám ho připomene. Hospodaříte-li ve dvou, vyplňte ho spolu. Propad totiž budete prožívat oba a rozhodovat bude ten, kdo ho snáší hůř.",
-        en: "We have filled in the answers from your profile, but they are a starting point and not a recommendation. Change them until you would sign them even in a bad year. You can reopen or edit the finished plan at any time, or send it as a PDF to someone who will remind you of it. If you share your finances, fill it in together. You will both live through the crash, and whoever takes it harder will decide.",
+        cs: "Odpovědi jsme předvyplnili podle vašeho profilu, ale jsou jen výchozím bodem, ne doporučením. Upravte je tak, abyste se pod ně podepsali i ve špatném roce.\n\nHospodaříte-li ve dvou, vyplňte plán spolu. Propad totiž budete prožívat oba a rozhodovat bude ten, kdo ho snáší hůř.",
+        en: "We have filled in the answers from your profile, but they are a starting point and not a recommendation. Change them until you would sign them even in a bad year.\n\nIf you share your finances, fill in the plan together. You will both live through the crash, and whoever takes it harder will decide.",
       },
     },
     {
@@ -104,8 +104,8 @@ export const yourPlan: LessonSource = {
         en: "I’ll keep adjusting the plan to whatever the markets are doing.",
       },
       text: {
-        cs: "Pak by to nebyl plán, ale deník vašich nálad. Měňte ho, když se změní váš život: narodí se dítě, přijde rozvod, nemoc, vyšší plat nebo se přiblíží cíl. Jinak stačí [roční kontrola](annual-review) v pevný den. Projděte rezervu, výši vkladu, poměr akcií a poplatky. Zabere to půl hodiny a po zbytek roku se můžete věnovat věcem, kvůli kterým vlastně investujete.",
-        en: "Then it would be a diary of your moods rather than a plan. Change it when your life changes: a baby, a divorce, an illness, a pay rise, or a goal drawing near. Otherwise a [yearly review](annual-review) on a fixed day is enough. Go through your reserve, your deposit, your mix and your fees. It takes half an hour, and leaves the rest of the year for the things you are investing for.",
+        cs: "Pak by to nebyl plán, ale deník vašich nálad. Měňte ho, když se změní váš život: narodí se dítě, přijde rozvod, nemoc, vyšší plat nebo se přiblíží cíl. Jinak stačí [roční kontrola](annual-review) v pevný den. Projděte rezervu, výši vkladu, poměr akcií a poplatky. Zabere to půl hodiny a po zbytek roku se můžete věnovat věcem, kvůli kterým vlastně investujete.\n\nHotový plán můžete kdykoli otevřít, změnit nebo poslat jako PDF někomu, kdo vám ho připomene.",
+        en: "Then it would be a diary of your moods rather than a plan. Change it when your life changes: a baby, a divorce, an illness, a pay rise, or a goal drawing near. Otherwise a [yearly review](annual-review) on a fixed day is enough. Go through your reserve, your deposit, your mix and your fees. It takes half an hour, and leaves the rest of the year for the things you are investing for.\n\nYou can reopen or edit the finished plan at any time, or send it as a PDF to someone who will remind you of it.",
       },
     },
     {

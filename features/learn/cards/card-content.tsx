@@ -34,7 +34,12 @@ function CardDetail({ card, course }: CardContentProps): ReactNode {
     case "example":
       return <WorkedExample card={card} />;
     case "tool":
-      return <LessonTool toolId={card.toolId} reference={course.toolReference} profile={profile} />;
+      return (
+        <RichText
+          text={card.text}
+          inset={<LessonTool toolId={card.toolId} reference={course.toolReference} profile={profile} />}
+        />
+      );
     case "guess":
       return <GuessExercise card={card} />;
     case "sort":
@@ -63,7 +68,9 @@ export function CardContent({ card, course }: CardContentProps): ReactNode {
         <Text variant="title">{card.kind === "takeaways" ? t("reader.takeaways") : card.title}</Text>
       </View>
       {card.kind === "mistake" && <MistakeQuote quote={card.quote} />}
-      {card.kind !== "takeaways" && card.kind !== "picture" && <RichText text={card.text} />}
+      {card.kind !== "takeaways" && card.kind !== "picture" && card.kind !== "tool" && (
+        <RichText text={card.text} />
+      )}
       <CardDetail card={card} course={course} />
       <SourceList course={course} sourceIds={card.sourceIds} />
       {openTerm && (

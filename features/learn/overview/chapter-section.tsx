@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { Badge, Icon, ListCard, Tappable, Text } from "@/components/ui";
+import { Icon, ListCard, ProgressBar, Tappable, Text } from "@/components/ui";
 import { LessonRow } from "@/features/learn/lesson-row";
 import { useText } from "@/features/learn/text";
 import type { LessonSummary } from "@/shared/learn/lesson";
@@ -8,6 +8,8 @@ import type { Progress } from "@/shared/learn/progress";
 import { isLessonRead } from "@/shared/learn/recommendation";
 
 interface ChapterSectionProps {
+  /** From 1. */
+  order: number;
   title: string;
   lessons: LessonSummary[];
   progress: Progress;
@@ -15,6 +17,7 @@ interface ChapterSectionProps {
 }
 
 export function ChapterSection({
+  order,
   title,
   lessons,
   progress,
@@ -23,40 +26,47 @@ export function ChapterSection({
   const t = useText();
   const readCount = lessons.filter(({ id }) => isLessonRead(progress, id)).length;
   const isComplete = readCount === lessons.length;
-  // A complete chapter is collapsed until the user toggles it.
+  const progressLabel = isComplete
+    ? t("done")
+    : t("chapterProgress", { readCount, lessonCount: lessons.length });
+  // Only the chapter of the current lesson is expanded until the user toggles it.
   const [expandedOverride, setExpandedOverride] = useState<boolean>();
-  const isExpanded = expandedOverride ?? !isComplete;
+  const isExpanded = expandedOverride ?? lessons.some(({ id }) => id === currentLessonId);
   return (
-    <View className="gap-1">
-      <Tappable
-        aria-expanded={isExpanded}
-        onPress={() => setExpandedOverride(!isExpanded)}
-        className="min-h-11 flex-row items-center gap-2"
-      >
-        <Text variant="section" className="flex-1">
-          {title}
-        </Text>
-        {isComplete ? (
-          <Badge tone="success" icon="check" label={t("done")} />
-        ) : (
-          <Text variant="detail" color="muted">
-            {t("chapterProgress", { readCount, lessonCount: lessons.length })}
-          </Text>
-        )}
-        <Icon name={isExpanded ? "expand-less" : "expand-more"} color="muted" />
-      </Tappable>
-      {isExpanded && (
-        <ListCard>
-          {lessons.map((lesson) => (
-            <LessonRow
-              key={lesson.id}
-              lesson={lesson}
-              isRead={isLessonRead(progress, lesson.id)}
-              isCurrent={lesson.id === currentLessonId}
+    <ListCard>
+      <View className="pb-1">
+        <Tappable
+          aria-expanded={isExpanded}
+          onPress={() => setExpandedOverride(!isExpanded)}
+          className="flex-row items-center gap-2 pb-2 pt-3"
+        >
+          <View className="flex-1 gap-0.5">
+            <Text variant="eyebrow" color={isComplete ? "success" : "muted"}>
+              {`${t("chapter", { order })} · ${progressLabel}`}
+            </Text>
+            <Text variant="section">{title}</Text>
+          </View>
+          <Icon name={isExpanded ? "expand-less" : "expand-more"} color="muted" />
+        </Tappable>
+        {readCount > 0 && (
+          <View className="pb-3">
+            <ProgressBar
+              tone={isComplete ? "success" : "primary"}
+              percent={(100 * readCount) / lessons.length}
+              label={`${title}: ${progressLabel}`}
             />
-          ))}
-        </ListCard>
-      )}
-    </View>
+          </View>
+        )}
+      </View>
+      {isExpanded &&
+        lessons.map((lesson) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            isRead={isLessonRead(progress, lesson.id)}
+            isCurrent={lesson.id === currentLessonId}
+          />
+        ))}
+    </ListCard>
   );
 }

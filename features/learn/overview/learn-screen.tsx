@@ -86,9 +86,10 @@ function CourseOverview({ lessons, progress, chapters }: CourseProps & { chapter
           { label: t("plan.title"), icon: "description", onPress: () => router.push("/learn/plan") },
         ]}
       />
-      {chapters.map(({ id, title }) => (
+      {chapters.map(({ id, title }, index) => (
         <ChapterSection
           key={id}
+          order={index + 1}
           title={title}
           lessons={lessons.filter(({ chapterId }) => chapterId === id)}
           progress={progress}

@@ -1,34 +1,39 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Donut } from "@/components/charts";
+import { Bars, Donut } from "@/components/charts";
 import {
   Bullet,
   Button,
   Card,
+  Divider,
   EmptyState,
-  Fact,
   Figure,
   Hero,
   IconButton,
-  ListCard,
   Notice,
   Screen,
   Section,
+  Stats,
   Text,
 } from "@/components/ui";
 import { profileQuery } from "@/features/health";
 import { CourseLoader } from "@/features/learn/course-loader";
+import { FinePrint } from "@/features/learn/fine-print";
 import { syncProgress, useProgress } from "@/features/learn/progress-sync";
 import { useText } from "@/features/learn/text";
 import { useAction } from "@/hooks/use-action";
 import { useCommonText, useFormat, useLanguage } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
 import { shareFile } from "@/lib/device/share-file";
+import { percentOf } from "@/shared/core/money";
 import { learnEndpoints } from "@/shared/learn";
 import { buildPlanDocument } from "@/shared/learn/plan";
+import { PLAN_GOAL_LABELS, type PlanAnswers } from "@/shared/learn/plan-answers";
 import type { SavedPlan } from "@/shared/learn/progress";
 import type { ToolReference } from "@/shared/learn/tools";
+
+const DRAWDOWN_EXAMPLE_CZK = 100_000;
 
 async function sharePlan(): Promise<void> {
   // The server renders the PDF from its own copy of the answers.
@@ -40,14 +45,39 @@ function openPlanEditor(): void {
   router.push("/learn/plan/edit");
 }
 
+function PlanHero({ answers, subtitle }: { answers: PlanAnswers; subtitle: string }): ReactNode {
+  const t = useText();
+  const format = useFormat();
+  const language = useLanguage();
+  return (
+    <Hero className="gap-1">
+      <Text variant="detail" color="on-hero">
+        {t("plan.monthly")}
+      </Text>
+      <Figure value={format.money(answers.monthlyCzk)} color="on-hero" />
+      <Text variant="detail" color="on-hero">
+        {subtitle}
+      </Text>
+      <Divider className="my-2.5 bg-white/25" />
+      <Stats
+        onHero
+        items={[
+          { label: t("plan.goal"), value: PLAN_GOAL_LABELS[answers.goal][language] },
+          { label: t("plan.horizon"), value: t("years", { count: answers.horizonYears }) },
+          { label: t("plan.reserve"), value: t("months", { count: answers.reserveMonths }) },
+        ]}
+      />
+    </Hero>
+  );
+}
+
 function PlanDetail({ plan, reference }: { plan: SavedPlan; reference: ToolReference }): ReactNode {
   const t = useText();
   const commonText = useCommonText();
-  const format = useFormat();
   const language = useLanguage();
   const profile = useQuery(profileQuery).data ?? null;
   const shareAction = useAction(sharePlan, { changesData: false });
-  const { subtitle, warnings, allocation, tables, rules, disclaimer } = buildPlanDocument(plan, {
+  const { subtitle, warnings, allocation, outlook, rules, caveat, assumptions } = buildPlanDocument(plan, {
     profile,
     reference,
     language,
@@ -66,31 +96,9 @@ function PlanDetail({ plan, reference }: { plan: SavedPlan; reference: ToolRefer
         />
       }
     >
-      <Hero>
-        <Text variant="detail" color="on-hero">
-          {t("plan.monthly")}
-        </Text>
-        <Figure value={format.money(plan.answers.monthlyCzk)} color="on-hero" />
-        <Text variant="detail" color="on-hero">
-          {subtitle}
-        </Text>
-      </Hero>
+      <PlanHero answers={plan.answers} subtitle={subtitle} />
       {warnings.items.map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />
-      ))}
-      <Section title={allocation.heading}>
-        <Card>
-          <Donut slices={allocation.parts} />
-        </Card>
-      </Section>
-      {tables.map(({ heading, rows }) => (
-        <Section key={heading} title={heading}>
-          <ListCard>
-            {rows.map(([label, value]) => (
-              <Fact key={label} label={label} value={value} />
-            ))}
-          </ListCard>
-        </Section>
       ))}
       <Section title={rules.heading}>
         <Card>
@@ -99,9 +107,30 @@ function PlanDetail({ plan, reference }: { plan: SavedPlan; reference: ToolRefer
           ))}
         </Card>
       </Section>
-      <Text variant="caption" color="muted">
-        {disclaimer}
-      </Text>
+      <Section title={outlook.heading}>
+        <Card>
+          <Bars bars={outlook.amounts} />
+          <Divider />
+          <Bullet
+            icon="trending-down"
+            tone="warning"
+            text={t("plan.drawdown", { percent: outlook.drawdownPercent, year: reference.history[0]?.year })}
+            detail={t("plan.drawdownExample", {
+              lossCzk: percentOf(DRAWDOWN_EXAMPLE_CZK, outlook.drawdownPercent),
+              amountCzk: DRAWDOWN_EXAMPLE_CZK,
+            })}
+          />
+        </Card>
+        <Text variant="caption" color="muted">
+          {caveat}
+        </Text>
+      </Section>
+      <Section title={allocation.heading}>
+        <Card>
+          <Donut slices={allocation.parts} />
+        </Card>
+      </Section>
+      <FinePrint title={t("plan.assumptions")} paragraphs={assumptions} />
     </Screen>
   );
 }

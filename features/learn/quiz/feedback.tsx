@@ -4,6 +4,8 @@ import { Notice, Text } from "@/components/ui";
 const STATUS_STYLES = {
   correct: { tone: "success", icon: "check-circle" },
   incorrect: { tone: "error", icon: "cancel" },
+  /** The solution to an item that the user did not answer. */
+  revealed: { tone: "primary", icon: "lightbulb-outline" },
   neutral: { tone: "muted", icon: "remove-circle-outline" },
 } as const;
 

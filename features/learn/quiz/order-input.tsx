@@ -63,7 +63,7 @@ export function OrderInput({
       {isRevealed
         ? question.items.map(({ text, explanation }, index) => {
             const item = { text: `${index + 1}. ${text}`, explanation };
-            if (!response.includes(index)) return <Feedback key={index} status="neutral" {...item} />;
+            if (!response.includes(index)) return <Feedback key={index} status="revealed" {...item} />;
             if (response[index] === index) return <Feedback key={index} status="correct" {...item} />;
             return (
               <Feedback

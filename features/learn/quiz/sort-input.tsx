@@ -19,7 +19,7 @@ export function SortFeedback({ item, groups, selectedGroupIndex }: SortFeedbackP
   const t = useText();
   const { groupIndex, ...texts } = item;
   const group = groups[groupIndex];
-  if (selectedGroupIndex === undefined) return <Feedback status="neutral" verdict={group} {...texts} />;
+  if (selectedGroupIndex === undefined) return <Feedback status="revealed" verdict={group} {...texts} />;
   const status = selectedGroupIndex === groupIndex ? "correct" : "incorrect";
   return <Feedback status={status} verdict={t(`sort.${status}`, { group })} {...texts} />;
 }

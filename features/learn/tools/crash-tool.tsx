@@ -101,7 +101,8 @@ function CrashResult({
       label={t("crash.resultLabel", { firstYear, lastYear: firstYear + choices.length })}
       value={units.czk(getPositionValue(final))}
       sentence={sentence}
-      footnote={t("historyFootnote", { historyCredit })}
+      footnote={t("historyFootnote")}
+      historyCredit={historyCredit}
       actions={<Button variant="soft" icon="replay" label={t("crash.next")} onPress={onNext} />}
     >
       <YearChart

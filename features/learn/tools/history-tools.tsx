@@ -49,7 +49,8 @@ export function HorizonTool({ defaults, history, historyCredit }: ToolProps): Re
       sentence={sentence}
       tone={lossCount > 0 ? "warning" : "success"}
       controls={[yearsControl, equityControl, amountControl]}
-      footnote={t("horizon.footnote", { historyCredit })}
+      footnote={t("horizon.footnote")}
+      historyCredit={historyCredit}
     >
       <ReturnColumns returns={periods} summary={sentence} />
     </ToolCard>
@@ -86,7 +87,8 @@ export function RiskReturnTool({ defaults, history, historyCredit }: ToolProps):
       ]}
       sentence={sentence}
       controls={[equityControl, amountControl]}
-      footnote={t("historyFootnote", { historyCredit })}
+      footnote={t("historyFootnote")}
+      historyCredit={historyCredit}
     >
       <ReturnColumns returns={returns} summary={sentence} yRange={[-40, 40]} />
     </ToolCard>
@@ -131,7 +133,8 @@ export function TimeMachineTool({ defaults, history, historyCredit }: ToolProps)
       ]}
       sentence={sentence}
       controls={[yearControl, equityControl, isRegular ? monthlyControl : amountControl, scheduleControl]}
-      footnote={t("timeMachine.footnote", { historyCredit })}
+      footnote={t("timeMachine.footnote")}
+      historyCredit={historyCredit}
     >
       <YearChart
         summary={sentence}
@@ -186,7 +189,8 @@ export function MissedYearsTool({ defaults, history, historyCredit }: ToolProps)
       sentence={sentence}
       tone={timedCzk < heldCzk ? "error" : "primary"}
       controls={[countControl, amountControl, extremeControl]}
-      footnote={t("missedYears.footnote", { historyCredit })}
+      footnote={t("missedYears.footnote")}
+      historyCredit={historyCredit}
     >
       <ReturnColumns returns={returns} summary={sentence} />
       <AmountBars

@@ -109,7 +109,8 @@ export function RiskToleranceTool({ defaults, history, historyCredit }: ToolProp
       })}
       tone={isWithinLimit ? "success" : "error"}
       controls={[equityControl, limitControl, amountControl]}
-      footnote={t("tolerance.footnote", { monthlyCzk: defaults.monthlyCzk, historyCredit })}
+      footnote={t("tolerance.footnote", { monthlyCzk: defaults.monthlyCzk })}
+      historyCredit={historyCredit}
     >
       <AmountSplit
         marker={{ percent: 100 - limitPercent, label: t("tolerance.marker") }}

@@ -115,6 +115,7 @@ export function ReserveTool({ defaults }: ToolProps): ReactNode {
 
   const status = calculateReserveStatus({ savingsCzk, monthlyExpensesCzk, monthlySavingCzk, targetMonths });
   const isComplete = status.shortfallCzk === 0;
+  const surplusCzk = savingsCzk - status.targetCzk;
   return (
     <ToolCard
       label={t("reserve.label")}
@@ -125,7 +126,7 @@ export function ReserveTool({ defaults }: ToolProps): ReactNode {
       ]}
       sentence={
         isComplete
-          ? t("reserve.complete", { surplusCzk: savingsCzk - status.targetCzk })
+          ? t(surplusCzk > 0 ? "reserve.complete" : "reserve.exact", { surplusCzk })
           : t("reserve.incomplete", { ...status, duration: units.months(status.monthsToTarget) })
       }
       tone={isComplete ? "success" : "warning"}

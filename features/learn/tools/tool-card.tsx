@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Divider, Notice, Stats, Text, type Tone } from "@/components/ui";
+import { FinePrint } from "@/features/learn/fine-print";
 import { useText } from "./text";
 
 interface ToolCardProps {
@@ -17,6 +18,8 @@ interface ToolCardProps {
   actions?: ReactNode;
   tone?: Tone;
   footnote?: string;
+  /** The source of the market data, for a tool that uses it. */
+  historyCredit?: string;
 }
 
 export function ToolCard({
@@ -29,6 +32,7 @@ export function ToolCard({
   actions,
   tone = "primary",
   footnote,
+  historyCredit,
 }: ToolCardProps): ReactNode {
   const t = useText();
   return (
@@ -55,6 +59,7 @@ export function ToolCard({
       <Text variant="caption" color="muted">
         {footnote ?? t("illustration")}
       </Text>
+      {historyCredit ? <FinePrint title={t("dataSource")} paragraphs={[historyCredit]} /> : null}
     </View>
   );
 }
