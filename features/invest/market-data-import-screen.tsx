@@ -5,6 +5,7 @@ import { request } from "@/lib/api/request";
 import { type MarketDataReport, operationsEndpoints } from "@/shared/invest/operations";
 import { FileImportScreen } from "./file-import-screen";
 import { useOperationsText } from "./text";
+import { usePriceFormat } from "./use-price-format";
 
 const FILE_KINDS = [
   { kind: "prices", icon: "show-chart" },
@@ -16,7 +17,7 @@ function FormatGuide(): ReactNode {
   const t = useOperationsText();
   return (
     <>
-      <Intro icon="table-chart" title={t("market.heading")} text={t("market.text")} />
+      <Intro title={t("market.heading")} text={t("market.text")} />
       <ListCard>
         {FILE_KINDS.map(({ kind, icon }) => (
           <Row
@@ -34,6 +35,7 @@ function FormatGuide(): ReactNode {
 function MarketDataPreview({ kind, rowCount, changedRowCount, rows, outliers }: MarketDataReport): ReactNode {
   const t = useOperationsText();
   const format = useFormat();
+  const formatPrice = usePriceFormat();
   return (
     <>
       <Hero>
@@ -62,9 +64,7 @@ function MarketDataPreview({ kind, rowCount, changedRowCount, rows, outliers }: 
               key={symbol + date}
               title={symbol}
               detail={date ? format.day(date) : name}
-              value={
-                kind === "funds" ? format.rate(value) : t("market.czk", { amount: format.number(value, 4) })
-              }
+              value={kind === "funds" ? format.rate(value) : t("market.czk", { amount: formatPrice(value) })}
             />
           ))}
         </ListCard>

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { CheckField, FormScreen, useForm } from "@/components/forms";
-import { Card, Intro, LoadedScreen, Stats } from "@/components/ui";
+import { Fact, Intro, ListCard, LoadedScreen } from "@/components/ui";
 import { meQuery, PersonalFields, personalValues } from "@/features/accounts";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { request } from "@/lib/api/request";
@@ -30,15 +30,11 @@ function OpenAccountForm({ user, modelId }: { user: User; modelId: ModelId }): R
     <FormScreen form={form} title={t("open.title")} submitLabel={t("open.title")}>
       <Intro icon="badge" title={t("open.heading")} text={t("open.text")} />
       <PersonalFields under="holder." />
-      <Card>
-        <Stats
-          items={[
-            { label: t("open.portfolio"), value: MODELS[modelId].name[language] },
-            { label: t("open.minimum"), value: money(MIN_DEPOSIT_CZK) },
-            { label: t("entryFee"), value: money(0) },
-          ]}
-        />
-      </Card>
+      <ListCard>
+        <Fact label={t("open.portfolio")} value={MODELS[modelId].name[language]} />
+        <Fact label={t("open.minimum")} value={money(MIN_DEPOSIT_CZK)} />
+        <Fact label={t("entryFee")} value={money(0)} />
+      </ListCard>
       <CheckField name="acceptsRisk" label={t("open.acceptsRisk")} />
     </FormScreen>
   );

@@ -76,7 +76,7 @@ export function FundsSection({ modelId, funds }: { modelId: ModelId; funds: Fund
       </ListCard>
       <ListCard>
         <Fact label={t("entryFee")} value={format.money(0)} />
-        <Fact label={t("proposal.yearlyCost")} value={format.rate(costPercent)} />
+        <Fact label={t("proposal.yearlyCost")} value={format.percent(costPercent, 3)} />
         <Fact
           total
           label={t("proposal.yearlyCostOn", { value: COST_EXAMPLE_CZK })}

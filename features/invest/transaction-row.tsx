@@ -18,12 +18,26 @@ const TYPE_STYLES: Record<TransactionType, { icon: IconName; tone: Tone; sign: s
   rebalance: { icon: "balance", tone: "primary", sign: "" },
 };
 
-export function TransactionRow({ type, date, cashHaler, assetClass, units, price }: Transaction): ReactNode {
+interface TransactionRowProps extends Pick<Transaction, "type" | "date" | "cashHaler"> {
+  assetClass?: Transaction["assetClass"];
+  /** Rendered under the amount. */
+  trailing?: ReactNode;
+}
+
+export function TransactionRow({
+  type,
+  date,
+  cashHaler,
+  assetClass,
+  trailing,
+}: TransactionRowProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const language = useLanguage();
   const { icon, tone, sign } = TYPE_STYLES[type];
-  const rebalanceKey = cashHaler > 0 ? "rebalanceSell" : "rebalanceBuy";
+  const isRebalance = type === "rebalance";
+  const direction = cashHaler > 0 ? "sell" : "buy";
+  const day = format.dayAndMonth(date);
   // Unlike in `Row`, the details run under the amount, so they fit on narrow screens.
   return (
     <View className="flex-row items-center gap-3 py-3">
@@ -31,23 +45,21 @@ export function TransactionRow({ type, date, cashHaler, assetClass, units, price
       <View className="flex-1 gap-0.5">
         <View className="flex-row justify-between gap-2">
           <Text variant="detail" strong className="flex-1">
-            {t(`transactions.${type === "rebalance" ? rebalanceKey : type}`)}
+            {t(`transactions.${isRebalance ? direction : type}`)}
           </Text>
           <Text variant="detail" strong tabular>
             {sign + format.haler(Math.abs(cashHaler))}
           </Text>
         </View>
-        <Text variant="detail" color="muted">
-          {[format.dayAndMonth(date), assetClass && ASSET_CLASS_NAMES[assetClass][language]]
-            .filter(Boolean)
-            .join(" · ")}
-        </Text>
-        {units !== null && price !== null && (
+        <View className="flex-row items-center gap-2">
+          <Text variant="detail" color="muted" className="flex-1">
+            {isRebalance ? t("transactions.rebalancedOn", { day }) : day}
+          </Text>
+          {trailing}
+        </View>
+        {assetClass && (
           <Text variant="caption" color="muted">
-            {t("transactions.units", {
-              units: format.number(Math.abs(units), 4),
-              price: format.number(price, 4),
-            })}
+            {ASSET_CLASS_NAMES[assetClass][language]}
           </Text>
         )}
       </View>

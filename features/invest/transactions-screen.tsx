@@ -6,12 +6,32 @@ import { usePages } from "@/hooks/use-pages";
 import { apiQuery } from "@/lib/api/queries";
 import { groupBy } from "@/shared/core/group-by";
 import { investEndpoints } from "@/shared/invest";
+import { groupTrades, isTrade, type TransactionGroup } from "./group-trades";
 import { useText } from "./text";
+import { TradeGroupRow } from "./trade-group-row";
 import { TransactionRow } from "./transaction-row";
+
+function MonthSections({ groups }: { groups: TransactionGroup[] }): ReactNode {
+  const format = useFormat();
+  const groupsByMonth = groupBy(groups, ([{ date }]) => format.monthAndYear(date));
+  return [...groupsByMonth].map(([month, monthGroups]) => (
+    <Section key={month} title={month.charAt(0).toUpperCase() + month.slice(1)}>
+      <ListCard>
+        {monthGroups.map((group) => {
+          const [first] = group;
+          return isTrade(first) ? (
+            <TradeGroupRow key={first.id} trades={group} />
+          ) : (
+            <TransactionRow key={first.id} {...first} />
+          );
+        })}
+      </ListCard>
+    </Section>
+  ));
+}
 
 export function TransactionsScreen(): ReactNode {
   const t = useText();
-  const format = useFormat();
   const query = usePages((cursor) => apiQuery(investEndpoints.listTransactions, { query: { cursor } }));
   return (
     <Screen title={t("transactions.title")}>
@@ -29,15 +49,7 @@ export function TransactionsScreen(): ReactNode {
                 }}
               />
             )}
-            {[...groupBy(items, ({ date }) => format.monthAndYear(date))].map(([month, transactions]) => (
-              <Section key={month} title={month.charAt(0).toUpperCase() + month.slice(1)}>
-                <ListCard>
-                  {transactions.map((transaction) => (
-                    <TransactionRow key={transaction.id} {...transaction} />
-                  ))}
-                </ListCard>
-              </Section>
-            ))}
+            <MonthSections groups={groupTrades(items, query.hasNextPage)} />
             <ShowMore query={query} />
           </>
         )}

@@ -17,8 +17,8 @@ export const questionnaire = {
     },
   },
   budget: {
-    income: "Měsíční příjem",
-    expenses: "Měsíční výdaje",
+    income: "Příjem/měs.",
+    expenses: "Výdaje/měs.",
     savings: "Úspory",
     edit: "Upravit tyto údaje",
   },

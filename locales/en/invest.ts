@@ -213,7 +213,6 @@ export const invest = {
     buy: "Bought",
     sell: "Sold",
     dividend: "Dividend",
-    rebalanceBuy: "Bought to rebalance",
-    rebalanceSell: "Sold to rebalance",
+    rebalancedOn: "{{day}} · rebalancing",
   },
 };

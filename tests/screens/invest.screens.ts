@@ -60,6 +60,9 @@ test("two years of history", async ({ app, seed, captureScreen }) => {
     await app.open(`/invest/${name}`);
     await captureScreen(`invest-${name}`);
   }
+  await app.open("/invest/transactions");
+  await app.page.getByRole("button", { expanded: false }).first().click();
+  await captureScreen("invest-transactions-expanded");
   await app.openAs(seed.martin, "/invest");
   await captureScreen("invest-portfolio-rebalanced");
 });
