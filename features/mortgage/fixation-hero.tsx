@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Hero, ProgressBar, Stats, Text } from "@/components/ui";
+import { Badge, Hero, ProgressBar, Stats, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
 import { type Day, daysBetween, countMonthsBetween } from "@/shared/core/days";
@@ -40,9 +40,12 @@ export function FixationHero({ mortgageCase }: { mortgageCase: MortgageCase }): 
   const loan = getRunningLoan(mortgageCase, today);
   return (
     <Hero>
-      <Text variant="detail" color="on-hero">
-        {t(hasEnded ? "running.fixationEnded" : "fields.fixationEnd")}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="detail" color="on-hero">
+          {t(hasEnded ? "running.fixationEnded" : "fields.fixationEnd")}
+        </Text>
+        {loan && <Badge tone="on-hero" label={`${t("fields.rate")} ${format.rate(loan.ratePct)}`} />}
+      </View>
       <Text variant="title" color="on-hero">
         {fixationEnd ? format.day(fixationEnd) : t("running.unknown")}
       </Text>
@@ -52,7 +55,6 @@ export function FixationHero({ mortgageCase }: { mortgageCase: MortgageCase }): 
         <Stats
           onHero
           items={[
-            { label: t("fields.rate"), value: format.rate(loan.ratePct) },
             { label: t("fields.instalment"), value: format.money(calculateInstalment(loan)) },
             { label: t("fields.balance"), value: format.money(loan.amount) },
           ]}

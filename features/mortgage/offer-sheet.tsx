@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Bullet, Fact, type IconName, ListCard, Sheet, Text, type Tone } from "@/components/ui";
 import { useFormat } from "@/hooks/use-language";
+import { classes } from "@/lib/classes";
 import {
   getFixationMonths,
   type LoanRequest,
@@ -45,11 +46,17 @@ function ScheduleLine({
 }): ReactNode {
   return (
     <View accessible className="flex-row gap-1 py-2">
-      <Text variant="caption" color="muted" strong={isHeader} className="min-w-8">
+      <Text variant="caption" color="muted" strong={isHeader} className="min-w-7">
         {year}
       </Text>
       {amounts.map((amount, index) => (
-        <Text key={index} variant="caption" tabular strong={isHeader} className="flex-1 text-right">
+        <Text
+          key={index}
+          variant="caption"
+          tabular
+          strong={isHeader}
+          className={classes("text-right", index === amounts.length - 1 ? "flex-[5]" : "flex-[4]")}
+        >
           {amount}
         </Text>
       ))}
