@@ -93,8 +93,8 @@ function InboxContent({ items, upcoming }: Inbox): ReactNode {
                   key={id}
                   icon="alarm"
                   tone="warning"
-                  title={t("remindOn", { day: showOn })}
-                  detail={title}
+                  title={title}
+                  detail={t("remindOn", { day: showOn })}
                   onPress={() => router.navigate(path as Href)}
                 />
               ))}

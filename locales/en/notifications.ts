@@ -9,7 +9,7 @@ export const notifications = {
   remindOn: "Reminder on {{day, day}}",
   empty: {
     title: "Nothing new",
-    text: "News about your policies, mortgage and cashback, and advisers' replies, will appear here.",
+    text: "News about your policies, mortgage and cashback, and advisers’ replies, will appear here.",
   },
   channelName: "Reminders and updates",
   openHint: "Open Opora for the details.",
