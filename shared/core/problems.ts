@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { formats } from "./format";
-import type { Wording } from "./language";
+import { czechPlural, type Wording } from "./language";
 
 // Words what a schema found wrong, for a form and for the server alike.
 
@@ -41,7 +41,11 @@ export function across<Values>(
 
 function wordBound(origin: string, bound: number, side: Wording): Wording {
   const [cs, en] = [`${side.cs} ${formats.cs.number(bound, 2)}`, `${side.en} ${formats.en.number(bound, 2)}`];
-  if (origin === "string") return { cs: `Počet znaků: ${cs}.`, en: `Use ${en} characters.` };
+  if (origin === "string")
+    return {
+      cs: `Zadejte ${cs} ${czechPlural(bound, "znak", "znaky", "znaků")}.`,
+      en: `Use ${en} characters.`,
+    };
   if (origin === "array") return { cs: `Počet položek: ${cs}.`, en: `The list takes ${en}.` };
   return { cs: `Zadejte ${cs}.`, en: `Enter ${en}.` };
 }

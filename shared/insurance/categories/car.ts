@@ -231,6 +231,10 @@ export const car: CategoryDefinition<CarAnswers> = {
       type: "choice",
       options: COLLISION_OPTIONS,
       label: { cs: "Havarijní pojištění", en: "Collision cover" },
+      hint: {
+        cs: `Doporučujeme ho pro auto na úvěr či leasing nebo dražší než ${formats.cs.money(COLLISION_ABOVE_CZK)}.`,
+        en: `We recommend it for a car on a loan or lease, or worth over ${formats.en.money(COLLISION_ABOVE_CZK)}.`,
+      },
     },
   },
   derivedInputs: {

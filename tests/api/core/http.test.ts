@@ -58,7 +58,7 @@ describe("errors", () => {
   test("the message follows Accept-Language", async () => {
     const response = addCar(await server.client(), "x".repeat(61), { language: "cs" });
 
-    await expect(response).rejects.toThrow("Počet znaků: nejvýše 60.");
+    await expect(response).rejects.toThrow("Zadejte nejvýše 60 znaků.");
   });
 
   test("a logged database error contains no query parameter", async () => {
