@@ -24,7 +24,6 @@ export const learnTools = {
   loss: "Ztráta",
   worstFall: "Nejhlubší propad",
   illustration: "Jde o ukázku, ne o předpověď. Investice mohou ztratit hodnotu.",
-  dataSource: "Odkud jsou data",
   historyFootnote: "Minulé výnosy nezaručují budoucí.",
   inflation: {
     label: "Kupní síla za {{duration}}",

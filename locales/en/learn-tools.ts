@@ -21,7 +21,6 @@ export const learnTools = {
   loss: "Lost",
   worstFall: "Worst fall",
   illustration: "An illustration, not a forecast. Investments can lose value.",
-  dataSource: "Where the data comes from",
   historyFootnote: "Past returns are no promise of future ones.",
   inflation: {
     label: "Buying power after {{duration}}",

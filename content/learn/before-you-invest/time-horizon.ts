@@ -132,6 +132,7 @@ export const timeHorizon: LessonSource = {
     {
       kind: "tool",
       toolId: "horizon",
+      sourceIds: ["marketHistory"],
       title: { cs: "Přidávejte roky", en: "Keep adding years" },
       text: {
         cs: "Každý sloupec je jeden investor, který koupil akcie začátkem daného roku a vydržel zvolenou dobu. Najděte nejkratší horizont, při kterém neskončil ve ztrátě nikdo z nich.",

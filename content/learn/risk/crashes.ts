@@ -48,6 +48,7 @@ export const crashes: LessonSource = {
     {
       kind: "tool",
       toolId: "crash",
+      sourceIds: ["marketHistory"],
       title: { cs: "Teď jste na řadě vy", en: "Now it is your turn" },
       text: {
         cs: "Projděte skutečný propad rok po roku. Víte jen to, co lidé věděli tehdy. Rozhodujte se poctivě, jako by šlo o vaše peníze, a na konci uvidíte, kam by vedly ostatní cesty.",

@@ -92,6 +92,7 @@ export const riskAndReturn: LessonSource = {
     {
       kind: "tool",
       toolId: "risk-return",
+      sourceIds: ["marketHistory"],
       title: { cs: "Přidávejte akcie", en: "Turn up the shares" },
       text: {
         cs: "Zvyšujte podíl akcií a sledujte dvě čísla zároveň: průměrný výnos a nejhorší rok. Všimněte si, které z nich se ke konci mění rychleji.\n\nPosledních pár desítek procent akcií přidalo v tomto období jen málo výnosu, zato hodně nepříjemných chvil. Nemusíte tedy volit mezi vším a ničím.",

@@ -153,6 +153,7 @@ export const riskCapacity: LessonSource = {
     {
       kind: "tool",
       toolId: "risk-tolerance",
+      sourceIds: ["marketHistory"],
       title: { cs: "Najděte svou hranici", en: "Find your own limit" },
       text: {
         cs: "Nastavte ztrátu, při které byste ještě klidně spali, a hledejte směs, která se do ní vešla. Hospodaříte ve dvou? Zkuste to každý zvlášť a pak si výsledky porovnejte.",

@@ -87,6 +87,7 @@ export const marketTiming: LessonSource = {
     {
       kind: "tool",
       toolId: "missed-years",
+      sourceIds: ["marketHistory"],
       title: { cs: "Když chybíte v nesprávný rok", en: "Away in the wrong year" },
       text: {
         cs: "Velká část celého výnosu vznikla v několika málo letech. Vynechte je a sledujte výsledek.\n\nPoctivě zkuste i opak: vyhnout se nejhorším rokům by bylo skvělé. Předem ale nevíte, který druh roku právě vynecháváte, a ziskových bylo mnohem víc.",

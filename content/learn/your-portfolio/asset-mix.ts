@@ -144,6 +144,7 @@ export const assetMix: LessonSource = {
     {
       kind: "tool",
       toolId: "time-machine",
+      sourceIds: ["marketHistory"],
       title: { cs: "Stroj času", en: "The time machine" },
       text: {
         cs: "Vyberte si poměr a vyrazte do roku 2001. Pak zkuste roky 2009 a 2022. Sledujte i hodnotu po inflaci a nejhlubší propad: vydrželi byste ho?",

@@ -72,18 +72,10 @@ interface CrashResultProps {
   firstYear: number;
   start: CrashPosition;
   choices: CrashChoice[];
-  historyCredit: string;
   onNext: () => void;
 }
 
-function CrashResult({
-  period,
-  firstYear,
-  start,
-  choices,
-  historyCredit,
-  onNext,
-}: CrashResultProps): ReactNode {
+function CrashResult({ period, firstYear, start, choices, onNext }: CrashResultProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const { positions, final, outcomes } = simulateCrash(period, start, choices);
@@ -102,7 +94,6 @@ function CrashResult({
       value={units.czk(getPositionValue(final))}
       sentence={sentence}
       footnote={t("historyFootnote")}
-      historyCredit={historyCredit}
       actions={<Button variant="soft" icon="replay" label={t("crash.next")} onPress={onNext} />}
     >
       <YearChart
@@ -132,7 +123,7 @@ function CrashResult({
   );
 }
 
-export function CrashTool({ defaults, history, historyCredit }: ToolProps): ReactNode {
+export function CrashTool({ defaults, history }: ToolProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const [scenarioIndex, setScenarioIndex] = useState(0);
@@ -151,9 +142,7 @@ export function CrashTool({ defaults, history, historyCredit }: ToolProps): Reac
   }
 
   if (currentYear === undefined)
-    return (
-      <CrashResult {...{ period, firstYear, start, choices, historyCredit }} onNext={startNextScenario} />
-    );
+    return <CrashResult {...{ period, firstYear, start, choices }} onNext={startNextScenario} />;
 
   const { positions, final, outcomes } = simulateCrash(period, start, choices);
   const returnPercent = outcomes.at(-1)?.returnPercent ?? 0;

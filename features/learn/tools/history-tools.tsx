@@ -26,7 +26,7 @@ import type { ToolProps } from "./tool-props";
 import { useUnits } from "./use-units";
 import { YearChart } from "./year-chart";
 
-export function HorizonTool({ defaults, history, historyCredit }: ToolProps): ReactNode {
+export function HorizonTool({ defaults, history }: ToolProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const [years, yearsControl] = useYearsSlider(3, 20);
@@ -50,14 +50,13 @@ export function HorizonTool({ defaults, history, historyCredit }: ToolProps): Re
       tone={lossCount > 0 ? "warning" : "success"}
       controls={[yearsControl, equityControl, amountControl]}
       footnote={t("horizon.footnote")}
-      historyCredit={historyCredit}
     >
       <ReturnColumns returns={periods} summary={sentence} />
     </ToolCard>
   );
 }
 
-export function RiskReturnTool({ defaults, history, historyCredit }: ToolProps): ReactNode {
+export function RiskReturnTool({ defaults, history }: ToolProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const [equityPercent, equityControl] = useEquitySlider(60);
@@ -88,14 +87,13 @@ export function RiskReturnTool({ defaults, history, historyCredit }: ToolProps):
       sentence={sentence}
       controls={[equityControl, amountControl]}
       footnote={t("historyFootnote")}
-      historyCredit={historyCredit}
     >
       <ReturnColumns returns={returns} summary={sentence} yRange={[-40, 40]} />
     </ToolCard>
   );
 }
 
-export function TimeMachineTool({ defaults, history, historyCredit }: ToolProps): ReactNode {
+export function TimeMachineTool({ defaults, history }: ToolProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const calendarYears = history.map(({ year }) => year);
@@ -134,7 +132,6 @@ export function TimeMachineTool({ defaults, history, historyCredit }: ToolProps)
       sentence={sentence}
       controls={[yearControl, equityControl, isRegular ? monthlyControl : amountControl, scheduleControl]}
       footnote={t("timeMachine.footnote")}
-      historyCredit={historyCredit}
     >
       <YearChart
         summary={sentence}
@@ -153,7 +150,7 @@ export function TimeMachineTool({ defaults, history, historyCredit }: ToolProps)
   );
 }
 
-export function MissedYearsTool({ defaults, history, historyCredit }: ToolProps): ReactNode {
+export function MissedYearsTool({ defaults, history }: ToolProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const palette = usePalette();
@@ -190,7 +187,6 @@ export function MissedYearsTool({ defaults, history, historyCredit }: ToolProps)
       tone={timedCzk < heldCzk ? "error" : "primary"}
       controls={[countControl, amountControl, extremeControl]}
       footnote={t("missedYears.footnote")}
-      historyCredit={historyCredit}
     >
       <ReturnColumns returns={returns} summary={sentence} />
       <AmountBars

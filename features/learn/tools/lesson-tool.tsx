@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode } from "react";
-import { useLanguage } from "@/hooks/use-language";
 import type { FinancialProfile } from "@/shared/health";
 import { getToolDefaults, type ToolId, type ToolReference } from "@/shared/learn/tools";
 import { CrashTool } from "./crash-tool";
@@ -46,7 +45,6 @@ interface LessonToolProps {
 }
 
 export function LessonTool({ toolId, reference, profile }: LessonToolProps): ReactNode {
-  const language = useLanguage();
   const Tool = TOOLS[toolId];
   return (
     <Tool
@@ -54,7 +52,6 @@ export function LessonTool({ toolId, reference, profile }: LessonToolProps): Rea
       key={profile?.updatedAt}
       defaults={getToolDefaults(profile ?? undefined)}
       history={reference.history}
-      historyCredit={reference.historyCredit[language]}
       limits={reference.limits}
     />
   );

@@ -83,7 +83,7 @@ export function CurrencyTool({ defaults }: ToolProps): ReactNode {
   );
 }
 
-export function RiskToleranceTool({ defaults, history, historyCredit }: ToolProps): ReactNode {
+export function RiskToleranceTool({ defaults, history }: ToolProps): ReactNode {
   const t = useText();
   const units = useUnits();
   const palette = usePalette();
@@ -110,7 +110,6 @@ export function RiskToleranceTool({ defaults, history, historyCredit }: ToolProp
       tone={isWithinLimit ? "success" : "error"}
       controls={[equityControl, limitControl, amountControl]}
       footnote={t("tolerance.footnote", { monthlyCzk: defaults.monthlyCzk })}
-      historyCredit={historyCredit}
     >
       <AmountSplit
         marker={{ percent: 100 - limitPercent, label: t("tolerance.marker") }}

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card, Divider, Notice, Stats, Text, type Tone } from "@/components/ui";
-import { FinePrint } from "@/features/learn/fine-print";
 import { useText } from "./text";
 
 interface ToolCardProps {
@@ -18,8 +17,6 @@ interface ToolCardProps {
   actions?: ReactNode;
   tone?: Tone;
   footnote?: string;
-  /** The source of the market data, for a tool that uses it. */
-  historyCredit?: string;
 }
 
 export function ToolCard({
@@ -32,7 +29,6 @@ export function ToolCard({
   actions,
   tone = "primary",
   footnote,
-  historyCredit,
 }: ToolCardProps): ReactNode {
   const t = useText();
   return (
@@ -59,7 +55,6 @@ export function ToolCard({
       <Text variant="caption" color="muted">
         {footnote ?? t("illustration")}
       </Text>
-      {historyCredit ? <FinePrint title={t("dataSource")} paragraphs={[historyCredit]} /> : null}
     </View>
   );
 }

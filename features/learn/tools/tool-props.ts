@@ -3,7 +3,5 @@ import type { LegalLimits, MarketYear, ToolDefaults } from "@/shared/learn/tools
 export interface ToolProps {
   defaults: ToolDefaults;
   history: MarketYear[];
-  /** In the user's language. */
-  historyCredit: string;
   limits: LegalLimits;
 }
