@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Badge, Card, Divider, IconButton, Monogram, Text, TextButton } from "@/components/ui";
-import { ExpandableRow } from "@/features/negotiation/expandable-row";
+import { ExpandableRow } from "@/components/ui/expandable-row";
 import { openOfferForm } from "@/features/negotiation/navigation";
 import { useDurationFormat, useText } from "@/features/negotiation/text";
 import { useCommonText, useFormat } from "@/hooks/use-language";

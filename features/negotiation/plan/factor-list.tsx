@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, ListCard, Text } from "@/components/ui";
-import { ExpandableRow } from "@/features/negotiation/expandable-row";
+import { ExpandableRow } from "@/components/ui/expandable-row";
 import { useText } from "@/features/negotiation/text";
 import type { Plan } from "@/shared/negotiation/plan";
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { type IconName, ListCard, Text, type Tone } from "@/components/ui";
-import { ExpandableRow } from "@/features/negotiation/expandable-row";
+import { ExpandableRow } from "@/components/ui/expandable-row";
 import { useText } from "@/features/negotiation/text";
 import { useFormat } from "@/hooks/use-language";
 import { calculateInstalment } from "@/shared/mortgage";

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from "react";
 import { Divider, ListCard, Section } from "@/components/ui";
-import { ExpandableRow } from "@/features/negotiation/expandable-row";
+import { ExpandableRow } from "@/components/ui/expandable-row";
 import { useMarks } from "@/features/negotiation/marks";
 import { useText } from "@/features/negotiation/text";
 import { type Tip, TIP_GROUPS } from "@/shared/negotiation/tips";

@@ -1,6 +1,8 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { Icon, Row, Tappable } from "@/components/ui";
+import { Icon } from "./icon";
+import { Row } from "./row";
+import { Tappable } from "./tappable";
 
 interface ExpandableRowProps extends Pick<
   ComponentProps<typeof Row>,
