@@ -4,7 +4,14 @@ import { sum } from "@/shared/core/money";
 import { MONOGRAM_COLORS } from "@/theme.config";
 import { Text } from "./text";
 
-/** A provider's first letters, always on the same colour. */
+/** Words that name the kind of institution and do not identify it. */
+const GENERIC_WORDS = ["pojišťovna", "banka", "spořitelna"];
+
+function getDistinctiveWord(name: string): string {
+  return name.split(" ").find((word) => word && !GENERIC_WORDS.includes(word.toLowerCase())) ?? name;
+}
+
+/** The first letters of a provider's distinctive word, always on the same colour. */
 export function Monogram({ name }: { name: string }): ReactNode {
   const letters = [...name];
   const hash = sum(letters.map((letter, index) => (index + 1) * letter.charCodeAt(0)));
@@ -16,7 +23,7 @@ export function Monogram({ name }: { name: string }): ReactNode {
       style={{ backgroundColor }}
     >
       <Text color="on-hero" strong allowFontScaling={false}>
-        {letters.slice(0, 2).join("")}
+        {[...getDistinctiveWord(name)].slice(0, 2).join("")}
       </Text>
     </View>
   );

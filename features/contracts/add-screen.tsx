@@ -24,7 +24,7 @@ import { requestCameraAccess, takePhoto } from "@/lib/device/camera";
 import { pickDocuments, type PickedFile } from "@/lib/device/pick-file";
 import { goBack } from "@/lib/go-back";
 import { toastFailure } from "@/lib/toast";
-import { MAX_MEGAPIXELS, MAX_PAGE_COUNT, MAX_STORAGE_MB } from "@/shared/contracts/limits";
+import { MAX_PAGE_COUNT, MAX_STORAGE_MB } from "@/shared/contracts/limits";
 import { MOST_UPLOAD_BYTES } from "@/shared/core/endpoint";
 import { FileTray } from "./file-tray";
 import { cacheContract } from "./queries";
@@ -33,7 +33,6 @@ import { useUpload } from "./use-upload";
 
 const LIMITS = {
   fileMb: MOST_UPLOAD_BYTES / 1024 / 1024,
-  megapixels: MAX_MEGAPIXELS,
   pages: MAX_PAGE_COUNT,
   storageMb: MAX_STORAGE_MB,
 };

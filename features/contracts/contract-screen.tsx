@@ -53,6 +53,7 @@ function RelatedLinks({ contract, policy }: LinkedContractProps): ReactNode {
         key="policy"
         icon="verified-user"
         title={t("detail.policy")}
+        detail={t("detail.policyDetail")}
         onPress={() => router.push(`/policies/${policy.id}`)}
       />
     ),

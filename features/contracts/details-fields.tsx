@@ -11,6 +11,7 @@ import {
   getFieldGroups,
 } from "@/shared/contracts/details";
 import type { FieldSource } from "@/shared/contracts/field-source";
+import { formatQuote } from "./format-quote";
 import type { PageLocation } from "./page-viewer";
 import { useText } from "./text";
 import { getControl, useFieldText } from "./use-field-text";
@@ -42,7 +43,7 @@ function SourceQuote({ source, onPress }: { source: FieldSource; onPress: () => 
         color={isUncertain ? "warning" : "primary"}
       />
       <Text variant="caption" color={isUncertain ? "warning" : "muted"} numberOfLines={2} className="flex-1">
-        {t(isUncertain ? "form.uncertainSource" : "form.source", { page, quote })}
+        {t(isUncertain ? "form.uncertainSource" : "form.source", { page, quote: formatQuote(quote) })}
       </Text>
     </Tappable>
   );

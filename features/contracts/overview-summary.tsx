@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Badge, Divider, Figure, Hero, Notice, Stats, Text } from "@/components/ui";
+import { Badge, Divider, Figure, Hero, Notice, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { type ContractType, getContractTitle } from "@/shared/contracts/details";
@@ -30,6 +30,9 @@ export function TotalHero({ entries }: { entries: OverviewEntry[] }): ReactNode 
     const subtotalCzk = sumYearlyCosts(entries.filter(({ type }) => types.includes(type)));
     return subtotalCzk ? { label: t(`list.totals.${name}`), value: format.money(subtotalCzk) } : [];
   });
+  const unconfirmedCount = entries.filter(
+    ({ contract, policy }) => contract && !contract.isConfirmed && !policy,
+  ).length;
   return (
     <Hero>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -42,10 +45,24 @@ export function TotalHero({ entries }: { entries: OverviewEntry[] }): ReactNode 
           {t("list.monthly", { amount: wholeCzk(totalCzk / 12) })}
         </Text>
       )}
+      {unconfirmedCount > 0 && (
+        <Text variant="detail" color="on-hero" strong>
+          {t("list.unconfirmed", { count: unconfirmedCount })}
+        </Text>
+      )}
       {subtotals.length > 1 && (
         <>
           <Divider className="my-1 bg-white/25" />
-          <Stats onHero items={subtotals} />
+          {subtotals.map(({ label, value }) => (
+            <View key={label} className="flex-row justify-between gap-3">
+              <Text variant="detail" color="on-hero" className="shrink">
+                {label}
+              </Text>
+              <Text variant="detail" color="on-hero" strong tabular>
+                {value}
+              </Text>
+            </View>
+          ))}
         </>
       )}
     </Hero>

@@ -5,6 +5,7 @@ import { useWidth } from "@/hooks/use-width";
 import type { Contract } from "@/shared/contracts";
 import type { FieldSource } from "@/shared/contracts/field-source";
 import { palettes } from "@/theme.config";
+import { formatQuote } from "./format-quote";
 import { usePageImage } from "./queries";
 import { useText } from "./text";
 
@@ -72,7 +73,7 @@ export function PageViewer({
       </View>
       {location.quote && page === location.page ? (
         <Text variant="detail" className="bg-warning-soft px-4 py-2.5">
-          {t("pages.quote", location)}
+          {t("pages.quote", { quote: formatQuote(location.quote) })}
         </Text>
       ) : null}
       {query.data ? (

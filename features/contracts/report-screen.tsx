@@ -10,6 +10,7 @@ import {
   Icon,
   Illustration,
   LoadedScreen,
+  Notice,
   Screen,
   Section,
   Text,
@@ -20,7 +21,7 @@ import { useFormat } from "@/hooks/use-language";
 import { usePalette } from "@/hooks/use-palette";
 import { apiQuery } from "@/lib/api/queries";
 import { type Contract, contractEndpoints } from "@/shared/contracts";
-import { GOOD_CONTRACT_RULE, type InspectionReport } from "@/shared/contracts/report";
+import { GOOD_CONTRACT_RULE, type InspectionReport, shouldHeadlineSaving } from "@/shared/contracts/report";
 import { pragueDay } from "@/shared/core/days";
 import { ContractLoader } from "./contract-loader";
 import { useContractTitle } from "./contract-row";
@@ -30,15 +31,11 @@ import { NoticeDeadlineCard } from "./notice-card";
 import { usePageSheet } from "./page-viewer";
 import { useText } from "./text";
 
-function Verdict({
-  name,
-  report: { findings, savingsPerYear, publishedAt },
-}: {
-  name: string;
-  report: InspectionReport;
-}): ReactNode {
+function Verdict({ name, report }: { name: string; report: InspectionReport }): ReactNode {
   const t = useText();
   const format = useFormat();
+  const { findings, savingsPerYear, publishedAt } = report;
+  const showsSaving = shouldHeadlineSaving(report);
   const issueCount = findings.filter(({ severity }) => severity !== "info").length;
   const isGood = findings.some(({ rule }) => rule === GOOD_CONTRACT_RULE);
   const headline =
@@ -53,9 +50,9 @@ function Verdict({
         </View>
       )}
       <Text variant="detail" color="muted">
-        {savingsPerYear > 0 ? t("report.saving", { name }) : name}
+        {showsSaving ? t("report.saving", { name }) : name}
       </Text>
-      {savingsPerYear > 0 ? (
+      {showsSaving ? (
         <Figure value={format.money(savingsPerYear)} unit={t("perYear")} />
       ) : (
         <Text variant="title">{headline}</Text>
@@ -69,6 +66,22 @@ function Verdict({
         </View>
       )}
     </View>
+  );
+}
+
+/** States both prices and no saving, because a property offer lacks the liability cover that a contract may bundle. */
+function UpgradePrice({ contract, report }: { contract: Contract; report: InspectionReport }): ReactNode {
+  const t = useText();
+  const { premium, category, fields } = contract;
+  const upgrade = report.offers.find(({ role }) => role === "upgrade");
+  if (!upgrade || premium === null) return null;
+  const hasBundledLiability = category === "property" && Number(fields.liability) > 0;
+  return (
+    <Notice
+      icon="verified-user"
+      title={t("report.upgradePrice", { amount: upgrade.yearlyPremium })}
+      text={t(hasBundledLiability ? "report.premiumWithLiability" : "report.premium", { amount: premium })}
+    />
   );
 }
 
@@ -96,13 +109,14 @@ function PriceBars({ premiumCzk, savingCzk }: { premiumCzk: number; savingCzk: n
 /** An offer that only matches the present cover does not fit the client when an upgrade precedes it. */
 function BetterOffers({
   premium,
-  report: { offers, offerStartDate, savingsPerYear },
+  report,
 }: Pick<Contract, "premium"> & { report: InspectionReport }): ReactNode {
   const t = useText();
+  const { offers, offerStartDate, savingsPerYear } = report;
   if (offers.length === 0 || !offerStartDate) return null;
   return (
     <Section title={t("report.offers")}>
-      {premium !== null && savingsPerYear > 0 && (
+      {premium !== null && shouldHeadlineSaving(report) && (
         <PriceBars premiumCzk={premium} savingCzk={savingsPerYear} />
       )}
       {offers.map((offer, index) => (
@@ -140,6 +154,7 @@ function Report({ contract, report }: { contract: Contract; report: InspectionRe
   return (
     <Screen title={t("report.title")} footer={footer}>
       <Verdict name={name} report={report} />
+      <UpgradePrice contract={contract} report={report} />
       {report.findings.map((finding, index) => (
         <FindingCard key={index} finding={finding} onOpenPage={openPage} />
       ))}

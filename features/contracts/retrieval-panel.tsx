@@ -1,10 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import * as z from "zod";
 import { TextField, useForm } from "@/components/forms";
 import { FormSheet } from "@/components/forms/form-sheet";
-import { Button, Fact, ListCard, Loaded, Notice } from "@/components/ui";
+import { Button, Fact, IconButton, ListCard, Loaded, Notice, Row } from "@/components/ui";
 import type { WorkPanelProps } from "@/features/queue";
+import { useOnline } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
 import { apiQuery } from "@/lib/api/queries";
 import { request } from "@/lib/api/request";
@@ -94,16 +96,17 @@ function RetrievalActions({
   return (
     <>
       {sentEmail && <Notice tone="success" text={t("staff.sent", { email: sentEmail })} />}
-      {isSent && (
+      {isSent ? (
         <Button icon="upload-file" label={t("staff.receive")} onPress={() => setOpenSheet("receive")} />
+      ) : (
+        <Button icon="send" label={t("staff.send")} onPress={() => setOpenSheet("send")} />
       )}
-      <Button
-        variant={isSent ? "soft" : "primary"}
-        icon="send"
-        label={t(isSent ? "staff.sendAgain" : "staff.send")}
-        onPress={() => setOpenSheet("send")}
-      />
-      <Button variant="danger" label={t("staff.fail")} onPress={() => setOpenSheet("fail")} />
+      <View className="flex-row flex-wrap justify-center">
+        {isSent && (
+          <Button variant="plain" label={t("staff.sendAgain")} onPress={() => setOpenSheet("send")} />
+        )}
+        <Button variant="plain" label={t("staff.fail")} onPress={() => setOpenSheet("fail")} />
+      </View>
       {openSheet === "send" && (
         <SendSheet {...sheetProps} knownEmail={sentEmail ?? insurer?.email ?? ""} onSent={setSentEmail} />
       )}
@@ -113,12 +116,28 @@ function RetrievalActions({
   );
 }
 
+function ConsentRow({ params }: { params: { id: string } }): ReactNode {
+  const t = useText();
+  const isOnline = useOnline();
+  const download = useDownload(() => request(retrievalEndpoints.getConsentForAdviser, { params }));
+  const name = t("retrieval.consent");
+  const downloadButton = (
+    <IconButton
+      icon="download"
+      color="primary"
+      label={t("files.download", { name })}
+      disabled={!isOnline || download.busy}
+      onPress={download.run}
+    />
+  );
+  return <Row icon="picture-as-pdf" title={name} trailing={downloadButton} />;
+}
+
 export function RetrievalPanel({ item, held }: WorkPanelProps): ReactNode {
   const t = useText();
   const format = useFormat();
   const params = { id: item.id };
   const query = useQuery(apiQuery(retrievalEndpoints.getForAdviser, { params }));
-  const download = useDownload(() => request(retrievalEndpoints.getConsentForAdviser, { params }));
   return (
     <Loaded query={query}>
       {(retrieval) => (
@@ -127,16 +146,9 @@ export function RetrievalPanel({ item, held }: WorkPanelProps): ReactNode {
             <RequestRow retrieval={retrieval} />
             <Fact label={t("staff.signedAt")} value={format.instant(retrieval.consentSignedAt)} />
             {retrieval.sentOn && <Fact label={t("staff.sentOn")} value={format.day(retrieval.sentOn)} />}
+            <ConsentRow params={params} />
           </ListCard>
           {retrieval.failureReason && <Notice tone="error" text={retrieval.failureReason} />}
-          <Button
-            needsNetwork
-            variant="soft"
-            icon="picture-as-pdf"
-            label={t("retrieval.consent")}
-            busy={download.busy}
-            onPress={download.run}
-          />
           {held && <RetrievalActions params={params} retrieval={retrieval} />}
         </>
       )}

@@ -30,7 +30,7 @@ function TotalHero({ goals, surplusCzk }: { goals: Goal[]; surplusCzk: number })
       <ProgressBar tone="on-hero" percent={percent} label={t("list.saved")} />
       <View className="flex-row justify-between gap-3">
         <Text variant="detail" color="on-hero" className="shrink">
-          {t("ofTarget", { amount: targetCzk })}
+          {t("list.target", { amount: targetCzk })}
         </Text>
         <Text variant="detail" color="on-hero" strong>
           {format.percent(percent)}
@@ -71,7 +71,7 @@ export function ActiveGoals({ list }: { list: GoalList }): ReactNode {
         title={t("list.active")}
         aside={
           <Text variant="detail" color="muted">
-            {t("list.activeCount", { active: goals.length, max: MAX_ACTIVE_GOAL_COUNT })}
+            {t("list.activeCount", { count: goals.length, max: MAX_ACTIVE_GOAL_COUNT })}
           </Text>
         }
       >

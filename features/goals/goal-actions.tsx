@@ -67,26 +67,36 @@ export function SecondaryActions({ goal }: { goal: Goal }): ReactNode {
     toast(t("actions.archived"));
   });
 
+  const disabled = !isOnline || archiveAction.busy;
+  const actions: QuickAction[] = [
+    { label: common("edit"), icon: "edit", disabled, onPress: () => router.push(`/goals/${id}/edit`) },
+    { label: t("actions.archive"), icon: "archive", disabled, onPress: archiveAction.run },
+  ];
+  return <QuickActions actions={actions} />;
+}
+
+export function DeleteButton({ goal: { id, name } }: { goal: Goal }): ReactNode {
+  const t = useText();
+  const common = useCommonText();
   const deleteAction = useAction(async () => {
     const question = {
       title: t("actions.deleteTitle", { name }),
       message: t("actions.deleteMessage"),
-      confirm: t("actions.deleteConfirm"),
+      confirm: common("delete"),
       danger: true,
     };
     if (!(await ask(question))) return;
     await request(goalEndpoints.delete, { params: { id } });
     router.dismissTo("/goals");
   });
-
-  const editActions: QuickAction[] = [
-    { label: common("edit"), icon: "edit", onPress: () => router.push(`/goals/${id}/edit`) },
-    { label: t("actions.archive"), icon: "archive", onPress: archiveAction.run },
-  ];
-  const actions: QuickAction[] = [
-    ...(goal.status === "archived" ? [] : editActions),
-    { label: common("delete"), icon: "delete-outline", onPress: deleteAction.run },
-  ];
-  const disabled = !isOnline || archiveAction.busy || deleteAction.busy;
-  return <QuickActions actions={actions.map((action) => ({ ...action, disabled }))} />;
+  return (
+    <Button
+      needsNetwork
+      variant="plain"
+      icon="delete-outline"
+      label={t("actions.delete")}
+      busy={deleteAction.busy}
+      onPress={deleteAction.run}
+    />
+  );
 }

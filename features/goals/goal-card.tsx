@@ -20,7 +20,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactNode {
         <View className="flex-1 gap-0.5">
           <Text strong>{goal.name}</Text>
           <Text variant="detail" color="muted">
-            {format.number(goal.savedCzk)} {t("ofTarget", { amount: goal.targetCzk })}
+            {t("savedOfTarget", { savedCzk: goal.savedCzk, targetCzk: goal.targetCzk })}
           </Text>
         </View>
         <Text strong tabular>

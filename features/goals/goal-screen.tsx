@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ListCard, Loaded, Notice, Row, Screen } from "@/components/ui";
 import type { Goal, GoalDetail, GoalList } from "@/shared/goals";
-import { calculateCatchUpCzk } from "@/shared/goals/plan";
+import { calculatePlanAdjustment } from "@/shared/goals/plan";
 import { EntryList } from "./entry-list";
-import { PrimaryAction, SecondaryActions } from "./goal-actions";
+import { DeleteButton, PrimaryAction, SecondaryActions } from "./goal-actions";
 import { GoalHero } from "./goal-hero";
 import { NextStep } from "./next-step";
 import { ProgressSection } from "./progress-section";
@@ -49,7 +49,7 @@ function PlanDetails({ goalId, account }: { goalId: string; account: GoalList["a
             <StrategySection
               strategy={detail.strategy}
               targetCzk={detail.targetCzk}
-              catchUpCzk={calculateCatchUpCzk(detail)}
+              adjustment={calculatePlanAdjustment(detail)}
               linkedModelId={detail.accountId ? account?.modelId : undefined}
             />
           )}
@@ -66,9 +66,10 @@ function GoalContent({ goal, account }: { goal: Goal; account: GoalList["account
     <Screen key={goal.status} title={goal.name} footer={<PrimaryAction goal={goal} />}>
       <GoalHero goal={goal} />
       {goal.status === "active" && <NextStep goal={goal} />}
-      <SecondaryActions goal={goal} />
+      {goal.status !== "archived" && <SecondaryActions goal={goal} />}
       <PlanDetails goalId={goal.id} account={account} />
       <EntryList goalId={goal.id} />
+      <DeleteButton goal={goal} />
     </Screen>
   );
 }

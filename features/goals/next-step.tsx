@@ -9,7 +9,7 @@ import { useText } from "./text";
 export function NextStep({ goal, onPress }: { goal: Goal; onPress?: () => void }): ReactNode {
   const t = useText();
   const today = useToday();
-  const { name } = goal;
+  const { name, monthlyPlanCzk } = goal;
   if (goal.needsNewDate)
     return (
       <Notice
@@ -20,11 +20,13 @@ export function NextStep({ goal, onPress }: { goal: Goal; onPress?: () => void }
         onPress={onPress}
       />
     );
+  const pace = getPace(goal);
+  const reason = pace === "ahead" || pace === "behind" ? pace : "onPlan";
   return (
     <Notice
       icon="event-available"
       title={t("nextStep.payment", getNextPayment(goal, today))}
-      text={t(getPace(goal) === "behind" ? "nextStep.catchUp" : "nextStep.keepUp", { name })}
+      text={t(`nextStep.${reason}`, { name, monthlyPlanCzk })}
       onPress={onPress}
     />
   );

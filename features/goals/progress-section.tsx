@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { LineChart } from "@/components/charts";
-import { Card, Divider, Section, Stats } from "@/components/ui";
+import { Card, Divider, Section, Stats, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
 import { addMonths, type Day, daysBetween } from "@/shared/core/days";
@@ -45,6 +45,11 @@ export function ProgressSection({ goal }: { goal: GoalDetail }): ReactNode {
           xLabels={[startDate, endDate].map((date) => ({ x: getOffset(date), label: format.shortDay(date) }))}
           yLabel={format.compact}
         />
+        {goal.status !== "reached" && planEndDate < targetDate && (
+          <Text variant="caption" color="muted">
+            {t("detail.chartRange", { targetCzk: goal.targetCzk, targetDate })}
+          </Text>
+        )}
         {goal.status === "active" && (
           <>
             <Divider />

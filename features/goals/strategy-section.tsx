@@ -6,6 +6,7 @@ import { Card, Divider, Figure, Notice, Row, Section, Text } from "@/components/
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { usePalette } from "@/hooks/use-palette";
 import type { Strategy } from "@/shared/goals/goal";
+import type { PlanAdjustment } from "@/shared/goals/plan";
 import { getSaferModel, type ModelId, MODELS } from "@/shared/invest";
 import { useText } from "./text";
 
@@ -14,14 +15,14 @@ interface StrategySectionProps {
   targetCzk: number;
   /** The model of the investment account, if the goal is linked to it. */
   linkedModelId?: ModelId;
-  catchUpCzk?: number | null;
+  adjustment?: PlanAdjustment | null;
 }
 
 export function StrategySection({
   strategy,
   targetCzk,
   linkedModelId,
-  catchUpCzk,
+  adjustment,
 }: StrategySectionProps): ReactNode {
   const t = useText();
   const format = useFormat();
@@ -49,6 +50,15 @@ export function StrategySection({
           <Text variant="detail" color="muted">
             {t("strategy.duration", { count: strategy.monthCount })}
           </Text>
+          {adjustment && (
+            <View className="mt-3">
+              <Notice
+                tone={adjustment.pace === "ahead" ? "success" : "warning"}
+                icon="trending-up"
+                text={t(`strategy.adjustments.${adjustment.pace}`, { amount: adjustment.monthlyCzk })}
+              />
+            </View>
+          )}
           <Divider className="mt-3" />
           <Row
             icon={modelId ? "donut-large" : "account-balance"}
@@ -66,9 +76,6 @@ export function StrategySection({
           {t("strategy.outcomes")}
         </Text>
         <Bars bars={[targetBar, ...outcomeBars]} />
-        {catchUpCzk ? (
-          <Notice tone="warning" icon="trending-up" text={t("strategy.catchUp", { amount: catchUpCzk })} />
-        ) : null}
         <Text variant="caption" color="muted">
           {t(modelId ? "strategy.portfolioNote" : "strategy.savingNote")}
         </Text>

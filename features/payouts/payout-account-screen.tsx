@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FormScreen, TextField, useForm } from "@/components/forms";
-import { Figure, Hero, Intro, Loaded, Notice, Section, Text } from "@/components/ui";
-import { ConfirmEmailNotice, ReauthenticationFields } from "@/features/accounts";
+import { Button, Figure, Hero, Intro, Loaded, Notice, Screen, Section, Text } from "@/components/ui";
+import { meQuery, ReauthenticationFields } from "@/features/accounts";
 import { request } from "@/lib/api/request";
 import { goBack } from "@/lib/go-back";
 import { toast } from "@/lib/toast";
@@ -36,7 +37,28 @@ function CurrentAccount({ account }: { account: PayoutAccount | null }): ReactNo
   );
 }
 
-export function PayoutAccountScreen(): ReactNode {
+/** Replaces the form, because the server refuses an account until `emailConfirmed` is true. */
+function UnconfirmedEmailScreen(): ReactNode {
+  const t = useText();
+  return (
+    <Screen
+      title={t("account.title")}
+      footer={<Button label={t("account.confirmEmail")} onPress={() => router.push("/profile/email")} />}
+    >
+      <Loaded query={useQuery(payoutAccountQuery)}>
+        {(account) => <CurrentAccount account={account} />}
+      </Loaded>
+      <Notice
+        tone="warning"
+        icon="mark-email-unread"
+        title={t("account.unconfirmedTitle")}
+        text={t("account.unconfirmedText")}
+      />
+    </Screen>
+  );
+}
+
+function AccountFormScreen(): ReactNode {
   const t = useText();
   const form = useForm({
     schema: payoutEndpoints.setAccount.body,
@@ -52,9 +74,13 @@ export function PayoutAccountScreen(): ReactNode {
       <Loaded query={useQuery(payoutAccountQuery)}>
         {(account) => <CurrentAccount account={account} />}
       </Loaded>
-      <ConfirmEmailNotice />
       <TextField name="iban" label={t("account.field")} hint={t("account.hint")} keyboard="capitals" />
       <ReauthenticationFields />
     </FormScreen>
   );
+}
+
+export function PayoutAccountScreen(): ReactNode {
+  const { data: user } = useQuery(meQuery);
+  return user && !user.emailConfirmed ? <UnconfirmedEmailScreen /> : <AccountFormScreen />;
 }

@@ -93,10 +93,14 @@ function ConsentItem({ consent }: { consent: Consent }): ReactNode {
 /** All `consents` belong to one record and were given together. */
 function RecordCard({ consents }: { consents: Consent[] }): ReactNode {
   const t = useText();
-  const { kind, recordTitle, givenOn } = found(consents[0]);
+  const { kind, recordTitle, recordDetail, givenOn } = found(consents[0]);
   return (
     <ListCard>
-      <Row icon={RECORD_ICONS[kind]} title={recordTitle} detail={t("consents.givenOn", { day: givenOn })} />
+      <Row icon={RECORD_ICONS[kind]} title={recordTitle} detail={recordDetail}>
+        <Text variant="detail" color="muted">
+          {t("consents.givenOn", { day: givenOn })}
+        </Text>
+      </Row>
       <View className="gap-2.5 py-3">
         {consents.map((consent) => (
           <ConsentItem key={consent.kind} consent={consent} />

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Bullet, Card, Figure, Loaded, Notice, Section, Text } from "@/components/ui";
+import { Bullet, Card, Figure, Loaded, Section, Text } from "@/components/ui";
 import { cashbackQuery } from "@/features/cashback";
 import { useFormat } from "@/hooks/use-language";
 import type { CashbackOverview } from "@/shared/cashback";
@@ -26,25 +26,41 @@ function ForfeitedCashback({ cashback }: { cashback: CashbackOverview }): ReactN
   );
 }
 
-export function DeletionEffects({ summary }: { summary: DataSummary }): ReactNode {
+function ProductEffects({ summary }: { summary: DataSummary }): ReactNode {
   const t = useText();
   const { activePolicyCount, openApplicationCount } = summary;
+  if (activePolicyCount === 0 && openApplicationCount === 0) return null;
+  return (
+    <Section title={t("deletion.products")}>
+      <Card>
+        {activePolicyCount > 0 && (
+          <Bullet
+            icon="verified-user"
+            tone="warning"
+            text={t("deletion.activePolicies", { count: activePolicyCount })}
+            detail={t("deletion.activePoliciesText")}
+          />
+        )}
+        {openApplicationCount > 0 && (
+          <Bullet
+            icon="cancel"
+            tone="warning"
+            text={t("deletion.openApplications", { count: openApplicationCount })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function DeletionEffects({ summary }: { summary: DataSummary }): ReactNode {
+  const t = useText();
   return (
     <>
       <Loaded query={useQuery(cashbackQuery)}>
         {(cashback) => <ForfeitedCashback cashback={cashback} />}
       </Loaded>
-      {activePolicyCount > 0 && (
-        <Notice
-          tone="warning"
-          icon="verified-user"
-          title={t("deletion.activePolicies", { count: activePolicyCount })}
-          text={t("deletion.activePoliciesText")}
-        />
-      )}
-      {openApplicationCount > 0 && (
-        <Notice tone="warning" title={t("deletion.openApplications", { count: openApplicationCount })} />
-      )}
+      <ProductEffects summary={summary} />
       <Section title={t("deletion.deleted.title")}>
         <Card>
           {DELETED_DATA.map((name) => (

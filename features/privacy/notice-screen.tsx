@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { Bullet, Card, Hero, Loaded, Screen, Section, Text } from "@/components/ui";
+import { Hero, ListCard, Loaded, Screen, Section, Text } from "@/components/ui";
+import { ExpandableRow } from "@/components/ui/expandable-row";
 import type { Broker } from "@/shared/privacy";
 import { BrokerContacts } from "./broker-contacts";
 import { brokerQuery } from "./queries";
@@ -65,17 +66,15 @@ export function PrivacyNoticeScreen(): ReactNode {
       </Hero>
       {SECTIONS.map(({ name, items }) => (
         <Section key={name} title={t(`notice.${name}.title`)}>
-          <Card className="gap-4">
+          <ListCard>
             {items.map(({ key, icon }) => (
-              <Bullet
-                key={key}
-                icon={icon}
-                tone="primary"
-                text={t(`notice.${key}.title`)}
-                detail={t(`notice.${key}.text`)}
-              />
+              <ExpandableRow key={key} icon={icon} title={t(`notice.${key}.title`)}>
+                <Text variant="detail" className="pb-3">
+                  {t(`notice.${key}.text`)}
+                </Text>
+              </ExpandableRow>
             ))}
-          </Card>
+          </ListCard>
         </Section>
       ))}
       <Section title={t("notice.controller")}>

@@ -44,16 +44,20 @@ function ItemContent({
   const hasSidebar = canShowSidebar && !kind?.isWide;
   const panel = kind && <kind.Panel item={item} held={held} />;
   const noteCount = item.notes.length;
+  const detailsTab = item.client ? "client" : "actions";
   return (
     <>
       {!hasSidebar && (
-        <View className="px-4 pb-2.5">
+        <View className="px-4 pb-3 pt-1">
           <Chips
             options={[
               { value: "panel", label: t(kind?.isChat ? "tabs.chat" : "tabs.request") },
               {
                 value: "details",
-                label: noteCount > 0 ? t("tabs.notes", { count: noteCount }) : t("tabs.details"),
+                label:
+                  noteCount > 0
+                    ? t(`tabs.${detailsTab}WithNotes`, { count: noteCount })
+                    : t(`tabs.${detailsTab}`),
               },
             ]}
             value={tab}
@@ -80,7 +84,7 @@ function ItemContent({
 
 function ItemTitle({ item }: { item: OpenedItem }): ReactNode {
   return (
-    <>
+    <View className="py-1.5">
       <Text role="heading" strong numberOfLines={2}>
         {item.title}
       </Text>
@@ -89,7 +93,7 @@ function ItemTitle({ item }: { item: OpenedItem }): ReactNode {
           {item.clientName}
         </Text>
       )}
-    </>
+    </View>
   );
 }
 

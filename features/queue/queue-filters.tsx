@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Chip, ChipRow, Icon, Tappable, Text } from "@/components/ui";
+import { Icon, Tappable, Text } from "@/components/ui";
 import { useFormat, useLanguage } from "@/hooks/use-language";
 import { classes } from "@/lib/classes";
 import { sum } from "@/shared/core/money";
 import { type KindCounts, QUEUE_VIEWS, type QueueFilter, type QueueView } from "@/shared/queue/endpoints";
+import { KindFilter } from "./kind-filter";
 import { useText } from "./text";
-import { useColumnCount } from "./use-column-count";
 import type { WorkKinds } from "./work-kind";
 
 interface ViewTabProps {
@@ -21,6 +21,9 @@ function ViewTab({ view, count, isSelected, onPress }: ViewTabProps): ReactNode 
   const t = useText();
   const format = useFormat();
   const color = isSelected ? "primary" : "foreground";
+  // Finished items are counted only in a search, so their tab always has its icon and adds only a nonzero count.
+  const isDoneView = view === "done";
+  const showsCount = count !== undefined && (!isDoneView || count > 0);
   return (
     <Tappable
       role="radio"
@@ -31,10 +34,10 @@ function ViewTab({ view, count, isSelected, onPress }: ViewTabProps): ReactNode 
         isSelected ? "border-primary bg-primary-soft" : "border-border bg-surface",
       )}
     >
-      <View className="min-h-7 min-w-12 items-center justify-center">
-        {count === undefined ? (
-          <Icon name={view === "done" ? "done-all" : "more-horiz"} color={color} />
-        ) : (
+      <View className="min-h-7 min-w-12 flex-row items-center justify-center gap-1">
+        {isDoneView && <Icon name="done-all" color={color} />}
+        {!isDoneView && !showsCount && <Icon name="more-horiz" color={color} />}
+        {showsCount && (
           <Text strong tabular color={color} className="text-[20px] leading-[28px]">
             {format.number(count)}
           </Text>
@@ -45,12 +48,6 @@ function ViewTab({ view, count, isSelected, onPress }: ViewTabProps): ReactNode 
       </Text>
     </Tappable>
   );
-}
-
-/** The chips wrap in a wide window, where a mouse cannot scroll them horizontally. */
-function KindChips({ children }: { children: ReactNode }): ReactNode {
-  if (useColumnCount() === 1) return <ChipRow>{children}</ChipRow>;
-  return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
 interface QueueFiltersProps {
@@ -91,16 +88,11 @@ export function QueueFilters({ kinds, counts, filter, onChange }: QueueFiltersPr
         ))}
       </View>
       {kindOptions.length > 0 && (
-        <KindChips>
-          {[{ value: undefined, label: t("allKinds") }, ...kindOptions].map(({ value, label }) => (
-            <Chip
-              key={value ?? ""}
-              label={label}
-              selected={value === filter.kind}
-              onPress={() => onChange({ kind: value })}
-            />
-          ))}
-        </KindChips>
+        <KindFilter
+          options={[{ value: undefined, label: t("allKinds") }, ...kindOptions]}
+          value={filter.kind}
+          onChange={(kind) => onChange({ kind })}
+        />
       )}
     </>
   );

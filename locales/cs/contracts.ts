@@ -11,6 +11,9 @@ export const contracts = {
     count_one: "{{count}} smlouva",
     count_few: "{{count}} smlouvy",
     count_other: "{{count}} smluv",
+    unconfirmed_one: "Bez {{count}} smlouvy, kterou jste zatím nepotvrdili",
+    unconfirmed_few: "Bez {{count}} smluv, které jste zatím nepotvrdili",
+    unconfirmed_other: "Bez {{count}} smluv, které jste zatím nepotvrdili",
     monthly: "Přibližně {{amount, money}} měsíčně",
     deadline: {
       notice: "Výpověď lze podat do {{day, shortDay}}",
@@ -44,7 +47,7 @@ export const contracts = {
     manual: "Zadat pojistku bez dokumentu",
     privacy: "Dokument otevřete jen vy a poradce, který ho kontroluje.",
     limits:
-      "PDF, JPEG nebo PNG, nejvýše {{fileMb}} MB a {{megapixels}} megapixelů na soubor a {{pages}} stran na smlouvu. K dispozici máte {{storageMb}} MB.",
+      "PDF, JPEG nebo PNG, nejvýše {{fileMb}} MB na soubor a {{pages}} stran na smlouvu. K dispozici máte {{storageMb}} MB.",
     cameraDenied:
       "Opora nemá přístup k fotoaparátu, vyberte proto strany ze souborů. Fotoaparát povolíte v nastavení telefonu.",
     ready: "Máte všechny strany?",
@@ -90,7 +93,8 @@ export const contracts = {
     details: "Údaje",
     pages: "Strany",
     original: "Původní soubor",
-    policy: "Pojistka v Opoře",
+    policy: "Přehled pojištění",
+    policyDetail: "Jeho stav a co kryje",
     mortgage: "Hypotéka a refinancování",
     otherDocument: "Další dokument k této smlouvě",
     contactProvider: "Napsat poskytovateli",
@@ -148,7 +152,7 @@ export const contracts = {
   },
   pages: {
     page: "Strana {{page}}",
-    position: "Strana {{page}} z {{pageCount}}",
+    position: "Strana {{page}}/{{pageCount}}",
     quote: "„{{quote}}“",
     previous: "Předchozí strana",
     next: "Další strana",
@@ -178,6 +182,10 @@ export const contracts = {
   report: {
     title: "Výsledek kontroly",
     saving: "{{name}} · můžete ušetřit",
+    upgradePrice: "Krytí, které potřebujete, stojí {{amount, money}} ročně",
+    premium: "Dnes platíte {{amount, money}} za nižší krytí.",
+    premiumWithLiability:
+      "Dnes platíte {{amount, money}}. V tom je i pojištění odpovědnosti, které byste si museli sjednat zvlášť.",
     good: "Tuto smlouvu si ponechte",
     notAssessed: "Zatím není co řešit",
     issues_one: "{{count}} věc k nápravě",

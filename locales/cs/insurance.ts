@@ -239,7 +239,7 @@ export const insurance = {
     deleteText: "Přestaneme ji počítat do skóre. U pojišťovny se nic nezmění.",
   },
   staff: {
-    holder: "Pojistník",
+    holder: "Údaje klienta",
     answers: "Odpovědi klienta",
     paper: "Klient chce dokumenty v listinné podobě. Pošlete mu záznam z jednání poštou.",
     sendTitle: "Odešlete žádost",

@@ -42,6 +42,7 @@ export const privacy = {
     cashbackLabel: "Cashback, o který přijdete",
     cashbackDetail: "Potvrzeno {{balance, money}}, na potvrzení čeká {{pending, money}}",
     noCashback: "Nemáte žádný nevyplacený cashback, takže o žádný nepřijdete.",
+    products: "Vaše pojištění a žádosti",
     activePolicies_one: "Vaše pojištění platí dál",
     activePolicies_few: "Vaše {{count}} pojištění platí dál",
     activePolicies_other: "Vašich {{count}} pojištění platí dál",
@@ -54,7 +55,7 @@ export const privacy = {
       identity: "Vaše jméno, kontakty a účet pro výplaty",
       documents: "Smlouvy, pojištění, hypotéky a všechny jejich soubory",
       activity: "Vaše odpovědi, skóre, cíle, lekce a zprávy",
-      devices: "Přihlášení na všech zařízeních a údaje v tomto",
+      devices: "Přihlášení na všech zařízeních a údaje uložené v tomto zařízení",
     },
     kept: {
       title: "Co zůstane",

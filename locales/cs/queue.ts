@@ -5,6 +5,8 @@ export const queue = {
   operations: "Provoz",
   search: "Jméno nebo telefon klienta",
   views: { active: "K řešení", mine: "Moje", parked: "Odložené", done: "Vyřízené" },
+  kind: "Druh úkolu",
+  selectedKind: "Druh: {{label}}",
   allKinds: "Vše",
   empty: {
     active: { title: "Nic nečeká", text: "Nové žádosti a požadavky se objeví tady, od nejnaléhavějších." },
@@ -35,10 +37,14 @@ export const queue = {
   tabs: {
     request: "Žádost",
     chat: "Chat",
-    details: "Klient a akce",
-    notes_one: "Klient a {{count}} poznámka",
-    notes_few: "Klient a {{count}} poznámky",
-    notes_other: "Klient a {{count}} poznámek",
+    client: "Klient a akce",
+    clientWithNotes_one: "Klient a {{count}} poznámka",
+    clientWithNotes_few: "Klient a {{count}} poznámky",
+    clientWithNotes_other: "Klient a {{count}} poznámek",
+    actions: "Akce",
+    actionsWithNotes_one: "Akce a {{count}} poznámka",
+    actionsWithNotes_few: "Akce a {{count}} poznámky",
+    actionsWithNotes_other: "Akce a {{count}} poznámek",
   },
   claim: "Převzít",
   actions: {

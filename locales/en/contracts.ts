@@ -10,6 +10,8 @@ export const contracts = {
     totals: { insurance: "Insurance", loans: "Instalments", savings: "Savings and other" },
     count_one: "{{count}} contract",
     count_other: "{{count}} contracts",
+    unconfirmed_one: "Leaves out {{count}} contract until you confirm it",
+    unconfirmed_other: "Leaves out {{count}} contracts until you confirm them",
     monthly: "About {{amount, money}} a month",
     deadline: { notice: "Notice due by {{day, shortDay}}", fixation: "Fixation ends {{day, shortDay}}" },
     search: "Search by provider or number",
@@ -34,7 +36,7 @@ export const contracts = {
     manual: "Enter a policy without a document",
     privacy: "Only you and the adviser who checks it can open your document.",
     limits:
-      "PDF, JPEG or PNG, up to {{fileMb}} MB and {{megapixels}} megapixels a file and {{pages}} pages a contract. You have {{storageMb}} MB of space.",
+      "PDF, JPEG or PNG, up to {{fileMb}} MB a file and {{pages}} pages a contract. You have {{storageMb}} MB of space.",
     cameraDenied:
       "Opora may not use the camera, so choose the pages from your files. You can allow the camera in the phone’s settings.",
     ready: "Is every page here?",
@@ -81,7 +83,8 @@ export const contracts = {
     details: "Details",
     pages: "Pages",
     original: "Original file",
-    policy: "The policy in Opora",
+    policy: "Policy overview",
+    policyDetail: "Its status and what it covers",
     mortgage: "Mortgage and refinancing",
     otherDocument: "Another document of this contract",
     contactProvider: "Contact provider",
@@ -169,6 +172,10 @@ export const contracts = {
   report: {
     title: "Inspector report",
     saving: "{{name}} · you could save",
+    upgradePrice: "The cover that you need costs {{amount, money}} a year",
+    premium: "You now pay {{amount, money}} for less cover.",
+    premiumWithLiability:
+      "You now pay {{amount, money}}. That includes liability cover, which you would have to buy separately.",
     good: "Keep this contract",
     notAssessed: "Nothing to fix for now",
     issues_one: "{{count}} thing to fix",

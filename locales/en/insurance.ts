@@ -236,7 +236,7 @@ export const insurance = {
     deleteText: "It will no longer count in your score. Nothing changes with the insurer.",
   },
   staff: {
-    holder: "Policyholder",
+    holder: "Client’s details",
     answers: "Client’s answers",
     paper: "The client wants the documents on paper. Post them the advice record.",
     sendTitle: "Send the application",

@@ -40,6 +40,7 @@ export const privacy = {
     cashbackLabel: "Cashback that you give up",
     cashbackDetail: "{{balance, money}} confirmed and {{pending, money}} pending",
     noCashback: "You have no unpaid cashback, so you give none up.",
+    products: "Your policies and applications",
     activePolicies_one: "Your policy stays in force",
     activePolicies_other: "Your {{count}} policies stay in force",
     activePoliciesText: "Deleting the account cancels no contract. You keep paying the insurer.",
@@ -50,7 +51,7 @@ export const privacy = {
       identity: "Your name, contact details and payout account",
       documents: "Contracts, policies, mortgages and all their files",
       activity: "Your answers, score, goals, lessons and messages",
-      devices: "Your sign-in on every device, and the data on this one",
+      devices: "Your sign-in on every device, and the data stored on this device",
     },
     kept: {
       title: "What stays",

@@ -5,6 +5,8 @@ export const queue = {
   operations: "Operations",
   search: "Client’s name or phone",
   views: { active: "To do", mine: "Mine", parked: "Parked", done: "Finished" },
+  kind: "Type of work",
+  selectedKind: "Type: {{label}}",
   allKinds: "All",
   empty: {
     active: {
@@ -32,9 +34,12 @@ export const queue = {
   tabs: {
     request: "Request",
     chat: "Chat",
-    details: "Client and actions",
-    notes_one: "Client and {{count}} note",
-    notes_other: "Client and {{count}} notes",
+    client: "Client and actions",
+    clientWithNotes_one: "Client and {{count}} note",
+    clientWithNotes_other: "Client and {{count}} notes",
+    actions: "Actions",
+    actionsWithNotes_one: "Actions and {{count}} note",
+    actionsWithNotes_other: "Actions and {{count}} notes",
   },
   claim: "Claim",
   actions: { note: "Add note", park: "Park", resume: "Resume", release: "Release", finish: "Finish" },

@@ -8,6 +8,7 @@ import { formatPolicyTitle } from "@/server/insurance";
 import { presentCaseRow } from "@/server/mortgage";
 import { isRequestOpen } from "@/shared/contracts";
 import { pragueDay } from "@/shared/core/days";
+import type { Language } from "@/shared/core/language";
 import { found } from "@/shared/core/refusal";
 import { isPolicyOpen } from "@/shared/insurance";
 import { getCaseTitle, isAwaitingDecision } from "@/shared/mortgage";
@@ -18,11 +19,17 @@ type ConsentsCall = Call<typeof privacyEndpoints.listConsents>;
 
 const KIND_ORDER = consentSchema.shape.kind.options;
 const INVESTMENT_ACCOUNT_TITLE = { cs: "Investiční účet", en: "Investment account" };
+const APPLICATION_LABEL = { cs: "Žádost o pojištění", en: "Application" };
+const CONTRACT_NUMBER_LABEL = { cs: "Smlouva č.", en: "Contract no." };
+
+function formatContractNumber(contractNumber: string | null, language: Language): string | null {
+  return contractNumber ? `${CONTRACT_NUMBER_LABEL[language]} ${contractNumber}` : null;
+}
 
 async function listPolicyConsents({ db, user, language }: ConsentsCall): Promise<Consent[]> {
-  const { category, provider, status } = policies;
+  const { category, provider, status, contractNumber } = policies;
   const rows = await db
-    .select({ consent: policyConsents, policy: { category, provider, status } })
+    .select({ consent: policyConsents, policy: { category, provider, status, contractNumber } })
     .from(policyConsents)
     .innerJoin(policies, eq(policies.id, policyConsents.policyId))
     .where(and(eq(policyConsents.userId, user.id), eq(policyConsents.isGranted, true)))
@@ -31,6 +38,7 @@ async function listPolicyConsents({ db, user, language }: ConsentsCall): Promise
     kind: consent.kind,
     recordId: consent.policyId,
     recordTitle: formatPolicyTitle(policy)[language],
+    recordDetail: formatContractNumber(policy.contractNumber, language) ?? APPLICATION_LABEL[language],
     givenOn: pragueDay(consent.createdAt),
     withdrawnOn: consent.withdrawnAt && pragueDay(consent.withdrawnAt),
     canWithdraw: consent.kind === "electronicDelivery" && !consent.withdrawnAt && isPolicyOpen(policy),
@@ -49,6 +57,7 @@ async function listMortgageConsents({ db, user, language, today }: ConsentsCall)
       kind: "bankSharing",
       recordId: row.id,
       recordTitle: getCaseTitle(mortgageCase)[language],
+      recordDetail: null,
       givenOn: found(row.submittedOn),
       withdrawnOn: row.closure?.cause === "withdrawn" ? row.closure.closedOn : null,
       canWithdraw: isAwaitingDecision(mortgageCase),
@@ -57,12 +66,13 @@ async function listMortgageConsents({ db, user, language, today }: ConsentsCall)
 }
 
 /** A withdrawal deletes the request with its signed consent, so none is listed as withdrawn. */
-async function listRetrievalConsents({ db, user }: ConsentsCall): Promise<Consent[]> {
+async function listRetrievalConsents({ db, user, language }: ConsentsCall): Promise<Consent[]> {
   const rows = await db.select().from(retrievalRequests).where(eq(retrievalRequests.userId, user.id));
   return rows.map((row) => ({
     kind: "retrieval",
     recordId: row.id,
     recordTitle: row.provider,
+    recordDetail: formatContractNumber(row.contractNumber, language),
     givenOn: pragueDay(row.consentSignedAt),
     withdrawnOn: null,
     canWithdraw: isRequestOpen(row),
@@ -75,6 +85,7 @@ async function listInvestmentConsents({ db, user, language }: ConsentsCall): Pro
     kind: "investmentRisk",
     recordId: row.id,
     recordTitle: INVESTMENT_ACCOUNT_TITLE[language],
+    recordDetail: null,
     givenOn: pragueDay(row.createdAt),
     withdrawnOn: null,
     canWithdraw: false,

@@ -53,6 +53,13 @@ export const reportSchema = z.object({
 });
 export type InspectionReport = z.infer<typeof reportSchema>;
 
+/** False if the report has a risk or an upgrade offer, because `savingsPerYear` then prices inadequate cover. */
+export function shouldHeadlineSaving({ findings, offers, savingsPerYear }: InspectionReport): boolean {
+  const hasRisk = findings.some(({ severity }) => severity === "risk");
+  const hasUpgrade = offers.some(({ role }) => role === "upgrade");
+  return savingsPerYear > 0 && !hasRisk && !hasUpgrade;
+}
+
 export function localizeFinding(finding: StoredFinding, language: Language): Finding {
   return {
     ...finding,

@@ -75,10 +75,17 @@ export function getPace(goal: Goal): Pace {
   return deviationCzk > 0 ? "ahead" : "behind";
 }
 
-/** The monthly amount that still reaches `targetCzk` on time. Null unless the goal is behind with payments left. */
-export function calculateCatchUpCzk(goal: GoalDetail): number | null {
-  if (!goal.strategy || getPace(goal) !== "behind") return null;
-  return calculateMonthlyCzk(goal.targetCzk, goal.savedCzk, goal.strategy.monthCount);
+export interface PlanAdjustment {
+  pace: "ahead" | "behind";
+  /** The monthly amount that reaches `targetCzk` on `targetDate`. */
+  monthlyCzk: number;
+}
+
+/** Null unless the goal is ahead or behind with payments left. */
+export function calculatePlanAdjustment(goal: GoalDetail): PlanAdjustment | null {
+  const pace = getPace(goal);
+  if (!goal.strategy || (pace !== "ahead" && pace !== "behind")) return null;
+  return { pace, monthlyCzk: calculateMonthlyCzk(goal.targetCzk, goal.savedCzk, goal.strategy.monthCount) };
 }
 
 /** Rounds down, so that 100 always means reached. */

@@ -7,6 +7,8 @@ export const consentSchema = z.object({
   /** The policy, mortgage case, retrieval request or investment account that the consent was given for. */
   recordId: z.uuid(),
   recordTitle: z.string(),
+  /** Distinguishes records that have the same `recordTitle`. */
+  recordDetail: z.string().nullable(),
   givenOn: z.iso.date(),
   withdrawnOn: z.iso.date().nullable(),
   canWithdraw: z.boolean(),

@@ -115,8 +115,8 @@ test("an archived goal can be restored", async () => {
 test("deleting the only goal returns to the empty list", async () => {
   await openGoal();
 
-  await tap("Delete");
   await tap("Delete goal");
+  await tap("Delete");
 
   await sees("No goals yet");
 });

@@ -179,3 +179,11 @@ test("the broker's address is copied when there is no mail app", async () => {
 
   expect(setStringAsync).toHaveBeenCalledWith("poradci@opora.example");
 });
+
+test("a topic of the privacy notice expands to its text", async () => {
+  await open("/privacy");
+
+  await tap(/^Insurers and banks/);
+
+  await sees(/Comparing offers sends them nothing/);
+});

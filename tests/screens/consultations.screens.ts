@@ -55,7 +55,7 @@ test("the desk on a phone", async ({ app, seed, selectLanguage, captureScreen })
   await app.tap(/Martin Dvořák (Zavolat|Call back)/);
   await captureScreen("queue-item");
   await app.tap(t.claim);
-  await app.choose(t.tabs.details);
+  await app.choose(t.tabs.client);
   await app.button(t.actions.park).waitFor();
   await captureScreen("queue-item-details");
   await app.tap(t.actions.park);
@@ -67,6 +67,9 @@ test("the desk in a wide window", async ({ anotherApp, seed, selectLanguage, cap
   const staffApp = await anotherApp(WIDE_WINDOW);
   await staffApp.openAs(seed.adviser, "/staff");
   await captureScreen("queue-wide", staffApp);
+  await staffApp.tap(t.selectedKind.replace("{{label}}", t.allKinds));
+  await captureScreen("queue-wide-kinds", staffApp);
+  await staffApp.choose(t.allKinds);
   await staffApp.tap(/Martin Dvořák (Pojištění auta|Car insurance)/);
   await captureScreen("queue-wide-policy", staffApp);
   await staffApp.choose(new RegExp(t.views.parked));

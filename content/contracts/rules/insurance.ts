@@ -91,8 +91,8 @@ export function checkPrice({
     severity: "warn",
     field: "premium",
     text: {
-      cs: `Platíte o ${cs.money(savingCzk)} ročně víc, než musíte`,
-      en: `You pay ${en.money(savingCzk)} a year more than you need to`,
+      cs: `Stejné krytí stojí jinde o ${cs.money(savingCzk)} ročně méně`,
+      en: `The same cover costs ${en.money(savingCzk)} a year less elsewhere`,
     },
     reason: {
       cs: `Smlouva stojí ${cs.money(premium)} ročně. ${provider} nabízí stejné nebo lepší krytí za ${cs.money(premiumCzk)}.${liabilityNote.cs}`,

@@ -72,6 +72,19 @@ describe("consents", () => {
     ]);
   });
 
+  test("recordDetail distinguishes a policy from an application for the same plan", async () => {
+    const client = await server.client();
+    const { contractNumber } = await activatePolicy(adviser, (await orderPolicy(server, client)).id);
+    await orderPolicy(server, client);
+
+    const { items } = await client.call(endpoints.listConsents);
+
+    expect(items.filter(({ kind }) => kind === "terms")).toMatchObject([
+      { recordDetail: "Application" },
+      { recordDetail: `Contract no. ${contractNumber}` },
+    ]);
+  });
+
   test("a repeated withdrawal keeps the first date", async () => {
     const client = await server.client();
     const { id } = await orderPolicy(server, client);

@@ -3,7 +3,12 @@ import { checkBudget } from "@/shared/goals/budget";
 import { describeGoalDetail, describeGoals } from "@/shared/goals/describe";
 import { GOAL_IDEAS, goalInputSchema } from "@/shared/goals/goal";
 import { suggestGoal } from "@/shared/goals/ideas";
-import { calculateCatchUpCzk, calculateProgressPercent, getNextPayment, getPace } from "@/shared/goals/plan";
+import {
+  calculatePlanAdjustment,
+  calculateProgressPercent,
+  getNextPayment,
+  getPace,
+} from "@/shared/goals/plan";
 import { createStrategy } from "@/shared/goals/strategy";
 import { buildNewGoal } from "@/shared/goals/transitions";
 import { GOAL_INPUT } from "@/tests/support/goals";
@@ -57,11 +62,13 @@ describe("plan", () => {
 
   test.each([
     // (120,000 − 5,000) / 9 = 12,777.78
-    [5000, 12_778],
+    [5000, { pace: "behind", monthlyCzk: 12_778 }],
     [30_000, null],
-  ])("the catch-up amount after three months with %i CZK is %s", (savedCzk, expected) => {
+    // (120,000 − 75,000) / 9 = 5,000
+    [75_000, { pace: "ahead", monthlyCzk: 5000 }],
+  ])("the plan adjustment after three months with %i CZK is %o", (savedCzk, expected) => {
     const goal = describeGoalDetail(describeGoalOn("2027-04-20", savedCzk), [], CONTEXT, "2027-04-20");
-    expect(calculateCatchUpCzk(goal)).toBe(expected);
+    expect(calculatePlanAdjustment(goal)).toEqual(expected);
   });
 
   test("progress stays below 100 percent until the goal is reached", () => {
