@@ -2,20 +2,28 @@ import { setImmediate } from "node:timers/promises";
 import { type Column, type SQL, sql } from "drizzle-orm";
 import { type Db, prepared } from "./database";
 
+/** A burst then spreads over several connections, so PostgreSQL and the API work in parallel. */
+const MAX_BATCH_SIZE = 10;
+
 /**
- * Merges the lookups of one event loop iteration into one call of `loadValues`. Nothing is cached: that call
- * always starts after each lookup that it serves.
+ * Merges the lookups of one event loop iteration into few calls of `loadValues`. Nothing is cached: a call always
+ * starts after each lookup that it serves.
  */
 export function batchLookups<Key, Value>(
   loadValues: (keys: Key[]) => Promise<Map<Key, Value>>,
 ): (key: Key) => Promise<Value | undefined> {
-  const pendingKeys: Key[] = [];
-  let pendingValues: Promise<Map<Key, Value>>;
+  let openBatch: { keys: Key[]; values: Promise<Map<Key, Value>> } | undefined;
   return async (key) => {
-    if (pendingKeys.length === 0)
-      pendingValues = setImmediate().then(() => loadValues(pendingKeys.splice(0)));
-    pendingKeys.push(key);
-    return (await pendingValues).get(key);
+    if (!openBatch || openBatch.keys.length === MAX_BATCH_SIZE) {
+      const keys: Key[] = [];
+      const values = setImmediate().then(() => {
+        openBatch = undefined;
+        return loadValues(keys);
+      });
+      openBatch = { keys, values };
+    }
+    openBatch.keys.push(key);
+    return (await openBatch.values).get(key);
   };
 }
 

@@ -23,13 +23,13 @@ function selectTransactions(condition: SQL, limit: number): SQL<Transaction[]> {
       from invest_transactions where ${condition} order by date desc, id desc limit ${sql.raw(String(limit))}) as page)`;
 }
 
-const history = sql<PortfolioState["history"]>`(
-  select coalesce(json_agg(point order by date), '[]') from (
-    select date, round(value_haler / 100.0) as "valueCzk", round(net_contributions_haler / 100.0) as "netContributionsCzk"
+const valuations = sql<PortfolioState["valuations"]>`(
+  select coalesce(json_agg(point), '[]') from (
+    select date, value_haler as "valueHaler", net_contributions_haler as "netContributionsHaler"
     from portfolio_valuations, (
       select min(week_index) as first_week, (max(week_index) - min(week_index)) / ${MAX_HISTORY_POINTS} + 1 as step
       from portfolio_valuations where account_id = investment_accounts.id) as sampling
-    where account_id = investment_accounts.id and (week_index - first_week) % step = 0) as point)`;
+    where account_id = investment_accounts.id and (week_index - first_week) % step = 0 order by week_index) as point)`;
 
 const loadPortfolioRows = batchByUser((db) => {
   const {
@@ -56,7 +56,7 @@ const loadPortfolioRows = batchByUser((db) => {
       cashHaler,
       depositedHaler,
       withdrawnHaler,
-      history,
+      valuations,
       units: heldUnits,
       pending: pendingInstructions,
       pricesOn: latestPriceDate,

@@ -18,7 +18,6 @@ type StoredFields =
   | "recurringDay"
   | "payingHaler"
   | "pricesOn"
-  | "history"
   | "recentTransactions";
 
 export interface PortfolioState extends Pick<InvestmentAccount, StoredFields>, PricedHoldings {
@@ -29,6 +28,8 @@ export interface PortfolioState extends Pick<InvestmentAccount, StoredFields>, P
   pendingInstructions: Instruction[];
   /** In haléře, oldest first. Deposits are positive. */
   cashFlows: CashFlow[];
+  /** Oldest first. */
+  valuations: { date: Day; valueHaler: number; netContributionsHaler: number }[];
 }
 
 function calculatePercent(part: number, whole: number): number {
@@ -53,7 +54,7 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
     withdrawnHaler,
     pendingInstructions,
     cashFlows,
-    history,
+    valuations,
     ...account
   } = state;
   const valuesHaler = calculateValues({ units, prices });
@@ -63,6 +64,13 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
   const contributionsCzk = roundToCzk(depositedHaler);
   const withdrawnCzk = roundToCzk(withdrawnHaler);
   const withdrawals = pendingInstructions.filter((instruction) => instruction.kind === "withdraw");
+  const pastPoints = valuations
+    .filter(({ date }) => date < today)
+    .map((valuation) => ({
+      date: valuation.date,
+      valueCzk: roundToCzk(valuation.valueHaler),
+      netContributionsCzk: roundToCzk(valuation.netContributionsHaler),
+    }));
   return {
     valueCzk,
     cashCzk: roundToCzk(cashHaler),
@@ -74,10 +82,7 @@ export function summarizePortfolio(state: PortfolioState, today: Day): Investmen
     yearlyReturnPercent: calculateYearlyReturnPercent(cashFlows, valueHaler, today),
     withdrawableCzk: calculateWithdrawableCzk(state),
     sellingCzk: roundToCzk(sum(withdrawals.map((withdrawal) => withdrawal.amountHaler))),
-    history: [
-      ...history.filter((point) => point.date < today),
-      { date: today, valueCzk, netContributionsCzk: contributionsCzk - withdrawnCzk },
-    ],
+    history: [...pastPoints, { date: today, valueCzk, netContributionsCzk: contributionsCzk - withdrawnCzk }],
     holdings: ASSET_CLASSES.map((assetClass) => {
       const holdingHaler = valuesHaler[assetClass];
       return {

@@ -63,7 +63,7 @@ function openAccount(api: FakeApi, userId: string, modelId: ModelId) {
     ),
     pendingInstructions: [],
     cashFlows: [],
-    history: [],
+    valuations: [],
     recentTransactions: [],
   });
   return findInvestmentAccount(api, userId);

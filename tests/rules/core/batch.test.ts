@@ -15,6 +15,16 @@ test("concurrent lookups share one load", async () => {
   expect(loadValues).toHaveBeenCalledOnce();
 });
 
+test("a burst is split into batches of ten", async () => {
+  const loadValues = createLoader();
+  const keys = [..."abcdefghijkl"];
+
+  const values = await Promise.all(keys.map(batchLookups(loadValues)));
+
+  expect(values.join("")).toBe("ABCDEFGHIJKL");
+  expect(loadValues.mock.calls).toEqual([[keys.slice(0, 10)], [["k", "l"]]]);
+});
+
 test("a lookup does not join a load that has already started", async () => {
   const findValue = batchLookups(createLoader().mockReturnValueOnce(new Promise(() => {})));
   void findValue("a");
