@@ -4,12 +4,14 @@ import { notifications } from "@/drizzle/schema/notifications";
 import { prepared } from "@/server/core/database";
 import type { Call } from "@/server/core/route";
 import type { Scope } from "@/server/core/services";
-import { PAGE_SIZE, pageOf } from "@/shared/core/endpoint";
+import { pageOf } from "@/shared/core/endpoint";
 import { found, notFound } from "@/shared/core/refusal";
 import type { Inbox, Notification, notificationEndpoints } from "@/shared/notifications";
 
 type Endpoints = typeof notificationEndpoints;
 
+/** Smaller than other pages, because every open app polls the first one. */
+const INBOX_PAGE_SIZE = 15;
 /** iOS keeps at most 64 scheduled notifications. */
 const MAX_UPCOMING_COUNT = 50;
 
@@ -30,7 +32,7 @@ const getInboxQuery = prepared((db) => {
   return db
     .select({
       due: selectNotifications(
-        sql`show_on <= ${today} and ${isAfterCursor} order by show_on desc, position desc limit ${sql.raw(String(PAGE_SIZE + 1))}`,
+        sql`show_on <= ${today} and ${isAfterCursor} order by show_on desc, position desc limit ${sql.raw(String(INBOX_PAGE_SIZE + 1))}`,
       ),
       upcoming: selectNotifications(
         sql`show_on > ${today} order by show_on limit ${sql.raw(String(MAX_UPCOMING_COUNT))}`,
@@ -55,7 +57,7 @@ export async function readInbox({
     language,
   });
   const { due, upcoming } = found(row);
-  return { upcoming, ...pageOf(due, (last) => last.id) };
+  return { upcoming, ...pageOf(due, (last) => last.id, INBOX_PAGE_SIZE) };
 }
 
 /** Marks the due notifications of `userId` that match `filter` as read, and returns their ids. */

@@ -81,9 +81,13 @@ export function wholeList<Item>(items: Item[]): List<Item> {
 
 export const PAGE_SIZE = 30;
 
-/** One page of rows that were read with a limit of `PAGE_SIZE + 1`. */
-export function pageOf<Item>(rows: Item[], cursorOf: (last: Item) => string): List<Item> {
-  const items = rows.slice(0, PAGE_SIZE);
+/** One page of rows that were read with a limit of `pageSize + 1`. */
+export function pageOf<Item>(
+  rows: Item[],
+  cursorOf: (last: Item) => string,
+  pageSize = PAGE_SIZE,
+): List<Item> {
+  const items = rows.slice(0, pageSize);
   const last = items.at(-1);
-  return { items, nextCursor: rows.length > PAGE_SIZE && last ? cursorOf(last) : null };
+  return { items, nextCursor: rows.length > pageSize && last ? cursorOf(last) : null };
 }

@@ -58,7 +58,7 @@ test("upcoming holds the nearest 50 reminders", async () => {
 
 test("the second page continues after the first", async () => {
   await sendNotice(server, client, { path: "/oldest" });
-  await Promise.all(Array.from({ length: 30 }, () => sendNotice(server, client)));
+  await Promise.all(Array.from({ length: 15 }, () => sendNotice(server, client)));
   const { nextCursor } = await getInbox();
   expect((await getInbox({ query: { cursor: nextCursor } })).items).toMatchObject([{ path: "/oldest" }]);
 });
