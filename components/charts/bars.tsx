@@ -12,7 +12,7 @@ export function Bars({ bars }: { bars: Slice[] }): ReactNode {
   const span = Math.max(0, ...sizes) - least || 1;
   return (
     <View className="gap-3">
-      {bars.map(({ label, size, value, color = size < 0 ? palette.error : palette.primary }) => (
+      {bars.map(({ label, size, value, color }) => (
         <View key={label} className="gap-1.5">
           <View className="flex-row items-baseline justify-between gap-3">
             <Text variant="detail" color="muted" className="shrink">
@@ -26,7 +26,7 @@ export function Bars({ bars }: { bars: Slice[] }): ReactNode {
             <View
               className="h-full rounded-md"
               style={{
-                backgroundColor: color,
+                backgroundColor: color ?? (size < 0 ? palette.error : palette.primary),
                 marginLeft: `${(100 * (Math.min(0, size) - least)) / span}%`,
                 width: `${(100 * Math.abs(size)) / span}%`,
               }}

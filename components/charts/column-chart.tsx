@@ -56,7 +56,7 @@ export function ColumnChart({ columns, summary, yLabel, yRange = [0, 0] }: Colum
               color={palette.muted}
             />
           ))}
-          {columns.map(({ value, color = value < 0 ? palette.error : palette.primary }, index) => (
+          {columns.map(({ value, color }, index) => (
             <Rect
               key={index}
               x={scaleX(index) - columnWidth / 2}
@@ -64,7 +64,7 @@ export function ColumnChart({ columns, summary, yLabel, yRange = [0, 0] }: Colum
               width={columnWidth}
               height={Math.max(1, Math.abs(scaleY(value) - scaleY(0)))}
               rx={Math.min(4, columnWidth / 4)}
-              fill={color}
+              fill={color ?? (value < 0 ? palette.error : palette.primary)}
             />
           ))}
           {columns.map(({ label }, index) =>

@@ -40,7 +40,7 @@ export function LineChart({
   yLabel,
   yRange,
   height = 170,
-  legend = series.length > 1,
+  legend,
   onHero,
 }: LineChartProps): ReactNode {
   const palette = usePalette();
@@ -127,7 +127,7 @@ export function LineChart({
           </Svg>
         )}
       </View>
-      {legend && (
+      {(legend ?? series.length > 1) && (
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
           {lines.map(({ label, color, dashed }) => (
             <LegendItem key={label} label={label} color={color} dashed={dashed} />

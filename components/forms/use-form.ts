@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { type FormikContextType, type FormikValues, setIn, useFormik } from "formik";
+import { type FormikContextType, type FormikErrors, type FormikValues, setIn, useFormik } from "formik";
 import { useState } from "react";
 import type * as z from "zod";
 import { useFailureText } from "@/hooks/use-failure-text";
@@ -7,6 +7,7 @@ import { useLanguage } from "@/hooks/use-language";
 import { isRefusal, isUnreachable } from "@/lib/api/failure";
 import { refreshQueries } from "@/lib/cache";
 import { toastFailure } from "@/lib/toast";
+import type { Language } from "@/shared/core/language";
 import { check } from "@/shared/core/problems";
 
 export type Form<Values = FormikValues> = FormikContextType<Values>;
@@ -34,6 +35,13 @@ interface FormOptions<Schema extends z.ZodType, Values> {
   changesData?: boolean;
 }
 
+function getErrors<Values>(schema: z.ZodType, values: Values, language: Language): FormikErrors<Values> {
+  return Object.entries(check(schema, values).problems ?? {}).reduce(
+    (errors, [name, problem]) => setIn(errors, name || "form", problem[language]),
+    {},
+  );
+}
+
 /** A form that stays filled in whatever goes wrong. */
 export function useForm<Schema extends z.ZodType, Values extends FormikValues>({
   schema,
@@ -45,13 +53,11 @@ export function useForm<Schema extends z.ZodType, Values extends FormikValues>({
   const describe = useFailureText();
   const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
 
-  return useFormik<Values>({
+  const form = useFormik<Values>({
     initialValues,
-    validate: (values) =>
-      Object.entries(check(schema, values).problems ?? {}).reduce(
-        (errors, [name, problem]) => setIn(errors, name || "form", problem[language]),
-        {},
-      ),
+    validate: (values) => getErrors(schema, values, language),
+    // Formik validates asynchronously, which renders the form twice per keystroke. `errors` is derived below instead.
+    validateOnChange: false,
     async onSubmit(values, { setStatus, resetForm }) {
       setStatus(undefined);
       try {
@@ -72,4 +78,6 @@ export function useForm<Schema extends z.ZodType, Values extends FormikValues>({
       if (changesData) void refreshQueries();
     },
   });
+  const errors = getErrors(schema, form.values, language);
+  return { ...form, errors, isValid: Object.keys(errors).length === 0 };
 }

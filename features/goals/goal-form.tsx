@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
 import type * as z from "zod";
 import { DayField, FormScreen, MoneyField, TextField, useForm } from "@/components/forms";
 import { Notice, Text } from "@/components/ui";
@@ -47,7 +47,9 @@ export function GoalForm({
   );
   const form = useForm({ schema, initialValues, onSubmit });
   const { idea } = form.values;
-  const { data: terms } = goalTermsSchema.safeParse(form.values);
+  // The preview renders after the keystroke has painted.
+  const deferredValues = useDeferredValue(form.values);
+  const terms = useMemo(() => goalTermsSchema.safeParse(deferredValues).data, [deferredValues]);
   const keepsPlan = terms && editedGoal && hasSamePlanInputs(terms, editedGoal);
   const hasNewPlan = terms && !keepsPlan && !findTargetDateError(terms, list, today, editedGoal);
   const monthlyPlanCzk = hasNewPlan ? createPlanFromTerms(terms, list, today).monthlyPlanCzk : 0;

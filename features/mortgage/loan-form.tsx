@@ -1,11 +1,24 @@
 import { useQuery } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { ChoiceField, DayField, FormScreen, MoneyField, SliderField, useForm } from "@/components/forms";
 import { Figure, Notice, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-connection";
 import { useFormat } from "@/hooks/use-language";
-import { calculateInstalment, getLtvBand, priceCards } from "@/shared/mortgage";
-import { type LoanInput, loanInputSchema, pricedLoanSchema, PURPOSES } from "@/shared/mortgage/inputs";
+import {
+  calculateInstalment,
+  getLtvBand,
+  type LoanRequest,
+  type MortgageCard,
+  type MortgageOffer,
+  priceCards,
+} from "@/shared/mortgage";
+import {
+  type LoanInput,
+  loanInputSchema,
+  type PricedLoan,
+  pricedLoanSchema,
+  PURPOSES,
+} from "@/shared/mortgage/inputs";
 import { type Application, getApplicationRequest } from "@/shared/mortgage/mortgage-case";
 import { DEFAULT_FIXATION_YEARS, FIXATION_YEARS, MAX_TERM_YEARS } from "@/shared/mortgage/rate-card";
 import {
@@ -30,6 +43,20 @@ interface LoanFormProps {
   notice?: string;
   submitLabel?: string;
   onSubmit: (input: LoanInput, idempotencyKey: string) => Promise<unknown>;
+}
+
+interface LoanPreview {
+  loan?: PricedLoan;
+  /** Undefined above the highest loan-to-value. */
+  loanRequest?: LoanRequest;
+  bestOffer?: MortgageOffer;
+}
+
+function previewLoan(values: unknown, kind: Application["kind"], cards: MortgageCard[]): LoanPreview {
+  const loan = pricedLoanSchema.safeParse(values).data;
+  if (!loan || getLtvBand(loan.amount, loan.propertyValue) === null) return { loan };
+  const loanRequest = getApplicationRequest({ ...loan, kind });
+  return { loan, loanRequest, bestOffer: priceCards(cards, loanRequest)[0] };
 }
 
 /** Step 1. The instalment is priced on the device from the rate cards, so it follows every keystroke. */
@@ -60,10 +87,13 @@ export function LoanForm({
     onSubmit,
   });
 
-  const loan = pricedLoanSchema.safeParse(form.values).data;
-  const isLendable = loan !== undefined && getLtvBand(loan.amount, loan.propertyValue) !== null;
-  const loanRequest = isLendable ? getApplicationRequest({ ...loan, kind }) : undefined;
-  const [bestOffer] = loanRequest ? priceCards(cardsQuery.data?.items ?? [], loanRequest) : [];
+  // Pricing runs after the keystroke has painted.
+  const deferredValues = useDeferredValue(form.values);
+  const cards = cardsQuery.data?.items;
+  const { loan, loanRequest, bestOffer } = useMemo(
+    () => previewLoan(deferredValues, kind, cards ?? []),
+    [deferredValues, kind, cards],
+  );
   const ratePct = bestOffer?.ratePct ?? trialRatePct;
   const title = t(kind === "new" ? "steps.loan.title" : "loan.refinanceTitle");
 
