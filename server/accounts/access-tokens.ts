@@ -9,8 +9,6 @@ import type { Role } from "@/shared/core/endpoint";
 import { signedOut } from "@/shared/core/refusal";
 
 const LIFETIME_MS = 15 * 60_000;
-/** A cached token still expires on time, and its session is checked on every request. */
-const VERIFIED_TOKEN_CACHE_SIZE = 5000;
 
 interface Claims {
   sub: string;
@@ -25,11 +23,7 @@ export function signAccessToken(settings: Settings, { id, sessionId, role }: Cal
 
 /** A token is valid only while its session exists. A role change deletes the sessions, so `role` is current. */
 export function createAuthenticator({ settings, database }: Services): Authenticate {
-  const verifyToken = createVerifier({
-    key: settings.AUTH_SECRET,
-    algorithms: ["HS256"],
-    cache: VERIFIED_TOKEN_CACHE_SIZE,
-  });
+  const verifyToken = createVerifier({ key: settings.AUTH_SECRET, algorithms: ["HS256"] });
   const activeSessionsQuery = database.db
     .select({ id: sessions.id, userId: sessions.userId })
     .from(sessions)

@@ -10,7 +10,7 @@ import { type PortfolioState, summarizePortfolio } from "@/shared/invest/portfol
 import { heldUnits, pendingInstructions } from "./positions";
 import { latestPriceDate } from "./valuation";
 
-const MAX_HISTORY_POINTS = 60;
+const MAX_HISTORY_POINTS = 40;
 const RECENT_TRANSACTION_COUNT = 4;
 
 /** A JSON array of the newest `limit` transactions that match `condition`. */

@@ -6,7 +6,7 @@ const server = serverForFile({ settings: { PROCESS_TYPE: "api" } });
 
 afterEach(() => vi.useRealTimers());
 
-test("a token that was verified just before its expiry is rejected after it", async () => {
+test("an access token expires after 15 minutes", async () => {
   const client = await server.client();
   const issuedAt = Date.now();
   vi.setSystemTime(issuedAt + 14 * 60_000);
